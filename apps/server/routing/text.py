@@ -1,0 +1,30 @@
+"""Unicode normalisation and the diacritic-free forms that matching and search compare."""
+
+import re
+import unicodedata
+
+_COMBINING_MARKS = re.compile("[\u0300-\u036f]")
+_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200c\u2060\ufeff]")
+_HORIZONTAL_WHITESPACE = re.compile(r"[^\S\n]+")
+_WORD = re.compile(r"[^\W_]+")
+# U+00D0 (eth) looks like U+0110 and is what some keyboards produce for it.
+_ETH_TO_D_WITH_STROKE = str.maketrans("Ðð", "Đđ")
+
+
+def normalize_text(text: str) -> str:
+    """Return text in NFC, trimmed, with single spaces and no invisible characters or empty lines."""
+    visible_text = _INVISIBLE_CHARACTERS.sub("", text).translate(_ETH_TO_D_WITH_STROKE)
+    lines = unicodedata.normalize("NFC", visible_text).splitlines()
+    trimmed_lines = (_HORIZONTAL_WHITESPACE.sub(" ", line).strip() for line in lines)
+    return "\n".join(line for line in trimmed_lines if line)
+
+
+def fold_text(text: str) -> str:
+    """Return text in lower case without diacritics: "Tiền ĐIỆN" becomes "tien dien"."""
+    decomposed = unicodedata.normalize("NFD", text.translate(_ETH_TO_D_WITH_STROKE).lower())
+    return unicodedata.normalize("NFC", _COMBINING_MARKS.sub("", decomposed)).replace("đ", "d")
+
+
+def build_item_key(note: str) -> str:
+    """Return the key under which the category of note is learned: its folded words."""
+    return " ".join(_WORD.findall(fold_text(normalize_text(note))))
