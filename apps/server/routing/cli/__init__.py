@@ -1,0 +1,1 @@
+"""Commands that run routing without Django or a database."""
