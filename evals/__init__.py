@@ -1,0 +1,1 @@
+"""Labelled sentences and the commands that score routing on them."""
