@@ -1,0 +1,28 @@
+import pytest
+from rest_framework.test import APIClient
+
+from accounts.models import AssistantKey
+from accounts.services import set_active_assistants
+from accounts.tests.clients import SignedInClient
+from accounts.tests.factories import UserFactory
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def other_user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def api_client(user):
+    set_active_assistants(user=user, assistant_keys=[AssistantKey.MONEY])
+    return SignedInClient(user)
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return APIClient()

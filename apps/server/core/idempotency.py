@@ -1,0 +1,73 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import Any, Concatenate, ParamSpec, TypeVar
+
+from django.db import IntegrityError, transaction
+from psycopg.errors import UniqueViolation
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from core.errors import NotFoundError
+from core.models import IdempotencyRecord
+from core.serializers import validate_body
+
+ViewT = TypeVar("ViewT")
+HandlerParameters = ParamSpec("HandlerParameters")
+
+
+class IdempotencyKeySerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+
+
+def idempotent(
+    handler: Callable[Concatenate[ViewT, Request, HandlerParameters], Response],
+) -> Callable[Concatenate[ViewT, Request, HandlerParameters], Response]:
+    """Runs a view method at most once per `id` in the request body, in one transaction.
+
+    A repeat returns the first response without calling the method, so limits, validation and
+    a later deletion do not affect it. If the method raises, nothing is stored and the same `id`
+    can be sent again. Another user's `id` is a 404.
+    """
+
+    @wraps(handler)
+    def run_handler_once(
+        view: ViewT,
+        request: Request,
+        /,
+        *args: HandlerParameters.args,
+        **kwargs: HandlerParameters.kwargs,
+    ) -> Response:
+        try:
+            return _get_or_create_response(request, lambda: handler(view, request, *args, **kwargs))
+        except IntegrityError as error:
+            # The id belongs to a row that another route created, so it has no record here.
+            if _is_primary_key_violation(error):
+                raise NotFoundError from error
+            raise
+
+    return run_handler_once
+
+
+def _get_or_create_response(request: Request, create_response: Callable[[], Response]) -> Response:
+    key = validate_body(IdempotencyKeySerializer, request)["id"]
+    with transaction.atomic():
+        # A concurrent request with the same key blocks on the unique index until this commits.
+        record, is_first_request = IdempotencyRecord.objects.get_or_create(
+            key=key, path=request.path, defaults={"user_id": request.user.pk}
+        )
+        if record.user_id != request.user.pk:
+            raise NotFoundError
+        if not is_first_request:
+            return Response(record.response_data, record.status_code)
+
+        response = create_response()
+        record.status_code = response.status_code
+        record.response_data = response.data
+        record.save(update_fields=["status_code", "response_data"])
+        return response
+
+
+def _is_primary_key_violation(error: IntegrityError) -> bool:
+    cause = error.__cause__
+    return isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).endswith("_pkey")

@@ -1,0 +1,68 @@
+import unicodedata
+from functools import cache
+from typing import Any, TypeVar
+from zoneinfo import available_timezones
+
+from django.db import models
+from rest_framework import serializers
+from rest_framework.request import Request
+
+from core.parsers import convert_keys_to_snake_case
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+
+# Android and Chromium report this legacy name, which recent tz database packages omit.
+TIME_ZONE_ALIASES = {"Asia/Saigon": "Asia/Ho_Chi_Minh"}
+
+
+class NfcCharField(serializers.CharField):
+    """Normalizes to NFC before validation: Vietnamese keyboards produce both NFC and NFD."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return unicodedata.normalize("NFC", super().to_internal_value(data))
+
+
+class TimeZoneField(serializers.CharField):
+    """An IANA time zone name."""
+
+    default_error_messages = {"invalid_time_zone": "value is not an IANA time zone name"}
+
+    def to_internal_value(self, data: Any) -> str:
+        name = super().to_internal_value(data)
+        name = TIME_ZONE_ALIASES.get(name, name)
+        if name not in _load_time_zone_names():
+            self.fail("invalid_time_zone")
+        return name
+
+
+class NfcModelSerializer(serializers.ModelSerializer[ModelT]):
+    """A ModelSerializer that maps the model's text columns to NfcCharField."""
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.CharField: NfcCharField,
+        models.TextField: NfcCharField,
+    }
+
+
+def validate_body(
+    serializer_class: type[serializers.BaseSerializer[Any]], request: Request
+) -> dict[str, Any]:
+    return _validate_data(serializer_class(data=request.data, context={"request": request}))
+
+
+def validate_query(
+    serializer_class: type[serializers.BaseSerializer[Any]], request: Request
+) -> dict[str, Any]:
+    data = convert_keys_to_snake_case(request.query_params.dict())
+    return _validate_data(serializer_class(data=data, context={"request": request}))
+
+
+def _validate_data(serializer: serializers.BaseSerializer[Any]) -> dict[str, Any]:
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+@cache
+def _load_time_zone_names() -> set[str]:
+    return available_timezones()
