@@ -18,6 +18,11 @@ interface ExpoModules {
   modules: { packageName: string }[];
 }
 
+const NATIVE_CODE_DIRECTORIES: Record<Platform, string[]> = {
+  android: ['android', 'platforms/android'],
+  ios: ['apple', 'ios', 'platforms/ios'],
+};
+
 const mobilePackage = JSON.parse(
   readFileSync(path.join(MOBILE_DIRECTORY, 'package.json'), 'utf8')
 ) as MobilePackage;
@@ -40,7 +45,7 @@ export async function checkAutolinking(platform: Platform): Promise<string[]> {
     runAutolinking<ExpoModules>('resolve', platform === 'ios' ? 'apple' : platform),
   ]);
   const hasNativeCode = (name: string) =>
-    [platform, `platforms/${platform}`].some(directory =>
+    NATIVE_CODE_DIRECTORIES[platform].some(directory =>
       existsSync(resolvePackageFile(name, directory))
     );
   const isLinked = (name: string) =>
