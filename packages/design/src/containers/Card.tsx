@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { Shadow } from 'react-native-shadow-2';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -38,7 +38,7 @@ export function Card({
 }: CardProps) {
   const theme = useTheme();
   const styles = useStyles();
-  const cardStyle = StyleSheet.flatten([
+  const cardStyle = StyleSheet.flatten<ViewStyle>([
     styles.card,
     styles[variant],
     tone && { backgroundColor: theme.tones[tone].surface },
