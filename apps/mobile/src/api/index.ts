@@ -1,0 +1,7 @@
+export * from './client';
+export * from './constraints';
+export * from './credentials';
+export * from './errorMessage';
+export * from './errors';
+export * from './readResponse';
+export type * from './types';

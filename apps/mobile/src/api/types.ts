@@ -1,0 +1,4 @@
+import type { components } from './schema';
+
+export type Schemas = components['schemas'];
+export type User = Schemas['User'];

@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './localDate';
+export * from './numbers';
+export * from './useToday';

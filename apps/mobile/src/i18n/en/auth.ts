@@ -1,0 +1,3 @@
+import type { auth as vi } from '../vi/auth';
+
+export const auth: typeof vi = {};

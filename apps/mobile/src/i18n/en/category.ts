@@ -1,0 +1,3 @@
+import type { category as vi } from '../vi/category';
+
+export const category: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { chat as vi } from '../vi/chat';
+
+export const chat: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { money as vi } from '../vi/money';
+
+export const money: typeof vi = {};

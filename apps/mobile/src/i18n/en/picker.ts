@@ -1,0 +1,3 @@
+import type { picker as vi } from '../vi/picker';
+
+export const picker: typeof vi = {};

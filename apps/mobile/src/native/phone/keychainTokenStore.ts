@@ -1,0 +1,32 @@
+import { File, Paths } from 'expo-file-system';
+import * as Keychain from 'react-native-keychain';
+
+import type { StoredTokens, TokenStore } from '../tokenStore';
+
+const service = 'app.xomnho.tokens';
+
+export function createKeychainTokenStore(): TokenStore {
+  // iOS keeps Keychain items after an uninstall and deletes files, so tokens without this file
+  // belong to an earlier installation.
+  const installationMarker = new File(Paths.document, 'installation-marker');
+
+  return {
+    async load() {
+      if (!installationMarker.exists) {
+        await Keychain.resetGenericPassword({ service });
+        installationMarker.create();
+      }
+      const item = await Keychain.getGenericPassword({ service });
+      return item ? (JSON.parse(item.password) as StoredTokens) : null;
+    },
+    async save(tokens) {
+      await Keychain.setGenericPassword(tokens.userId, JSON.stringify(tokens), {
+        accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        service,
+      });
+    },
+    async clear() {
+      await Keychain.resetGenericPassword({ service });
+    },
+  };
+}

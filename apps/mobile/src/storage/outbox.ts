@@ -1,0 +1,165 @@
+import { ApiError, isRetryableError } from '../api';
+import { Observable } from './observable';
+import type { OutboxContext, OutboxItem, OutboxOperation } from './outboxItem';
+import type { OutboxTable } from './outboxTable';
+
+const MAX_INTERNAL_ERROR_COUNT = 5;
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+interface OutboxOptions {
+  context: OutboxContext;
+  operations: OutboxOperation<unknown>[];
+  table: OutboxTable;
+}
+
+/** Sends durable writes one at a time, in order. A failed item does not block later items. */
+export class Outbox extends Observable {
+  private isClosed = false;
+  private isDraining = false;
+  private consecutiveFailureCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  private constructor(
+    private readonly options: OutboxOptions,
+    private items: OutboxItem[]
+  ) {
+    super();
+  }
+
+  static async open(options: OutboxOptions): Promise<Outbox> {
+    return new Outbox(options, await options.table.listItems());
+  }
+
+  readonly getItems = (): OutboxItem[] => this.items;
+
+  /** True from an attempt that must be repeated until the server next answers. */
+  readonly isWaiting = (): boolean => this.consecutiveFailureCount > 0;
+
+  /** Resolves with the item's id once the item is in SQLite. */
+  async enqueue<Payload>(operation: OutboxOperation<Payload>, payload: Payload): Promise<string> {
+    const item: OutboxItem = {
+      id: this.options.context.services.generateId(),
+      type: operation.type,
+      payload,
+      createdAt: new Date().toISOString(),
+      status: 'queued',
+      error: null,
+      internalErrorCount: 0,
+    };
+    await this.options.table.insertItem(item);
+    this.setItems([...this.items, item]);
+    void this.drain();
+    return item.id;
+  }
+
+  /**
+   * Enqueues for a form that stays open until the outcome is known. A refusal is thrown and
+   * leaves no item, because the form still holds the input.
+   */
+  async submit<Payload>(
+    operation: OutboxOperation<Payload>,
+    payload: Payload
+  ): Promise<'sent' | 'queued'> {
+    const item = await this.waitForAttempt(await this.enqueue(operation, payload));
+    if (!item) return 'sent';
+    if (item.status === 'queued') return 'queued';
+    await this.discard(item.id);
+    throw item.error
+      ? new ApiError(item.error.status, item.error)
+      : new Error(`Outbox operation ${item.type} failed before the server answered`);
+  }
+
+  async retry(id: string): Promise<void> {
+    await this.updateItem(id, { status: 'queued', error: null, internalErrorCount: 0 });
+    void this.drain();
+  }
+
+  async discard(id: string): Promise<void> {
+    await this.options.table.deleteItem(id);
+    this.setItems(this.items.filter(item => item.id !== id));
+  }
+
+  /** Sends the queued items now. Called at launch, on reconnect and on foreground. */
+  async drain(): Promise<void> {
+    if (this.isDraining) return;
+    this.isDraining = true;
+    clearTimeout(this.retryTimer);
+    try {
+      let item = this.findNextItem();
+      while (item && (await this.sendItem(item))) item = this.findNextItem();
+    } finally {
+      this.isDraining = false;
+    }
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private findNextItem(): OutboxItem | undefined {
+    return this.isClosed ? undefined : this.items.find(item => item.status === 'queued');
+  }
+
+  /** Returns false when the item stays queued. */
+  private async sendItem(item: OutboxItem): Promise<boolean> {
+    try {
+      const operation = this.options.operations.find(({ type }) => type === item.type);
+      if (!operation) throw new Error(`No outbox operation is registered for type ${item.type}`);
+      await operation.send(item.payload, this.options.context);
+    } catch (error) {
+      return this.recordFailure(item, error);
+    }
+    this.consecutiveFailureCount = 0;
+    await this.discard(item.id);
+    return true;
+  }
+
+  private async recordFailure(item: OutboxItem, error: unknown): Promise<boolean> {
+    const apiError = error instanceof ApiError ? error : null;
+    const internalErrorCount = item.internalErrorCount + (apiError?.status === 500 ? 1 : 0);
+    if (isRetryableError(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
+      this.scheduleRetry(apiError?.retryAfterSeconds ?? 0);
+      await this.updateItem(item.id, { internalErrorCount });
+      return false;
+    }
+    this.consecutiveFailureCount = 0;
+    await this.updateItem(item.id, {
+      status: 'failed',
+      error: apiError && { ...apiError.body, status: apiError.status },
+    });
+    return true;
+  }
+
+  private scheduleRetry(retryAfterSeconds: number): void {
+    const backoffMs = INITIAL_RETRY_DELAY_MS * 2 ** this.consecutiveFailureCount;
+    this.consecutiveFailureCount += 1;
+    if (this.isClosed) return;
+    const delayMs = Math.max(retryAfterSeconds * 1_000, Math.min(backoffMs, MAX_RETRY_DELAY_MS));
+    this.retryTimer = setTimeout(() => void this.drain(), delayMs);
+  }
+
+  /** Resolves when the item has been sent (undefined), has failed, or has to wait. */
+  private waitForAttempt(id: string): Promise<OutboxItem | undefined> {
+    return new Promise(resolve => {
+      const unsubscribe = this.subscribe(() => {
+        const item = this.items.find(candidate => candidate.id === id);
+        if (item?.status === 'queued' && !this.isWaiting()) return;
+        unsubscribe();
+        resolve(item);
+      });
+    });
+  }
+
+  private async updateItem(id: string, changes: Partial<OutboxItem>): Promise<void> {
+    const current = this.items.find(item => item.id === id);
+    if (current) await this.options.table.updateItem({ ...current, ...changes });
+    this.setItems(this.items.map(item => (item.id === id ? { ...item, ...changes } : item)));
+  }
+
+  private setItems(items: OutboxItem[]): void {
+    this.items = items;
+    this.notifyListeners();
+  }
+}
