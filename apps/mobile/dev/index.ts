@@ -1,0 +1,9 @@
+import { NativeModules } from 'react-native';
+
+import { createPhoneServices } from '../src/native/phone';
+import { registerApp } from '../src/registerApp';
+import { buildApiUrl } from './apiUrl';
+
+const sourceCode = NativeModules.SourceCode as { getConstants: () => { scriptURL: string } };
+
+registerApp(createPhoneServices(buildApiUrl(sourceCode.getConstants().scriptURL)));

@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '../src/registerApp';
+import { createPreviewServices } from './preview/services';
+import { loadFonts } from './preview/fonts';
+
+void loadFonts().then(() => registerApp(createPreviewServices()));

@@ -1,0 +1,2 @@
+export * from './LoadErrorState';
+export * from './OfflineBanner';
