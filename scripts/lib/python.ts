@@ -9,8 +9,7 @@ export const DEV_SETTINGS_ENVIRONMENT = { DJANGO_SETTINGS_MODULE: 'dev.settings'
 
 /** Returns the interpreter of the virtual environment that holds the server's packages. */
 export function findServerPython(): string {
-  const executable = process.platform === 'win32' ? 'Scripts/python.exe' : 'bin/python';
-  const inProjectPython = path.join(SERVER_DIRECTORY, '.venv', executable);
+  const inProjectPython = path.join(SERVER_DIRECTORY, '.venv/bin/python');
   if (existsSync(inProjectPython)) {
     return inProjectPython;
   }
