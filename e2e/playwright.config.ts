@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+
+import { PREVIEW_URL, USE_DEV_SERVER } from './support/addresses';
+import { buildLaunchOptions } from './support/chromium';
+import { buildWebServers } from './support/webServers';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: '../output/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  // Metro builds the development bundle during the first page load.
+  timeout: USE_DEV_SERVER ? 180_000 : 60_000,
+  expect: { timeout: 10_000 },
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    launchOptions: buildLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'vi-VN',
+    timezoneId: 'Asia/Ho_Chi_Minh',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: USE_DEV_SERVER ? undefined : buildWebServers(),
+});
