@@ -216,7 +216,6 @@ components:
       - en
     PatchedUserRequest:
       type: object
-      description: A ModelSerializer that maps the model's text columns to NfcCharField.
       properties:
         displayName:
           type: string
@@ -274,7 +273,6 @@ components:
       - refreshToken
     User:
       type: object
-      description: A ModelSerializer that maps the model's text columns to NfcCharField.
       properties:
         id:
           type: string

@@ -8,7 +8,7 @@ from accounts.codes import CODE_LIFETIME
 
 SIGN_IN_MAIL_TEXTS = {
     "vi": {
-        "subject": "{code} là mã đăng nhập Xóm Nhỏ của bạn",
+        "subject": "{code} là mã đăng nhập Xóm Nhỏ",
         "heading": "Mời bạn vào xóm",
         "instruction": "Nhập mã này trong ứng dụng để đăng nhập:",
         "validity": "Mã dùng được một lần, trong {minutes} phút. Bạn đừng đưa mã cho ai nhé.",

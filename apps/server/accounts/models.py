@@ -39,7 +39,7 @@ class User(AbstractBaseUser):
 
     # Sign-in is by one-time code, so these inherited columns are removed.
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     USERNAME_FIELD = "email"
 

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
@@ -57,4 +57,5 @@ def _find_session(refresh_token: str) -> Session | None:
 
 
 def _compute_session_expiry() -> datetime:
-    return timezone.now() + RefreshToken.lifetime
+    lifetime: timedelta = RefreshToken.lifetime
+    return timezone.now() + lifetime

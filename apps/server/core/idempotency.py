@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from functools import wraps
-from typing import Any, Concatenate, ParamSpec, TypeVar
+from typing import Any, TypeVar, cast
+from uuid import UUID
 
 from django.db import IntegrityError, transaction
 from psycopg.errors import UniqueViolation
@@ -12,17 +13,14 @@ from core.errors import NotFoundError
 from core.models import IdempotencyRecord
 from core.serializers import validate_body
 
-ViewT = TypeVar("ViewT")
-HandlerParameters = ParamSpec("HandlerParameters")
+HandlerT = TypeVar("HandlerT", bound=Callable[..., Response])
 
 
 class IdempotencyKeySerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
 
 
-def idempotent(
-    handler: Callable[Concatenate[ViewT, Request, HandlerParameters], Response],
-) -> Callable[Concatenate[ViewT, Request, HandlerParameters], Response]:
+def idempotent(handler: HandlerT) -> HandlerT:
     """Runs a view method at most once per `id` in the request body, in one transaction.
 
     A repeat returns the first response without calling the method, so limits, validation and
@@ -31,13 +29,7 @@ def idempotent(
     """
 
     @wraps(handler)
-    def run_handler_once(
-        view: ViewT,
-        request: Request,
-        /,
-        *args: HandlerParameters.args,
-        **kwargs: HandlerParameters.kwargs,
-    ) -> Response:
+    def run_handler_once(view: object, request: Request, *args: Any, **kwargs: Any) -> Response:
         try:
             return _get_or_create_response(request, lambda: handler(view, request, *args, **kwargs))
         except IntegrityError as error:
@@ -46,17 +38,18 @@ def idempotent(
                 raise NotFoundError from error
             raise
 
-    return run_handler_once
+    return cast(HandlerT, run_handler_once)
 
 
 def _get_or_create_response(request: Request, create_response: Callable[[], Response]) -> Response:
     key = validate_body(IdempotencyKeySerializer, request)["id"]
+    user_id = cast(UUID, request.user.pk)
     with transaction.atomic():
         # A concurrent request with the same key blocks on the unique index until this commits.
         record, is_first_request = IdempotencyRecord.objects.get_or_create(
-            key=key, path=request.path, defaults={"user_id": request.user.pk}
+            key=key, path=request.path, defaults={"user_id": user_id}
         )
-        if record.user_id != request.user.pk:
+        if record.user_id != user_id:
             raise NotFoundError
         if not is_first_request:
             return Response(record.response_data, record.status_code)

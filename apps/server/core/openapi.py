@@ -7,7 +7,6 @@ from typing import Any
 from django.conf import settings
 from django.db.models import Choices
 from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.plumbing import force_instance
 from rest_framework.fields import empty
 from rest_framework.serializers import ModelSerializer
 
@@ -32,7 +31,7 @@ class ApiSchema(AutoSchema):
     def _map_basic_serializer(self, serializer: Any, direction: Any) -> Schema:
         schema: Schema = super()._map_basic_serializer(serializer, direction)  # type: ignore[no-untyped-call]
         if direction == "response" and "properties" in schema:
-            serializer = force_instance(serializer)
+            serializer = serializer() if isinstance(serializer, type) else serializer
             schema["required"] = sorted(
                 name for name in schema["properties"] if _is_always_rendered(serializer, name)
             )

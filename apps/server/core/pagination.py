@@ -31,7 +31,7 @@ class KeysetPagination(BasePagination):
     next_cursor: str | None = None
 
     def paginate_queryset(
-        self, queryset: QuerySet[Any, Any], request: Request, view: APIView | None = None
+        self, queryset: Any, request: Request, view: APIView | None = None
     ) -> list[Any]:
         query = validate_query(PageQuerySerializer, request)
         page_size = query.get("limit", self.page_size)

@@ -36,9 +36,11 @@ class RateLimit:
     def consume(self, subject: object) -> None:
         """Counts one request by `subject`, and raises `error_class` if it exceeds the limit."""
         now = timezone.now()
-        parameters = {"key": self._build_key(subject), "now": now, "expires_at": now + self.window}
+        key = self._build_key(subject)
         with connection.cursor() as cursor:
-            cursor.execute(INCREMENT_COUNTER_SQL, parameters)
+            cursor.execute(
+                INCREMENT_COUNTER_SQL, {"key": key, "now": now, "expires_at": now + self.window}
+            )
             request_count, expires_at = cursor.fetchone()
         if request_count > self.limit:
             retry_after_seconds = math.ceil((expires_at - now).total_seconds())

@@ -36,8 +36,6 @@ class TimeZoneField(serializers.CharField):
 
 
 class NfcModelSerializer(serializers.ModelSerializer[ModelT]):
-    """A ModelSerializer that maps the model's text columns to NfcCharField."""
-
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.CharField: NfcCharField,

@@ -35,7 +35,9 @@ class UnknownPathView(APIView):
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:
-    return UnknownPathView.as_view()(request).render()
+    response: Response = UnknownPathView.as_view()(request)
+    response.render()
+    return response
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:

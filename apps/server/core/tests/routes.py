@@ -1,0 +1,1 @@
+PUBLIC_OPERATIONS = ["GET /health"]

@@ -1,0 +1,52 @@
+import os
+import secrets
+
+from tests.processes import run_manage
+
+PRODUCTION_ENVIRONMENT = {
+    "SECRET_KEY": secrets.token_urlsafe(50),
+    "ALLOWED_HOSTS": "api.example.com",
+    "DATABASE_URL": os.environ["DATABASE_URL"],
+    "EMAIL_HOST": "smtp.example.com",
+    "DEFAULT_FROM_EMAIL": "hello@example.com",
+    "OPERATOR_NAME": "Example",
+    "OPERATOR_EMAIL": "hello@example.com",
+}
+INSPECT_SIGN_IN_SCRIPT = """
+import sys
+from django.conf import settings
+from django.utils.module_loading import import_string
+import config.asgi, config.urls
+
+generate_code = import_string(settings.SIGN_IN_CODE_GENERATOR)
+print("random codes:", len({generate_code("lan@example.test") for _ in range(5)}) > 1)
+print("dev imported:", "dev" in sys.modules)
+"""
+
+
+def test_deploy_check_reports_no_warning():
+    result = run_manage(
+        "check", "--deploy", "--fail-level=WARNING", environment=PRODUCTION_ENVIRONMENT
+    )
+
+    assert (result.returncode, result.stderr) == (0, "")
+
+
+def test_server_does_not_start_without_secret_key():
+    environment = {**PRODUCTION_ENVIRONMENT}
+    del environment["SECRET_KEY"]
+
+    result = run_manage("check", environment=environment)
+
+    assert result.returncode == 1
+    assert "Set the SECRET_KEY environment variable" in result.stderr
+
+
+def test_test_logins_are_unreachable_even_when_the_environment_names_them():
+    environment = {**PRODUCTION_ENVIRONMENT, "SIGN_IN_CODE_GENERATOR": "dev.logins.generate_code"}
+
+    result = run_manage(
+        "shell", "--no-imports", "--command", INSPECT_SIGN_IN_SCRIPT, environment=environment
+    )
+
+    assert result.stdout.splitlines() == ["random codes: True", "dev imported: False"]
