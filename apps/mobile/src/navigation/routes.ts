@@ -8,7 +8,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   signIn: undefined;
-  signInCode: { email: string };
+  signInCode: { email: string; resendTime: number };
   onboarding: undefined;
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   assistantPicker: undefined;

@@ -1,6 +1,7 @@
 export * from './connectivity';
 export * from './contexts';
 export type * from './feature';
+export * from './legalPages';
 export type { Session } from './openSession';
 export * from './outboxHooks';
 export * from './preferences';

@@ -1,1 +1,21 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Sáu người bạn nhỏ, lo giúp việc mỗi ngày.',
+  switchLanguage: 'English',
+  emailLabel: 'Email của bạn',
+  emailPlaceholder: 'ten@vidu.com',
+  emailHint: 'Xóm sẽ gửi mã 6 số, không cần mật khẩu.',
+  emailInvalid: 'Email chưa đúng định dạng, bạn xem lại nhé.',
+  sendCode: 'Gửi mã đăng nhập',
+  offlineMessage: 'Cần có mạng để đăng nhập. Bạn thử lại nhé.',
+  consent:
+    'Khi tiếp tục, bạn đồng ý với <terms>Điều khoản</terms>\nvà <privacy>Chính sách riêng tư</privacy> của Xóm Nhỏ.',
+  codeTitle: 'Bạn có thư nè!',
+  codeRetryTitle: 'Mình thử lại nhé',
+  codeInstruction: 'Nhập mã 6 số vừa gửi tới',
+  codeLabel: 'Mã đăng nhập 6 số',
+  codeHint: 'Mã dùng được trong 10 phút.',
+  codeChecking: 'Đang kiểm tra mã…',
+  resend: 'Gửi lại mã',
+  resendIn: 'Gửi lại sau {{time}}',
+  resent: 'Đã gửi mã mới',
+};

@@ -1,1 +1,18 @@
-export const settings = {};
+export const settings = {
+  title: 'Cài đặt',
+  displayName: 'Tên hiển thị',
+  editDisplayName: 'Sửa tên hiển thị',
+  noDisplayName: 'Thêm tên của bạn',
+  assistants: 'Trợ lý đang bật',
+  language: 'Ngôn ngữ',
+  languages: { vi: 'Tiếng Việt', en: 'English' },
+  theme: 'Giao diện',
+  themes: { system: 'Theo máy', light: 'Sáng', dark: 'Tối' },
+  signOut: 'Đăng xuất',
+  signOutTitle: 'Đăng xuất nhé?',
+  signOutMessage: 'Sổ sách của bạn vẫn ở trong tài khoản, chờ bạn quay lại.',
+  signOutUnsent_one: 'Còn {{count}} mục chưa gửi được. Đăng xuất bây giờ thì mục này sẽ mất.',
+  signOutUnsent_other: 'Còn {{count}} mục chưa gửi được. Đăng xuất bây giờ thì các mục này sẽ mất.',
+  staySignedIn: 'Ở lại',
+  version: 'Xóm Nhỏ {{version}}',
+};

@@ -1,0 +1,3 @@
+export * from './components/AssistantGrid';
+export * from './selection';
+export * from './useSetAssistants';

@@ -1,0 +1,3 @@
+export * from './components/PreferenceRows';
+export * from './components/ProfileRow';
+export * from './components/SignOutRow';

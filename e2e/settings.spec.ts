@@ -1,0 +1,25 @@
+import { expect, openTab, signIn, test } from './support';
+
+test('a change of language applies at once and after a relaunch', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'settings');
+
+  await page.getByRole('button', { name: 'Ngôn ngữ' }).click();
+  await page.getByRole('radio', { name: 'English' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByTestId('tab-settings')).toHaveText('Settings');
+});
+
+test('a user who signed out stays signed out after a relaunch', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'settings');
+
+  await page.getByRole('button', { name: 'Đăng xuất' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Đăng xuất' }).last().click();
+
+  await expect(page.getByLabel('Email của bạn')).toBeVisible();
+  await page.reload();
+  await expect(page.getByLabel('Email của bạn')).toBeVisible();
+});
