@@ -19,6 +19,10 @@ class Problem(StrEnum):
     INVALID_DATE = "invalid_date"
     OWN_ACCOUNT_TRANSFER = "own_account_transfer"
     TOO_MANY_ITEMS = "too_many_items"
+    MISSING_COUNTERPARTY = "missing_counterparty"
+    MISSING_CATEGORY = "missing_category"
+    MISSING_MEMBER_COUNT = "missing_member_count"
+    MISSING_DATE = "missing_date"
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,177 @@
+"""Decides which numerals of a sentence are amounts of money."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from routing.numerals import Numeral, parse_numeral
+from routing.sentence import Sentence
+from routing.tokens import TokenKind
+
+MAXIMUM_AMOUNT = 10**12
+_YEARS = range(1950, 2100)
+_MINIMUM_IDENTIFIER_LENGTH = 8
+
+
+class Notation(Enum):
+    # "45k", "45.000", "45000đ"
+    EXPLICIT = auto()
+    # "2 củ", "5 lít": the scale word can also measure goods.
+    SLANG = auto()
+    # "phở 45": only the position marks the number as a price.
+    BARE = auto()
+
+
+@dataclass(frozen=True)
+class Amount:
+    # In đồng, or in the foreign currency when is_foreign is true.
+    value: int
+    start: int
+    end: int
+    notation: Notation
+    is_foreign: bool = False
+
+
+def find_numerals(sentence: Sentence, excluded_indexes: Collection[int] = ()) -> list[Numeral]:
+    numerals = []
+    index = 0
+    while index < len(sentence.tokens):
+        numeral = None if index in excluded_indexes else parse_numeral(sentence, index)
+        if numeral is not None:
+            numerals.append(numeral)
+        index = numeral.end if numeral else index + 1
+    return numerals
+
+
+def find_amounts(sentence: Sentence, numerals: Sequence[Numeral]) -> list[Amount]:
+    """Return the numerals that are prices rather than counts, sizes, names or times."""
+    candidates = [amount for numeral in numerals if (amount := _read_amount(sentence, numeral))]
+    amounts: list[Amount] = []
+    for index, amount in enumerate(candidates):
+        previous = amounts[-1] if amounts else None
+        following = candidates[index + 1] if index + 1 < len(candidates) else None
+        if amount.notation is Notation.SLANG and _measures_goods(sentence, amount, following):
+            continue
+        if amount.notation is Notation.BARE and not _is_price(
+            sentence, amount, previous, following
+        ):
+            continue
+        amounts.append(amount)
+    return amounts
+
+
+def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
+    start, end, value = numeral.start, numeral.end, round(numeral.value)
+    if foreign_end := sentence.match("foreign_currency", end):
+        return Amount(value, start, foreign_end, Notation.EXPLICIT, is_foreign=True)
+    if (foreign_start := sentence.match_before("foreign_currency_prefix", start)) is not None:
+        return Amount(value, foreign_start, end, Notation.EXPLICIT, is_foreign=True)
+    if dong_end := sentence.match("dong", end):
+        return Amount(value, start, dong_end, Notation.EXPLICIT)
+    if (dong_start := sentence.match_before("dong_prefix", start)) is not None:
+        return Amount(value, dong_start, end, Notation.EXPLICIT)
+    if sentence.is_at("not_money_unit", end) or sentence.is_at("product_number", start):
+        return None
+    if numeral.scale_index is not None:
+        is_slang = sentence.is_at("slang_scale", numeral.scale_index)
+        return Amount(value, start, end, Notation.SLANG if is_slang else Notation.EXPLICIT)
+    if _is_count_or_name(sentence, numeral):
+        return None
+    if numeral.value < 1000:
+        return Amount(round(numeral.value * 1000), start, end, Notation.BARE)
+    is_round = value % 500 == 0 or not sentence[start].text.isdigit()
+    return Amount(value, start, end, Notation.EXPLICIT if is_round else Notation.BARE)
+
+
+def _is_count_or_name(sentence: Sentence, numeral: Numeral) -> bool:
+    start, end = numeral.start, numeral.end
+    token = sentence[start]
+    if sentence.is_word(end) and sentence[end].is_attached and not sentence.is_at("times", end):
+        return True
+    if token.kind is TokenKind.WORD and numeral.value < 10:
+        return True
+    if token.text.isdigit() and _is_identifier(token.text):
+        return True
+    if numeral.value >= 10_000 and numeral.value % 100 == 0:
+        return False
+    if token.is_attached and (sentence.is_word(start - 1) or sentence[start - 1].text in "*#/"):
+        return True
+    is_labelled = sentence.is_before("number_label", start) or (
+        sentence.is_before("month", start) and numeral.value <= 13
+    )
+    return is_labelled or sentence.is_at("measure", end)
+
+
+def _is_identifier(digits: str) -> bool:
+    if len(digits) > 1 and digits.startswith("0"):
+        return True
+    if len(digits) >= _MINIMUM_IDENTIFIER_LENGTH:
+        return not digits.endswith("00")
+    return int(digits) in _YEARS and int(digits) != 2000
+
+
+def _is_priced_by(sentence: Sentence, amount: Amount, following: Amount | None) -> bool:
+    """Return whether following is the price of what amount counts: "2 lít, hết 50k"."""
+    if following is None or sentence.is_before("price_verb", amount.start):
+        return False
+    gap = range(amount.end, following.start)
+    return all(sentence.is_at("price_link", index) or not sentence.is_word(index) for index in gap)
+
+
+def _is_in_same_clause(sentence: Sentence, amount: Amount, following: Amount | None) -> bool:
+    return following is not None and not any(
+        sentence.is_punctuation(index) or sentence.is_at("item_connector", index)
+        for index in range(amount.end, following.start)
+    )
+
+
+def _precedes_noun(sentence: Sentence, amount: Amount) -> bool:
+    return sentence.is_word(amount.end) and not any(
+        sentence.is_at(cue, amount.end) for cue in ("after_amount", "trailing_filler", "times")
+    )
+
+
+def _measures_goods(sentence: Sentence, amount: Amount, following: Amount | None) -> bool:
+    if sentence.is_at("measured_goods", amount.end) or _is_priced_by(sentence, amount, following):
+        return True
+    if sentence.is_before("price_verb", amount.start):
+        return False
+    if sentence.is_before("per_unit_prefix", amount.start + 1):
+        return True
+    if sentence.is_before("measured_goods", amount.start) and following is not None:
+        return True
+    opens_description = sentence.is_before("counting_verb", amount.start) or (
+        sentence.is_punctuation(amount.start - 1)
+    )
+    if _precedes_noun(sentence, amount):
+        return opens_description or _is_in_same_clause(sentence, amount, following)
+    # "25k một chai"
+    is_one = sentence.is_at("one", amount.start) and amount.end == amount.start + 2
+    return is_one and (
+        sentence.is_before("abbreviated_scale", amount.start)
+        or sentence.is_before("standalone_scale", amount.start)
+    )
+
+
+def _is_price(
+    sentence: Sentence, amount: Amount, previous: Amount | None, following: Amount | None
+) -> bool:
+    if amount.value == 0 or _is_priced_by(sentence, amount, following):
+        return False
+    if sentence.is_before("times", amount.start) or sentence.is_at("times", amount.end):
+        return amount.value >= 10_000 and (previous is None or previous.end + 1 != amount.start)
+    if sentence.is_before("price_verb", amount.start) or sentence.is_at("correction", amount.end):
+        return amount.value >= 10_000 or not _precedes_noun(sentence, amount)
+    is_in_list = _is_in_same_clause(sentence, amount, following)
+    if following is not None and is_in_list and following.notation is not Notation.BARE:
+        return sentence.contains("discount", range(amount.end, following.start))
+    if previous is not None and previous.notation is not Notation.BARE:
+        is_comment = _is_in_same_clause(sentence, previous, amount) and amount.value < 10_000
+        if is_comment or previous.end == amount.start or _precedes_noun(sentence, amount):
+            return False
+    if not _precedes_noun(sentence, amount):
+        return True
+    if sentence.is_before("counting_verb", amount.start) or not sentence.is_word(amount.start - 1):
+        return amount.value >= 25_000 and following is None
+    is_between_prices = previous is not None and is_in_list
+    return amount.value >= 10_000 or is_between_prices

@@ -1,0 +1,259 @@
+"""Finds the days that a sentence about money names. An incomplete date resolves to the past."""
+
+import calendar
+import re
+from collections.abc import Callable, Iterable
+from dataclasses import dataclass
+from datetime import date, timedelta
+from fractions import Fraction
+
+from routing.numerals import Numeral, match_scale, match_value, parse_small_number
+from routing.sentence import Sentence
+from routing.tokens import TokenKind
+
+_DAY_OFFSET_CUES = {"three_days_ago": -3, "two_days_ago": -2, "yesterday": -1, "today": 0}
+_WEEK_OFFSET_CUES = {"two_weeks_ago": -2, "last_week": -1, "this_week": 0, "next_week": 1}
+_WEEKDAY_CUES = {f"weekday_{index}": index for index in range(7)}
+_ENGLISH_MONTH_CUES = {f"english_month_{month}": month for month in range(1, 13)}
+_HOLIDAY_CUES = {"new_year": (1, 1), "christmas_eve": (24, 12), "christmas": (25, 12)}
+_YEARS = range(2000, 2101)
+# 29 February recurs within this many years.
+_LEAP_CYCLE_YEARS = 8
+
+
+@dataclass(frozen=True)
+class DateMention:
+    # None when the words name a day that does not exist, such as 31/2.
+    day: date | None
+    start: int
+    end: int
+
+
+def find_dates(sentence: Sentence, today: date) -> list[DateMention]:
+    mentions = []
+    index = 0
+    while index < len(sentence.tokens):
+        mention = next(filter(None, (parse(sentence, index, today) for parse in _PARSERS)), None)
+        if mention is not None and not _dates_something_else(sentence, mention, today):
+            mentions.append(mention)
+        index = mention.end if mention else index + 1
+    return mentions
+
+
+def list_date_indexes(mentions: Iterable[DateMention]) -> set[int]:
+    return {index for mention in mentions for index in range(mention.start, mention.end)}
+
+
+def _dates_something_else(sentence: Sentence, mention: DateMention, today: date) -> bool:
+    """Return whether the date is a deadline or an occasion, as in "quà 20/11"."""
+    if sentence.is_before("before_occasion", mention.start):
+        return True
+    is_long_ago = mention.day is not None and (today - mention.day).days > 180
+    return is_long_ago and sentence.contains(
+        "booking", range(max(mention.start - 12, 0), mention.start)
+    )
+
+
+def _build_date(year: int, month: int, day: int) -> date | None:
+    try:
+        return date(year, month, day) if year in _YEARS else None
+    except ValueError:
+        return None
+
+
+def _resolve_date(day: int, month: int, year: int | None, today: date) -> date | None:
+    if year is not None:
+        return _build_date(year + 2000 if year < 100 else year, month, day)
+    candidates = (_build_date(today.year - age, month, day) for age in range(_LEAP_CYCLE_YEARS + 1))
+    return next((candidate for candidate in candidates if candidate and candidate <= today), None)
+
+
+def _subtract_months(today: date, month_count: int) -> date:
+    year, month_index = divmod(today.year * 12 + today.month - 1 - month_count, 12)
+    last_day = calendar.monthrange(year, month_index + 1)[1]
+    return date(year, month_index + 1, min(today.day, last_day))
+
+
+def _parse_calendar_number(sentence: Sentence, start: int) -> Numeral | None:
+    """Parse a day or month number, but not the start of an amount such as "5 triệu"."""
+    number = parse_small_number(sentence, start)
+    if number is None or match_scale(sentence, number.end):
+        return None
+    is_amount = sentence.is_at("hundred", number.end) or sentence.is_at("tens", number.end)
+    return None if is_amount else number
+
+
+def _parse_year(sentence: Sentence, index: int, today: date) -> tuple[int | None, int]:
+    if end := sentence.match("last_year", index):
+        return today.year - 1, end
+    if end := sentence.match("this_year", index):
+        return today.year, end
+    year_index = sentence.skip("year_prefix", index)
+    text = sentence[year_index].text
+    if re.fullmatch("20[1-9][0-9]", text) and not match_scale(sentence, year_index + 1):
+        return int(text), year_index + 1
+    return None, index
+
+
+def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    for cue, offset in _DAY_OFFSET_CUES.items():
+        if end := sentence.match(cue, start):
+            return DateMention(today + timedelta(days=offset), start, end)
+    # "qua" and "nay" name a day only when they open a clause: "qua MoMo" means "through MoMo".
+    if sentence.is_punctuation(start - 1) or sentence.is_before("item_connector", start):
+        if sentence.is_at("short_yesterday", start):
+            return DateMention(today - timedelta(days=1), start, start + 1)
+        if sentence.is_at("short_today", start):
+            return DateMention(today, start, start + 1)
+    return None
+
+
+def _parse_numeric_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    index = sentence.skip("day_prefix", start)
+    token = sentence[index]
+    text, end = token.text, index + 1
+    if token.kind is TokenKind.NUMBER and index > start:
+        # "ngày 5-1" and "ngày 5.1"
+        if sentence[end].text == "-" and sentence[end + 1].is_attached:
+            text, end = f"{text}-{sentence[end + 1].text}", end + 2
+        if not re.fullmatch("[0-9]{1,2}[-.][0-9]{1,2}", text) or match_scale(sentence, end):
+            return None
+    elif token.kind is not TokenKind.DATE or sentence.is_at("not_a_date", index):
+        return None
+    parts = [int(part) for part in re.split("[-./]", text)]
+    if len(parts) == 2 and index == start:
+        is_fraction = parts[0] < parts[1] <= 4 and sentence.is_at("fraction_measure", end)
+        if is_fraction or parts[1] > 31 or sentence.is_before("number_label", index):
+            return None
+    if sentence.is_before("month", index):
+        return None
+    day, month, *year = reversed(parts) if parts[0] > 1000 else parts
+    return DateMention(_resolve_date(day, month, year[0] if year else None, today), start, end)
+
+
+def _parse_day_of_month(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    """Parse "ngày 2 tháng 1", "2 tháng 1", "ngày 20 tháng trước" and "mùng 5"."""
+    index = sentence.skip("day_prefix", start)
+    number = _parse_calendar_number(sentence, index)
+    if number is None or not 1 <= number.value <= 31:
+        return None
+    day, has_prefix = int(number.value), index > start
+    if sentence.is_at("month", number.end) and (has_prefix or sentence.is_punctuation(start - 1)):
+        month = _parse_month_number(sentence, number.end + 1)
+        if month is not None:
+            year, end = _parse_year(sentence, month.end, today)
+            return DateMention(_resolve_date(day, int(month.value), year, today), start, end)
+    if not has_prefix or sentence.is_before("before_duration", start):
+        return None
+    if sentence[start - 1].kind is TokenKind.NUMBER and len(sentence[start - 1].text) == 1:
+        return None
+    previous_month = _subtract_months(today, 1)
+    if end := sentence.match("last_month", number.end):
+        return DateMention(_build_date(previous_month.year, previous_month.month, day), start, end)
+    if end := sentence.match("this_month", number.end):
+        return DateMention(_build_date(today.year, today.month, day), start, end)
+    if sentence.is_at("measure", number.end) or sentence[number.end].text == "%":
+        return None
+    month_date = today if day <= today.day else previous_month
+    end = sentence.skip("ordinal_suffix", number.end)
+    return DateMention(_build_date(month_date.year, month_date.month, day), start, end)
+
+
+def _parse_month_number(sentence: Sentence, start: int) -> Numeral | None:
+    for cue, month in (("first_month", 1), ("final_4", 4)):
+        if sentence.is_at(cue, start):
+            return Numeral(Fraction(month), start, start + 1)
+    return _parse_calendar_number(sentence, start)
+
+
+def _parse_english_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    """Parse "13 Jan 2027", "the 5th of January" and "Jan 5"."""
+    index = sentence.skip("day_prefix", start)
+    if month := match_value(sentence, index, _ENGLISH_MONTH_CUES):
+        day = _parse_calendar_number(sentence, index + 1)
+        end = sentence.skip("ordinal_suffix", index + 2)
+    else:
+        day = parse_small_number(sentence, index)
+        month_index = sentence.skip("ordinal_suffix", index + 1)
+        month, end = match_value(sentence, month_index, _ENGLISH_MONTH_CUES), month_index + 1
+    if day is None or month is None or day.value > 31 or sentence.is_word(day.start):
+        return None
+    year, end = _parse_year(sentence, end, today)
+    return DateMention(_resolve_date(int(day.value), month, year, today), start, end)
+
+
+def _match_cue(sentence: Sentence, start: int, values: dict[str, int]) -> tuple[int, int] | None:
+    """Return the value and the end of the first cue of values that matches at start."""
+    matches = ((value, sentence.match(cue, start)) for cue, value in values.items())
+    return next(((value, end) for value, end in matches if end), None)
+
+
+def _parse_weekday(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    leading_week = _match_cue(sentence, start, _WEEK_OFFSET_CUES)
+    index = sentence.skip("weekday_prefix", leading_week[1] if leading_week else start)
+    weekday_match = _match_cue(sentence, index, _WEEKDAY_CUES)
+    if weekday_match is None or sentence.is_before("before_ordinal", index):
+        return None
+    weekday, end = weekday_match
+    if parse_small_number(sentence, end - 1) and not _parse_calendar_number(sentence, end - 1):
+        return None
+    trailing_week = _match_cue(sentence, end, _WEEK_OFFSET_CUES)
+    if week := leading_week or trailing_week:
+        day = today + timedelta(weeks=week[0], days=weekday - today.weekday())
+        return DateMention(day, start, trailing_week[1] if trailing_week else end)
+    age = (today.weekday() - weekday) % 7
+    recent_end = sentence.match("most_recent", end)
+    if age == 0 and (recent_end or sentence.is_before("english_last", index)):
+        age = 7
+    return DateMention(today - timedelta(days=age), start, recent_end or end)
+
+
+def _parse_elapsed_time(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    """Parse "3 ngày trước", "cách đây 2 tuần" and "two days ago"."""
+    index = sentence.skip("ago_prefix", start)
+    number = parse_small_number(sentence, index)
+    if number is None:
+        return None
+    end = sentence.match("ago_suffix", number.end + 1)
+    if end is None and index == start:
+        return None
+    count, end = int(number.value), end or number.end + 1
+    if sentence.is_at("day_unit", number.end):
+        return DateMention(today - timedelta(days=count), start, end)
+    if sentence.is_at("week_unit", number.end):
+        return DateMention(today - timedelta(weeks=count), start, end)
+    is_billing_period = index == start and not sentence.is_punctuation(start - 1)
+    if sentence.is_at("month", number.end) and not is_billing_period:
+        return DateMention(_subtract_months(today, count), start, end)
+    return None
+
+
+def _parse_period(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    """Parse a week, month or holiday. Inside a clause, "tháng trước" is a bill's period."""
+    for cue, (day, month) in _HOLIDAY_CUES.items():
+        if end := sentence.match(cue, start):
+            return DateMention(_resolve_date(day, month, None, today), start, end)
+    if end := sentence.match("last_weekend", start):
+        return DateMention(today - timedelta(days=today.weekday() + 1), start, end)
+    if not sentence.is_punctuation(start - 1) and not sentence.is_at("english_last", start):
+        return None
+    if end := sentence.match("last_week", start):
+        return DateMention(today - timedelta(weeks=1), start, end)
+    if end := sentence.match("end_of_last_month", start):
+        return DateMention(today - timedelta(days=today.day), start, end)
+    if end := sentence.match("last_month", start):
+        return DateMention(_subtract_months(today, 1), start, end)
+    if end := sentence.match("start_of_month", start):
+        return DateMention(today.replace(day=1), start, end)
+    return None
+
+
+_PARSERS: tuple[Callable[[Sentence, int, date], DateMention | None], ...] = (
+    _parse_elapsed_time,
+    _parse_relative_day,
+    _parse_numeric_date,
+    _parse_english_date,
+    _parse_weekday,
+    _parse_day_of_month,
+    _parse_period,
+)

@@ -1,0 +1,73 @@
+"""Weighs the classifier's probabilities by what the money grammar found in the sentence."""
+
+from collections.abc import Sequence
+
+from routing.context import Problem
+from routing.money.categories import find_category
+from routing.money.transactions import Extraction
+from routing.sentence import Sentence
+from routing.skills import Skill
+
+# Likelihood ratios for money.record, chosen on the development sentences.
+_NOTIFICATION_RATIO = 200.0
+_EXPLICIT_PRICE_RATIO = 30.0
+_BARE_PRICE_RATIO = 6.0
+_COMPETING_CUE_RATIO = 0.1
+_NO_AMOUNT_RATIO = 0.3
+# Keeps a ratio effective when the classifier gives money.record almost nothing.
+_MINIMUM_PRIOR = 0.01
+
+_COMPETING_CUES = {
+    "debt": Skill.MONEY_DEBT,
+    "budget": Skill.MONEY_BUDGET,
+    "split": Skill.MONEY_SPLIT,
+    "reminder": Skill.REMINDER_CREATE,
+    "journal": Skill.JOURNAL_APPEND,
+}
+
+
+def weigh_skills(
+    predictions: Sequence[tuple[Skill, float]], sentence: Sentence, extraction: Extraction
+) -> list[tuple[Skill, float]]:
+    """Return the skills with their combined probabilities, most likely first."""
+    weights = dict.fromkeys(Skill, 0.0) | dict(predictions)
+    if extraction.is_unpaid or _is_lone_amount(extraction):
+        _move_weight(weights, Skill.MONEY_RECORD, Skill.UNKNOWN)
+    elif extraction.problem is Problem.MISSING_AMOUNT:
+        if _is_meal(sentence):
+            _move_weight(weights, Skill.MONEY_RECORD, Skill.NUTRITION_RECORD)
+        weights[Skill.MONEY_RECORD] *= _NO_AMOUNT_RATIO
+    else:
+        ratio = _compute_record_ratio(sentence, extraction)
+        if ratio > 1:
+            weights[Skill.MONEY_RECORD] = max(weights[Skill.MONEY_RECORD], _MINIMUM_PRIOR)
+        weights[Skill.MONEY_RECORD] *= ratio
+    total = sum(weights.values()) or 1.0
+    weighted = [(skill, weight / total) for skill, weight in weights.items()]
+    return sorted(weighted, key=lambda pair: pair[1], reverse=True)
+
+
+def _move_weight(weights: dict[Skill, float], source: Skill, target: Skill) -> None:
+    weights[target] += weights[source]
+    weights[source] = 0.0
+
+
+def _is_lone_amount(extraction: Extraction) -> bool:
+    has_note = any(record.note for record in extraction.records)
+    return bool(extraction.records) and not has_note and not extraction.is_described
+
+
+def _is_meal(sentence: Sentence) -> bool:
+    """Return whether a sentence without a price names food and no payment."""
+    is_food = find_category(sentence, [sentence.span]) == "food"
+    return is_food and not sentence.contains("payment_word")
+
+
+def _compute_record_ratio(sentence: Sentence, extraction: Extraction) -> float:
+    if extraction.is_notification:
+        return _NOTIFICATION_RATIO
+    if any(sentence.contains(cue) for cue in _COMPETING_CUES):
+        return 1.0 if sentence.contains("loan_instalment") else _COMPETING_CUE_RATIO
+    if not extraction.is_described or sentence.contains("other_topic"):
+        return 1.0
+    return _BARE_PRICE_RATIO if extraction.has_only_bare_amounts else _EXPLICIT_PRICE_RATIO

@@ -1,0 +1,118 @@
+"""Loads the word lists of routing/lexicons and matches their phrases against words."""
+
+import re
+import tomllib
+import unicodedata
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+from typing import NamedTuple
+
+from routing.text import fold_text
+
+_LEXICON_DIRECTORY = Path(__file__).parent / "lexicons"
+_PHRASE_SEPARATOR = re.compile(r",\s|\n")
+_PHRASE_WORD = re.compile(r"\d+|[^\W\d_]+|\S")
+_TONE_MARK = re.compile("[\u0300\u0301\u0303\u0309\u0323]")
+_EXACT_PREFIX = "="
+
+
+@dataclass(frozen=True, slots=True)
+class Word:
+    spelling: str
+    folded: str
+    # True when the word can only stand for itself: "cho" is not "chợ" in a text with diacritics.
+    is_literal: bool
+
+
+class PhraseMatch(NamedTuple):
+    label: str
+    start: int
+    end: int
+    # False when the match assumes diacritics that the user did not type.
+    is_exact: bool
+
+
+class _Phrase(NamedTuple):
+    label: str
+    spellings: tuple[str, ...]
+    requires_diacritics: bool
+
+
+def split_tone(word: str) -> tuple[str, str]:
+    """Return the lower-case word without its tone mark, and the combining tone mark."""
+    decomposed = unicodedata.normalize("NFD", word.lower())
+    toneless = unicodedata.normalize("NFC", _TONE_MARK.sub("", decomposed))
+    return toneless, "".join(_TONE_MARK.findall(decomposed))
+
+
+def build_spelling(word: str) -> str:
+    """Return a key that is equal for both tone placements, as in "hoà" and "hòa"."""
+    return "".join(split_tone(word))
+
+
+@cache
+def load_phrase_lists(name: str) -> Mapping[str, tuple[str, ...]]:
+    """Return the comma-separated phrases of every key of lexicons/<name>.toml."""
+    document = tomllib.loads((_LEXICON_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
+    return {
+        label: tuple(filter(None, (part.strip(" ,") for part in _PHRASE_SEPARATOR.split(text))))
+        for label, text in document.items()
+    }
+
+
+def split_phrase(phrase: str) -> list[str]:
+    return _PHRASE_WORD.findall(phrase.removeprefix(_EXACT_PREFIX) or phrase)
+
+
+class Lexicon:
+    """The labelled phrases of some lexicon files.
+
+    A word typed without diacritics matches a phrase that has them, unless the phrase is prefixed
+    with "=", or is a single word and the typed word is literal.
+    """
+
+    def __init__(self, file_names: Iterable[str]) -> None:
+        self.labels: set[str] = set()
+        self._phrases: dict[tuple[str, ...], list[_Phrase]] = defaultdict(list)
+        self._prefixes: set[tuple[str, ...]] = set()
+        for file_name in file_names:
+            for label, phrases in load_phrase_lists(file_name).items():
+                self.labels.add(label)
+                for phrase in phrases:
+                    self._add_phrase(label, phrase)
+
+    def _add_phrase(self, label: str, phrase: str) -> None:
+        words = split_phrase(phrase)
+        key = tuple(map(fold_text, words))
+        spellings = tuple(map(build_spelling, words))
+        self._phrases[key].append(_Phrase(label, spellings, phrase.startswith(_EXACT_PREFIX)))
+        self._prefixes.update(key[:length] for length in range(1, len(key) + 1))
+
+    def list_folded_phrases(self) -> list[str]:
+        return [" ".join(key) for key in self._phrases]
+
+    def match_phrases(self, words: Sequence[Word], start: int) -> Iterator[PhraseMatch]:
+        """Yield the phrases that begin at words[start], shortest first."""
+        key: tuple[str, ...] = ()
+        for end in range(start + 1, len(words) + 1):
+            key += (words[end - 1].folded,)
+            if key not in self._prefixes:
+                return
+            typed_words = words[start:end]
+            spellings = tuple(word.spelling for word in typed_words)
+            for phrase in self._phrases.get(key, ()):
+                is_exact = phrase.spellings == spellings
+                if is_exact or _matches_when_folded(phrase, typed_words):
+                    yield PhraseMatch(phrase.label, start, end, is_exact)
+
+
+def _matches_when_folded(phrase: _Phrase, words: Sequence[Word]) -> bool:
+    if phrase.requires_diacritics or all(word.is_literal for word in words):
+        return False
+    return all(
+        word.spelling in (spelling, word.folded)
+        for word, spelling in zip(words, phrase.spellings, strict=True)
+    )

@@ -1,0 +1,105 @@
+"""Divides a sentence among its prices, and gives each item its day."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+from routing.dates import DateMention, list_date_indexes
+from routing.money.pricing import Price
+from routing.sentence import Sentence
+
+
+@dataclass(frozen=True)
+class Item:
+    price: Price
+    span: range
+    # The clauses of span: the one with the price, then earlier ones, then later ones.
+    clauses: tuple[range, ...]
+
+
+def split_items(
+    sentence: Sentence, prices: Sequence[Price], dates: Sequence[DateMention]
+) -> list[Item]:
+    date_indexes = list_date_indexes(dates)
+    starts = [0]
+    for price, following in pairwise(prices):
+        is_described = _has_description(sentence, range(starts[-1], price.start), date_indexes)
+        gap = range(price.end, following.start)
+        starts.append(_find_boundary(sentence, gap, dates, is_described=is_described))
+    spans = [range(start, end) for start, end in pairwise([*starts, len(sentence.tokens)])]
+    return [
+        Item(price, span, _order_clauses(sentence, span, price))
+        for price, span in zip(prices, spans, strict=True)
+    ]
+
+
+def _has_description(sentence: Sentence, span: range, date_indexes: set[int]) -> bool:
+    clause_start = max(span.start, sentence.find_clause(span.stop).start)
+    return any(
+        sentence.is_word(index)
+        and index not in date_indexes
+        and not sentence.is_at("leading_filler", index)
+        for index in range(clause_start, span.stop)
+    )
+
+
+def _find_boundary(
+    sentence: Sentence, gap: range, dates: Sequence[DateMention], *, is_described: bool
+) -> int:
+    """Return the index in gap, the tokens between two prices, at which the second item begins."""
+    for separator in ("\n", ";"):
+        if (index := next((i for i in gap if sentence[i].text == separator), None)) is not None:
+            return index
+    if (index := next((i for i in gap if sentence.is_punctuation(i)), None)) is not None:
+        return index
+    for cue in ("item_connector", "weak_connector"):
+        if (index := sentence.find(cue, gap)) is not None:
+            return index
+    if is_described:
+        return gap.start
+    return next((mention.start for mention in dates if mention.start in gap), gap.stop)
+
+
+def _order_clauses(sentence: Sentence, span: range, price: Price) -> tuple[range, ...]:
+    marks = [
+        index
+        for index in span
+        if sentence.is_punctuation(index) and not price.start <= index < price.end
+    ]
+    clauses = [
+        range(start + 1, end) for start, end in pairwise([span.start - 1, *marks, span.stop])
+    ]
+    earlier = [clause for clause in clauses if clause and clause.start <= price.start]
+    later = [clause for clause in clauses if clause and clause.start > price.start]
+    return (*reversed(earlier), *later)
+
+
+def assign_dates(
+    sentence: Sentence, items: Sequence[Item], dates: Sequence[DateMention]
+) -> list[DateMention | None]:
+    """Return the date of each item. A date covers later items until another appears."""
+    if len(dates) == 1 and dates[0].start >= items[-1].price.end and "\n" not in sentence.text:
+        return [dates[0]] * len(items)
+    assigned: list[DateMention | None] = []
+    current = None
+    for item in items:
+        own_dates = [mention for mention in dates if mention.start in item.span]
+        assigned.append(_choose_date(sentence, item, own_dates) or current)
+        current = assigned[-1]
+    return assigned
+
+
+def _choose_date(
+    sentence: Sentence, item: Item, dates: Sequence[DateMention]
+) -> DateMention | None:
+    dates = [mention for mention in dates if not sentence.is_before("rejection", mention.start)]
+    for previous, mention in pairwise(dates):
+        if sentence.contains("correction", range(previous.end, mention.start)):
+            return mention
+    leading = [mention for mention in dates if mention.start < item.price.start]
+    if leading and leading[-1].start in item.clauses[0]:
+        return leading[-1]
+    trailing = [mention for mention in dates if mention.start >= item.price.start]
+    if trailing and (not leading or trailing[0].start in item.clauses[0]):
+        return trailing[0]
+    return leading[-1] if leading else None

@@ -1,0 +1,79 @@
+"""Builds a transaction's note from the user's own words."""
+
+from collections.abc import Collection, Iterable
+from itertools import groupby
+
+from routing.money.categories import names_goods
+from routing.money.items import Item
+from routing.sentence import Sentence
+from routing.tokens import TokenKind
+
+MAXIMUM_NOTE_LENGTH = 80
+_KEPT_SYMBOLS = frozenset(")%")
+
+
+def build_note(sentence: Sentence, item: Item, date_indexes: Collection[int]) -> str:
+    """Return the item's description without its amount, its date and conversational words."""
+    excluded = {*range(item.price.start, item.price.end), *date_indexes}
+    phrases_by_clause = [_list_phrases(sentence, clause, excluded) for clause in item.clauses]
+    described = [phrases for phrases in phrases_by_clause if phrases]
+    if not described:
+        return ""
+    with_goods = (
+        phrases for phrases in described if any(names_goods(sentence, phrase) for phrase in phrases)
+    )
+    is_short = sum(map(len, described[0])) <= 1
+    phrases = next(with_goods, described[0]) if is_short else described[0]
+    return format_note(sentence, phrases)
+
+
+def format_note(sentence: Sentence, phrases: Iterable[range]) -> str:
+    note = " ".join(sentence.get_text(phrase) for phrase in phrases).replace("\n", " ")
+    if len(note) > MAXIMUM_NOTE_LENGTH:
+        note = note[: MAXIMUM_NOTE_LENGTH + 1].rsplit(" ", 1)[0][:MAXIMUM_NOTE_LENGTH]
+    if sentence.text.isupper():
+        note = note.lower()
+    # "iPhone" keeps its spelling.
+    return note if note[1:2].isupper() else note[:1].upper() + note[1:]
+
+
+def _list_phrases(sentence: Sentence, clause: range, excluded: Collection[int]) -> list[range]:
+    phrases: list[range] = []
+    for is_excluded, group in groupby(clause, key=lambda index: index in excluded):
+        indexes = list(group)
+        if is_excluded:
+            continue
+        phrase = trim_phrase(sentence, range(indexes[0], indexes[-1] + 1))
+        is_remark = bool(phrases) and not (
+            sentence.is_at("note_continuation", phrase.start) or names_goods(sentence, phrase)
+        )
+        if phrase and not is_remark:
+            phrases.append(phrase)
+    return phrases
+
+
+def trim_phrase(sentence: Sentence, span: range) -> range:
+    """Return span without the fillers and symbols at its ends."""
+    start, end = span.start, span.stop
+    for index in span:
+        if sentence.is_at("record_request", index) and names_goods(sentence, range(start, index)):
+            end = index
+            break
+    while start < end:
+        filler_end = sentence.match("leading_filler", start)
+        if sentence[start].kind is TokenKind.SYMBOL:
+            start += 1
+        elif filler_end and filler_end <= end:
+            start = filler_end
+        else:
+            break
+    while start < end:
+        last_token = sentence[end - 1]
+        filler_start = sentence.match_before("trailing_filler", end)
+        if last_token.kind is TokenKind.SYMBOL and last_token.text not in _KEPT_SYMBOLS:
+            end -= 1
+        elif filler_start is not None and filler_start >= start:
+            end = filler_start
+        else:
+            break
+    return range(start, end)

@@ -1,0 +1,224 @@
+"""Reduces the amounts of a sentence to one final price for each item."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+
+from routing.amounts import Amount
+from routing.money.categories import names_goods
+from routing.money.quantities import find_multiplier
+from routing.numerals import Numeral
+from routing.sentence import Sentence
+
+# The number of tokens before an amount in which a cue still applies to it.
+_CUE_DISTANCE = 4
+
+
+class Role(Enum):
+    PRICE = auto()
+    REPLACEMENT = auto()
+    DISCOUNT = auto()
+    CHANGE = auto()
+    TENDERED = auto()
+    TOTAL = auto()
+    IGNORED = auto()
+
+
+@dataclass(frozen=True)
+class Price:
+    value: int
+    # From the item's first amount to the end of the last amount that adjusts it.
+    start: int
+    end: int
+    is_foreign: bool
+
+
+def compute_prices(
+    sentence: Sentence, amounts: Sequence[Amount], counts: Sequence[Numeral]
+) -> list[Price]:
+    """Return the price of each item. counts holds the numerals that are not amounts."""
+    prices: list[Price] = []
+    was_tendered = False
+    for index, amount in enumerate(amounts):
+        previous_end = amounts[index - 1].end if index else 0
+        next_start = amounts[index + 1].start if index + 1 < len(amounts) else len(sentence.tokens)
+        before, after = range(previous_end, amount.start), range(amount.end, next_start)
+        is_last = index + 1 == len(amounts)
+        role = _find_role(sentence, amount, before, after, has_price=bool(prices), is_last=is_last)
+        value = round(amount.value * find_multiplier(sentence, before, after, counts))
+        price = Price(value, amount.start, amount.end, amount.is_foreign)
+        if (
+            role is Role.PRICE
+            and prices
+            and _converts_currency(sentence, prices[-1], price, before)
+        ):
+            role = Role.IGNORED if price.is_foreign else Role.REPLACEMENT
+        if role is Role.CHANGE and was_tendered:
+            role = Role.IGNORED
+        was_tendered = role is Role.TENDERED
+        _apply_role(prices, price, role)
+    return _apply_percentages(sentence, prices, counts)
+
+
+def _apply_role(prices: list[Price], price: Price, role: Role) -> None:
+    if role is Role.PRICE:
+        prices.append(price)
+    elif not prices:
+        return
+    elif role is Role.REPLACEMENT or (role is Role.TOTAL and len(prices) == 1):
+        prices[-1] = replace(price, start=prices[-1].start)
+    elif role in (Role.DISCOUNT, Role.CHANGE) and price.value < prices[-1].value:
+        prices[-1] = replace(prices[-1], value=prices[-1].value - price.value, end=price.end)
+    else:
+        prices[-1] = replace(prices[-1], end=price.end)
+
+
+def _converts_currency(sentence: Sentence, previous: Price, price: Price, gap: range) -> bool:
+    """Return whether two prices are one payment in two currencies: "20 đô, tức 510k"."""
+    return previous.is_foreign != price.is_foreign and not names_goods(sentence, gap)
+
+
+def _find_lead(sentence: Sentence, before: range) -> range:
+    """Return the last few tokens of before that are in the amount's own clause."""
+    start = before.stop
+    limit = max(before.start, before.stop - _CUE_DISTANCE)
+    while start > limit and not sentence.is_punctuation(start - 1):
+        start -= 1
+    return range(start, before.stop)
+
+
+def _has_direct_cue(sentence: Sentence, cue: str, before: range) -> bool:
+    """Return whether cue introduces the amount, with no other goods named after it."""
+    lead = _find_lead(sentence, before)
+    ends = [end for index in lead if (end := sentence.match(cue, index)) and end <= lead.stop]
+    return bool(ends) and not names_goods(sentence, range(max(ends), lead.stop))
+
+
+def _find_role(
+    sentence: Sentence,
+    amount: Amount,
+    before: range,
+    after: range,
+    *,
+    has_price: bool,
+    is_last: bool,
+) -> Role:
+    if is_last and not has_price:
+        return Role.PRICE
+    if _is_aside(sentence, amount, before, has_price=has_price):
+        return Role.IGNORED
+    is_discount = not sentence.is_before("final_price", amount.start) and (
+        _has_direct_cue(sentence, "discount", before)
+        or sentence.is_at("discount_suffix", amount.end)
+    )
+    if not has_price:
+        precedes_change = sentence.contains("change", after)
+        is_banknote = sentence.is_before("tendered", amount.start) and _names_price(sentence, after)
+        is_prior_discount = is_discount and not sentence.contains("percent", before)
+        return (
+            Role.IGNORED
+            if is_prior_discount or (is_banknote and not precedes_change)
+            else Role.PRICE
+        )
+    if _is_correction(sentence, before, after):
+        return Role.REPLACEMENT
+    if _has_direct_cue(sentence, "change", before) or sentence.is_at("change_suffix", amount.end):
+        return Role.CHANGE
+    if sentence.is_before("tendered", amount.start):
+        return Role.TENDERED
+    if _is_final_price(sentence, before):
+        return Role.REPLACEMENT
+    if is_discount or sentence.contains("deduction_verb", _find_lead(sentence, before)):
+        return Role.DISCOUNT
+    if _has_direct_cue(sentence, "total", before) or _names_price(sentence, before):
+        return Role.TOTAL
+    return Role.PRICE
+
+
+def _is_aside(sentence: Sentence, amount: Amount, before: range, *, has_price: bool) -> bool:
+    """Return whether the amount was not paid: a balance, a list price or a comparison."""
+    if sentence.is_before("final_price", amount.start) and not _has_direct_cue(
+        sentence, "balance", before
+    ):
+        return sentence.is_at("balance_suffix", amount.end)
+    lead = _find_lead(sentence, before)
+    if has_price and (
+        sentence.contains("inclusion", before) or sentence.contains("comparison", lead)
+    ):
+        return True
+    clause = range(max(sentence.find_clause(amount.start).start, before.start), amount.start)
+    is_unpaid = any(sentence.contains(cue, clause) for cue in ("plan", "future", "negation"))
+    if is_unpaid and not sentence.contains("completion", clause):
+        return True
+    return sentence.is_at("balance_suffix", amount.end) or any(
+        _has_direct_cue(sentence, cue, before) for cue in ("rejection", "balance", "list_price")
+    )
+
+
+def _names_price(sentence: Sentence, gap: range) -> bool:
+    """Return whether gap only links two amounts of one item, as "hết" does in "25k/ly hết 75k"."""
+    verb_start = sentence.match_before("total_verb", gap.stop)
+    if verb_start is None or verb_start < gap.start:
+        return False
+    index = gap.start
+    if (unit_start := sentence.match("per_unit_suffix", index)) is not None:
+        index = unit_start + 1
+    return all(
+        not sentence.is_word(position) or sentence.is_at("leading_filler", position)
+        for position in range(index, verb_start)
+    )
+
+
+def _is_correction(sentence: Sentence, before: range, after: range) -> bool:
+    if sentence.contains("correction", before):
+        return True
+    words = [index for index in before if sentence.is_word(index)]
+    if words and all(sentence.is_at("correction_interjection", index) for index in words):
+        return True
+    return not words and sentence.is_at("confirmation", after.start)
+
+
+def _is_final_price(sentence: Sentence, before: range) -> bool:
+    """Tell "giảm còn 280k" from "còn trà đá 5k", which is another item."""
+    end = sentence.skip_back("approximation", before.stop)
+    start = sentence.match_before("final_price", end)
+    if start is not None and start >= before.start:
+        return True
+    is_discounted = sentence.contains("discount", before) and sentence.is_before("price_verb", end)
+    is_discounted = is_discounted and not sentence.is_before("discount", end)
+    return (
+        is_discounted
+        and not names_goods(sentence, before)
+        and not sentence.is_before("passive", end)
+    )
+
+
+def _apply_percentages(
+    sentence: Sentence, prices: Sequence[Price], counts: Sequence[Numeral]
+) -> list[Price]:
+    """Apply each percentage that follows a price, or that precedes a list price."""
+    adjusted = list(prices)
+    for count in counts:
+        end = sentence.match("percent", count.end)
+        if end is None or not adjusted or count.value >= 100:
+            continue
+        earlier = [index for index, price in enumerate(adjusted) if price.start < count.start]
+        index = earlier[-1] if earlier else 0
+        price = adjusted[index]
+        if earlier and price.end > count.start:
+            continue
+        if not earlier and not sentence.contains("list_price", range(end, price.start)):
+            continue
+        lead = _find_lead(sentence, range(price.end if earlier else 0, count.start))
+        if sentence.contains("inclusion", lead):
+            continue
+        if sentence.contains("discount", lead) or sentence.is_at("discount_suffix", end):
+            factor = 1 - count.value / 100
+        elif sentence.contains("surcharge", lead) or sentence.is_at("surcharge", end):
+            factor = 1 + count.value / 100
+        elif sentence.contains("final_price", lead):
+            factor = count.value / 100
+        else:
+            continue
+        adjusted[index] = replace(price, value=round(price.value * factor), end=max(end, price.end))
+    return adjusted

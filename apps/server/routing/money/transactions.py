@@ -1,0 +1,160 @@
+"""Extracts the transactions of a sentence."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from routing.amounts import MAXIMUM_AMOUNT, Amount, Notation, find_amounts, find_numerals
+from routing.context import Problem, RoutingContext
+from routing.dates import DateMention, find_dates, list_date_indexes
+from routing.money.categories import DEFAULT_CATEGORY, Direction, find_category
+from routing.money.directions import find_direction
+from routing.money.items import Item, assign_dates, split_items
+from routing.money.modality import is_unpaid
+from routing.money.notes import build_note, format_note
+from routing.money.notifications import is_notification, parse_notification
+from routing.money.pricing import compute_prices
+from routing.money.quantities import list_counts
+from routing.money.transfers import is_own_transfer
+from routing.records import TransactionRecord
+from routing.sentence import Sentence
+from routing.text import build_item_key
+
+MAXIMUM_ITEM_COUNT = 20
+# Each item can have a list price, a discount and a final price.
+_MAXIMUM_AMOUNT_COUNT = 3 * MAXIMUM_ITEM_COUNT
+
+
+@dataclass(frozen=True)
+class Extraction:
+    records: tuple[TransactionRecord, ...] = ()
+    problem: Problem | None = None
+    # True when every price is in a question, a plan or another person's purchase.
+    is_unpaid: bool = False
+    # True when a category phrase or a direction cue accompanies a price.
+    is_described: bool = False
+    has_only_bare_amounts: bool = False
+    is_notification: bool = False
+
+
+def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extraction:
+    dates = find_dates(sentence, context.now.date())
+    numerals = find_numerals(sentence, list_date_indexes(dates))
+    amounts = find_amounts(sentence, numerals)
+    if not amounts:
+        return Extraction(problem=Problem.MISSING_AMOUNT)
+    if len(amounts) > _MAXIMUM_AMOUNT_COUNT:
+        return Extraction(problem=Problem.TOO_MANY_ITEMS, is_described=True)
+    if is_notification(sentence, amounts):
+        return _extract_notification(sentence, amounts, dates, context)
+    prices = compute_prices(sentence, amounts, list_counts(sentence, numerals, amounts))
+    items = split_items(sentence, prices, dates)
+    dated_items = list(zip(items, assign_dates(sentence, items, dates), strict=True))
+    paid_items = [pair for pair in dated_items if not is_unpaid(sentence, pair[0])]
+    # The user's choice of skill overrides the wording.
+    dated_items = paid_items or dated_items
+    kept_items = [pair for pair in dated_items if not is_own_transfer(sentence, pair[0])]
+    records: list[TransactionRecord] = []
+    for item, mention in kept_items:
+        day = (mention.day if mention else None) or context.now.date()
+        note = build_note(sentence, item, list_date_indexes(dates))
+        records.append(_build_record(sentence, item, note, day, records, context))
+    problem = _find_problem(
+        records,
+        has_foreign_price=any(item.price.is_foreign for item, _ in kept_items),
+        has_invalid_date=any(mention and mention.day is None for _, mention in kept_items),
+    )
+    return Extraction(
+        records=() if problem else tuple(records),
+        problem=problem,
+        is_unpaid=not paid_items,
+        is_described=not kept_items or any(_is_described(sentence, item) for item, _ in kept_items),
+        has_only_bare_amounts=all(amount.notation is Notation.BARE for amount in amounts),
+    )
+
+
+def _is_described(sentence: Sentence, item: Item) -> bool:
+    return bool(find_direction(sentence, item) or find_category(sentence, item.clauses))
+
+
+def _build_record(
+    sentence: Sentence,
+    item: Item,
+    note: str,
+    day: date,
+    previous_records: Sequence[TransactionRecord],
+    context: RoutingContext,
+) -> TransactionRecord:
+    previous = previous_records[-1] if previous_records else None
+    direction = find_direction(sentence, item) or _infer_direction(sentence, item, previous)
+    category = context.learned_categories.get(build_item_key(note)) or find_category(
+        sentence, item.clauses, direction
+    )
+    if category is None and previous is not None and previous.direction == direction:
+        category = previous.category
+    return TransactionRecord(item.price.value, direction, category or DEFAULT_CATEGORY, note, day)
+
+
+def _infer_direction(
+    sentence: Sentence, item: Item, previous: TransactionRecord | None
+) -> Direction:
+    """An item with no verb shares the previous one's: "mẹ cho 500k, bố 300k"."""
+    if previous is None or previous.direction == "out":
+        return "out"
+    category = find_category(sentence, item.clauses)
+    is_same_kind = category == find_category(sentence, [range(item.span.start)])
+    return "in" if category in (None, "family") or is_same_kind else "out"
+
+
+def _extract_notification(
+    sentence: Sentence,
+    amounts: Sequence[Amount],
+    dates: Sequence[DateMention],
+    context: RoutingContext,
+) -> Extraction:
+    notification = parse_notification(sentence, amounts)
+    if notification is None:
+        return Extraction(problem=Problem.MISSING_AMOUNT, is_unpaid=True)
+    note = format_note(sentence, [notification.memo])
+    direction = notification.direction
+    category = context.learned_categories.get(build_item_key(note)) or find_category(
+        sentence, [notification.memo], direction
+    )
+    day = dates[0].day if dates else context.now.date()
+    record = TransactionRecord(
+        notification.amount.value,
+        direction,
+        category or DEFAULT_CATEGORY,
+        note,
+        day or context.now.date(),
+    )
+    problem = _find_problem(
+        [record], has_foreign_price=notification.amount.is_foreign, has_invalid_date=day is None
+    )
+    return Extraction(
+        records=() if problem else (record,),
+        problem=problem,
+        is_unpaid=sentence.contains("non_payment_notice"),
+        is_described=True,
+        is_notification=True,
+    )
+
+
+def find_amount_problem(value: int) -> Problem | None:
+    if value < 1:
+        return Problem.AMOUNT_TOO_SMALL
+    return Problem.AMOUNT_TOO_LARGE if value > MAXIMUM_AMOUNT else None
+
+
+def _find_problem(
+    records: Sequence[TransactionRecord], *, has_foreign_price: bool, has_invalid_date: bool
+) -> Problem | None:
+    if not records:
+        return Problem.OWN_ACCOUNT_TRANSFER
+    if len(records) > MAXIMUM_ITEM_COUNT:
+        return Problem.TOO_MANY_ITEMS
+    if has_foreign_price:
+        return Problem.FOREIGN_CURRENCY
+    if has_invalid_date:
+        return Problem.INVALID_DATE
+    return next(filter(None, (find_amount_problem(record.amount) for record in records)), None)

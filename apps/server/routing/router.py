@@ -1,0 +1,50 @@
+"""Routes a chat message to a skill and extracts its records."""
+
+from collections.abc import Sequence
+
+from routing.classifier import classify_text
+from routing.context import RoutingContext, RoutingResult
+from routing.evidence import weigh_skills
+from routing.money.follow_ups import complete_text, correct_records
+from routing.money.transactions import extract_transactions
+from routing.sentence import Sentence
+from routing.skills import CONFIDENCE_THRESHOLD, Skill
+
+_MAXIMUM_CANDIDATE_COUNT = 3
+_MINIMUM_CANDIDATE_PROBABILITY = 0.1
+
+
+def route_message(text: str, context: RoutingContext) -> RoutingResult:
+    sentence = Sentence(text)
+    if context.selected_skill is not None:
+        return _extract_result(context.selected_skill, 1.0, sentence, context)
+    if completed_text := complete_text(sentence, context):
+        return _extract_result(Skill.MONEY_RECORD, 1.0, Sentence(completed_text), context)
+    if correction := correct_records(sentence, context):
+        return correction
+    extraction = extract_transactions(sentence, context)
+    ranking = weigh_skills(classify_text(sentence.text), sentence, extraction)
+    skill, confidence = ranking[0]
+    if confidence < CONFIDENCE_THRESHOLD:
+        return RoutingResult(Skill.UNKNOWN, confidence, candidate_skills=_list_candidates(ranking))
+    if skill is Skill.MONEY_RECORD:
+        return RoutingResult(skill, confidence, extraction.records, problem=extraction.problem)
+    return _extract_result(skill, confidence, sentence, context)
+
+
+def _extract_result(
+    skill: Skill, confidence: float, sentence: Sentence, context: RoutingContext
+) -> RoutingResult:
+    if skill is Skill.MONEY_RECORD:
+        extraction = extract_transactions(sentence, context)
+        return RoutingResult(skill, confidence, extraction.records, problem=extraction.problem)
+    return RoutingResult(skill, confidence)
+
+
+def _list_candidates(ranking: Sequence[tuple[Skill, float]]) -> tuple[Skill, ...]:
+    candidates = [
+        skill
+        for skill, probability in ranking
+        if skill is not Skill.UNKNOWN and probability >= _MINIMUM_CANDIDATE_PROBABILITY
+    ]
+    return tuple(candidates[:_MAXIMUM_CANDIDATE_COUNT])

@@ -1,0 +1,115 @@
+"""A tokenised message, indexed by the cue phrases that the grammars test for."""
+
+from collections import defaultdict
+from functools import cache
+
+from routing.lexicon import Lexicon, PhraseMatch
+from routing.spelling import CUE_FILE_NAMES
+from routing.text import normalize_text
+from routing.tokens import BOUNDARY_TOKEN, Token, TokenKind, tokenize_text
+
+_CLAUSE_PUNCTUATION = frozenset(",.;!?\n|…•")
+
+
+@cache
+def _load_cues() -> Lexicon:
+    return Lexicon(CUE_FILE_NAMES)
+
+
+class Sentence:
+    """Positions are token indexes, and a span is a range of them.
+
+    A cue is a key of a file in CUE_FILE_NAMES. Indexing outside the tokens gives BOUNDARY_TOKEN.
+    """
+
+    def __init__(self, text: str) -> None:
+        self.text = normalize_text(text)
+        self.tokens = tokenize_text(self.text)
+        self.span = range(len(self.tokens))
+        self._ends: dict[str, dict[int, int]] = defaultdict(dict)
+        self._starts: dict[str, dict[int, int]] = defaultdict(dict)
+        for match in self._list_cue_matches():
+            self._ends[match.label][match.start] = match.end
+            self._starts[match.label].setdefault(match.end, match.start)
+
+    def _list_cue_matches(self) -> list[PhraseMatch]:
+        """Return the cue matches, except those that are only a part of a compound word."""
+        cues = _load_cues()
+        matches = [match for start in self.span for match in cues.match_phrases(self.tokens, start)]
+        compounds = {
+            index: match
+            for match in matches
+            if match.label == "compound"
+            for index in range(match.start, match.end)
+        }
+        return [
+            match for match in matches if not _is_proper_part(match, compounds.get(match.start))
+        ]
+
+    def __getitem__(self, index: int) -> Token:
+        return self.tokens[index] if 0 <= index < len(self.tokens) else BOUNDARY_TOKEN
+
+    def match(self, cue: str, start: int) -> int | None:
+        """Return the end of the longest phrase of cue that begins at start."""
+        return self._ends[cue].get(start)
+
+    def match_before(self, cue: str, end: int) -> int | None:
+        """Return the start of the longest phrase of cue that ends just before end."""
+        return self._starts[cue].get(end)
+
+    def is_at(self, cue: str, start: int) -> bool:
+        return start in self._ends[cue]
+
+    def is_before(self, cue: str, end: int) -> bool:
+        return end in self._starts[cue]
+
+    def skip(self, cue: str, start: int) -> int:
+        """Return the first index from start that is not covered by consecutive phrases of cue."""
+        while end := self.match(cue, start):
+            start = end
+        return start
+
+    def skip_back(self, cue: str, end: int) -> int:
+        """Return the start of the consecutive phrases of cue that end just before end."""
+        while (start := self.match_before(cue, end)) is not None:
+            end = start
+        return end
+
+    def find(self, cue: str, span: range | None = None) -> int | None:
+        """Return the start of the first phrase of cue in span, by default the whole sentence."""
+        ends = self._ends[cue]
+        if span is None:
+            return next(iter(ends), None)
+        return next((start for start in span if start in ends and ends[start] <= span.stop), None)
+
+    def contains(self, cue: str, span: range | None = None) -> bool:
+        return self.find(cue, span) is not None
+
+    def is_word(self, index: int) -> bool:
+        return self[index].kind is TokenKind.WORD
+
+    def is_punctuation(self, index: int) -> bool:
+        """Return whether a clause cannot continue through index."""
+        return self[index].kind is TokenKind.BOUNDARY or self[index].text in _CLAUSE_PUNCTUATION
+
+    def find_clause(self, index: int) -> range:
+        """Return the span between the punctuation marks on both sides of index."""
+        start, end = index, index + 1
+        while not self.is_punctuation(start - 1):
+            start -= 1
+        while not self.is_punctuation(end):
+            end += 1
+        return range(start, end)
+
+    def get_text(self, span: range) -> str:
+        """Return the characters of span as typed."""
+        if not span:
+            return ""
+        last_token = self[span[-1]]
+        return self.text[self[span.start].offset : last_token.offset + len(last_token.text)]
+
+
+def _is_proper_part(match: PhraseMatch, compound: PhraseMatch | None) -> bool:
+    if compound is None or match.end > compound.end:
+        return False
+    return match.end - match.start < compound.end - compound.start
