@@ -12,8 +12,8 @@ _CLAUSE_PUNCTUATION = frozenset(",.;!?\n|…•")
 
 
 @cache
-def _load_cues() -> Lexicon:
-    return Lexicon(CUE_FILE_NAMES)
+def _load_cues(extra_file_names: tuple[str, ...]) -> Lexicon:
+    return Lexicon((*CUE_FILE_NAMES, *extra_file_names))
 
 
 class Sentence:
@@ -22,19 +22,18 @@ class Sentence:
     A cue is a key of a file in CUE_FILE_NAMES. Indexing outside the tokens gives BOUNDARY_TOKEN.
     """
 
-    def __init__(self, text: str) -> None:
+    def __init__(self, text: str, extra_cue_file_names: tuple[str, ...] = ()) -> None:
         self.text = normalize_text(text)
         self.tokens = tokenize_text(self.text)
         self.span = range(len(self.tokens))
         self._ends: dict[str, dict[int, int]] = defaultdict(dict)
         self._starts: dict[str, dict[int, int]] = defaultdict(dict)
-        for match in self._list_cue_matches():
+        for match in self._list_cue_matches(_load_cues(extra_cue_file_names)):
             self._ends[match.label][match.start] = match.end
             self._starts[match.label].setdefault(match.end, match.start)
 
-    def _list_cue_matches(self) -> list[PhraseMatch]:
+    def _list_cue_matches(self, cues: Lexicon) -> list[PhraseMatch]:
         """Return the cue matches, except those that are only a part of a compound word."""
-        cues = _load_cues()
         matches = [match for start in self.span for match in cues.match_phrases(self.tokens, start)]
         compounds = {
             index: match

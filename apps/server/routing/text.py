@@ -12,7 +12,7 @@ _ETH_TO_D_WITH_STROKE = str.maketrans("Ðð", "Đđ")
 
 
 def normalize_text(text: str) -> str:
-    """Return text in NFC, trimmed, with single spaces and no invisible characters or empty lines."""
+    """Return text in NFC, trimmed, with single spaces and no invisible character or empty line."""
     visible_text = _INVISIBLE_CHARACTERS.sub("", text).translate(_ETH_TO_D_WITH_STROKE)
     lines = unicodedata.normalize("NFC", visible_text).splitlines()
     trimmed_lines = (_HORIZONTAL_WHITESPACE.sub(" ", line).strip() for line in lines)

@@ -62,9 +62,9 @@ def _is_unrealised(sentence: Sentence, item: Item) -> bool:
             return index in clause
         if sentence.is_at("hearsay", index) and not sentence.contains("spending_verb", clause):
             return True
-        if sentence.is_at("plan", index) or _is_future(sentence, index, clause):
-            if not sentence.contains("past_marker", range(clause.start, index)):
-                return index in clause or not sentence.contains("expense", clause)
+        is_planned = sentence.is_at("plan", index) or _is_future(sentence, index, clause)
+        if is_planned and not sentence.contains("past_marker", range(clause.start, index)):
+            return index in clause or not sentence.contains("expense", clause)
     return False
 
 
