@@ -1,0 +1,1 @@
+"""Stores chat messages and pending records, and renders replies from the catalogue."""
