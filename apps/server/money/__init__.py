@@ -1,0 +1,1 @@
+"""The records of the money assistant, with one package per resource."""

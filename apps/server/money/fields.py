@@ -1,0 +1,31 @@
+"""The input rules that the money resources share."""
+
+from datetime import date
+from typing import Any
+
+from django.core.validators import MaxValueValidator, MinValueValidator
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+MAX_AMOUNT = 10**12
+MIN_DATE = date(1970, 1, 1)
+MAX_DATE = date(2100, 12, 31)
+
+
+class AmountField(serializers.IntegerField):
+    """A positive whole number of đồng."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=1, max_value=MAX_AMOUNT, **kwargs)
+
+
+class BoundedDateField(serializers.DateField):
+    default_validators = [MinValueValidator(MIN_DATE), MaxValueValidator(MAX_DATE)]
+
+
+@extend_schema_field({"type": "string", "pattern": r"^\d{4}-\d{2}$"})
+class MonthField(serializers.DateField):
+    """Converts between "YYYY-MM" and the first day of that month."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(format="%Y-%m", input_formats=["%Y-%m"], **kwargs)

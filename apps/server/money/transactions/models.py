@@ -1,0 +1,68 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+from accounts.models import User
+from money.categories import Category
+from money.fields import MAX_AMOUNT
+
+MAX_NOTE_LENGTH = 500
+
+
+class TransactionDirection(models.TextChoices):
+    IN = "in"
+    OUT = "out"
+
+
+class TransactionSource(models.TextChoices):
+    CHAT = "chat"
+    PHOTO = "photo"
+    MANUAL = "manual"
+
+
+class Transaction(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    user = models.ForeignKey(
+        User, on_delete=models.CASCADE, related_name="transactions", db_index=False
+    )
+    amount = models.BigIntegerField()
+    direction = models.CharField(max_length=3, choices=TransactionDirection)
+    category = models.CharField(max_length=16, choices=Category)
+    note = models.CharField(max_length=MAX_NOTE_LENGTH, blank=True)
+    occurred_on = models.DateField()
+    source = models.CharField(max_length=8, choices=TransactionSource)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [
+            # Serves the month page in its order and the month summary, whatever the history's size.
+            models.Index(
+                fields=["user", "-occurred_on", "-created_at", "-id"], name="transaction_user_day"
+            )
+        ]
+        constraints = [
+            models.CheckConstraint(
+                condition=models.Q(amount__range=(1, MAX_AMOUNT)), name="transaction_amount_range"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"transaction {self.id}"
+
+
+class LearnedCategory(models.Model):
+    """The category that a user chose for an item, which routing proposes from then on."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    item_key = models.TextField()
+    category = models.CharField(max_length=16, choices=Category)
+    updated_at = models.DateTimeField(auto_now=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "item_key"], name="learned_category_user_item")
+        ]
+
+    def __str__(self) -> str:
+        return f"learned category {self.pk}"

@@ -1,0 +1,42 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from django.db.transaction import atomic
+
+from accounts.models import User
+from accounts.services import lock_user
+from money.transactions.models import LearnedCategory, Transaction
+from routing.text import build_item_key
+
+
+@atomic(savepoint=False)
+def create_transactions(*, user: User, transactions: Sequence[Transaction]) -> None:
+    """Insert transactions, all or none. Every path that adds a transaction calls this function."""
+    # The lock serializes one user's inserts, so that rules over all their rows cannot race.
+    lock_user(user=user)
+    Transaction.objects.bulk_create(transactions)
+
+
+@atomic
+def update_transaction(*, user: User, transaction: Transaction, **changes: Any) -> None:
+    previous_category = transaction.category
+    for field_name, value in changes.items():
+        setattr(transaction, field_name, value)
+    # Unlike save(), update() does not raise if another device has just deleted the row.
+    Transaction.objects.filter(id=transaction.id).update(**changes)
+    if transaction.category != previous_category:
+        learn_category(user=user, note=transaction.note, category=transaction.category)
+
+
+def revert_transactions(*, user: User, transaction_ids: Sequence[UUID]) -> None:
+    """Remove the rows of an undone confirm card. The same ids can then be created again."""
+    Transaction.objects.filter(user=user, id__in=transaction_ids).delete()
+
+
+def learn_category(*, user: User, note: str, category: str) -> None:
+    item_key = build_item_key(note)
+    if item_key:
+        LearnedCategory.objects.update_or_create(
+            user=user, item_key=item_key, defaults={"category": category}
+        )
