@@ -189,6 +189,356 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /messages:
+    get:
+      operationId: messagesList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - messages
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: messagesCreate
+      description: Answers a message. A repeated id returns the stored exchange.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendMessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Exchange'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{id}/reroute:
+    post:
+      operationId: messagesRerouteCreate
+      description: Answers the buttons of the message in the path, a skillChoice or
+        an assistantOffer.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RerouteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Exchange'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pending-records/cancel:
+    post:
+      operationId: pendingRecordsCancelCreate
+      tags:
+      - pending-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordIdsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Decision'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pending-records/save:
+    post:
+      operationId: pendingRecordsSaveCreate
+      description: Saves all the listed records or none, and cancels the other rows
+        of their cards.
+      tags:
+      - pending-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveRecordsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Decision'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /pending-records/undo:
+    post:
+      operationId: pendingRecordsUndoCreate
+      description: Removes what the cards of these records saved, and reopens all
+        their rows.
+      tags:
+      - pending-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordIdsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Decision'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions:
+    get:
+      operationId: transactionsList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        description: Without it, every month is included.
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTransactionList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: transactionsCreate
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransactionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/{id}:
+    get:
+      operationId: transactionsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this transaction.
+        required: true
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: transactionsPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this transaction.
+        required: true
+      tags:
+      - transactions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTransactionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: transactionsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this transaction.
+        required: true
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/summary:
+    get:
+      operationId: transactionsSummaryRetrieve
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        description: Without it, every month is included.
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionSummary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     ActiveAssistantsRequest:
@@ -209,11 +559,224 @@ components:
       - info
       - cards
       - leisure
+    AssistantOfferAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        assistantKey:
+          $ref: '#/components/schemas/AssistantKey'
+        isUsed:
+          type: boolean
+      required:
+      - assistantKey
+      - isUsed
+      - type
+    Attachment:
+      oneOf:
+      - $ref: '#/components/schemas/SkillChoiceAttachment'
+      - $ref: '#/components/schemas/AssistantOfferAttachment'
+      discriminator:
+        propertyName: type
+        mapping:
+          skillChoice: '#/components/schemas/SkillChoiceAttachment'
+          assistantOffer: '#/components/schemas/AssistantOfferAttachment'
+    Category:
+      type: string
+      enum:
+      - food
+      - transport
+      - shopping
+      - bills
+      - housing
+      - health
+      - education
+      - entertainment
+      - family
+      - gifts
+      - salary
+      - bonus
+      - investment
+      - other
+    CategoryTotal:
+      type: object
+      properties:
+        direction:
+          $ref: '#/components/schemas/TransactionDirection'
+        category:
+          $ref: '#/components/schemas/Category'
+        amount:
+          type: integer
+      required:
+      - amount
+      - category
+      - direction
+    DayTotal:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        netAmount:
+          type: integer
+          description: Income minus expense.
+      required:
+      - date
+      - netAmount
+    Decision:
+      type: object
+      properties:
+        replies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        updatedMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: Earlier messages that changed.
+      required:
+      - replies
+      - updatedMessages
+    Exchange:
+      type: object
+      properties:
+        replies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        updatedMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: Earlier messages that changed.
+        message:
+          $ref: '#/components/schemas/Message'
+      required:
+      - message
+      - replies
+      - updatedMessages
+    Expression:
+      type: string
+      enum:
+      - happy
+      - thinking
+      - concerned
+      - celebrating
     Locale:
       type: string
       enum:
       - vi
       - en
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          description: Increases in server order.
+        role:
+          $ref: '#/components/schemas/MessageRole'
+        assistantKey:
+          nullable: true
+          allOf:
+          - $ref: '#/components/schemas/AssistantKey'
+        skill:
+          nullable: true
+          allOf:
+          - $ref: '#/components/schemas/Skill'
+        text:
+          type: string
+          description: In an assistant's message, ** encloses bold text.
+        expression:
+          nullable: true
+          allOf:
+          - $ref: '#/components/schemas/Expression'
+        createdAt:
+          type: string
+          format: date-time
+        replyTo:
+          type: string
+          format: uuid
+          nullable: true
+        pendingRecords:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingRecord'
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/MessageAttachment'
+          nullable: true
+      required:
+      - assistantKey
+      - attachment
+      - createdAt
+      - expression
+      - id
+      - pendingRecords
+      - replyTo
+      - role
+      - sequence
+      - skill
+      - text
+    MessageAttachment:
+      oneOf:
+      - $ref: '#/components/schemas/Attachment'
+    MessageRole:
+      type: string
+      enum:
+      - user
+      - assistant
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+    PaginatedTransactionList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        next:
+          type: string
+          nullable: true
+    PatchedTransactionRequest:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/TransactionDirection'
+        category:
+          $ref: '#/components/schemas/Category'
+        note:
+          type: string
+          maxLength: 500
+        occurredOn:
+          type: string
+          format: date
     PatchedUserRequest:
       type: object
       properties:
@@ -225,6 +788,43 @@ components:
         timeZone:
           type: string
           minLength: 1
+    PendingRecord:
+      oneOf:
+      - $ref: '#/components/schemas/TransactionPendingRecord'
+      discriminator:
+        propertyName: kind
+        mapping:
+          transaction: '#/components/schemas/TransactionPendingRecord'
+    PendingRecordPayloadRequest:
+      oneOf:
+      - $ref: '#/components/schemas/TransactionPayloadRequest'
+    PendingRecordState:
+      type: string
+      enum:
+      - proposed
+      - saved
+      - cancelled
+    RecordIdsRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - ids
+    RecordToSaveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        payload:
+          $ref: '#/components/schemas/PendingRecordPayloadRequest'
+      required:
+      - id
     RefreshTokenRequest:
       type: object
       properties:
@@ -233,6 +833,27 @@ components:
           minLength: 1
       required:
       - refreshToken
+    RerouteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Becomes the id of the first reply.
+        skill:
+          $ref: '#/components/schemas/Skill'
+      required:
+      - id
+    SaveRecordsRequest:
+      type: object
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordToSaveRequest'
+          maxItems: 100
+      required:
+      - records
     SendCodeRequest:
       type: object
       properties:
@@ -243,6 +864,31 @@ components:
           maxLength: 254
       required:
       - email
+    SendMessageRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        sentAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+        previousMessageId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The last message on the sender's screen, of either role.
+      required:
+      - id
+      - sentAt
+      - text
     SignInResult:
       type: object
       properties:
@@ -256,6 +902,58 @@ components:
       - accessToken
       - refreshToken
       - user
+    Skill:
+      type: string
+      enum:
+      - money.record
+      - money.debt
+      - money.budget
+      - money.split
+      - money.query
+      - english.daily
+      - english.lookup
+      - nutrition.record
+      - nutrition.query
+      - info.gold
+      - info.fx
+      - info.weather
+      - info.digest
+      - cards.draw
+      - leisure.film
+      - leisure.book
+      - leisure.game
+      - reminder.create
+      - calendar.query
+      - calendar.anniversary
+      - journal.append
+      - arithmetic
+      - smalltalk
+      - unknown
+    SkillChoiceAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkillOption'
+        isUsed:
+          type: boolean
+      required:
+      - isUsed
+      - options
+      - type
+    SkillOption:
+      type: object
+      properties:
+        skill:
+          $ref: '#/components/schemas/Skill'
+        label:
+          type: string
+      required:
+      - label
+      - skill
     Tier:
       type: string
       enum:
@@ -271,6 +969,175 @@ components:
       required:
       - accessToken
       - refreshToken
+    Transaction:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/TransactionDirection'
+        category:
+          $ref: '#/components/schemas/Category'
+        note:
+          type: string
+          maxLength: 500
+        occurredOn:
+          type: string
+          format: date
+        source:
+          readOnly: true
+          allOf:
+          - $ref: '#/components/schemas/TransactionSource'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amount
+      - category
+      - createdAt
+      - direction
+      - id
+      - note
+      - occurredOn
+      - source
+    TransactionDirection:
+      type: string
+      enum:
+      - in
+      - out
+    TransactionPayload:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/TransactionDirection'
+        category:
+          $ref: '#/components/schemas/Category'
+        note:
+          type: string
+          maxLength: 500
+        occurredOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - category
+      - direction
+      - note
+      - occurredOn
+    TransactionPayloadRequest:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/TransactionDirection'
+        category:
+          $ref: '#/components/schemas/Category'
+        note:
+          type: string
+          maxLength: 500
+        occurredOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - category
+      - direction
+      - occurredOn
+    TransactionPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/TransactionPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
+    TransactionRequest:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/TransactionDirection'
+        category:
+          $ref: '#/components/schemas/Category'
+        note:
+          type: string
+          maxLength: 500
+        occurredOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - category
+      - direction
+      - id
+      - occurredOn
+    TransactionSource:
+      type: string
+      enum:
+      - chat
+      - photo
+      - manual
+    TransactionSummary:
+      type: object
+      properties:
+        income:
+          type: integer
+        expense:
+          type: integer
+        transactionCount:
+          type: integer
+        categoryTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTotal'
+          description: Largest amount first.
+        dayTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayTotal'
+          description: Newest day first.
+      required:
+      - categoryTotals
+      - dayTotals
+      - expense
+      - income
+      - transactionCount
     User:
       type: object
       properties:

@@ -1,0 +1,1 @@
+"""Routes messages to skill handlers, and applies decisions on pending records."""

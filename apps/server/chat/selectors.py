@@ -1,0 +1,81 @@
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import Q
+
+from accounts.models import User
+from messaging.models import Message, MessageRole, PendingRecordState
+from messaging.selectors import list_messages
+from money.transactions.selectors import get_learned_categories
+from routing.context import RoutingContext
+from routing.records import TransactionRecord
+from routing.skills import Skill
+
+
+@dataclass(frozen=True)
+class Exchange:
+    message: Message
+    replies: list[Message]
+    # Earlier messages that the exchange changed: a corrected card, or buttons that are now used.
+    updated_messages: list[Message]
+
+
+def find_exchange(*, user: User, message_id: UUID) -> Exchange | None:
+    """Return the stored exchange of a user message, in its current state."""
+    messages = list_messages(user=user)
+    message = messages.filter(id=message_id, role=MessageRole.USER).first()
+    if message is None:
+        return None
+    replies = list(messages.filter(reply_to=message))
+    replaced_ids = [reply.replaces_id for reply in replies if reply.replaces_id]
+    corrected_replies = messages.filter(id__in=replaced_ids).exclude(reply_to=message)
+    return Exchange(message, replies, list(corrected_replies))
+
+
+def find_previous_reply(*, user: User, previous_message_id: UUID | None) -> Message | None:
+    """Return the reply that a new message may continue: an open card, or a question.
+
+    previous_message_id names that reply or the user message that it answers: a message that was
+    queued offline does not know the replies to the one before it.
+    """
+    if previous_message_id is None:
+        return None
+    replies = list_messages(user=user).filter(
+        Q(id=previous_message_id) | Q(reply_to=previous_message_id), role=MessageRole.ASSISTANT
+    )
+    open_replies = [
+        reply for reply in replies if reply.incomplete_text or _list_open_records(reply)
+    ]
+    return open_replies[-1] if open_replies else None
+
+
+def build_routing_context(
+    *,
+    user: User,
+    message: Message,
+    previous_reply: Message | None = None,
+    selected_skill: Skill | None = None,
+) -> RoutingContext:
+    return RoutingContext(
+        now=message.sent_at.astimezone(ZoneInfo(message.time_zone)),
+        open_records=_list_open_records(previous_reply) if previous_reply else (),
+        incomplete_text=(previous_reply.incomplete_text or None) if previous_reply else None,
+        learned_categories=get_learned_categories(user=user),
+        selected_skill=selected_skill,
+    )
+
+
+def _list_open_records(reply: Message) -> tuple[TransactionRecord, ...]:
+    return tuple(
+        TransactionRecord(
+            amount=record.payload["amount"],
+            direction=record.payload["direction"],
+            category=record.payload["category"],
+            note=record.payload["note"],
+            occurred_on=date.fromisoformat(record.payload["occurred_on"]),
+        )
+        for record in reply.records
+        if record.kind == TransactionRecord.kind and record.state == PendingRecordState.PROPOSED
+    )

@@ -1,0 +1,120 @@
+from datetime import datetime
+from uuid import UUID
+
+from django.db import IntegrityError, transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from accounts.models import User
+from chat.dispatch import Answer, dispatch_message
+from chat.prompts import PROMPT_ATTACHMENT_TYPES
+from chat.selectors import Exchange, build_routing_context, find_exchange, find_previous_reply
+from core.errors import NotFoundError
+from messaging.models import Message, MessageRole, PendingRecordState
+from messaging.selectors import list_messages
+from messaging.services import build_reply, create_messages
+from routing.skills import Skill
+
+
+def send_message(
+    *,
+    user: User,
+    message_id: UUID,
+    text: str,
+    sent_at: datetime,
+    time_zone: str | None = None,
+    previous_message_id: UUID | None = None,
+) -> Exchange:
+    """Store a user message with its replies. If the message is refused, nothing is stored."""
+    message = Message(
+        id=message_id,
+        user=user,
+        role=MessageRole.USER,
+        text=text,
+        sent_at=min(sent_at, timezone.now()),
+        time_zone=time_zone or user.time_zone,
+    )
+    message.records = []
+    try:
+        return _answer_message(user, message, previous_message_id)
+    except IntegrityError:
+        # A concurrent request with the same message_id committed first.
+        exchange = find_exchange(user=user, message_id=message_id)
+        if exchange is not None:
+            return exchange
+        if Message.objects.filter(id=message_id).exists():
+            raise NotFoundError from None
+        raise
+
+
+@transaction.atomic
+def reroute_message(
+    *, user: User, message_id: UUID, reply_id: UUID, skill: str | None = None
+) -> Exchange:
+    """Answer a sentence again, once. message_id names the sentence or the reply with buttons."""
+    prompt = _lock_prompt(user, message_id)
+    message = list_messages(user=user).get(replies=prompt)
+    replies = list(list_messages(user=user).filter(replaces=prompt))
+    if not replies:
+        if Message.objects.filter(id=reply_id).exists():
+            raise NotFoundError
+        selected_skill = Skill(skill or prompt.skill)
+        context = build_routing_context(user=user, message=message, selected_skill=selected_skill)
+        answer = dispatch_message(user=user, text=message.text, context=context)
+        replies = _build_replies(user, answer, message, replaces=prompt, first_reply_id=reply_id)
+        create_messages(messages=replies)
+        prompt.attachment = {**(prompt.attachment or {}), "is_used": True}
+        prompt.save(update_fields=["attachment"])
+    return Exchange(message, replies, [prompt])
+
+
+@transaction.atomic
+def _answer_message(user: User, message: Message, previous_message_id: UUID | None) -> Exchange:
+    previous_reply = find_previous_reply(user=user, previous_message_id=previous_message_id)
+    context = build_routing_context(user=user, message=message, previous_reply=previous_reply)
+    answer = dispatch_message(user=user, text=message.text, context=context)
+    corrected_reply = previous_reply if answer.is_correction else None
+    replies = _build_replies(user, answer, message, replaces=corrected_reply)
+    create_messages(messages=[message, *replies])
+    if corrected_reply is None:
+        return Exchange(message, replies, [])
+    corrected_reply.pending_records.filter(state=PendingRecordState.PROPOSED).update(
+        state=PendingRecordState.CANCELLED, decided_at=timezone.now()
+    )
+    return Exchange(message, replies, list(list_messages(user=user).filter(id=corrected_reply.id)))
+
+
+def _build_replies(
+    user: User,
+    answer: Answer,
+    message: Message,
+    *,
+    replaces: Message | None,
+    first_reply_id: UUID | None = None,
+) -> list[Message]:
+    return [
+        build_reply(
+            user=user,
+            draft=draft,
+            assistant_key=answer.assistant_key,
+            skill=answer.skill,
+            reply_to=message,
+            replaces=replaces,
+            message_id=first_reply_id if index == 0 else None,
+        )
+        for index, draft in enumerate(answer.drafts)
+    ]
+
+
+def _lock_prompt(user: User, message_id: UUID) -> Message:
+    """Return the reply with the buttons, locked against a concurrent reroute."""
+    prompt_types = [serializer.attachment_type for serializer in PROMPT_ATTACHMENT_TYPES]
+    prompt = (
+        list_messages(user=user)
+        .filter(Q(id=message_id) | Q(reply_to=message_id), attachment__type__in=prompt_types)
+        .select_for_update(no_key=True)
+        .first()
+    )
+    if prompt is None:
+        raise NotFoundError
+    return prompt

@@ -1,0 +1,156 @@
+import pytest
+
+from accounts.services import set_active_assistants
+from chat.features.conversation import detect_smalltalk_topic, load_smalltalk_topics
+from chat.tests.api import get_reply, list_updated_states, post_message, post_save
+from messaging.catalogue import load_catalogue
+from messaging.drafts import ReplyDraft
+from messaging.services import append_assistant_message
+
+
+def list_field_values(reply, field_name):
+    return [record["payload"][field_name] for record in reply["pendingRecords"]]
+
+
+def list_variants(key, locale="vi"):
+    return load_catalogue()[key].list_templates(locale, "money")
+
+
+def test_missing_amount_is_asked_for(api_client):
+    reply = get_reply(api_client, "hôm qua mua cái áo khoác")
+
+    assert reply["text"] in list_variants("transactions.missing_amount")
+    assert (reply["expression"], reply["pendingRecords"]) == ("thinking", [])
+
+
+@pytest.mark.parametrize("id_field_name", ["id", "replyTo"])
+def test_next_message_supplies_the_missing_amount(api_client, id_field_name):
+    question = get_reply(api_client, "hôm qua mua cái áo khoác")
+
+    reply = get_reply(api_client, "350k", previousMessageId=question[id_field_name])
+
+    assert list_field_values(reply, "amount") == [350_000]
+    assert list_field_values(reply, "category") == ["shopping"]
+
+
+def test_foreign_currency_is_completed_by_an_amount_in_dong(api_client):
+    question = get_reply(api_client, "mua sách 20 usd")
+
+    reply = get_reply(api_client, "500k", previousMessageId=question["id"])
+
+    assert question["text"] in list_variants("transactions.foreign_currency")
+    assert list_field_values(reply, "amount") == [500_000]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_key"),
+    [
+        ("ngày 31/2 mua áo 200k", "transactions.invalid_date"),
+        ("rút 2tr từ ATM", "transactions.own_account_transfer"),
+        (", ".join(["phở 45k"] * 21), "transactions.too_many_items"),
+    ],
+)
+def test_routing_problem_gets_its_reply(api_client, text, expected_key):
+    assert get_reply(api_client, text)["text"] in list_variants(expected_key)
+
+
+def test_correction_replaces_the_open_card(api_client):
+    card = get_reply(api_client, "phở 45k")
+
+    response = post_message(api_client, "nhầm, 54k", previousMessageId=card["id"])
+
+    assert list_updated_states(response) == ["cancelled"]
+    assert response.json()["replies"][0]["pendingRecords"][0]["payload"] == {
+        **card["pendingRecords"][0]["payload"],
+        "amount": 54_000,
+    }
+
+
+def test_repeated_correction_returns_the_updated_card_again(api_client):
+    card = get_reply(api_client, "phở 45k")
+    first_result = post_message(api_client, "nhầm, 54k", previousMessageId=card["id"]).json()
+
+    response = post_message(api_client, "nhầm, 54k", id=first_result["message"]["id"])
+
+    assert response.json() == first_result
+
+
+def test_correction_leaves_a_saved_card_alone(api_client):
+    card = get_reply(api_client, "phở 45k")
+    post_save(api_client, card["pendingRecords"])
+
+    response = post_message(api_client, "nhầm, 54k", previousMessageId=card["id"])
+
+    assert response.json()["updatedMessages"] == []
+
+
+def test_correction_leaves_the_card_of_another_user_alone(api_client, other_client):
+    card = get_reply(other_client, "phở 45k")
+
+    post_message(api_client, "nhầm, 54k", previousMessageId=card["id"])
+
+    assert other_client.get("/messages").json()["results"][0] == card
+
+
+def test_new_purchase_leaves_the_open_card_alone(api_client):
+    card = get_reply(api_client, "phở 45k")
+
+    response = post_message(api_client, "đổ xăng 70k", previousMessageId=card["id"])
+
+    assert response.json()["updatedMessages"] == []
+
+
+def test_changed_category_is_remembered_for_that_user_and_item(api_client, other_client):
+    card = get_reply(api_client, "cà phê 30k")
+
+    post_save(api_client, card["pendingRecords"], category="entertainment")
+
+    own_reply = get_reply(api_client, "ca phe 35k, phở 45k")
+    assert list_field_values(own_reply, "category") == ["entertainment", "food"]
+    assert list_field_values(get_reply(other_client, "cà phê 35k"), "category") == ["food"]
+
+
+def test_reply_is_in_the_locale_of_the_user(api_client):
+    api_client.patch("/me", {"locale": "en"})
+
+    reply = get_reply(api_client, "nhận lương 15tr")
+
+    assert reply["text"] in list_variants("transactions.income", "en")
+
+
+def test_shared_skill_answers_under_the_last_speaker(api_client, user):
+    set_active_assistants(user=user, assistant_keys=["money", "info"])
+    append_assistant_message(user=user, assistant_key="info", draft=ReplyDraft("smalltalk.other"))
+
+    reply = get_reply(api_client, "cảm ơn nha")
+
+    assert (reply["skill"], reply["assistantKey"]) == ("smalltalk", "info")
+
+
+def test_out_of_scope_reply_lists_only_active_assistants(api_client):
+    text = get_reply(api_client, "bật đèn phòng khách lên")["text"]
+
+    assert "Ủn ghi thu chi" in text
+    assert "Mây" not in text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_topic"),
+    [
+        ("ALO CÓ AI Ở ĐÓ KHÔNG", "greeting"),
+        ("cảm ơn bạn đã giúp mình", "thanks"),
+        ("chào tạm biệt nha", "goodbye"),
+        ("chuc ngu ngon", "good_night"),
+        ("bạn là ai vậy?", "identity"),
+        ("buồn ngủ quá", "tired"),
+        ("hôm nay không vui", "sad"),
+        ("What can you do?", "help"),
+        ("trùm chăn thôi", "other"),
+    ],
+)
+def test_smalltalk_topic_fits_the_text(text, expected_topic):
+    assert detect_smalltalk_topic(text) == expected_topic
+
+
+def test_every_smalltalk_topic_has_a_reply():
+    assert {f"smalltalk.{topic}" for topic in load_smalltalk_topics()} <= load_catalogue().keys()
