@@ -13,7 +13,7 @@ const FEATURE = matchDirectoryExcept(NON_FEATURES);
 
 // From top to bottom. A layer imports only from itself and the layers below it.
 const LAYERS = [
-  { name: 'app', path: `${SOURCE}/App\\.tsx$` },
+  { name: 'app', path: `${SOURCE}/[^/]+$` },
   ...[...UPPER_LAYERS, 'chat'].map(name => ({ name, path: `${SOURCE}/${name}/` })),
   { name: 'features', path: `${SOURCE}/${matchDirectoryExcept([...NON_FEATURES, 'chat'])}/` },
   ...LOWER_LAYERS.map(name => ({ name, path: `${SOURCE}/${name}/` })),
