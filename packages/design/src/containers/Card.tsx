@@ -44,7 +44,8 @@ export function Card({
     tone && { backgroundColor: theme.tones[tone].surface },
     style,
   ]);
-  const { backgroundColor, borderRadius } = cardStyle;
+  const { backgroundColor, borderRadius, alignItems, justifyContent, gap } = cardStyle;
+  const clipStyle = [styles.clip, { borderRadius, alignItems, justifyContent, gap }];
 
   return (
     <View collapsable={false} {...viewProps} style={cardStyle}>
@@ -53,16 +54,17 @@ export function Card({
         <Shadow
           stretch
           safeRender
-          distance={theme.shadows[shadow].blurRadius * 0.6}
-          offset={[0, theme.shadows[shadow].offsetY / 2]}
+          distance={theme.shadows[shadow].blurRadius * 0.75}
+          offset={[0, theme.shadows[shadow].offsetY * 0.75]}
           startColor={theme.shadows[shadow].color}
+          shadowViewProps={{ style: styles.shadow }}
           containerStyle={[StyleSheet.absoluteFill, styles.shadowLayer]}
           style={{ flex: 1, backgroundColor, borderRadius }}
         />
       )}
       {variant === 'plain' && children}
       {variant === 'list' && insertDividers(children)}
-      {variant === 'flush' && <View style={[styles.clip, { borderRadius }]}>{children}</View>}
+      {variant === 'flush' && <View style={clipStyle}>{children}</View>}
     </View>
   );
 }
@@ -89,7 +91,9 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   plain: { padding: spacing[4] },
   list: { paddingHorizontal: spacing[4], paddingVertical: 2 },
   flush: {},
-  clip: { flexGrow: 1, overflow: 'hidden' },
+  clip: { flexGrow: 1, alignSelf: 'stretch', overflow: 'hidden' },
+  // The tokens describe a blurred shadow, which has half its opacity at the card's edge.
+  shadow: { opacity: 0.5 },
   shadowLayer: { zIndex: -1 },
   divider: { height: 1, backgroundColor: colors.border },
   item: { paddingHorizontal: spacing[4], backgroundColor: colors.surface },

@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ModalToastHost } from './ToastProvider';
+import { IsInModalContext } from './usePresence';
 
 interface OverlayProps {
   visible: boolean;
@@ -47,7 +48,7 @@ export function Overlay({
           keyboardVerticalOffset={keyboardVerticalOffset}
           style={styles.content}
         >
-          {children}
+          <IsInModalContext value>{children}</IsInModalContext>
         </KeyboardAvoidingView>
         {visible && <ModalToastHost />}
       </View>

@@ -20,7 +20,6 @@ import { motion, spacing } from '../theme/tokens';
 import { Overlay } from './Overlay';
 import { usePresence } from './usePresence';
 
-const DRAG_START_DISTANCE = 6;
 const DRAG_CLOSE_DISTANCE = 80;
 
 export interface SheetProps {
@@ -46,7 +45,8 @@ function useDragToClose(onClose: () => void) {
   const { panHandlers } = useMemo(() => {
     const resetOffset = () => createTiming(dragOffset, 0, motion.duration.slow).start();
     return PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
+      // Modal claims any touch that no child claims at its start.
+      onStartShouldSetPanResponder: () => true,
       onPanResponderMove: (_event, { dy }) => dragOffset.setValue(Math.max(dy, 0)),
       onPanResponderRelease: (_event, { dy }) => {
         resetOffset();
@@ -138,7 +138,12 @@ const useStyles = createThemedStyles(({ colors, radius, size }) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.surface,
   },
-  dragArea: { gap: spacing[2], paddingVertical: spacing[2], paddingHorizontal: size.screenPadding },
+  dragArea: {
+    userSelect: 'none',
+    gap: spacing[2],
+    paddingVertical: spacing[2],
+    paddingHorizontal: size.screenPadding,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,8 +1,10 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
 
 import { createTiming, useAnimatedValue } from '../motion/animation';
 import { useReducedMotion } from '../motion/useReducedMotion';
 import { motion } from '../theme/tokens';
+
+export const IsInModalContext = createContext(false);
 
 // iOS ignores a modal that is presented while a sibling is still on screen, so an opening modal
 // waits for every closing one.
@@ -29,7 +31,9 @@ function scheduleOpen(openModal: () => void) {
 export function usePresence(visible: boolean) {
   const [isMounted, setIsMounted] = useState(false);
   const progress = useAnimatedValue(0);
-  const isReducedMotion = useReducedMotion();
+  // When both close together, iOS must dismiss a nested modal before its parent.
+  const exitDuration = useContext(IsInModalContext) ? motion.duration.fast : motion.duration.base;
+  const enterDuration = useReducedMotion() ? motion.duration.fast : motion.duration.slow;
   const isClosing = isMounted && !visible;
 
   useLayoutEffect(() => (isClosing ? registerClosingModal() : undefined), [isClosing]);
@@ -37,13 +41,9 @@ export function usePresence(visible: boolean) {
 
   useEffect(() => {
     if (!isMounted) return undefined;
-    const { fast, base, slow } = motion.duration;
-    const fullDuration = visible ? slow : base;
-    const animation = createTiming(
-      progress,
-      visible ? 1 : 0,
-      isReducedMotion ? fast : fullDuration
-    );
+    const animation = visible
+      ? createTiming(progress, 1, enterDuration)
+      : createTiming(progress, 0, exitDuration);
     let isCurrent = true;
     animation.start(() => {
       if (isCurrent && !visible) setIsMounted(false);
@@ -52,7 +52,7 @@ export function usePresence(visible: boolean) {
       isCurrent = false;
       animation.stop();
     };
-  }, [isMounted, isReducedMotion, progress, visible]);
+  }, [enterDuration, exitDuration, isMounted, progress, visible]);
 
   return { isMounted, progress };
 }

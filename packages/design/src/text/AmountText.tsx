@@ -42,8 +42,8 @@ export function AmountText({
       style={[{ fontSize }, style]}
     >
       {isLarge
-        ? children.split(/(₫)/).map((part, index) =>
-            part === '₫' ? (
+        ? children.split(/(\s?₫)/).map((part, index) =>
+            part.endsWith('₫') ? (
               <Text key={index} style={symbolStyle}>
                 {part}
               </Text>
