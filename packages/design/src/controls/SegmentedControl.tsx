@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme, shadows, size, spac
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: size.touchTarget,
+    minWidth: 56,
     minHeight: size.touchTarget,
     paddingVertical: spacing[1],
   },
