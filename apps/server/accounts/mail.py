@@ -10,7 +10,7 @@ SIGN_IN_MAIL_TEXTS = {
     "vi": {
         "subject": "{code} là mã đăng nhập Xóm Nhỏ",
         "heading": "Mời bạn vào xóm",
-        "instruction": "Nhập mã này trong ứng dụng để đăng nhập:",
+        "instruction": "Nhập mã này trong ứng dụng nhé:",
         "validity": "Mã dùng được một lần, trong {minutes} phút. Bạn đừng đưa mã cho ai nhé.",
         "footer": "Nếu bạn không yêu cầu mã này, bạn cứ bỏ qua email.",
     },

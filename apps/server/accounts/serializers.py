@@ -1,3 +1,4 @@
+import re
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -8,10 +9,17 @@ from accounts.models import AssistantKey, Tier, User
 from accounts.selectors import list_active_assistant_keys
 from core.serializers import NfcModelSerializer, TimeZoneField
 
+# Django also accepts quoted names, IP literals, "localhost" and accented domains. Here those are
+# typing errors, such as Telex turning "gmail" into "gmảil", and some cannot be encoded for SMTP.
+DELIVERABLE_EMAIL_PATTERN = re.compile(r'[^"]+@[a-z0-9-]+(\.[a-z0-9-]+)+')
+
 
 class NormalizedEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        email = super().to_internal_value(data).lower()
+        if not (email.isascii() and DELIVERABLE_EMAIL_PATTERN.fullmatch(email)):
+            self.fail("invalid")
+        return email
 
 
 class CodeField(serializers.CharField):

@@ -105,6 +105,11 @@ class MethodNotAllowedError(ApiError):
     }
 
 
+class LengthRequiredError(MalformedRequestError):
+    status_code = 411
+    code = "content_length_required"
+
+
 class BodyTooLargeError(ApiError):
     status_code = 413
     code = "body_too_large"

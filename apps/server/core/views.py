@@ -41,12 +41,12 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
-    return _build_error_response(request, MalformedRequestError())
+    return build_error_response(request, MalformedRequestError())
 
 
 def handle_server_error(request: HttpRequest) -> HttpResponse:
-    return _build_error_response(request, ServerError())
+    return build_error_response(request, ServerError())
 
 
-def _build_error_response(request: HttpRequest, error: ApiError) -> HttpResponse:
+def build_error_response(request: HttpRequest, error: ApiError) -> HttpResponse:
     return JsonResponse(error.build_body(get_request_locale(request)), status=error.status_code)

@@ -63,8 +63,12 @@ def test_spaces_in_pasted_code_do_not_matter(code):
     assert verify_code(f" {code[:3]} {code[3:]}\n").status_code == 200
 
 
-def test_invalid_email_names_the_expected_format():
-    response = request_code("lan@", headers={"Accept-Language": "en"})
+@pytest.mark.parametrize(
+    "email",
+    ["lan@", "lan@gmail", "lan@gmảil.com", "lân@gmail.com", "lan@localhost", "a b@gmail.com"],
+)
+def test_invalid_email_names_the_expected_format(email):
+    response = request_code(email, headers={"Accept-Language": "en"})
 
     assert response.status_code == 400
     assert response.json()["fields"] == {

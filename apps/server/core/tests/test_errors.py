@@ -61,6 +61,12 @@ def test_oversized_body_returns_413_that_names_the_limit(english_client):
     assert response.json()["message"] == "That's too much to send at once. The limit is 256 KB."
 
 
+def test_chunked_body_returns_411(api_client):
+    response = api_client.generic("POST", "/echo", headers={"Transfer-Encoding": "chunked"})
+
+    assert (response.status_code, response.json()["code"]) == (411, "content_length_required")
+
+
 def test_unsupported_content_type_returns_415(english_client):
     response = post_text(english_client, "amount=1", "text/plain")
 
