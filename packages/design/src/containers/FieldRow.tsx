@@ -35,7 +35,7 @@ export function FieldRow({ label, icon, value, ...rowProps }: FieldRowProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '45%' },
+  label: { maxWidth: '35%' },
   soleLabel: { flex: 1 },
   value: { flex: 1, alignItems: 'flex-end' },
 });

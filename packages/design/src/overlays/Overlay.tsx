@@ -40,7 +40,7 @@ export function Overlay({
             accessible={false}
             tabIndex={-1}
             onPress={onClose}
-            style={styles.fill}
+            style={styles.backdrop}
           />
         </Animated.View>
         <KeyboardAvoidingView
@@ -60,6 +60,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   // A second tap on the confirming button during the exit animation must not repeat the action.
   closing: { pointerEvents: 'box-only' },
+  // The backdrop can receive the modal's initial focus, which must not draw an outline.
+  backdrop: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { backgroundColor: colors.scrim },
   content: { flex: 1, pointerEvents: 'box-none' },
 }));
