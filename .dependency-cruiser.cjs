@@ -1,5 +1,4 @@
 const SOURCE = '^apps/mobile/src';
-const UPPER_LAYERS = ['navigation', 'screens'];
 const LOWER_LAYERS = ['session', 'storage', 'api', 'native'];
 const SHARED_DIRECTORIES = ['i18n', 'format'];
 
@@ -8,13 +7,15 @@ function matchDirectoryExcept(names) {
   return `(?!(?:${names.join('|')})/)[^/]+`;
 }
 
-const NON_FEATURES = [...UPPER_LAYERS, ...LOWER_LAYERS, ...SHARED_DIRECTORIES];
+const NON_FEATURES = ['navigation', 'screens', ...LOWER_LAYERS, ...SHARED_DIRECTORIES];
 const FEATURE = matchDirectoryExcept(NON_FEATURES);
 
 // From top to bottom. A layer imports only from itself and the layers below it.
 const LAYERS = [
-  { name: 'app', path: `${SOURCE}/[^/]+$` },
-  ...[...UPPER_LAYERS, 'chat'].map(name => ({ name, path: `${SOURCE}/${name}/` })),
+  { name: 'app', path: `${SOURCE}/(?!features\\.ts$)[^/]+$` },
+  { name: 'navigation', path: `${SOURCE}/navigation/` },
+  { name: 'feature-registry', path: `${SOURCE}/features\\.ts$` },
+  ...['screens', 'chat'].map(name => ({ name, path: `${SOURCE}/${name}/` })),
   { name: 'features', path: `${SOURCE}/${matchDirectoryExcept([...NON_FEATURES, 'chat'])}/` },
   ...LOWER_LAYERS.map(name => ({ name, path: `${SOURCE}/${name}/` })),
   { name: 'shared', path: `${SOURCE}/(?:${SHARED_DIRECTORIES.join('|')})/` },
