@@ -2,9 +2,11 @@
 
 ROW_FACTORIES maps a path that ends in an id parameter to a callable that takes `user=` and returns
 that user's row; it also covers longer paths. PUBLIC_OPERATIONS lists those that need no token.
+REQUEST_BODIES maps an operation that validates its body before the id to a valid body.
 """
 
 import re
+from collections import ChainMap
 from dataclasses import dataclass
 from importlib import import_module
 from uuid import uuid4
@@ -19,14 +21,15 @@ ROUTE_MODULES = [
     for app_name in settings.PROJECT_APPS
     if (settings.BASE_DIR / app_name / "tests" / "routes.py").exists()
 ]
-PUBLIC_OPERATIONS = {
-    name for module in ROUTE_MODULES for name in getattr(module, "PUBLIC_OPERATIONS", [])
-}
-ROW_FACTORIES = {
-    path: row_factory
-    for module in ROUTE_MODULES
-    for path, row_factory in getattr(module, "ROW_FACTORIES", {}).items()
-}
+
+
+def collect_declarations(name):
+    return [getattr(module, name) for module in ROUTE_MODULES if hasattr(module, name)]
+
+
+PUBLIC_OPERATIONS = set().union(*collect_declarations("PUBLIC_OPERATIONS"))
+ROW_FACTORIES = ChainMap(*collect_declarations("ROW_FACTORIES"))
+REQUEST_BODIES = ChainMap(*collect_declarations("REQUEST_BODIES"))
 
 
 def resolve_schema(schema):

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.operations import OPERATIONS, PUBLIC_OPERATIONS
+from tests.operations import OPERATIONS, PUBLIC_OPERATIONS, REQUEST_BODIES
 
 PRIVATE_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
 ROW_OPERATIONS = [item for item in PRIVATE_OPERATIONS if item.row_path]
@@ -27,7 +27,7 @@ def test_anonymous_request_returns_401(anonymous_client, operation):
 @pytest.mark.parametrize("operation", ROW_OPERATIONS, ids=str)
 def test_only_another_users_id_returns_404(api_client, user, other_user, operation):
     def request_row_of(owner):
-        body = json.dumps({"id": str(uuid4())})
+        body = json.dumps({"id": str(uuid4()), **REQUEST_BODIES.get(str(operation), {})})
         return operation.send_request(api_client, operation.build_url(owner=owner), body)
 
     assert request_row_of(other_user).status_code == 404
