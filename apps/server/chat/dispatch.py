@@ -49,9 +49,9 @@ def dispatch_message(*, user: User, text: str, context: RoutingContext) -> Answe
     request = SkillRequest(
         user=user,
         text=text,
-        local_time=context.now,
         assistant_key=speaker_key,
         active_assistant_keys=active_keys,
+        context=context,
         result=result,
     )
     is_correction = result.is_correction and bool(result.records)

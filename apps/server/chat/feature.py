@@ -10,7 +10,7 @@ from rest_framework.serializers import Serializer
 
 from accounts.models import User
 from messaging.drafts import AttachmentSerializer, JsonObject, ProposedRecord, ReplyDraft
-from routing.context import RoutingResult
+from routing.context import RoutingContext, RoutingResult
 from routing.skills import Skill
 
 
@@ -18,12 +18,16 @@ from routing.skills import Skill
 class SkillRequest:
     user: User
     text: str
-    # The time at which the user sent the message, in the message's time zone.
-    local_time: datetime
     # The owner of the skill; for a shared skill, the assistant who spoke last.
     assistant_key: str
     active_assistant_keys: Sequence[str]
+    context: RoutingContext
     result: RoutingResult
+
+    @property
+    def local_time(self) -> datetime:
+        """The time at which the user sent the message, in the message's time zone."""
+        return self.context.now
 
 
 @dataclass(frozen=True)

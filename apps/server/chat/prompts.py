@@ -1,5 +1,7 @@
 """The replies that ask before a skill runs. POST /messages/{id}/reroute answers their buttons."""
 
+from collections.abc import Sequence
+
 from rest_framework import serializers
 
 from accounts.models import AssistantKey
@@ -38,11 +40,10 @@ class AssistantOfferAttachmentSerializer(AttachmentSerializer):
 PROMPT_ATTACHMENT_TYPES = (SkillChoiceAttachmentSerializer, AssistantOfferAttachmentSerializer)
 
 
-def build_clarifying_question(request: SkillRequest) -> ReplyDraft:
-    options = [
-        {"skill": skill, "label": _build_skill_label(skill, request)}
-        for skill in request.result.candidate_skills
-    ]
+def build_clarifying_question(request: SkillRequest, skills: Sequence[Skill]) -> ReplyDraft:
+    if len(skills) == 1:
+        skills = (*skills, Skill.UNKNOWN)
+    options = [{"skill": skill, "label": _build_skill_label(skill, request)} for skill in skills]
     return ReplyDraft(
         "routing.clarify",
         attachment=SkillChoiceAttachmentSerializer.build_attachment(options=options, is_used=False),
@@ -59,15 +60,21 @@ def build_assistant_offer(assistant_key: str) -> ReplyDraft:
     )
 
 
+def find_possible_transaction(request: SkillRequest) -> TransactionRecord | None:
+    """Return the single record that the text would yield if the user chose money.record."""
+    context = RoutingContext(now=request.local_time, selected_skill=Skill.MONEY_RECORD)
+    match route_message(request.text, context).records:
+        case [TransactionRecord() as record]:
+            return record
+    return None
+
+
 def _build_skill_label(skill: Skill, request: SkillRequest) -> str:
     locale = request.user.locale
-    if skill is Skill.MONEY_RECORD:
-        context = RoutingContext(now=request.local_time, selected_skill=skill)
-        match route_message(request.text, context).records:
-            case [TransactionRecord(amount=amount, direction=direction)]:
-                return render_text(
-                    "skill_labels.income" if direction == "in" else "skill_labels.expense",
-                    locale=locale,
-                    parameters={"amount": format_amount(amount, locale=locale)},
-                )
+    if skill is Skill.MONEY_RECORD and (record := find_possible_transaction(request)):
+        return render_text(
+            "skill_labels.income" if record.direction == "in" else "skill_labels.expense",
+            locale=locale,
+            parameters={"amount": format_amount(record.amount, locale=locale)},
+        )
     return render_text(f"skill_labels.{skill.name.lower()}", locale=locale)

@@ -5,12 +5,12 @@ from django.db.models import Prefetch, QuerySet
 from accounts.models import User
 from messaging.models import Message, MessageRole
 
-RECORDS_PREFETCH = Prefetch("pending_records", to_attr="records")
-
 
 def list_messages(*, user: User) -> QuerySet[Message]:
     """Return the user's messages, oldest first, with Message.records loaded."""
-    return Message.objects.filter(user=user).order_by("sequence").prefetch_related(RECORDS_PREFETCH)
+    messages = Message.objects.filter(user=user).order_by("sequence")
+    # django-stubs reports to_attr as a redefinition of the attribute that Message declares for it.
+    return messages.prefetch_related(Prefetch("pending_records", to_attr="records"))  # type: ignore[no-redef]
 
 
 def get_speaking_assistant_key(*, user: User, active_assistant_keys: Sequence[str]) -> str:

@@ -6,7 +6,7 @@ from functools import cache
 from pathlib import Path
 
 from chat.feature import ChatFeature, SkillRequest
-from chat.prompts import PROMPT_ATTACHMENT_TYPES, build_clarifying_question
+from chat.prompts import PROMPT_ATTACHMENT_TYPES, build_clarifying_question, find_possible_transaction
 from messaging.catalogue import render_text
 from messaging.drafts import ReplyDraft
 from routing.skills import Skill
@@ -22,7 +22,9 @@ def handle_smalltalk(request: SkillRequest) -> list[ReplyDraft]:
 
 def handle_unknown(request: SkillRequest) -> list[ReplyDraft]:
     if request.result.candidate_skills:
-        return [build_clarifying_question(request)]
+        return [build_clarifying_question(request, request.result.candidate_skills)]
+    if request.context.selected_skill is None and _is_lone_amount(request):
+        return [build_clarifying_question(request, [Skill.MONEY_RECORD])]
     return [ReplyDraft("routing.out_of_scope", {"capabilities": _describe_capabilities(request)})]
 
 
@@ -39,6 +41,11 @@ def detect_smalltalk_topic(text: str) -> str:
 @cache
 def load_smalltalk_topics() -> dict[str, list[str]]:
     return tomllib.loads(SMALLTALK_TOPICS_PATH.read_text(encoding="utf-8"))
+
+
+def _is_lone_amount(request: SkillRequest) -> bool:
+    record = find_possible_transaction(request)
+    return record is not None and not record.note
 
 
 def _describe_capabilities(request: SkillRequest) -> str:

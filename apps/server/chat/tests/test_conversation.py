@@ -42,6 +42,16 @@ def test_foreign_currency_is_completed_by_an_amount_in_dong(api_client):
     assert list_field_values(reply, "amount") == [500_000]
 
 
+def test_item_is_kept_when_the_first_answer_is_a_foreign_amount(api_client):
+    first_question = get_reply(api_client, "hôm qua mua cái áo khoác")
+    second_question = get_reply(api_client, "5 đô", previousMessageId=first_question["id"])
+
+    reply = get_reply(api_client, "120k", previousMessageId=second_question["id"])
+
+    assert list_field_values(reply, "amount") == [120_000]
+    assert list_field_values(reply, "category") == ["shopping"]
+
+
 @pytest.mark.parametrize(
     ("text", "expected_key"),
     [
@@ -108,6 +118,14 @@ def test_changed_category_is_remembered_for_that_user_and_item(api_client, other
     own_reply = get_reply(api_client, "ca phe 35k, phở 45k")
     assert list_field_values(own_reply, "category") == ["entertainment", "food"]
     assert list_field_values(get_reply(other_client, "cà phê 35k"), "category") == ["food"]
+
+
+def test_category_that_a_message_corrects_is_remembered(api_client):
+    card = get_reply(api_client, "cà phê 30k")
+
+    get_reply(api_client, "nhầm, giải trí", previousMessageId=card["id"])
+
+    assert list_field_values(get_reply(api_client, "cà phê 35k"), "category") == ["entertainment"]
 
 
 def test_reply_is_in_the_locale_of_the_user(api_client):

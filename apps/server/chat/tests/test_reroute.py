@@ -12,13 +12,16 @@ from routing.context import RoutingResult
 from routing.skills import Skill
 
 
-@pytest.fixture
-def question(api_client):
+def get_question(client, *candidates):
     # A fixed result, because retraining changes which sentences the classifier is unsure of.
-    candidates = (Skill.MONEY_RECORD, Skill.REMINDER_CREATE, Skill.MONEY_DEBT)
     result = RoutingResult(Skill.UNKNOWN, 0.4, candidate_skills=candidates)
     with patch("chat.dispatch.route_message", return_value=result):
-        return get_reply(api_client, "gửi xe 50k")
+        return get_reply(client, "gửi xe 50k")
+
+
+@pytest.fixture
+def question(api_client):
+    return get_question(api_client, Skill.MONEY_RECORD, Skill.REMINDER_CREATE, Skill.MONEY_DEBT)
 
 
 @pytest.fixture
@@ -38,6 +41,26 @@ def test_clarifying_question_offers_the_likely_skills(question):
             {"skill": "money.debt", "label": "Ghi sổ nợ"},
         ],
     }
+
+
+def test_single_candidate_gets_a_button_for_something_else(api_client):
+    options = get_question(api_client, Skill.REMINDER_CREATE)["attachment"]["options"]
+
+    assert [option["label"] for option in options] == ["Đặt nhắc", "Việc khác"]
+
+
+def test_lone_amount_gets_a_button_to_record_it(api_client):
+    options = get_reply(api_client, "50k")["attachment"]["options"]
+
+    assert options[0] == {"skill": "money.record", "label": "Chi 50.000\u00a0₫"}
+
+
+def test_choosing_something_else_does_not_ask_again(api_client):
+    question = get_reply(api_client, "50k")
+
+    (reply,) = post_reroute(api_client, question, skill="unknown").json()["replies"]
+
+    assert reply["attachment"] is None
 
 
 def test_every_skill_has_a_button_label():
