@@ -6,7 +6,11 @@ from functools import cache
 from pathlib import Path
 
 from chat.feature import ChatFeature, SkillRequest
-from chat.prompts import PROMPT_ATTACHMENT_TYPES, build_clarifying_question, find_possible_transaction
+from chat.prompts import (
+    PROMPT_ATTACHMENT_TYPES,
+    build_clarifying_question,
+    find_possible_transaction,
+)
 from messaging.catalogue import render_text
 from messaging.drafts import ReplyDraft
 from routing.skills import Skill

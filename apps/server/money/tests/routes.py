@@ -1,0 +1,3 @@
+from money.tests.factories import TransactionFactory
+
+ROW_FACTORIES = {"/transactions/{id}": TransactionFactory}
