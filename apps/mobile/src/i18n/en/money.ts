@@ -1,3 +1,59 @@
 import type { money as vi } from '../vi/money';
 
-export const money: typeof vi = {};
+export const money: typeof vi = {
+  amount: 'Amount',
+  category: 'Category',
+  date: 'Date',
+  note: 'Note',
+  notePlaceholder: 'Add a note',
+  directions: {
+    out: 'Expense',
+    in: 'Income',
+  },
+  amountErrors: {
+    empty: 'Enter an amount.',
+    invalid: 'That is not an amount. Write it like 95,000, 95k or 1.25tr.',
+    ambiguous: 'This can be read in two ways. Write out all the digits.',
+    negative: 'Leave out the minus sign.',
+    fractional: 'Đồng has no decimals. Check the separators.',
+    tooSmall: 'The smallest amount is {{minimum}}.',
+    tooLarge: 'The largest amount is {{maximum}}.',
+  },
+  textTooLong: 'Use at most {{maxLength}} characters.',
+  connectionRequired:
+    'This needs a connection. Your input is still here, so try again once you are online.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  addTransaction: 'Add transaction',
+  editTransaction: 'Edit transaction',
+  deleteTitle: 'Delete this transaction?',
+  deleteMessage: 'The {{amount}} entry will be removed from your book.',
+  currentBalance: 'Left this month',
+  monthBalance: 'Left in the month',
+  income: 'In',
+  expense: 'Out',
+  spent: 'Spent',
+  remainingCategories: 'The rest',
+  shortAmounts: {
+    million: '{{value}}M',
+    billion: '{{value}}B',
+  },
+  sources: {
+    chat: 'from chat',
+    photo: 'from a photo',
+    manual: 'added by hand',
+  },
+  unsentTitle: 'Not in the book yet',
+  queued: 'Waiting to send',
+  failed: 'Not saved',
+  offlineMessage:
+    'New entries are sent once you are online. Editing and deleting need a connection.',
+  refreshFailed: 'The book could not be updated.',
+  loadFailed: 'Ủn could not open the book',
+  emptyTitle: 'A brand-new page',
+  emptyOtherMonthTitle: 'Nothing in this month',
+  emptyMessage: 'Just send one line, like “{{example}}”, and Ủn does the rest.',
+  exampleMessage: 'coffee 25k',
+  openChat: 'Tell Ủn',
+  addManually: 'Add it yourself',
+};

@@ -1,1 +1,16 @@
-export const category = {};
+export const category = {
+  food: 'Ăn uống',
+  transport: 'Đi lại',
+  shopping: 'Mua sắm',
+  bills: 'Hóa đơn',
+  housing: 'Nhà ở',
+  health: 'Sức khỏe',
+  education: 'Học tập',
+  entertainment: 'Giải trí',
+  family: 'Gia đình',
+  gifts: 'Quà tặng',
+  salary: 'Lương',
+  bonus: 'Thưởng',
+  investment: 'Đầu tư',
+  other: 'Khác',
+};

@@ -1,0 +1,132 @@
+import { useMutation } from '@tanstack/react-query';
+import { Banner, Button, DecisionRow, IconButton, Sheet } from '@xomnho/design';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError, getErrorMessage, NetworkError } from '../api';
+import { DeleteDialog } from './DeleteDialog';
+import { DiscardDialog } from './DiscardDialog';
+
+export interface FormDeletion {
+  /** The title and message of the dialog that asks for confirmation. */
+  title: string;
+  message: string;
+  onDelete: () => Promise<unknown>;
+}
+
+interface FormSheetProps<Values extends FieldValues> {
+  /** A field named like a field of the request shows the server's error for it. */
+  form: UseFormReturn<Values>;
+  title: string;
+  submitLabel?: string;
+  /** The sheet closes when this resolves. A rejection is shown, and the input is kept. */
+  onSubmit: (values: Values) => unknown;
+  /** Adds the delete button. */
+  deletion?: FormDeletion;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function setServerErrors<Values extends FieldValues>(form: UseFormReturn<Values>, error: Error) {
+  if (!(error instanceof ApiError)) return;
+  for (const [name, messages] of Object.entries(error.body.fields ?? {})) {
+    if (name in form.getValues()) {
+      form.setError(name as Path<Values>, { message: messages.join(' ') });
+    }
+  }
+}
+
+/** Open for as long as it is mounted, so that each opening starts from the form's default values. */
+export function FormSheet<Values extends FieldValues>({
+  form,
+  title,
+  submitLabel,
+  onSubmit,
+  deletion,
+  onClose,
+  children,
+}: FormSheetProps<Values>) {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [openDialog, setOpenDialog] = useState<'delete' | 'discard' | null>(null);
+  const write = useMutation({
+    mutationFn: async (runWrite: () => unknown) => await runWrite(),
+    onSuccess: onClose,
+    onError: error => setServerErrors(form, error),
+  });
+  const isBusy = isSubmitting || write.isPending;
+  const submitForm = form.handleSubmit(values => write.mutate(() => onSubmit(values)));
+  const closeDialog = () => setOpenDialog(null);
+  const requestClose = () => {
+    if (isBusy) return;
+    if (isDirty) setOpenDialog('discard');
+    else onClose();
+  };
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      closeLabel={t('common.close')}
+      onClose={requestClose}
+      headerActions={
+        deletion && (
+          <IconButton
+            icon={Trash}
+            variant="danger"
+            label={t('common.delete')}
+            disabled={isBusy}
+            onPress={() => setOpenDialog('delete')}
+          />
+        )
+      }
+      footer={
+        <>
+          {write.error && (
+            <Banner
+              tone="danger"
+              icon={CircleAlert}
+              message={
+                write.error instanceof NetworkError
+                  ? t('money.connectionRequired')
+                  : getErrorMessage(write.error, t)
+              }
+            />
+          )}
+          <DecisionRow>
+            <Button variant="secondary" label={t('common.cancel')} onPress={requestClose} />
+            <Button
+              icon={Check}
+              label={submitLabel ?? t('common.save')}
+              loading={isBusy}
+              onPress={() => void submitForm()}
+            />
+          </DecisionRow>
+        </>
+      }
+    >
+      {children}
+      <DiscardDialog
+        visible={openDialog === 'discard'}
+        onDiscard={onClose}
+        onKeepEditing={closeDialog}
+      />
+      {deletion && (
+        <DeleteDialog
+          visible={openDialog === 'delete'}
+          title={deletion.title}
+          message={deletion.message}
+          onCancel={closeDialog}
+          onDelete={() => {
+            closeDialog();
+            write.mutate(deletion.onDelete);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

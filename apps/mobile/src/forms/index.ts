@@ -1,0 +1,7 @@
+export * from './AmountField';
+export * from './DateFieldRow';
+export * from './DiscardDialog';
+export * from './FormSheet';
+export * from './parseAmount';
+export * from './TextFieldRow';
+export * from './useDateTimePicker';
