@@ -4,11 +4,14 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 
+from routing.money.categories import names_goods
 from routing.numerals import Numeral, parse_numeral
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
 MAXIMUM_AMOUNT = 10**12
+_MAXIMUM_ORDINAL = 24
+_DESCRIPTION_DISTANCE = 5
 _YEARS = range(1950, 2100)
 _MINIMUM_IDENTIFIER_LENGTH = 8
 
@@ -66,11 +69,16 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
         return Amount(value, start, foreign_end, Notation.EXPLICIT, is_foreign=True)
     if (foreign_start := sentence.match_before("foreign_currency_prefix", start)) is not None:
         return Amount(value, foreign_start, end, Notation.EXPLICIT, is_foreign=True)
-    if dong_end := sentence.match("dong", end):
+    # The "D" of "3D" is not a currency.
+    if (dong_end := sentence.match("dong", end)) and not (
+        value < 10 and sentence[end].text in "dD"
+    ):
         return Amount(value, start, dong_end, Notation.EXPLICIT)
     if (dong_start := sentence.match_before("dong_prefix", start)) is not None:
         return Amount(value, dong_start, end, Notation.EXPLICIT)
     if sentence.is_at("not_money_unit", end) or sentence.is_at("product_number", start):
+        return None
+    if value < 10_000 and sentence.is_before("display", start):
         return None
     if numeral.scale_index is not None:
         is_slang = sentence.is_at("slang_scale", numeral.scale_index)
@@ -90,16 +98,27 @@ def _is_count_or_name(sentence: Sentence, numeral: Numeral) -> bool:
         return True
     if token.kind is TokenKind.WORD and numeral.value < 10:
         return True
+    is_list_marker = sentence[start - 1].text in ("", "\n") and sentence[end].text in (
+        ".",
+        ")",
+        "/",
+    )
+    if is_list_marker and numeral.value < 100:
+        return True
     if token.text.isdigit() and _is_identifier(token.text):
         return True
     if numeral.value >= 10_000 and numeral.value % 100 == 0:
         return False
     if token.is_attached and (sentence.is_word(start - 1) or sentence[start - 1].text in "*#/"):
         return True
-    is_labelled = sentence.is_before("number_label", start) or (
-        sentence.is_before("month", start) and numeral.value <= 13
-    )
-    return is_labelled or sentence.is_at("measure", end)
+    return is_labelled(sentence, numeral) or sentence.is_at("measure", end)
+
+
+def is_labelled(sentence: Sentence, numeral: Numeral) -> bool:
+    """Return whether the numeral completes a name, as in "iPhone 15" and "tháng 12"."""
+    if numeral.value <= _MAXIMUM_ORDINAL and sentence.is_before("ordinal_label", numeral.start):
+        return True
+    return sentence.is_before("number_label", numeral.start)
 
 
 def _is_identifier(digits: str) -> bool:
@@ -115,7 +134,10 @@ def _is_priced_by(sentence: Sentence, amount: Amount, following: Amount | None) 
     if following is None or sentence.is_before("price_verb", amount.start):
         return False
     gap = range(amount.end, following.start)
-    return all(sentence.is_at("price_link", index) or not sentence.is_word(index) for index in gap)
+    words = [index for index in gap if sentence.is_word(index)]
+    if not words:
+        return not any(sentence.is_punctuation(index) for index in gap)
+    return all(sentence.is_at("price_link", index) for index in words)
 
 
 def _is_in_same_clause(sentence: Sentence, amount: Amount, following: Amount | None) -> bool:
@@ -136,8 +158,6 @@ def _measures_goods(sentence: Sentence, amount: Amount, following: Amount | None
         return True
     if sentence.is_before("price_verb", amount.start):
         return False
-    if sentence.is_before("per_unit_prefix", amount.start + 1):
-        return True
     if sentence.is_before("measured_goods", amount.start) and following is not None:
         return True
     opens_description = sentence.is_before("counting_verb", amount.start) or (
@@ -164,11 +184,17 @@ def _is_price(
         return amount.value >= 10_000 or not _precedes_noun(sentence, amount)
     is_in_list = _is_in_same_clause(sentence, amount, following)
     if following is not None and is_in_list and following.notation is not Notation.BARE:
-        return sentence.contains("discount", range(amount.end, following.start))
-    if previous is not None and previous.notation is not Notation.BARE:
-        is_comment = _is_in_same_clause(sentence, previous, amount) and amount.value < 10_000
-        if is_comment or previous.end == amount.start or _precedes_noun(sentence, amount):
-            return False
+        is_listed = (
+            amount.value >= 15_000
+            and amount.value % 5000 == 0
+            and names_goods(sentence, range(amount.end, min(amount.end + 2, following.start)))
+            and names_goods(sentence, range(max(amount.start - 2, 0), amount.start))
+        )
+        return is_listed or sentence.is_at("discount", amount.end)
+    if any(other and other.notation is not Notation.BARE for other in (previous, following)):
+        start = max(amount.start - _DESCRIPTION_DISTANCE, previous.end if previous else 0)
+        is_described = names_goods(sentence, range(start, amount.start))
+        return is_described and amount.value >= 5000 and not _precedes_noun(sentence, amount)
     if not _precedes_noun(sentence, amount):
         return True
     if sentence.is_before("counting_verb", amount.start) or not sentence.is_word(amount.start - 1):

@@ -48,6 +48,8 @@ def _dates_something_else(sentence: Sentence, mention: DateMention, today: date)
     """Return whether the date is a deadline or an occasion, as in "quà 20/11"."""
     if sentence.is_before("before_occasion", mention.start):
         return True
+    if mention.day is not None and mention.day > today and sentence.is_word(mention.start - 1):
+        return not sentence.contains("notification")
     is_long_ago = mention.day is not None and (today - mention.day).days > 180
     return is_long_ago and sentence.contains(
         "booking", range(max(mention.start - 12, 0), mention.start)
@@ -100,7 +102,9 @@ def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DateMent
         if end := sentence.match(cue, start):
             return DateMention(today + timedelta(days=offset), start, end)
     # "qua" and "nay" name a day only when they open a clause: "qua MoMo" means "through MoMo".
-    if sentence.is_punctuation(start - 1) or sentence.is_before("item_connector", start):
+    if not sentence.is_word(start - 1) or any(
+        sentence.is_before(cue, start) for cue in ("item_connector", "scale_1000", "scale_1000000")
+    ):
         if sentence.is_at("short_yesterday", start):
             return DateMention(today - timedelta(days=1), start, start + 1)
         if sentence.is_at("short_today", start):

@@ -17,13 +17,16 @@ _NO_AMOUNT_RATIO = 0.3
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
 _MINIMUM_PRIOR = 0.01
 
-_COMPETING_CUES = {
-    "debt": Skill.MONEY_DEBT,
-    "budget": Skill.MONEY_BUDGET,
-    "split": Skill.MONEY_SPLIT,
-    "reminder": Skill.REMINDER_CREATE,
-    "journal": Skill.JOURNAL_APPEND,
-}
+_COMPETING_CUES = ("debt", "budget", "split", "reminder", "journal")
+# Skills that share their nouns with purchases, but whose requests do not state a price.
+_UNPRICED_SKILLS = (
+    Skill.NUTRITION_RECORD,
+    Skill.LEISURE_FILM,
+    Skill.LEISURE_BOOK,
+    Skill.ENGLISH_DAILY,
+    Skill.INFO_WEATHER,
+    Skill.CALENDAR_QUERY,
+)
 
 
 def weigh_skills(
@@ -31,7 +34,7 @@ def weigh_skills(
 ) -> list[tuple[Skill, float]]:
     """Return the skills with their combined probabilities, most likely first."""
     weights = dict.fromkeys(Skill, 0.0) | dict(predictions)
-    if extraction.is_unpaid or _is_lone_amount(extraction):
+    if extraction.is_unpaid or extraction.is_lone_amount:
         _move_weight(weights, Skill.MONEY_RECORD, Skill.UNKNOWN)
     elif extraction.problem is Problem.MISSING_AMOUNT:
         if _is_meal(sentence):
@@ -41,6 +44,8 @@ def weigh_skills(
         ratio = _compute_record_ratio(sentence, extraction)
         if ratio > 1:
             weights[Skill.MONEY_RECORD] = max(weights[Skill.MONEY_RECORD], _MINIMUM_PRIOR)
+            for skill in _UNPRICED_SKILLS:
+                weights[skill] /= ratio
         weights[Skill.MONEY_RECORD] *= ratio
     total = sum(weights.values()) or 1.0
     weighted = [(skill, weight / total) for skill, weight in weights.items()]
@@ -52,11 +57,6 @@ def _move_weight(weights: dict[Skill, float], source: Skill, target: Skill) -> N
     weights[source] = 0.0
 
 
-def _is_lone_amount(extraction: Extraction) -> bool:
-    has_note = any(record.note for record in extraction.records)
-    return bool(extraction.records) and not has_note and not extraction.is_described
-
-
 def _is_meal(sentence: Sentence) -> bool:
     """Return whether a sentence without a price names food and no payment."""
     is_food = find_category(sentence, [sentence.span]) == "food"
@@ -66,8 +66,9 @@ def _is_meal(sentence: Sentence) -> bool:
 def _compute_record_ratio(sentence: Sentence, extraction: Extraction) -> float:
     if extraction.is_notification:
         return _NOTIFICATION_RATIO
-    if any(sentence.contains(cue) for cue in _COMPETING_CUES):
-        return 1.0 if sentence.contains("loan_instalment") else _COMPETING_CUE_RATIO
+    has_competing_cue = any(sentence.contains(cue) for cue in _COMPETING_CUES)
+    if has_competing_cue and not sentence.contains("loan_instalment"):
+        return _COMPETING_CUE_RATIO
     if not extraction.is_described or sentence.contains("other_topic"):
         return 1.0
     return _BARE_PRICE_RATIO if extraction.has_only_bare_amounts else _EXPLICIT_PRICE_RATIO

@@ -95,10 +95,8 @@ def _add_remainder(sentence: Sentence, numeral: Numeral, scale: int) -> Numeral:
         return numeral
     next_scale = match_scale(sentence, remainder.end)
     if next_scale is not None:
-        is_measure = sentence.is_at("slang_scale", remainder.end) and sentence.is_at(
-            "measured_goods", remainder.end + 1
-        )
-        if remainder.value * next_scale >= scale or next_scale >= scale or is_measure:
+        is_smaller = next_scale < scale and remainder.value * next_scale < scale
+        if not is_smaller or _separates_goods_from_price(sentence, numeral, remainder):
             return numeral
         value = numeral.value + remainder.value * next_scale
         extended = replace(numeral, value=value, end=remainder.end + 1)
@@ -109,6 +107,16 @@ def _add_remainder(sentence: Sentence, numeral: Numeral, scale: int) -> Numeral:
         remainder.value / 1000 if index > numeral.end else _read_fraction(sentence, remainder)
     )
     return replace(numeral, value=numeral.value + fraction * scale, end=remainder.end)
+
+
+def _separates_goods_from_price(sentence: Sentence, numeral: Numeral, remainder: Numeral) -> bool:
+    """Return whether one part measures goods, as in "bia 6 chai 90k" and "1tr 2 lít dầu"."""
+    if sentence[remainder.start].is_attached:
+        return False
+    if sentence.is_at("slang_scale", remainder.end):
+        return sentence.is_at("measured_goods", remainder.end + 1)
+    is_round = remainder.value % 100 == 0 and sentence.is_before("common_slang", numeral.end)
+    return sentence.is_before("slang_scale", numeral.end) and not is_round
 
 
 def _is_fraction(sentence: Sentence, remainder: Numeral, scale: int) -> bool:

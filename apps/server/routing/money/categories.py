@@ -1,6 +1,6 @@
 """Chooses the category of an item from the phrases that describe it."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Sequence
 from functools import cache, lru_cache
 from typing import Literal
 
@@ -10,12 +10,15 @@ from rapidfuzz.distance import OSA
 from routing.lexicon import Lexicon, PhraseMatch, Word
 from routing.sentence import Sentence
 from routing.spelling import is_known_word
+from routing.tokens import BOUNDARY_TOKEN
 
 Direction = Literal["in", "out"]
 
 DEFAULT_CATEGORY = "other"
-_PURPOSE_RANK, _STANDARD_RANK, _FALLBACK_RANK = range(3)
-_RANKS = {"purpose": _PURPOSE_RANK, "": _STANDARD_RANK, "fallback": _FALLBACK_RANK}
+# The precedence of a phrase, by the suffix of its lexicon key. The lowest wins.
+_RANKS = {"purpose": 0, "": 1, "fallback": 2, "guess": 2, "generic": 3}
+_FALLBACK_RANK = _RANKS["fallback"]
+_FUNCTION_WORD_CUES = ("plain_word", "measure", "leading_filler", "trailing_filler", "person")
 _MINIMUM_FUZZY_LENGTH = 5
 _MAXIMUM_FUZZY_WORD_COUNT = 12
 
@@ -57,27 +60,42 @@ def _list_matches(words: Sequence[Word], direction: Direction) -> list[PhraseMat
     return matches
 
 
-def _choose_match(sentence: Sentence, span: range, direction: Direction) -> PhraseMatch | None:
-    matches = _list_matches(sentence.tokens[span.start : span.stop], direction)
+def _choose_match(
+    sentence: Sentence, span: range, direction: Direction, excluded: Collection[int] = ()
+) -> PhraseMatch | None:
+    """Return the most informative phrase of span. Its positions are relative to span."""
+    words = [BOUNDARY_TOKEN if index in excluded else sentence[index] for index in span]
+    matches = [
+        _demote_if_ambiguous(sentence, match, span.start + match.start)
+        for match in _list_matches(words, direction)
+    ]
 
-    def rank_match(match: PhraseMatch) -> tuple[int, bool, bool]:
-        start = span.start + match.start
-        is_single_word = match.end - match.start == 1
-        # Without diacritics, "cho" (chợ) and "qua" (quà) are more often function words.
-        is_doubtful = is_single_word and not match.is_exact and sentence.is_at("plain_word", start)
-        is_generic = is_single_word and sentence.is_at("generic_purchase", start)
-        rank = _get_rank(match)
-        return (_FALLBACK_RANK if is_doubtful else rank, is_generic, is_doubtful and rank > 1)
+    def rank_match(match: PhraseMatch) -> tuple[int, bool]:
+        return _get_rank(match), match.end - match.start == 1 and not match.is_exact
 
     return min(matches, key=rank_match, default=None)
+
+
+def _demote_if_ambiguous(sentence: Sentence, match: PhraseMatch, index: int) -> PhraseMatch:
+    """Without diacritics, "cho" (chợ) and "cai" (cải) are more often function words."""
+    is_guess = match.end - match.start == 1 and not match.is_exact
+    if is_guess and any(sentence.is_at(cue, index) for cue in _FUNCTION_WORD_CUES):
+        return match._replace(label=f"{_get_category(match)}_guess")
+    return match
 
 
 @lru_cache(maxsize=5_000)
 def _correct_phrase(folded_phrase: str, direction: Direction) -> str | None:
     if len(folded_phrase) < _MINIMUM_FUZZY_LENGTH:
         return None
-    targets = _list_fuzzy_targets(direction)
-    result = process.extractOne(folded_phrase, targets, scorer=OSA.distance, score_cutoff=1)
+    # Short Vietnamese phrases are one edit away from many unrelated ones.
+    is_distinctive = len(folded_phrase) >= (9 if " " in folded_phrase else 6)
+    result = process.extractOne(
+        folded_phrase,
+        _list_fuzzy_targets(direction),
+        scorer=OSA.distance,
+        score_cutoff=1 if is_distinctive else 0,
+    )
     return result[0] if result else None
 
 
@@ -87,7 +105,7 @@ def _match_misspelling(sentence: Sentence, span: range, direction: Direction) ->
     for index in indexes:
         if is_known_word(sentence[index].spelling):
             continue
-        for start, end in ((index - 1, index + 1), (index, index + 2), (index, index + 1)):
+        for start, end in ((index - 1, index + 1), (index, index + 1), (index, index + 2)):
             typed_phrase = " ".join(sentence[position].folded for position in range(start, end))
             if phrase := _correct_phrase(typed_phrase.strip(), direction):
                 words = [Word(word, word, is_literal=False) for word in phrase.split()]
@@ -96,22 +114,23 @@ def _match_misspelling(sentence: Sentence, span: range, direction: Direction) ->
 
 
 def find_category(
-    sentence: Sentence, spans: Iterable[range], direction: Direction = "out"
+    sentence: Sentence,
+    spans: Sequence[range],
+    direction: Direction = "out",
+    excluded: Collection[int] = (),
 ) -> str | None:
     """Return the category that the first informative span names, or None when none does."""
-    fallback = None
-    for span in spans:
-        match = _choose_match(sentence, span, direction)
-        if match is None or _get_rank(match) == _FALLBACK_RANK:
-            fallback = fallback or match
-            match = _match_misspelling(sentence, span, direction)
-        if match is not None and _get_rank(match) != _FALLBACK_RANK:
-            return _get_category(match)
-        fallback = fallback or match
-    return _get_category(fallback) if fallback else None
+    matches = [
+        match for span in spans if (match := _choose_match(sentence, span, direction, excluded))
+    ]
+    best = next((match for match in matches if _get_rank(match) < _FALLBACK_RANK), None)
+    if best is None and spans:
+        best = _match_misspelling(sentence, spans[0], direction)
+    best = best or min(matches, key=_get_rank, default=None)
+    return _get_category(best) if best else None
 
 
 def names_goods(sentence: Sentence, span: range) -> bool:
     """Return whether span names something that people pay for."""
     match = _choose_match(sentence, span, "out")
-    return match is not None and _get_rank(match) != _FALLBACK_RANK
+    return match is not None and _get_rank(match) < _FALLBACK_RANK

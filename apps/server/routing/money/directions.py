@@ -1,5 +1,7 @@
 """Decides whether an item is income or an expense."""
 
+from collections.abc import Collection
+
 from routing.money.categories import Direction, match_longest_phrase, names_goods
 from routing.money.items import Item
 from routing.sentence import Sentence
@@ -10,20 +12,25 @@ _SUBJECT_LENGTH = 4
 
 def find_direction(sentence: Sentence, item: Item) -> Direction | None:
     """Return the direction that the item's words state, or None when they state none."""
-    price, clause = item.price, item.clauses[0]
-    if direction := read_sign(sentence, price.start, item.span):
+    price, own_part = item.price, item.subclauses[0]
+    if direction := _read_sign(sentence, price.start, item.span):
         return direction
-    if _is_earned(sentence, range(clause.start, price.start)):
+    if sentence.contains("bargaining", item.clauses[0]):
+        return "out"
+    before = range(own_part.start, price.start)
+    if _is_earned(sentence, before) or sentence.is_before("refund", price.start):
         return "in"
-    for span in _order_subclauses(sentence, item):
-        if direction := _scan_span(sentence, span):
+    earlier = [part for part in item.subclauses[1:] if part.start < price.start]
+    later = [part for part in item.subclauses[1:] if part.start > price.start]
+    for span in (before, range(price.end, own_part.stop), *earlier, *later):
+        if direction := _scan_span(sentence, span, item.field_indexes):
             return direction
-        if span.stop <= price.start and names_goods(sentence, span):
+        if names_goods(sentence, span):
             return "in" if _is_refunded(sentence, item) else None
     return None
 
 
-def read_sign(sentence: Sentence, amount_start: int, span: range) -> Direction | None:
+def _read_sign(sentence: Sentence, amount_start: int, span: range) -> Direction | None:
     """Return the direction of "+500k" or "-65k". A "+" that joins two items is not a sign."""
     sign_index = amount_start - 1
     if not sentence[amount_start].is_attached and sign_index != 0:
@@ -50,29 +57,18 @@ def _is_refunded(sentence: Sentence, item: Item) -> bool:
     return sentence.is_at("refund", sentence.skip("adverb", item.price.end))
 
 
-def _order_subclauses(sentence: Sentence, item: Item) -> list[range]:
-    """Return the spans to search, from the words just before the price outwards."""
-    price, clause = item.price, item.clauses[0]
-    spans = []
-    end = price.start
-    for index in reversed(range(clause.start, price.start)):
-        if sentence.is_at("subclause", index):
-            spans.append(range(index + 1, end))
-            end = index
-    spans.append(range(clause.start, end))
-    return [*spans, range(price.end, clause.stop), *item.clauses[1:]]
-
-
-def _scan_span(sentence: Sentence, span: range) -> Direction | None:
+def _scan_span(sentence: Sentence, span: range, skipped: Collection[int]) -> Direction | None:
+    """Return the direction of the first cue in span that is not a part of a name of goods."""
     index = span.start
     while index < span.stop:
         goods = match_longest_phrase(sentence.tokens, index)
+        is_goods = goods is not None and not goods.label.startswith(("family", "gifts"))
+        goods_end = goods.end if goods and is_goods else index + 1
         direction, end = _read_cue(sentence, index, span)
         # "gửi" is a verb of giving, but "gửi xe" is parking.
-        if direction is not None and (goods is None or end >= goods.end or direction == "out"):
+        if direction and index not in skipped and (end >= goods_end or direction == "out"):
             return direction
-        is_compound = goods is not None and not goods.label.startswith("family")
-        index = goods.end if goods and is_compound else index + 1
+        index = goods_end
     return None
 
 
@@ -91,10 +87,7 @@ def _read_cue(sentence: Sentence, index: int, span: range) -> tuple[Direction | 
     if end := sentence.match("expense", index):
         readings.append(("out", end))
     if end := sentence.match("income", index) or _match_leading_income(sentence, index, span):
-        is_charged = sentence.is_at("collect_verb", index) and _find_subject(sentence, index, span)
-        readings.append(
-            ("out" if is_charged and _is_collector(sentence, index, span) else "in", end)
-        )
+        readings.append(("out" if _is_collector(sentence, index, span) else "in", end))
     return max(readings, key=lambda reading: reading[1], default=(None, index))
 
 
@@ -113,7 +106,8 @@ def _match_leading_income(sentence: Sentence, index: int, span: range) -> int | 
 
 def _is_collector(sentence: Sentence, verb_start: int, span: range) -> bool:
     """Return whether someone else collects, as in "chủ nhà thu tiền điện"."""
-    return sentence.contains("collector", range(span.start, verb_start))
+    before = range(span.start, verb_start)
+    return sentence.is_at("collect_verb", verb_start) and sentence.contains("collector", before)
 
 
 def _find_subject(sentence: Sentence, verb_start: int, span: range) -> range:
@@ -132,17 +126,24 @@ def _read_transfer(sentence: Sentence, verb: range, span: range) -> Direction:
     recipient = sentence.skip("recipient_marker", verb.stop)
     if sentence.contains("passive", subject):
         return "in"
+    if recipient > verb.stop and sentence.is_at("first_person", recipient):
+        return "in"
     if not subject:
-        is_received = recipient > verb.stop and sentence.is_at("first_person", recipient)
-        return "in" if is_received else "out"
+        return "out"
     if sentence.contains("payer", subject):
-        is_product = sentence.is_at("pay_verb", verb.start) and sentence.contains("vendor", subject)
-        return "out" if is_product and not sentence.is_at("repay_suffix", verb.stop) else "in"
+        is_product = sentence.is_at("billing_verb", verb.start) and sentence.contains(
+            "vendor", subject
+        )
+        is_recipient = sentence.contains("recipient_lead", subject)
+        is_repaid = sentence.is_at("repay_suffix", verb.stop)
+        return "out" if (is_product or is_recipient) and not is_repaid else "in"
     is_self = len(subject) == 1 and sentence.is_at("self", subject.start)
     is_relative = sentence.is_at("person", subject.start) or sentence.is_before(
         "person", subject.stop
     )
     if is_self or (sentence.is_before("first_person", subject.stop) and not is_relative):
+        return "out"
+    if sentence.contains("recipient_lead", subject):
         return "out"
     if not is_relative and not _is_name(sentence, subject):
         return "out"
@@ -168,4 +169,6 @@ def _read_gift(sentence: Sentence, subject: range, verb: range, recipient: int) 
 def _is_name(sentence: Sentence, subject: range) -> bool:
     if names_goods(sentence, subject) or sentence.is_at("not_a_name", subject.start):
         return False
-    return len(subject) <= 2 and all(sentence[index].text.istitle() for index in subject)
+    return len(subject) <= 2 and all(
+        sentence[index].text.istitle() or sentence.is_at("given_name", index) for index in subject
+    )

@@ -1,6 +1,6 @@
 """Divides a sentence among its prices, and gives each item its day."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
@@ -15,6 +15,10 @@ class Item:
     span: range
     # The clauses of span: the one with the price, then earlier ones, then later ones.
     clauses: tuple[range, ...]
+    # As clauses, also divided at conjunctions such as "nên" and "rồi".
+    subclauses: tuple[range, ...]
+    # The tokens of the price and of the dates, which do not describe the item.
+    field_indexes: frozenset[int]
 
 
 def split_items(
@@ -28,7 +32,15 @@ def split_items(
         starts.append(_find_boundary(sentence, gap, dates, is_described=is_described))
     spans = [range(start, end) for start, end in pairwise([*starts, len(sentence.tokens)])]
     return [
-        Item(price, span, _order_clauses(sentence, span, price))
+        Item(
+            price,
+            span,
+            clauses=_divide_span(span, price, sentence.is_punctuation),
+            subclauses=_divide_span(
+                span, price, lambda i: sentence.is_punctuation(i) or sentence.is_at("subclause", i)
+            ),
+            field_indexes=frozenset({*range(price.start, price.end), *date_indexes}),
+        )
         for price, span in zip(prices, spans, strict=True)
     ]
 
@@ -60,17 +72,11 @@ def _find_boundary(
     return next((mention.start for mention in dates if mention.start in gap), gap.stop)
 
 
-def _order_clauses(sentence: Sentence, span: range, price: Price) -> tuple[range, ...]:
-    marks = [
-        index
-        for index in span
-        if sentence.is_punctuation(index) and not price.start <= index < price.end
-    ]
-    clauses = [
-        range(start + 1, end) for start, end in pairwise([span.start - 1, *marks, span.stop])
-    ]
-    earlier = [clause for clause in clauses if clause and clause.start <= price.start]
-    later = [clause for clause in clauses if clause and clause.start > price.start]
+def _divide_span(span: range, price: Price, is_divider: Callable[[int], bool]) -> tuple[range, ...]:
+    marks = [index for index in span if is_divider(index) and not price.start <= index < price.end]
+    parts = [range(start + 1, end) for start, end in pairwise([span.start - 1, *marks, span.stop])]
+    earlier = [part for part in parts if part and part.start <= price.start]
+    later = [part for part in parts if part and part.start > price.start]
     return (*reversed(earlier), *later)
 
 

@@ -1,5 +1,6 @@
 """Recognises sentences that mention a price without reporting the user's own payment."""
 
+from routing.money.categories import names_goods
 from routing.money.items import Item
 from routing.sentence import Sentence
 
@@ -14,6 +15,7 @@ def is_unpaid(sentence: Sentence, item: Item) -> bool:
         or _is_unrealised(sentence, item)
         or _is_abandoned(sentence, item)
         or _is_third_party(sentence, item)
+        or _is_quotation(sentence, item)
     )
 
 
@@ -63,7 +65,10 @@ def _is_unrealised(sentence: Sentence, item: Item) -> bool:
         if sentence.is_at("hearsay", index) and not sentence.contains("spending_verb", clause):
             return True
         is_planned = sentence.is_at("plan", index) or _is_future(sentence, index, clause)
-        if is_planned and not sentence.contains("past_marker", range(clause.start, index)):
+        earlier = range(clause.start, index)
+        if is_planned and not any(
+            sentence.contains(cue, earlier) for cue in ("past_marker", "spending_verb")
+        ):
             return index in clause or not sentence.contains("expense", clause)
     return False
 
@@ -88,25 +93,44 @@ def _is_abandoned(sentence: Sentence, item: Item) -> bool:
     return False
 
 
+def _is_quotation(sentence: Sentence, item: Item) -> bool:
+    """Return whether the item only states a price: "cái áo này 300k", "giá xăng 21k"."""
+    if any(sentence.contains(cue, item.span) for cue in ("past_marker", "record_request")):
+        return False
+    if sentence.contains("non_payment_notice"):
+        return True
+    if sentence.contains("expense", range(item.span.start, item.price.start)):
+        return False
+    if sentence.is_at("price_topic", item.clauses[0].start):
+        return item.clauses[0].start == 0 and item.price.start > 1
+    if (seller_start := sentence.find("seller", item.clauses[0])) is not None:
+        return seller_start < item.price.start
+    start = sentence.match_before(
+        "demonstrative", sentence.skip_back("price_link", item.price.start)
+    )
+    if start is None or sentence.is_before("period", start):
+        return False
+    return names_goods(sentence, range(item.span.start, start))
+
+
 def _is_third_party(sentence: Sentence, item: Item) -> bool:
     before = range(item.clauses[0].start, item.price.start)
-    subject_start = sentence.skip("sentence_opener", before.start)
-    subject_end = sentence.match("outsider", subject_start) or _match_named_person(
-        sentence, subject_start
-    )
-    if subject_end is None:
+    if any(sentence.contains(cue, before) for cue in ("contrast", "give_verb", "invitation")):
         return False
-    if sentence.contains("contrast", before) or sentence.contains("give_verb", before):
-        return False
-    verbs = range(subject_end, min(subject_end + _SUBJECT_DISTANCE + 1, before.stop))
-    verb_start = sentence.find("purchase_verb", verbs)
-    if verb_start is None:
-        return False
-    between = range(subject_end, verb_start)
-    return not sentence.contains("invitation", between)
+    subject_starts = range(before.start, sentence.skip("sentence_opener", before.start) + 1)
+    for start in subject_starts:
+        subject_end = sentence.match("outsider", start) or _match_named_person(sentence, start)
+        if subject_end is None:
+            continue
+        verbs = range(subject_end, min(subject_end + _SUBJECT_DISTANCE + 1, before.stop))
+        if sentence.contains("purchase_verb", verbs):
+            return True
+    return False
 
 
 def _match_named_person(sentence: Sentence, start: int) -> int | None:
     """Match "anh Tuấn": a kinship term with a name is never the speaker."""
     is_titled = sentence.is_at("elder", start) or sentence.is_at("casual_title", start)
-    return start + 2 if is_titled and sentence[start + 1].text.istitle() else None
+    name = sentence[start + 1]
+    is_name = name.text.istitle() or (name.is_literal and sentence.is_at("given_name", start + 1))
+    return start + 2 if is_titled and is_name else None

@@ -12,10 +12,11 @@ MAXIMUM_NOTE_LENGTH = 80
 _KEPT_SYMBOLS = frozenset(")%")
 
 
-def build_note(sentence: Sentence, item: Item, date_indexes: Collection[int]) -> str:
+def build_note(sentence: Sentence, item: Item) -> str:
     """Return the item's description without its amount, its date and conversational words."""
-    excluded = {*range(item.price.start, item.price.end), *date_indexes}
-    phrases_by_clause = [_list_phrases(sentence, clause, excluded) for clause in item.clauses]
+    phrases_by_clause = [
+        _list_phrases(sentence, clause, item.field_indexes) for clause in item.clauses
+    ]
     described = [phrases for phrases in phrases_by_clause if phrases]
     if not described:
         return ""

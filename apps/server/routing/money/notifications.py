@@ -57,7 +57,7 @@ def _is_unabbreviated(sentence: Sentence, amount: Amount) -> bool:
 
 
 def _read_sign(sentence: Sentence, amount: Amount) -> Direction | None:
-    index = amount.start - 1
+    index = amount.start - (2 if sentence[amount.start - 1].text == ")" else 1)
     # A hyphen between spaces separates fields, unless it follows the account's currency.
     is_separator = not sentence[amount.start].is_attached and sentence.is_word(index - 1)
     if sentence[index].text == "-" and is_separator and sentence.contains("credit"):
@@ -91,7 +91,7 @@ def _find_memo(sentence: Sentence, amount: Amount, amounts: Sequence[Amount]) ->
     starts = [end for index in sentence.span if (end := sentence.match("memo", index))]
     starts += [end for index in after if (end := sentence.match("weak_memo", index))]
     starts += [sentence.skip("notification_header", sentence.find_clause(amount.start).start)]
-    starts += [amount.end]
+    starts += [amount.end, amounts[-1].end]
     memos = (_read_memo(sentence, start, amount_starts) for start in starts)
     return next(filter(None, memos), range(0))
 
@@ -102,7 +102,7 @@ def _read_memo(sentence: Sentence, start: int, amount_starts: set[int]) -> range
         is_code = sentence[start + 1].is_attached and (
             sentence[start + 1].kind is TokenKind.NUMBER or sentence[start + 2].text.isdigit()
         )
-        if sentence.is_word(start) and not is_code:
+        if sentence.is_word(start) and not is_code and not sentence.is_at("channel", start):
             break
         start += 1
     end = start

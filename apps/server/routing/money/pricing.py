@@ -17,6 +17,7 @@ _CUE_DISTANCE = 4
 class Role(Enum):
     PRICE = auto()
     REPLACEMENT = auto()
+    REDUCED_PRICE = auto()
     DISCOUNT = auto()
     CHANGE = auto()
     TENDERED = auto()
@@ -37,6 +38,7 @@ def compute_prices(
     sentence: Sentence, amounts: Sequence[Amount], counts: Sequence[Numeral]
 ) -> list[Price]:
     """Return the price of each item. counts holds the numerals that are not amounts."""
+    amounts = _resolve_breakdown(sentence, amounts)
     prices: list[Price] = []
     was_tendered = False
     for index, amount in enumerate(amounts):
@@ -60,12 +62,29 @@ def compute_prices(
     return _apply_percentages(sentence, prices, counts)
 
 
+def _resolve_breakdown(sentence: Sentence, amounts: Sequence[Amount]) -> Sequence[Amount]:
+    """Keep the parts of "200k gồm thịt 120k, rau 80k" when they add up, else the whole."""
+    if len(amounts) < 2:
+        return amounts
+    whole, *parts = amounts
+    gap = range(whole.end, parts[0].start)
+    has_inclusion = sentence.contains("inclusion", gap)
+    is_introduced = has_inclusion or sentence[whole.end].text in (":", "(")
+    if is_introduced and len(parts) > 1 and whole.value == sum(part.value for part in parts):
+        return parts
+    return [whole] if has_inclusion else amounts
+
+
 def _apply_role(prices: list[Price], price: Price, role: Role) -> None:
     if role is Role.PRICE:
         prices.append(price)
     elif not prices:
         return
-    elif role is Role.REPLACEMENT or (role is Role.TOTAL and len(prices) == 1):
+    elif (
+        role is Role.REPLACEMENT
+        or (role is Role.TOTAL and len(prices) == 1)
+        or (role is Role.REDUCED_PRICE and price.value < prices[-1].value)
+    ):
         prices[-1] = replace(price, start=prices[-1].start)
     elif role in (Role.DISCOUNT, Role.CHANGE) and price.value < prices[-1].value:
         prices[-1] = replace(prices[-1], value=prices[-1].value - price.value, end=price.end)
@@ -113,7 +132,9 @@ def _find_role(
     )
     if not has_price:
         precedes_change = sentence.contains("change", after)
-        is_banknote = sentence.is_before("tendered", amount.start) and _names_price(sentence, after)
+        is_banknote = sentence.is_before("tendered", amount.start) and sentence.is_before(
+            "price_verb", after.stop
+        )
         is_prior_discount = is_discount and not sentence.contains("percent", before)
         return (
             Role.IGNORED
@@ -127,8 +148,9 @@ def _find_role(
     if sentence.is_before("tendered", amount.start):
         return Role.TENDERED
     if _is_final_price(sentence, before):
-        return Role.REPLACEMENT
-    if is_discount or sentence.contains("deduction_verb", _find_lead(sentence, before)):
+        return Role.REDUCED_PRICE
+    is_deduction = sentence.contains("deduction_verb", _find_lead(sentence, before))
+    if is_deduction or (is_discount and not names_goods(sentence, before)):
         return Role.DISCOUNT
     if _has_direct_cue(sentence, "total", before) or _names_price(sentence, before):
         return Role.TOTAL
@@ -142,9 +164,7 @@ def _is_aside(sentence: Sentence, amount: Amount, before: range, *, has_price: b
     ):
         return sentence.is_at("balance_suffix", amount.end)
     lead = _find_lead(sentence, before)
-    if has_price and (
-        sentence.contains("inclusion", before) or sentence.contains("comparison", lead)
-    ):
+    if has_price and sentence.contains("comparison", lead) and not names_goods(sentence, before):
         return True
     clause = range(max(sentence.find_clause(amount.start).start, before.start), amount.start)
     is_unpaid = any(sentence.contains(cue, clause) for cue in ("plan", "future", "negation"))
@@ -170,7 +190,9 @@ def _names_price(sentence: Sentence, gap: range) -> bool:
 
 
 def _is_correction(sentence: Sentence, before: range, after: range) -> bool:
-    if sentence.contains("correction", before):
+    if (cue_start := sentence.find("correction", before)) is not None:
+        return not names_goods(sentence, range(before.start, cue_start))
+    if sentence.is_at("final_confirmation", after.start):
         return True
     words = [index for index in before if sentence.is_word(index)]
     if words and all(sentence.is_at("correction_interjection", index) for index in words):

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from fractions import Fraction
 
-from routing.amounts import Amount
+from routing.amounts import Amount, is_labelled
 from routing.numerals import Numeral, match_scale, match_value
 from routing.sentence import Sentence
 
@@ -44,6 +44,7 @@ def find_multiplier(
     if sentence.is_before("times", before.stop) and earlier:
         return _read_quantity(sentence, earlier[-1])
     marker = _find_suffix_marker(sentence, after, earlier) or _find_prefix_marker(sentence, before)
+    marker = marker or _find_repeated_unit(sentence, before, earlier)
     if marker is None:
         return _ONE
     candidates = [
@@ -87,12 +88,23 @@ def _find_prefix_marker(sentence: Sentence, before: range) -> range | None:
     return None
 
 
+def _find_repeated_unit(
+    sentence: Sentence, before: range, earlier: Sequence[Numeral]
+) -> range | None:
+    """Return the empty span before the second "ngày" of "3 ngày, ngày 120k"."""
+    unit_index = before.stop - 1
+    is_repeated = sentence.is_punctuation(unit_index - 1) and any(
+        count.end < unit_index and sentence[count.end].folded == sentence[unit_index].folded
+        for count in earlier
+    )
+    return range(unit_index, unit_index) if is_repeated else None
+
+
 def _is_quantity(sentence: Sentence, count: Numeral, marker: range) -> bool:
     return not (
         count.start in marker
         or sentence.is_at("not_count_unit", count.end)
-        or sentence.is_before("number_label", count.start)
-        or sentence.is_before("month", count.start)
+        or is_labelled(sentence, count)
         or not sentence.is_word(count.end)
     )
 

@@ -2,12 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date
 
 from routing.amounts import MAXIMUM_AMOUNT, Amount, Notation, find_amounts, find_numerals
 from routing.context import Problem, RoutingContext
 from routing.dates import DateMention, find_dates, list_date_indexes
-from routing.money.categories import DEFAULT_CATEGORY, Direction, find_category
+from routing.money.categories import DEFAULT_CATEGORY, Direction, find_category, names_goods
 from routing.money.directions import find_direction
 from routing.money.items import Item, assign_dates, split_items
 from routing.money.modality import is_unpaid
@@ -33,6 +32,8 @@ class Extraction:
     is_unpaid: bool = False
     # True when a category phrase or a direction cue accompanies a price.
     is_described: bool = False
+    # True when nothing but a person's name accompanies the price: "1tr5", "Lan 500k".
+    is_lone_amount: bool = False
     has_only_bare_amounts: bool = False
     is_notification: bool = False
 
@@ -50,15 +51,24 @@ def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extract
     prices = compute_prices(sentence, amounts, list_counts(sentence, numerals, amounts))
     items = split_items(sentence, prices, dates)
     dated_items = list(zip(items, assign_dates(sentence, items, dates), strict=True))
-    paid_items = [pair for pair in dated_items if not is_unpaid(sentence, pair[0])]
+    today = context.now.date()
+    paid_items = [
+        (item, mention)
+        for item, mention in dated_items
+        if not is_unpaid(sentence, item) and not (mention and mention.day and mention.day > today)
+    ]
     # The user's choice of skill overrides the wording.
     dated_items = paid_items or dated_items
     kept_items = [pair for pair in dated_items if not is_own_transfer(sentence, pair[0])]
     records: list[TransactionRecord] = []
+    previous: tuple[Item, TransactionRecord] | None = None
     for item, mention in kept_items:
-        day = (mention.day if mention else None) or context.now.date()
-        note = build_note(sentence, item, list_date_indexes(dates))
-        records.append(_build_record(sentence, item, note, day, records, context))
+        day = (mention.day if mention else None) or today
+        note = build_note(sentence, item)
+        direction, category = _classify_item(sentence, item, previous)
+        category = context.learned_categories.get(build_item_key(note), category)
+        records.append(TransactionRecord(item.price.value, direction, category, note, day))
+        previous = (item, records[-1])
     problem = _find_problem(
         records,
         has_foreign_price=any(item.price.is_foreign for item, _ in kept_items),
@@ -69,41 +79,55 @@ def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extract
         problem=problem,
         is_unpaid=not paid_items,
         is_described=not kept_items or any(_is_described(sentence, item) for item, _ in kept_items),
+        is_lone_amount=all(_is_lone_amount(sentence, item) for item in items),
         has_only_bare_amounts=all(amount.notation is Notation.BARE for amount in amounts),
     )
 
 
 def _is_described(sentence: Sentence, item: Item) -> bool:
-    return bool(find_direction(sentence, item) or find_category(sentence, item.clauses))
+    return bool(find_direction(sentence, item) or _find_item_category(sentence, item))
 
 
-def _build_record(
-    sentence: Sentence,
-    item: Item,
-    note: str,
-    day: date,
-    previous_records: Sequence[TransactionRecord],
-    context: RoutingContext,
-) -> TransactionRecord:
-    previous = previous_records[-1] if previous_records else None
-    direction = find_direction(sentence, item) or _infer_direction(sentence, item, previous)
-    category = context.learned_categories.get(build_item_key(note)) or find_category(
-        sentence, item.clauses, direction
+def _is_lone_amount(sentence: Sentence, item: Item) -> bool:
+    if find_direction(sentence, item) or names_goods(sentence, item.span):
+        return False
+    indexes = [index for index in item.span if index not in item.field_indexes]
+    return all(
+        any(sentence.is_at(cue, index) for cue in ("given_name", "person", "trailing_filler"))
+        if sentence.is_word(index)
+        else _find_item_category(sentence, item) in (None, "family")
+        for index in indexes
     )
-    if category is None and previous is not None and previous.direction == direction:
-        category = previous.category
-    return TransactionRecord(item.price.value, direction, category or DEFAULT_CATEGORY, note, day)
 
 
-def _infer_direction(
-    sentence: Sentence, item: Item, previous: TransactionRecord | None
-) -> Direction:
-    """An item with no verb shares the previous one's: "mẹ cho 500k, bố 300k"."""
-    if previous is None or previous.direction == "out":
-        return "out"
-    category = find_category(sentence, item.clauses)
-    is_same_kind = category == find_category(sentence, [range(item.span.start)])
-    return "in" if category in (None, "family") or is_same_kind else "out"
+def _find_item_category(sentence: Sentence, item: Item, direction: Direction = "out") -> str | None:
+    return find_category(sentence, item.subclauses, direction, item.field_indexes)
+
+
+def _classify_item(
+    sentence: Sentence, item: Item, previous: tuple[Item, TransactionRecord] | None
+) -> tuple[Direction, str]:
+    """Return the direction and the category. What the item omits, it shares with the previous."""
+    direction = find_direction(sentence, item)
+    if previous is None:
+        direction = direction or "out"
+        return direction, _find_item_category(sentence, item, direction) or DEFAULT_CATEGORY
+    previous_item, previous_record = previous
+    if direction is None:
+        # "mẹ cho 500k, bố 300k" and "bán gà 300k, vịt 200k", but not "bán rau 200k, xăng 50k".
+        is_sale = sentence.contains("sale_verb", previous_item.span)
+        sold_category = _find_item_category(sentence, previous_item) if is_sale else None
+        is_parallel = _find_item_category(sentence, item) in (None, "family", sold_category)
+        direction = previous_record.direction if is_parallel else "out"
+    category = _find_item_category(sentence, item, direction)
+    is_utility = sentence.is_before("utility", item.price.start) and not names_goods(
+        sentence, item.span
+    )
+    if is_utility and previous_record.category in ("bills", "housing"):
+        category = "bills"
+    if category is None and direction == previous_record.direction:
+        category = previous_record.category
+    return direction, category or DEFAULT_CATEGORY
 
 
 def _extract_notification(
@@ -118,7 +142,7 @@ def _extract_notification(
     note = format_note(sentence, [notification.memo])
     direction = notification.direction
     category = context.learned_categories.get(build_item_key(note)) or find_category(
-        sentence, [notification.memo], direction
+        sentence, [notification.memo, sentence.span], direction
     )
     day = dates[0].day if dates else context.now.date()
     record = TransactionRecord(
