@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from routing.classifier import classify_text
 from routing.context import RoutingContext, RoutingResult
 from routing.evidence import weigh_skills
+from routing.kinds import extract_records
 from routing.money.follow_ups import complete_text, correct_records
 from routing.money.transactions import extract_transactions
 from routing.sentence import Sentence
@@ -38,7 +39,8 @@ def _extract_result(
     if skill is Skill.MONEY_RECORD:
         extraction = extract_transactions(sentence, context)
         return RoutingResult(skill, confidence, extraction.records, problem=extraction.problem)
-    return RoutingResult(skill, confidence)
+    records, problem = extract_records(skill, sentence.text, context)
+    return RoutingResult(skill, confidence, records, problem=problem)
 
 
 def _list_candidates(ranking: Sequence[tuple[Skill, float]]) -> tuple[Skill, ...]:

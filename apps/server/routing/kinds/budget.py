@@ -1,0 +1,29 @@
+"""Extracts a category's monthly limit."""
+
+from routing.context import Problem
+from routing.kinds.fields import (
+    FieldError,
+    find_cue_mentions,
+    list_indexes,
+    list_phrases,
+    require_amounts,
+    validate_amount,
+)
+from routing.money.categories import find_category
+from routing.records import BudgetRecord
+from routing.sentence import Sentence
+
+
+def extract_budget(sentence: Sentence) -> BudgetRecord:
+    amounts = require_amounts(sentence)
+    # "từ 5tr xuống 3tr" and "3tr thay vì 5tr" both name the old limit too.
+    new_amounts = [
+        amount for amount in amounts if not sentence.is_before("old_limit", amount.start)
+    ]
+    monthly_limit = validate_amount((new_amounts or amounts)[-1].value)
+    # "ngân sách" contains "sách" (books), so the command's own words are left out.
+    excluded_indexes = list_indexes([*amounts, *find_cue_mentions(sentence, "budget_term")])
+    category = find_category(sentence, list_phrases(sentence, excluded_indexes, "budget_filler"))
+    if category is None:
+        raise FieldError(Problem.MISSING_CATEGORY)
+    return BudgetRecord(category, monthly_limit)
