@@ -1,3 +1,7 @@
 import type { Feature } from '../session';
+import { rerouteOperation, sendMessageOperation } from './operations';
 
-export const chatFeature: Feature = {};
+export * from './components/ChatHeader';
+export * from './components/Conversation';
+
+export const chatFeature: Feature = { outboxOperations: [rerouteOperation, sendMessageOperation] };

@@ -1,3 +1,15 @@
 import type { Feature } from '../session';
+import { decideRecordsOperation } from './decisions';
 
-export const recordsFeature: Feature = {};
+export * from './components/CancelledCard';
+export * from './components/ConfirmCardFrame';
+export * from './components/SavedCardFrame';
+export * from './components/StatusNote';
+export type * from './extension';
+export * from './messageCache';
+export { copyRecordEdits } from './recordEdits';
+export type * from './types';
+export * from './useIsDeliveryDelayed';
+export * from './useRecordCard';
+
+export const recordsFeature: Feature = { outboxOperations: [decideRecordsOperation] };

@@ -1,1 +1,21 @@
-export const chat = {};
+export const chat = {
+  changeAssistants: 'Đổi trợ lý. Đang bật: {{names}}',
+  welcomeTitle: 'Chào bạn mới tới!',
+  welcomeMessage: 'Chỉ cần một câu là đủ.',
+  suggestionsIntro: 'Bạn thử vài câu này xem:',
+  offlineHint: 'Bạn cứ nhắn, có mạng xóm sẽ tự gửi.',
+  composerLabel: 'Tin nhắn',
+  composerPlaceholder: 'Nhắn một câu cho xóm…',
+  send: 'Gửi',
+  tooLong: 'Tin nhắn dài tối đa {{limit}} ký tự. Bạn rút gọn nhé.',
+  editAgain: 'Sửa lại',
+  typing: '{{name}} đang trả lời',
+  jumpToLatest: 'Xuống tin mới nhất',
+  loadOlder: 'Chưa tải được tin cũ. Thử lại',
+  unsupportedContent: 'Bạn cập nhật ứng dụng để xem phần này nhé.',
+  activateAssistant: 'Bật {{name}}',
+  askAssistant: 'Nhờ {{name}} trả lời',
+  deactivateAssistant: 'Cho {{name}} nghỉ',
+  replaceTitle: 'Ai nhường chỗ cho {{name}}?',
+  replaceMessage: 'Mỗi lúc bật được {{limit}} trợ lý. Dữ liệu của trợ lý đang nghỉ vẫn còn nguyên.',
+};

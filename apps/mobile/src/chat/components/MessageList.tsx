@@ -1,0 +1,133 @@
+import { Button, createThemedStyles, IconButton, useAnnouncement, useTheme } from '@xomnho/design';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useCallback, useImperativeHandle, useMemo, useRef, useState, useSyncExternalStore, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
+
+import { LoadErrorState } from '../../feedback';
+import { useIsDeliveryDelayed, useMessagesQuery } from '../../records';
+import { useSession, useUser } from '../../session';
+import { rerouteOperation, sendMessageOperation } from '../operations';
+import { listExtensionValues } from '../registry';
+import { buildTimeline, type TimelineEntry } from '../timeline';
+import { ChatSkeleton } from './ChatSkeleton';
+import { EmptyChat } from './EmptyChat';
+import { stripFormatting } from './FormattedText';
+import { TimelineRow } from './TimelineRow';
+import { TypingIndicator } from './TypingIndicator';
+
+const JUMP_BUTTON_OFFSET = 400;
+const OPERATION_TYPES_WITH_REPLY = [rerouteOperation.type, sendMessageOperation.type];
+
+const pendingMessageViews = listExtensionValues('PendingMessages');
+
+export interface MessageListHandle {
+  scrollToLatest: () => void;
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  onEdit: (text: string) => void;
+  onSend: (text: string) => Promise<void>;
+}
+
+export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { outbox } = useSession();
+  const { assistantKeys } = useUser();
+  const query = useMessagesQuery();
+  const outboxItems = useSyncExternalStore(outbox.subscribe, outbox.getItems);
+  const isDelayed = useIsDeliveryDelayed();
+  const listRef = useRef<FlatList<TimelineEntry>>(null);
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
+  const [mountedAt] = useState(Date.now);
+
+  const timeline = useMemo(() => buildTimeline(query.data ?? [], outboxItems), [outboxItems, query.data]);
+  const lastReply = query.data?.find(message => message.role === 'assistant');
+  const typingKey = assistantKeys.find(key => key === lastReply?.assistantKey) ?? assistantKeys[0];
+  const isAwaitingReply =
+    !isDelayed &&
+    outboxItems.some(item => item.status === 'queued' && OPERATION_TYPES_WITH_REPLY.includes(item.type));
+  const isReplyNew = lastReply && Date.parse(lastReply.createdAt) > mountedAt;
+  useAnnouncement(isReplyNew ? stripFormatting(lastReply.text) : undefined);
+
+  function scrollToLatest(): void {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+  useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<TimelineEntry>) => <TimelineRow {...item} onEdit={onEdit} />,
+    [onEdit]
+  );
+
+  const pendingMessages = pendingMessageViews.map((PendingMessages, index) => (
+    <PendingMessages key={index} />
+  ));
+
+  if (timeline.length === 0) {
+    return (
+      <>
+        <View style={styles.fill}>
+          {query.data && <EmptyChat onSend={onSend} />}
+          {query.isPending && <ChatSkeleton />}
+          {query.isLoadingError && <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />}
+        </View>
+        <View style={styles.horizontalPadding}>{pendingMessages}</View>
+      </>
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FlatList
+        ref={listRef}
+        inverted
+        contentContainerStyle={[styles.content, styles.horizontalPadding]}
+        data={timeline}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={entry => entry.id}
+        renderItem={renderItem}
+        scrollEventThrottle={100}
+        testID="message-list"
+        windowSize={9}
+        ListHeaderComponent={
+          <View>
+            {pendingMessages}
+            {isAwaitingReply && typingKey && <TypingIndicator assistantKey={typingKey} />}
+          </View>
+        }
+        ListFooterComponent={
+          <View>
+            {query.isFetchingNextPage && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.textSubtle} />
+            )}
+            {query.isFetchNextPageError && !query.isFetching && (
+              <Button variant="link" label={t('chat.loadOlder')} onPress={() => void query.fetchNextPage()} />
+            )}
+          </View>
+        }
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchNextPageError) {
+            void query.fetchNextPage({ cancelRefetch: false });
+          }
+        }}
+        onScroll={({ nativeEvent }) => setIsScrolledAway(nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)}
+      />
+      {isScrolledAway && (
+        <View style={styles.jumpButton}>
+          <IconButton icon={ArrowDown} label={t('chat.jumpToLatest')} onPress={scrollToLatest} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ size, spacing }) => ({
+  content: { paddingVertical: spacing[3] },
+  fill: { flex: 1 },
+  horizontalPadding: { paddingHorizontal: size.screenPadding },
+  jumpButton: { alignSelf: 'center', bottom: spacing[2], position: 'absolute' },
+}));
