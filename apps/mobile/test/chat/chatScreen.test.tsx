@@ -1,0 +1,108 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as formattedText from '../../src/chat/components/FormattedText';
+import type { Message } from '../../src/records';
+import { buildErrorResponse } from '../support/FakeServer';
+import { renderApp } from '../support/renderApp';
+import { createTestServices } from '../support/services';
+import { buildMessage, buildRecord } from './messages';
+
+const openCard = buildMessage({ pendingRecords: [buildRecord()] });
+
+async function openChat(history: Message[]) {
+  const { server, services } = createTestServices();
+  server.setResponse('GET /messages', { next: null, results: history });
+  await renderApp(services);
+  await screen.findByTestId(history.length > 0 ? 'message-list' : 'empty-chat');
+  return { server, services };
+}
+
+async function sendText(text: string) {
+  await fireEvent.changeText(screen.getByTestId('composer-input'), text);
+  await fireEvent.press(screen.getByTestId('composer-send'));
+}
+
+test('typing renders no message row', async () => {
+  const renderText = jest.spyOn(formattedText, 'FormattedText');
+  await openChat([buildMessage()]);
+  expect(renderText).toHaveBeenCalled();
+  renderText.mockClear();
+
+  await fireEvent.changeText(screen.getByTestId('composer-input'), 'phở');
+
+  expect(screen.getByTestId('composer-input')).toHaveDisplayValue('phở');
+  expect(renderText).not.toHaveBeenCalled();
+});
+
+test('the draft survives a relaunch', async () => {
+  const { services } = await openChat([]);
+  await fireEvent.changeText(screen.getByTestId('composer-input'), 'phở 4');
+
+  await screen.unmount();
+  await renderApp(services);
+
+  expect(await screen.findByTestId('composer-input')).toHaveDisplayValue('phở 4');
+});
+
+test('a message over the length limit is kept and cannot be sent', async () => {
+  await openChat([]);
+
+  await fireEvent.changeText(screen.getByTestId('composer-input'), 'a'.repeat(2_001));
+
+  expect(screen.getByText(/tối đa 2\.000 ký tự/)).toBeOnTheScreen();
+  expect(screen.getByTestId('composer-send')).toBeDisabled();
+});
+
+test("a refused save keeps the card and its edits, and shows the server's message", async () => {
+  const { server } = await openChat([openCard]);
+  server.setHandler('POST /pending-records/save', () => buildErrorResponse(402, 'limit', 'Sổ đã đầy'));
+  await fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
+
+  await fireEvent.press(screen.getByTestId('card-save'));
+
+  expect(await screen.findByText('Sổ đã đầy')).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Thu' })).toBeSelected();
+});
+
+test("a 409 adopts the server's state of the card", async () => {
+  const { server } = await openChat([openCard]);
+  const updatedMessages = [buildMessage({ pendingRecords: [buildRecord('saved')] })];
+  server.setResponse('POST /pending-records/cancel', { code: 'record_already_decided', message: 'Đã lưu rồi', updatedMessages }, 409);
+
+  await fireEvent.press(screen.getByTestId('card-cancel'));
+
+  expect(await screen.findByText('Đã lưu vào Sổ tiền')).toBeOnTheScreen();
+});
+
+test('a corrected card keeps the edits of its other fields', async () => {
+  const { server } = await openChat([openCard]);
+  server.setResponse('POST /messages', {
+    message: buildMessage({ id: 'message-2', role: 'user', sequence: 3 }),
+    replies: [buildMessage({ id: 'reply-2', sequence: 4, pendingRecords: [buildRecord('proposed', 'record-2', 54_000)] })],
+    updatedMessages: [buildMessage({ pendingRecords: [buildRecord('cancelled')] })],
+  });
+  await fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
+
+  await sendText('nhầm, 54k');
+
+  await screen.findByTestId('cancelled-card');
+  expect(screen.getByTestId('confirm-card')).toHaveTextContent(/54\.000/);
+  expect(screen.getByRole('tab', { name: 'Thu' })).toBeSelected();
+});
+
+test('a skill button reroutes the sentence to that skill', async () => {
+  const options = [{ label: 'Ghi khoản chi', skill: 'money.record' as const }];
+  const { server } = await openChat([buildMessage({ attachment: { isUsed: false, options, type: 'skillChoice' } })]);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Ghi khoản chi' }));
+
+  await waitFor(() =>
+    expect(server.listRequests('POST /messages/reply-1/reroute')).toMatchObject([{ body: { skill: 'money.record' } }])
+  );
+});
+
+test('an attachment type from a newer server asks for an update', async () => {
+  await openChat([buildMessage({ attachment: { type: 'unknown' } as never })]);
+
+  expect(screen.getByText('Bạn cập nhật ứng dụng để xem phần này nhé.')).toBeOnTheScreen();
+});
