@@ -1,6 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { type ApiClient, API_URL, createAccount, expect, goOffline, goOnline, openApp, openTab, requireData, sendMessage, signIn, test } from './support';
+import {
+  type ApiClient,
+  API_URL,
+  createAccount,
+  expect,
+  goOffline,
+  goOnline,
+  openApp,
+  openTab,
+  requireData,
+  sendMessage,
+  signIn,
+  test,
+} from './support';
 
 const THREE_ITEMS = 'sáng phở 45k, đổ xăng 70k, mua khăn tặng mẹ 250k';
 const WAITING_TO_SEND = 'Đang chờ, có mạng sẽ tự gửi';
@@ -37,7 +50,9 @@ async function dropFirstResponse(page: Page, path: string) {
   return counter;
 }
 
-test('acceptance check 3: a sentence becomes a card, and Save adds it to Transactions', async ({ page }) => {
+test('acceptance check 3: a sentence becomes a card, and Save adds it to Transactions', async ({
+  page,
+}) => {
   await page.clock.setFixedTime('2026-01-28T09:41:00+07:00');
   const { api } = await signIn(page);
 
@@ -83,7 +98,9 @@ test('edits survive a relaunch and are saved', async ({ page }) => {
   await page.reload();
   await saveCard(page);
 
-  expect(await listTransactions(api)).toMatchObject([{ amount: 120_000, category: 'gifts', note: 'Gà biếu bà' }]);
+  expect(await listTransactions(api)).toMatchObject([
+    { amount: 120_000, category: 'gifts', note: 'Gà biếu bà' },
+  ]);
 });
 
 test('undo removes the transaction and reopens the card', async ({ page }) => {
@@ -132,7 +149,9 @@ test('a later sentence corrects the open card', async ({ page }) => {
   expect(await listAmounts(api)).toEqual([54_000]);
 });
 
-test('the offer switches on an inactive assistant, which answers the sentence', async ({ page }) => {
+test('the offer switches on an inactive assistant, which answers the sentence', async ({
+  page,
+}) => {
   const { api } = await signIn(page, { assistantKeys: ['english', 'nutrition', 'info'] });
   await sendMessage(page, 'đổ xăng 70k');
 
@@ -144,7 +163,9 @@ test('the offer switches on an inactive assistant, which answers the sentence', 
   expect([...assistantKeys].sort()).toEqual(['info', 'money', 'nutrition']);
 });
 
-test("a refused message shows the server's reason and returns to the composer", async ({ page }) => {
+test("a refused message shows the server's reason and returns to the composer", async ({
+  page,
+}) => {
   await signIn(page);
   await sendMessage(page, 'ăn sáng 0đ');
   await expect(page.getByText('Số tiền cần lớn hơn 0 ₫')).toBeVisible();
@@ -230,10 +251,16 @@ test("one user's queued message never reaches the next user", async ({ page }) =
   expect(await listUserTexts(firstAccount.api)).toEqual([]);
 });
 
-test('scrolling up loads older messages, and the jump button returns to the latest', async ({ page }) => {
+test('scrolling up loads older messages, and the jump button returns to the latest', async ({
+  page,
+}) => {
   const account = await createAccount();
   for (let amount = 11; amount <= 40; amount += 1) {
-    const body = { id: crypto.randomUUID(), sentAt: new Date().toISOString(), text: `đổ xăng ${amount}k` };
+    const body = {
+      id: crypto.randomUUID(),
+      sentAt: new Date().toISOString(),
+      text: `đổ xăng ${amount}k`,
+    };
     await requireData(account.api.POST('/messages', { body }));
   }
   await openApp(page, account);

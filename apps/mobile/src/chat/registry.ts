@@ -1,4 +1,10 @@
-import type { AttachmentDefinition, AttachmentType, ChatExtension, RecordCardDefinition, RecordKind } from '../records';
+import type {
+  AttachmentDefinition,
+  AttachmentType,
+  ChatExtension,
+  RecordCardDefinition,
+  RecordKind,
+} from '../records';
 import { extensions } from './extensions';
 
 /** The value of `field` in each extension that has one, in the order of `extensions`. */

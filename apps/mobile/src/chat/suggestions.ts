@@ -6,8 +6,13 @@ const ASSISTANT_SUGGESTION_COUNT = 3;
 const SHARED_SUGGESTION_COUNT = 2;
 
 /** Takes suggestions from the active assistants in rotation, and then the shared ones. */
-export function selectSuggestions(suggestions: Suggestion[], activeKeys: AssistantKey[]): Suggestion[] {
-  const groups = activeKeys.map(key => suggestions.filter(({ assistantKey }) => assistantKey === key));
+export function selectSuggestions(
+  suggestions: Suggestion[],
+  activeKeys: AssistantKey[]
+): Suggestion[] {
+  const groups = activeKeys.map(key =>
+    suggestions.filter(({ assistantKey }) => assistantKey === key)
+  );
   const interleaved = Array.from({ length: ASSISTANT_SUGGESTION_COUNT }).flatMap((_, index) =>
     groups.flatMap(group => group[index] ?? [])
   );

@@ -9,8 +9,7 @@ import { listExtensionValues } from './registry';
 const SEPARATOR_GAP_MINUTES = 30;
 
 type EntryContent = { id: string; createdAt: string } & (
-  | { type: 'message'; message: Message }
-  | { type: 'outgoing'; item: OutboxItem<OutgoingMessage> }
+  { type: 'message'; message: Message } | { type: 'outgoing'; item: OutboxItem<OutgoingMessage> }
 );
 
 export type TimelineEntry = EntryContent & { hasSeparator: boolean };
@@ -49,7 +48,9 @@ export function buildTimeline(messages: Message[], outboxItems: OutboxItem[]): T
   const entries = messages.map(buildMessageEntry);
   // After a lost response, a message is both in the history and in the outbox.
   const storedIds = new Set(messages.map(message => message.id));
-  const unsentEntries = outboxItems.flatMap(listUnsentEntries).filter(({ id }) => !storedIds.has(id));
+  const unsentEntries = outboxItems
+    .flatMap(listUnsentEntries)
+    .filter(({ id }) => !storedIds.has(id));
 
   for (const entry of unsentEntries.filter(isFailedEntry)) {
     // A failed message stays where it was typed, while later messages go through.

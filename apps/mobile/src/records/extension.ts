@@ -6,7 +6,14 @@ import type { ComponentType } from 'react';
 import type { LocalDate } from '../format';
 import type { Session } from '../session';
 import type { OutboxItem } from '../storage';
-import type { AttachmentOfType, AttachmentType, Message, OutgoingMessage, RecordKind, RecordPayload } from './types';
+import type {
+  AttachmentOfType,
+  AttachmentType,
+  Message,
+  OutgoingMessage,
+  RecordKind,
+  RecordPayload,
+} from './types';
 import type { RecordCard } from './useRecordCard';
 
 export interface RecordCardProps<Kind extends RecordKind> {

@@ -75,7 +75,10 @@ export function useRecordCard(message: Message, queryKeys: QueryKey[]): RecordCa
     const decision: Decision = {
       action,
       messageId: message.id,
-      records: (action === 'save' ? selectedRows : rows).map(({ id, payload }) => ({ id, payload })),
+      records: (action === 'save' ? selectedRows : rows).map(({ id, payload }) => ({
+        id,
+        payload,
+      })),
       queryKeys: action === 'cancel' ? [] : queryKeys,
     };
     await outbox.enqueue(decideRecordsOperation, decision);

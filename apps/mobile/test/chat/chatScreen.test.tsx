@@ -55,7 +55,9 @@ test('a message over the length limit is kept and cannot be sent', async () => {
 
 test("a refused save keeps the card and its edits, and shows the server's message", async () => {
   const { server } = await openChat([openCard]);
-  server.setHandler('POST /pending-records/save', () => buildErrorResponse(402, 'limit', 'Sổ đã đầy'));
+  server.setHandler('POST /pending-records/save', () =>
+    buildErrorResponse(402, 'limit', 'Sổ đã đầy')
+  );
   await fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
 
   await fireEvent.press(screen.getByTestId('card-save'));
@@ -67,7 +69,11 @@ test("a refused save keeps the card and its edits, and shows the server's messag
 test("a 409 adopts the server's state of the card", async () => {
   const { server } = await openChat([openCard]);
   const updatedMessages = [buildMessage({ pendingRecords: [buildRecord('saved')] })];
-  server.setResponse('POST /pending-records/cancel', { code: 'record_already_decided', message: 'Đã lưu rồi', updatedMessages }, 409);
+  server.setResponse(
+    'POST /pending-records/cancel',
+    { code: 'record_already_decided', message: 'Đã lưu rồi', updatedMessages },
+    409
+  );
 
   await fireEvent.press(screen.getByTestId('card-cancel'));
 
@@ -78,7 +84,13 @@ test('a corrected card keeps the edits of its other fields', async () => {
   const { server } = await openChat([openCard]);
   server.setResponse('POST /messages', {
     message: buildMessage({ id: 'message-2', role: 'user', sequence: 3 }),
-    replies: [buildMessage({ id: 'reply-2', sequence: 4, pendingRecords: [buildRecord('proposed', 'record-2', 54_000)] })],
+    replies: [
+      buildMessage({
+        id: 'reply-2',
+        sequence: 4,
+        pendingRecords: [buildRecord('proposed', 'record-2', 54_000)],
+      }),
+    ],
     updatedMessages: [buildMessage({ pendingRecords: [buildRecord('cancelled')] })],
   });
   await fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
@@ -92,12 +104,16 @@ test('a corrected card keeps the edits of its other fields', async () => {
 
 test('a skill button reroutes the sentence to that skill', async () => {
   const options = [{ label: 'Ghi khoản chi', skill: 'money.record' as const }];
-  const { server } = await openChat([buildMessage({ attachment: { isUsed: false, options, type: 'skillChoice' } })]);
+  const { server } = await openChat([
+    buildMessage({ attachment: { isUsed: false, options, type: 'skillChoice' } }),
+  ]);
 
   await fireEvent.press(screen.getByRole('button', { name: 'Ghi khoản chi' }));
 
   await waitFor(() =>
-    expect(server.listRequests('POST /messages/reply-1/reroute')).toMatchObject([{ body: { skill: 'money.record' } }])
+    expect(server.listRequests('POST /messages/reply-1/reroute')).toMatchObject([
+      { body: { skill: 'money.record' } },
+    ])
   );
 });
 

@@ -20,7 +20,9 @@ test.each([
   ['Attachment', 'attachments'],
 ] as const)('each member of %s has exactly one entry in %s', (schemaName, field) => {
   const registeredNames = listExtensionValues(field).flatMap(entries => Object.keys(entries));
-  expect(registeredNames.sort()).toEqual(Object.keys(schemas[schemaName]!.discriminator.mapping).sort());
+  expect(registeredNames.sort()).toEqual(
+    Object.keys(schemas[schemaName]!.discriminator.mapping).sort()
+  );
 });
 
 test('suggestions rotate through the active assistants and end with shared ones', () => {
@@ -32,6 +34,8 @@ test('suggestions rotate through the active assistants and end with shared ones'
     { assistantKey: 'cards', getText: () => 'cards 1' },
     { assistantKey: 'info', getText: () => 'info 1' },
   ];
-  const texts = selectSuggestions(suggestions, ['money', 'info']).map(({ getText }) => getText(i18n.t));
+  const texts = selectSuggestions(suggestions, ['money', 'info']).map(({ getText }) =>
+    getText(i18n.t)
+  );
   expect(texts).toEqual(['money 1', 'info 1', 'money 2', 'shared']);
 });

@@ -17,11 +17,21 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
   };
 }
 
-export function buildRecord(state: PendingRecord['state'] = 'proposed', id = 'record-1', amount = 95_000): PendingRecord {
+export function buildRecord(
+  state: PendingRecord['state'] = 'proposed',
+  id = 'record-1',
+  amount = 95_000
+): PendingRecord {
   return {
     id,
     kind: 'transaction',
     state,
-    payload: { amount, category: 'food', direction: 'out', note: 'Thịt gà', occurredOn: '2027-01-27' },
+    payload: {
+      amount,
+      category: 'food',
+      direction: 'out',
+      note: 'Thịt gà',
+      occurredOn: '2027-01-27',
+    },
   };
 }

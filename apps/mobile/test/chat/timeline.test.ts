@@ -25,16 +25,28 @@ function listIds(items: OutboxItem[]) {
 }
 
 test('queued messages follow the history in the order of the outbox', () => {
-  const items = [buildItem('a', 'queued', '2027-01-28T01:00:00Z'), buildItem('b', 'queued', '2027-01-28T01:01:00Z')];
+  const items = [
+    buildItem('a', 'queued', '2027-01-28T01:00:00Z'),
+    buildItem('b', 'queued', '2027-01-28T01:01:00Z'),
+  ];
   expect(listIds(items)).toEqual(['b', 'a', 'third', 'second', 'first']);
 });
 
 test('a failed message stays at the time when it was typed', () => {
-  expect(listIds([buildItem('a', 'failed', '2027-01-28T02:10:00Z')])).toEqual(['third', 'second', 'a', 'first']);
+  expect(listIds([buildItem('a', 'failed', '2027-01-28T02:10:00Z')])).toEqual([
+    'third',
+    'second',
+    'a',
+    'first',
+  ]);
 });
 
 test('a queued message that the history already has appears once', () => {
-  expect(listIds([buildItem('third', 'queued', '2027-01-28T03:00:00Z')])).toEqual(['third', 'second', 'first']);
+  expect(listIds([buildItem('third', 'queued', '2027-01-28T03:00:00Z')])).toEqual([
+    'third',
+    'second',
+    'first',
+  ]);
 });
 
 test('a separator precedes the first message and a gap of 30 minutes', () => {

@@ -2,7 +2,13 @@ import { createThemedStyles, FadeInView, motion } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CancelledCard, useRecordCard, type Message, type RecordCardDefinition, type RecordKind } from '../../records';
+import {
+  CancelledCard,
+  useRecordCard,
+  type Message,
+  type RecordCardDefinition,
+  type RecordKind,
+} from '../../records';
 import { findRecordCard } from '../registry';
 import { AssistantBubble, CharacterRow } from './AssistantBubble';
 import { UnsupportedContentNote } from './MessageAttachment';
@@ -27,7 +33,10 @@ function CardMessage({ definition, message }: CardMessageProps) {
   }
   const isSaved = card.state === 'saved';
   return (
-    <CharacterRow assistantKey={card.tone} expression={isSaved && !card.isWaiting ? 'celebrating' : 'happy'}>
+    <CharacterRow
+      assistantKey={card.tone}
+      expression={isSaved && !card.isWaiting ? 'celebrating' : 'happy'}
+    >
       <FadeInView duration={motion.duration.slow} style={styles.decidedCard}>
         {isSaved ? (
           <definition.SavedCard card={card} />

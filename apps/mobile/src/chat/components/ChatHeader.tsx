@@ -26,7 +26,12 @@ export function ChatHeader() {
         <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {t('common.appName')}
         </Text>
-        <Text variant="caption" color="textSubtle" maxFontSizeMultiplier={1.3} style={styles.subtitle}>
+        <Text
+          variant="caption"
+          color="textSubtle"
+          maxFontSizeMultiplier={1.3}
+          style={styles.subtitle}
+        >
           {subtitle}
         </Text>
       </View>

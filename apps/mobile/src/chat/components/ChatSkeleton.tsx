@@ -22,7 +22,13 @@ export function ChatSkeleton() {
 
 const useStyles = createThemedStyles(({ size, spacing }) => ({
   exchange: { gap: spacing[3] },
-  list: { flex: 1, gap: spacing[3], justifyContent: 'flex-end', overflow: 'hidden', padding: size.screenPadding },
+  list: {
+    flex: 1,
+    gap: spacing[3],
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    padding: size.screenPadding,
+  },
   reply: { alignItems: 'flex-end', flexDirection: 'row', gap: 6 },
   userBubble: { alignSelf: 'flex-end' },
 }));

@@ -1,4 +1,12 @@
-import { Avatar, Character, Chip, createThemedStyles, Icon, Text, type AssistantKey } from '@xomnho/design';
+import {
+  Avatar,
+  Character,
+  Chip,
+  createThemedStyles,
+  Icon,
+  Text,
+  type AssistantKey,
+} from '@xomnho/design';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -30,7 +38,11 @@ export function EmptyChat({ onSend }: { onSend: (text: string) => Promise<void> 
   const suggestions = selectSuggestions(listExtensionValues('suggestions').flat(), assistantKeys);
 
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled" testID="empty-chat">
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      testID="empty-chat"
+    >
       <WelcomeScene assistantKeys={assistantKeys} />
       <Text role="heading" variant="display" align="center">
         {t('chat.welcomeTitle')}
@@ -81,7 +93,12 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
   arrow: { marginLeft: 'auto' },
   assistantSuggestion: { minHeight: 48, paddingLeft: 5, paddingRight: 14, width: '100%' },
   characters: { alignItems: 'flex-end', flexDirection: 'row', justifyContent: 'center' },
-  content: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: size.screenPadding },
+  content: {
+    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: size.screenPadding,
+  },
   ground: {
     backgroundColor: colors.surfaceStrong,
     borderRadius: radius.full,
@@ -91,7 +108,20 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
     width: '100%',
   },
   leftCharacter: { marginRight: -spacing[2] },
-  scene: { height: 140, justifyContent: 'flex-end', marginBottom: spacing[4], maxWidth: 326, width: '100%' },
+  scene: {
+    height: 140,
+    justifyContent: 'flex-end',
+    marginBottom: spacing[4],
+    maxWidth: 326,
+    width: '100%',
+  },
   sharedSuggestion: { flexGrow: 1, justifyContent: 'center' },
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2], marginTop: spacing[4], maxWidth: 326, width: '100%' },
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing[2],
+    marginTop: spacing[4],
+    maxWidth: 326,
+    width: '100%',
+  },
 }));

@@ -11,7 +11,9 @@ export function FormattedText({ text }: { text: string }) {
   return (
     <Text selectable>
       {text.split(BOLD_MARKER).map((segment, index) =>
-        index % 2 === 0 ? segment : (
+        index % 2 === 0 ? (
+          segment
+        ) : (
           <Text key={index} variant="bodyStrong">
             {segment}
           </Text>

@@ -1,6 +1,14 @@
 import { Button, createThemedStyles, IconButton, useAnnouncement, useTheme } from '@xomnho/design';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, useImperativeHandle, useMemo, useRef, useState, useSyncExternalStore, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
 
@@ -44,12 +52,17 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const [mountedAt] = useState(Date.now);
 
-  const timeline = useMemo(() => buildTimeline(query.data ?? [], outboxItems), [outboxItems, query.data]);
+  const timeline = useMemo(
+    () => buildTimeline(query.data ?? [], outboxItems),
+    [outboxItems, query.data]
+  );
   const lastReply = query.data?.find(message => message.role === 'assistant');
   const typingKey = assistantKeys.find(key => key === lastReply?.assistantKey) ?? assistantKeys[0];
   const isAwaitingReply =
     !isDelayed &&
-    outboxItems.some(item => item.status === 'queued' && OPERATION_TYPES_WITH_REPLY.includes(item.type));
+    outboxItems.some(
+      item => item.status === 'queued' && OPERATION_TYPES_WITH_REPLY.includes(item.type)
+    );
   const isReplyNew = lastReply && Date.parse(lastReply.createdAt) > mountedAt;
   useAnnouncement(isReplyNew ? stripFormatting(lastReply.text) : undefined);
 
@@ -73,7 +86,9 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
         <View style={styles.fill}>
           {query.data && <EmptyChat onSend={onSend} />}
           {query.isPending && <ChatSkeleton />}
-          {query.isLoadingError && <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />}
+          {query.isLoadingError && (
+            <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />
+          )}
         </View>
         <View style={styles.horizontalPadding}>{pendingMessages}</View>
       </>
@@ -105,7 +120,11 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
               <ActivityIndicator aria-label={t('common.loading')} color={colors.textSubtle} />
             )}
             {query.isFetchNextPageError && !query.isFetching && (
-              <Button variant="link" label={t('chat.loadOlder')} onPress={() => void query.fetchNextPage()} />
+              <Button
+                variant="link"
+                label={t('chat.loadOlder')}
+                onPress={() => void query.fetchNextPage()}
+              />
             )}
           </View>
         }
@@ -114,7 +133,9 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
             void query.fetchNextPage({ cancelRefetch: false });
           }
         }}
-        onScroll={({ nativeEvent }) => setIsScrolledAway(nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledAway(nativeEvent.contentOffset.y > JUMP_BUTTON_OFFSET)
+        }
       />
       {isScrolledAway && (
         <View style={styles.jumpButton}>

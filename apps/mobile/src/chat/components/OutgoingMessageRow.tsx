@@ -33,9 +33,18 @@ export function OutgoingMessageRow({ item, onEdit }: OutgoingMessageRowProps) {
         <>
           <StatusNote status="failed" text={item.error?.message ?? t('common.unexpectedError')} />
           <View style={styles.actions}>
-            <Button variant="link" tone="neutral" label={t('common.discard')} onPress={() => void outbox.discard(item.id)} />
+            <Button
+              variant="link"
+              tone="neutral"
+              label={t('common.discard')}
+              onPress={() => void outbox.discard(item.id)}
+            />
             {canRetry && (
-              <Button variant="link" label={t('common.retry')} onPress={() => void outbox.retry(item.id)} />
+              <Button
+                variant="link"
+                label={t('common.retry')}
+                onPress={() => void outbox.retry(item.id)}
+              />
             )}
             <Button variant="link" label={t('chat.editAgain')} onPress={editMessage} />
           </View>

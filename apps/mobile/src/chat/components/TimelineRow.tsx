@@ -3,7 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDayWithName, formatTime, getRelativeDayName, toLocalDate, useToday } from '../../format';
+import {
+  formatDayWithName,
+  formatTime,
+  getRelativeDayName,
+  toLocalDate,
+  useToday,
+} from '../../format';
 import type { TimelineEntry } from '../timeline';
 import { AssistantMessage } from './AssistantMessage';
 import { OutgoingMessageRow } from './OutgoingMessageRow';
@@ -29,7 +35,9 @@ export const TimelineRow = memo(function TimelineRow(
     <FadeInView style={styles.row}>
       {props.hasSeparator && <TimeSeparator instant={props.createdAt} />}
       <View>
-        {props.type === 'outgoing' && <OutgoingMessageRow item={props.item} onEdit={props.onEdit} />}
+        {props.type === 'outgoing' && (
+          <OutgoingMessageRow item={props.item} onEdit={props.onEdit} />
+        )}
         {props.type === 'message' &&
           (props.message.role === 'user' ? (
             <UserMessage message={props.message} />

@@ -1,4 +1,13 @@
-import { createThemedStyles, createTiming, FadeInView, motion, useAnimatedValue, useReducedMotion, useTheme, type AssistantKey } from '@xomnho/design';
+import {
+  createThemedStyles,
+  createTiming,
+  FadeInView,
+  motion,
+  useAnimatedValue,
+  useReducedMotion,
+  useTheme,
+  type AssistantKey,
+} from '@xomnho/design';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';

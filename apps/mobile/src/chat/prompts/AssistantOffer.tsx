@@ -1,4 +1,13 @@
-import { Avatar, Button, Card, createThemedStyles, ListRow, Sheet, Text, type AssistantKey } from '@xomnho/design';
+import {
+  Avatar,
+  Button,
+  Card,
+  createThemedStyles,
+  ListRow,
+  Sheet,
+  Text,
+  type AssistantKey,
+} from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,7 +56,9 @@ export function AssistantOffer({ attachment, message }: AttachmentProps<'assista
               onPress={acceptOffer}
             />
           </View>
-          {setAssistants.isError && <StatusNote status="failed" text={getErrorMessage(setAssistants.error, t)} />}
+          {setAssistants.isError && (
+            <StatusNote status="failed" text={getErrorMessage(setAssistants.error, t)} />
+          )}
           {statusNote}
         </View>
       )}
@@ -57,7 +68,9 @@ export function AssistantOffer({ attachment, message }: AttachmentProps<'assista
         closeLabel={t('common.close')}
         onClose={() => setIsSheetVisible(false)}
       >
-        <Text color="textMuted">{t('chat.replaceMessage', { limit: MAX_ACTIVE_ASSISTANT_COUNT })}</Text>
+        <Text color="textMuted">
+          {t('chat.replaceMessage', { limit: MAX_ACTIVE_ASSISTANT_COUNT })}
+        </Text>
         <Card variant="list">
           {assistantKeys.map(key => (
             <ListRow

@@ -11,7 +11,14 @@ export function SkillChoice({ attachment, message }: AttachmentProps<'skillChoic
   return (
     <View style={styles.options} testID="skill-choice">
       {attachment.options.map(({ label, skill }) => (
-        <Button key={skill} compact variant="secondary" label={label} disabled={isQueued} onPress={() => void reroute(skill)} />
+        <Button
+          key={skill}
+          compact
+          variant="secondary"
+          label={label}
+          disabled={isQueued}
+          onPress={() => void reroute(skill)}
+        />
       ))}
       {statusNote}
     </View>

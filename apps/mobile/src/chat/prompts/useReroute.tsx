@@ -18,7 +18,9 @@ export function useReroute(promptId: string): Rerouting {
   const { t } = useTranslation();
   const { outbox, services } = useSession();
   const isDelayed = useIsDeliveryDelayed();
-  const item = useOutboxItems(rerouteOperation).find(({ payload }) => payload.promptId === promptId);
+  const item = useOutboxItems(rerouteOperation).find(
+    ({ payload }) => payload.promptId === promptId
+  );
   const isQueued = item?.status === 'queued';
 
   return {
@@ -31,7 +33,10 @@ export function useReroute(promptId: string): Rerouting {
       ),
     async reroute(skill) {
       if (item) await outbox.discard(item.id);
-      await outbox.enqueue(rerouteOperation, { body: { id: services.generateId(), skill }, promptId });
+      await outbox.enqueue(rerouteOperation, {
+        body: { id: services.generateId(), skill },
+        promptId,
+      });
     },
   };
 }

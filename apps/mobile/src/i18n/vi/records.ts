@@ -1,1 +1,30 @@
-export const records = {};
+export const records = {
+  cancelled: 'Đã hủy, không lưu',
+  waitingToSend: 'Đang chờ, có mạng sẽ tự gửi',
+  waitingToSave: 'Có mạng sẽ tự lưu',
+  waitingToUndo: 'Đang chờ, có mạng sẽ hoàn tác',
+  transaction: {
+    newTitle: { out: 'Khoản chi mới', in: 'Khoản thu mới' },
+    direction: 'Chi hay thu',
+    directions: { out: 'Chi', in: 'Thu' },
+    editAmount: 'Sửa số tiền, {{amount}}',
+    editTitle: 'Sửa khoản này',
+    count: {
+      out_one: '{{count}} khoản chi',
+      out_other: '{{count}} khoản chi',
+      in_one: '{{count}} khoản thu',
+      in_other: '{{count}} khoản thu',
+      mixed_one: '{{count}} khoản thu chi',
+      mixed_other: '{{count}} khoản thu chi',
+    },
+    saveCount_one: 'Lưu {{count}} khoản',
+    saveCount_other: 'Lưu {{count}} khoản',
+    saved: 'Đã lưu vào Sổ tiền',
+    openTransactions: 'Xem sổ',
+    suggestions: {
+      expense: 'hôm qua mua thịt gà 95k',
+      severalItems: 'phở 45k, đổ xăng 70k',
+      income: 'nhận lương 15 triệu',
+    },
+  },
+};

@@ -1,4 +1,16 @@
-import { Banner, Button, Card, createThemedStyles, DecisionRow, Divider, Icon, ScallopEdge, Text, useTheme, type IconComponent } from '@xomnho/design';
+import {
+  Banner,
+  Button,
+  Card,
+  createThemedStyles,
+  DecisionRow,
+  Divider,
+  Icon,
+  ScallopEdge,
+  Text,
+  useTheme,
+  type IconComponent,
+} from '@xomnho/design';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Children, Fragment, type ReactNode } from 'react';
@@ -47,7 +59,12 @@ export function ConfirmCardFrame(props: ConfirmCardFrameProps) {
       <View style={styles.footer}>
         {footer}
         {card.error && (
-          <Banner tone="danger" icon={CircleAlert} message={card.error.message} action={errorAction} />
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            message={card.error.message}
+            action={errorAction}
+          />
         )}
         {card.isWaiting && <StatusNote status="waiting" text={t('records.waitingToUndo')} />}
         <DecisionRow>

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { AmountText, ListRow } from '@xomnho/design';
+import { useTranslation } from 'react-i18next';
+
+import { formatDate, formatSignedCurrency, getLocalMonth } from '../../format';
+import { SavedCardFrame, type RecordCardProps } from '../../records';
+import { CategoryTile } from '../components/CategoryTile';
+import { getSignedAmount, getTransactionTitle } from './describeTransaction';
+
+export function SavedTransactionCard({ card }: RecordCardProps<'transaction'>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openTransactions(): void {
+    const date = card.selectedRows[0]?.payload.occurredOn;
+    navigation.navigate('tabs', {
+      params: { month: date && getLocalMonth(date) },
+      screen: 'money',
+    });
+  }
+
+  return (
+    <SavedCardFrame
+      card={card}
+      savedLabel={t('records.transaction.saved')}
+      link={{ label: t('records.transaction.openTransactions'), onPress: openTransactions }}
+    >
+      {card.selectedRows.map(({ id, payload }) => (
+        <ListRow
+          key={id}
+          leading={<CategoryTile category={payload.category} />}
+          title={getTransactionTitle(payload, t)}
+          subtitle={`${t(`category.${payload.category}`)} · ${formatDate(payload.occurredOn)}`}
+          trailing={
+            <AmountText
+              variant="heading"
+              color={payload.direction === 'in' ? 'income' : 'expense'}
+              maxWidth={110}
+            >
+              {formatSignedCurrency(getSignedAmount(payload))}
+            </AmountText>
+          }
+        />
+      ))}
+    </SavedCardFrame>
+  );
+}
