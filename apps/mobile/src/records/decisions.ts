@@ -24,17 +24,17 @@ async function postDecision(api: ApiClient, decision: Decision): Promise<Message
         : api.POST(`/pending-records/${action}`, { body: { ids: records.map(({ id }) => id) } })
     );
   } catch (error) {
+    if (!hasErrorCode(error, 'record_already_decided')) throw error;
     // Another device decided first. The error body has the card as the server stores it.
-    if (hasErrorCode(error, 'record_already_decided')) return error.body as MessageChanges;
-    throw error;
+    const { updatedMessages } = error.body as Pick<MessageChanges, 'updatedMessages'>;
+    return { updatedMessages };
   }
 }
 
 export const decideRecordsOperation: OutboxOperation<Decision> = {
   type: 'records.decide',
   async send(decision, context) {
-    const { replies, updatedMessages } = await postDecision(context.api, decision);
-    await mergeMessages(context, { replies, updatedMessages });
+    await mergeMessages(context, await postDecision(context.api, decision));
     for (const queryKey of decision.queryKeys) {
       void context.queryClient.invalidateQueries({ queryKey });
     }
