@@ -12,7 +12,7 @@ export default defineConfig({
   // Metro builds the development bundle during the first page load.
   timeout: USE_DEV_SERVER ? 180_000 : 60_000,
   expect: { timeout: 10_000 },
-  workers: 2,
+  workers: Number(process.env.PLAYWRIGHT_WORKERS ?? 2),
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,

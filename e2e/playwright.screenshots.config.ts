@@ -13,7 +13,11 @@ export default defineConfig<PreviewOptions>({
   projects: [
     { name: 'vi-light-390x844' },
     { name: 'en-dark-390x844', default: false, use: { locale: 'en-US', colorScheme: 'dark' } },
-    { name: 'vi-light-360x640', default: false, use: { viewport: { width: 360, height: 640 } } },
+    {
+      name: 'vi-light-360x640',
+      default: false,
+      use: { viewport: { width: 360, height: 640 }, safeAreaInsets: { top: 24, bottom: 0 } },
+    },
     { name: 'vi-large-text', default: false, use: { fontScale: 2 } },
   ],
 });

@@ -7,6 +7,8 @@ import { emulateFontScale } from './fontScale';
 export interface PreviewOptions {
   /** The system's text size, where 1 is the default size. */
   fontScale: number;
+  /** The heights of the status bar and the home indicator. */
+  safeAreaInsets: { top: number; bottom: number };
 }
 
 interface Fixtures {
@@ -16,6 +18,13 @@ interface Fixtures {
 
 export const test = base.extend<PreviewOptions & Fixtures>({
   fontScale: [1, { option: true }],
+  safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
+
+  page: async ({ context, page, safeAreaInsets }, use) => {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await use(page);
+  },
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   email: ({}, use) => use(buildUniqueEmail()),

@@ -1,11 +1,28 @@
 import type { BrowserContext } from '@playwright/test';
 
+interface Fiber {
+  memoizedProps: { adjustsFontSizeToFit?: boolean; maxFontSizeMultiplier?: number } | null;
+  return: Fiber | null;
+}
+
 /**
  * react-native-web has no system text size, so this multiplies the font size and line height of
- * each Text and TextInput, as a phone does. It ignores `maxFontSizeMultiplier`.
+ * each Text and TextInput, as a phone does.
  */
 export async function emulateFontScale(context: BrowserContext, fontScale: number): Promise<void> {
-  await context.addInitScript(scale => {
+  await context.addInitScript(systemScale => {
+    // react-native-web drops the two props that limit scaling, so they are read from React's tree.
+    function getScale(element: HTMLElement): number {
+      const root = element.closest('[dir="auto"]') ?? element;
+      const entry = Object.entries(root).find(([key]) => key.startsWith('__reactFiber'));
+      for (let fiber = entry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
+        const { adjustsFontSizeToFit, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        if (adjustsFontSizeToFit) return 1;
+        if (maxFontSizeMultiplier) return Math.min(systemScale, maxFontSizeMultiplier);
+      }
+      return systemScale;
+    }
+
     const scaledElements = new WeakSet<HTMLElement>();
     new MutationObserver(() => {
       const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span');
@@ -18,6 +35,7 @@ export async function emulateFontScale(context: BrowserContext, fontScale: numbe
         });
       for (const { element, fontSize, lineHeight } of measurements) {
         scaledElements.add(element);
+        const scale = getScale(element);
         element.style.fontSize = `calc(${fontSize} * ${scale})`;
         element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
       }
