@@ -23,3 +23,14 @@ test('a user who signed out stays signed out after a relaunch', async ({ page })
   await page.reload();
   await expect(page.getByLabel('Email của bạn')).toBeVisible();
 });
+
+test('the display name can be changed', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'settings');
+
+  await page.getByTestId('profile-row').click();
+  await page.getByRole('textbox', { name: 'Tên hiển thị' }).fill(' Minh Anh ');
+  await page.getByRole('button', { name: 'Lưu' }).click();
+
+  await expect(page.getByTestId('profile-row')).toContainText('Minh Anh');
+});

@@ -1,8 +1,11 @@
-import { InitialAvatar, ListRow } from '@xomnho/design';
-import type { ReactNode } from 'react';
+import { InitialAvatar, ListRow, TextField } from '@xomnho/design';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUser } from '../../session';
+import { constraints } from '../../api';
+import { FormSheet } from '../../forms';
+import { useUpdateUser, useUser } from '../../session';
 
 interface ProfileRowProps {
   trailing?: ReactNode;
@@ -11,12 +14,44 @@ interface ProfileRowProps {
 export function ProfileRow({ trailing }: ProfileRowProps) {
   const { t } = useTranslation();
   const { displayName, email } = useUser();
+  const [isEditing, setIsEditing] = useState(false);
   return (
-    <ListRow
-      leading={<InitialAvatar name={displayName || email} size={48} />}
-      subtitle={email}
-      title={displayName || t('settings.noDisplayName')}
-      trailing={trailing}
-    />
+    <>
+      <ListRow
+        leading={<InitialAvatar name={displayName || email} size={48} />}
+        subtitle={email}
+        testID="profile-row"
+        title={displayName || t('settings.noDisplayName')}
+        trailing={trailing}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+function DisplayNameSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const updateUser = useUpdateUser();
+  const form = useForm({ defaultValues: { displayName: useUser().displayName } });
+  const { field, fieldState } = useController({ control: form.control, name: 'displayName' });
+  return (
+    <FormSheet
+      form={form}
+      title={t('settings.editDisplayName')}
+      onClose={onClose}
+      onSubmit={values => updateUser.mutateAsync(values)}
+    >
+      <TextField
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        error={fieldState.error?.message}
+        label={t('settings.displayName')}
+        maxLength={constraints.User.displayName.maxLength}
+        value={field.value}
+        onChangeText={field.onChange}
+      />
+    </FormSheet>
   );
 }
