@@ -1,5 +1,6 @@
 export * from './AmountField';
 export * from './DateFieldRow';
+export * from './DeleteDialog';
 export * from './DiscardDialog';
 export * from './FormSheet';
 export * from './parseAmount';

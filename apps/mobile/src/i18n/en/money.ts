@@ -22,6 +22,7 @@ export const money: typeof vi = {
   textTooLong: 'Use at most {{maxLength}} characters.',
   connectionRequired:
     'This needs a connection. Your input is still here, so try again once you are online.',
+  loadMore: 'Show more',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   addTransaction: 'Add transaction',

@@ -20,6 +20,7 @@ export const money = {
   textTooLong: 'Bạn viết tối đa {{maxLength}} ký tự nhé.',
   connectionRequired:
     'Việc này cần có mạng. Phần bạn nhập vẫn còn đây, có mạng rồi bạn thử lại nhé.',
+  loadMore: 'Xem thêm',
   previousMonth: 'Tháng trước',
   nextMonth: 'Tháng sau',
   addTransaction: 'Thêm giao dịch',

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatCurrency, getLocalMonth, getToday, type LocalMonth } from '../../format';
+import { useServices } from '../../native';
+import { useSession } from '../../session';
+import { TransactionFormSheet, type TransactionValues } from '../components/TransactionFormSheet';
+import type { Transaction } from './queries';
+import { createTransactionOperation, deleteTransaction, updateTransaction } from './writes';
+
+interface TransactionEditorProps {
+  /** Without it, the editor adds a transaction to `month`. */
+  transaction?: Transaction;
+  month: LocalMonth;
+  /** Receives the month that holds the transaction after the save. */
+  onSaved: (month: LocalMonth) => void;
+  onClose: () => void;
+}
+
+function buildDefaultValues(month: LocalMonth): Omit<TransactionValues, 'amount'> {
+  const today = getToday();
+  const occurredOn = getLocalMonth(today) === month ? today : `${month}-01`;
+  return { direction: 'out', category: 'food', note: '', occurredOn };
+}
+
+export function TransactionEditor({
+  transaction,
+  month,
+  onSaved,
+  onClose,
+}: TransactionEditorProps) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { generateId } = useServices();
+  // One id for every attempt, so that a repeated save cannot add a second transaction.
+  const [newId] = useState(generateId);
+
+  const saveTransaction = async (values: TransactionValues) => {
+    if (transaction) await updateTransaction(session, transaction.id, values);
+    else await session.outbox.submit(createTransactionOperation, { id: newId, ...values });
+    onSaved(getLocalMonth(values.occurredOn));
+  };
+
+  return (
+    <TransactionFormSheet
+      title={t(transaction ? 'money.editTransaction' : 'money.addTransaction')}
+      submitLabel={t(transaction ? 'common.saveChanges' : 'common.save')}
+      initialValues={transaction ?? buildDefaultValues(month)}
+      deletion={
+        transaction && {
+          title: t('money.deleteTitle'),
+          message: t('money.deleteMessage', { amount: formatCurrency(transaction.amount) }),
+          onDelete: () => deleteTransaction(session, transaction.id),
+        }
+      }
+      onSubmit={saveTransaction}
+      onClose={onClose}
+    />
+  );
+}

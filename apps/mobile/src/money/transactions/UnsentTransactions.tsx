@@ -1,0 +1,89 @@
+import { Badge, Button, Card, DecisionRow, SectionHeader, spacing, Text } from '@xomnho/design';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCurrency, formatDate } from '../../format';
+import { DeleteDialog } from '../../forms';
+import { useSession } from '../../session';
+import type { OutboxItem } from '../../storage';
+import { TransactionRow } from './TransactionRow';
+import type { NewTransaction } from './writes';
+
+interface UnsentItemProps {
+  item: OutboxItem<NewTransaction>;
+}
+
+function FailureActions({ item }: UnsentItemProps) {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <View style={styles.failure}>
+      <Text role="alert" variant="caption" color="danger">
+        {item.error?.message ?? t('common.unexpectedError')}
+      </Text>
+      <DecisionRow>
+        <Button
+          compact
+          variant="secondary"
+          label={t('common.delete')}
+          onPress={() => setIsDialogOpen(true)}
+        />
+        <Button compact label={t('common.retry')} onPress={() => void outbox.retry(item.id)} />
+      </DecisionRow>
+      <DeleteDialog
+        visible={isDialogOpen}
+        title={t('money.deleteTitle')}
+        message={t('money.deleteMessage', { amount: formatCurrency(item.payload.amount) })}
+        onDelete={() => void outbox.discard(item.id)}
+        onCancel={() => setIsDialogOpen(false)}
+      />
+    </View>
+  );
+}
+
+function UnsentItem({ item }: UnsentItemProps) {
+  const { t } = useTranslation();
+  const hasFailed = item.status === 'failed';
+  return (
+    <View>
+      <TransactionRow transaction={item.payload} detail={formatDate(item.payload.occurredOn)}>
+        <Badge
+          icon={hasFailed ? CircleAlert : Clock}
+          tone={hasFailed ? 'danger' : 'neutral'}
+          label={t(`money.${item.status}`)}
+          style={styles.badge}
+        />
+      </TransactionRow>
+      {hasFailed && <FailureActions item={item} />}
+    </View>
+  );
+}
+
+interface UnsentTransactionsProps {
+  items: OutboxItem<NewTransaction>[];
+}
+
+/** Shown in every month, so that a failed save cannot go unnoticed. The totals exclude them. */
+export function UnsentTransactions({ items }: UnsentTransactionsProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('money.unsentTitle')} />
+      <Card variant="list">
+        {items.map(item => (
+          <UnsentItem key={item.id} item={item} />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing[2] },
+  badge: { alignSelf: 'flex-start', marginVertical: spacing[1] },
+  failure: { gap: spacing[2], paddingBottom: spacing[3] },
+});

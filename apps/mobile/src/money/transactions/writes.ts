@@ -1,0 +1,33 @@
+import { ApiError, readResponse, type Schemas } from '../../api';
+import type { Session } from '../../session';
+import type { OutboxOperation } from '../../storage';
+import { invalidateTransactions } from './queries';
+
+export type NewTransaction = Required<Schemas['TransactionRequest']>;
+
+export const createTransactionOperation: OutboxOperation<NewTransaction> = {
+  type: 'transaction.create',
+  async send(body, { api, queryClient }) {
+    await readResponse(api.POST('/transactions', { body }));
+    await invalidateTransactions(queryClient);
+  },
+};
+
+export async function updateTransaction(
+  { api, queryClient }: Session,
+  id: string,
+  body: Schemas['PatchedTransactionRequest']
+): Promise<void> {
+  await readResponse(api.PATCH('/transactions/{id}', { params: { path: { id } }, body }));
+  await invalidateTransactions(queryClient);
+}
+
+export async function deleteTransaction({ api, queryClient }: Session, id: string): Promise<void> {
+  try {
+    await readResponse(api.DELETE('/transactions/{id}', { params: { path: { id } } }));
+  } catch (error) {
+    // 404 follows a delete on another device, or an earlier attempt whose response was lost.
+    if (!(error instanceof ApiError && error.status === 404)) throw error;
+  }
+  await invalidateTransactions(queryClient);
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { Schemas } from '../../apps/mobile/src/api/types';
+import { getToday } from '../../apps/mobile/src/format/localDate';
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  goOffline,
+  openApp,
+  openTab,
+  requireData,
+  t,
+  test,
+} from '../support';
+
+type Row = [Schemas['TransactionDirection'], Schemas['Category'], number, string];
+
+async function openTransactions(page: Page, rows: Row[]) {
+  const account = await createAccount();
+  for (const [direction, category, amount, note] of rows) {
+    const body = { id: randomUUID(), direction, category, amount, note, occurredOn: getToday() };
+    await requireData(account.api.POST('/transactions', { body }));
+  }
+  await openApp(page, account);
+  await openTab(page, 'money');
+}
+
+test('transactions', async ({ page }) => {
+  await openTransactions(page, [
+    ['in', 'salary', 18_000_000, 'Lương'],
+    ['out', 'housing', 4_500_000, 'Tiền nhà'],
+    ['out', 'bills', 1_120_000, 'Tiền điện'],
+    ['out', 'health', 65_000, 'Thuốc ho'],
+    ['out', 'transport', 810_000, 'Vé tàu về quê'],
+    ['out', 'shopping', 2_150_000, 'Áo dài Tết'],
+    ['out', 'food', 3_105_000, 'Đi chợ Tết'],
+    ['in', 'bonus', 6_500_000, 'Thưởng Tết'],
+    ['out', 'food', 95_000, 'Thịt gà'],
+  ]);
+  await expect(page.getByTestId('balance')).toBeVisible();
+  await captureScreen(page, 'transactions');
+  await page.getByTestId('transaction-row').first().click();
+  await captureScreen(page, 'transaction-edit');
+});
+
+test('transactions with the maximum amount', async ({ page }) => {
+  await openTransactions(page, [
+    ['in', 'investment', 1e12, 'Bán mảnh vườn ở quê của ông bà để lại từ năm ngoái'],
+    ['out', 'entertainment', 1e12, ''],
+    ['out', 'housing', 1e12, 'Mua nhà'],
+  ]);
+  await expect(page.getByTestId('balance')).toBeVisible();
+  await captureScreen(page, 'transactions-maximum-amount');
+  await page.getByTestId('transaction-row').first().click();
+  await captureScreen(page, 'transaction-edit-maximum-amount');
+});
+
+test('transactions empty and offline', async ({ page }) => {
+  await openTransactions(page, []);
+  await expect(page.getByText(t('money.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'transactions-empty');
+  await goOffline(page);
+  await page.getByRole('button', { name: t('money.addTransaction') }).click();
+  await page.getByRole('textbox', { name: t('money.amount') }).fill('45000');
+  await captureScreen(page, 'transaction-add');
+  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'transactions-offline');
+});
+
+test('transactions loading and failed', async ({ page }) => {
+  await page.route('**/transactions?*', () => undefined);
+  await openTransactions(page, []);
+  await captureScreen(page, 'transactions-loading');
+  await page.route('**/transactions?*', route => route.abort());
+  await page.getByRole('button', { name: t('money.previousMonth') }).click();
+  await expect(page.getByText(t('money.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'transactions-error');
+});
