@@ -57,7 +57,8 @@ export function parseAmount(input: string, { minimum, maximum }: AmountLimits): 
     return { error: 'ambiguous' };
   }
   // "95.00" is more likely "95.000" with a missing digit than 95 đồng.
-  if (!unit && /[.,]\d{1,2}$/.test(numberText)) return { error: 'fractional' };
+  if (!unit && /[.,]/.test(numberText) && !GROUPED_PATTERN.test(numberText))
+    return { error: 'fractional' };
 
   const amount = number.times(multiplier);
   if (!amount.mod(1).eq(0)) return { error: 'fractional' };
