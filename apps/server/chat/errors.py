@@ -1,4 +1,4 @@
-from core.errors import ApiError
+from core.errors import ApiError, RateLimitedError
 
 
 class AmountTooSmallError(ApiError):
@@ -16,6 +16,13 @@ class AmountTooLargeError(ApiError):
     messages = {
         "vi": "Số tiền tối đa là 1.000 tỷ\u00a0₫",
         "en": "The amount can be at most 1,000 billion\u00a0₫",
+    }
+
+
+class MessageRateLimitedError(RateLimitedError):
+    messages = {
+        "vi": "Mỗi phút gửi được tối đa {limit} tin. Thử lại sau {retry_after_seconds} giây nhé.",
+        "en": "The limit is {limit} messages a minute. Try again in {retry_after_seconds} s.",
     }
 
 

@@ -1,9 +1,10 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from accounts.models import User
 from messaging.models import Message, MessageRole, PendingRecordState
@@ -34,17 +35,18 @@ def find_exchange(*, user: User, message_id: UUID) -> Exchange | None:
     return Exchange(message, replies, list(corrected_replies))
 
 
-def find_previous_reply(*, user: User, previous_message_id: UUID | None) -> Message | None:
-    """Return the reply that a new message may continue: an open card, or a question.
+def list_previous_replies(*, user: User, previous_message_id: UUID) -> QuerySet[Message]:
+    """Return the reply with previous_message_id, or the replies to the user message with it.
 
-    previous_message_id names that reply or the user message that it answers: a message that was
-    queued offline does not know the replies to the one before it.
+    A message that was queued offline has only the id of the user message before it.
     """
-    if previous_message_id is None:
-        return None
-    replies = list_messages(user=user).filter(
+    return list_messages(user=user).filter(
         Q(id=previous_message_id) | Q(reply_to=previous_message_id), role=MessageRole.ASSISTANT
     )
+
+
+def find_open_reply(replies: Iterable[Message]) -> Message | None:
+    """Return the last of replies that has an open card or asks for a missing field."""
     open_replies = [
         reply for reply in replies if reply.incomplete_text or _list_open_records(reply)
     ]

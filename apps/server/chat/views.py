@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from chat.errors import MessageRateLimitedError
 from chat.selectors import find_exchange
 from chat.serializers import (
     DecisionSerializer,
@@ -27,7 +28,9 @@ from core.serializers import validate_body
 from messaging.models import Message
 from messaging.selectors import list_messages
 
-MESSAGE_RATE_LIMIT = RateLimit("messages", limit=120, window=timedelta(minutes=1))
+MESSAGE_RATE_LIMIT = RateLimit(
+    "messages", limit=120, window=timedelta(minutes=1), error_class=MessageRateLimitedError
+)
 
 
 class MessagesView(ListAPIView[Message]):

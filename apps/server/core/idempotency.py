@@ -1,4 +1,5 @@
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from functools import wraps
 from typing import Any, TypeVar, cast
 from uuid import UUID
@@ -30,15 +31,22 @@ def idempotent(handler: HandlerT) -> HandlerT:
 
     @wraps(handler)
     def run_handler_once(view: object, request: Request, *args: Any, **kwargs: Any) -> Response:
-        try:
+        # A row that another route created has no IdempotencyRecord for this path.
+        with reject_duplicate_id():
             return _get_or_create_response(request, lambda: handler(view, request, *args, **kwargs))
-        except IntegrityError as error:
-            # The id belongs to a row that another route created, so it has no record here.
-            if _is_primary_key_violation(error):
-                raise NotFoundError from error
-            raise
 
     return cast(HandlerT, run_handler_once)
+
+
+@contextmanager
+def reject_duplicate_id() -> Iterator[None]:
+    """Converts a primary key violation, caused by a client-generated id in use, into a 404."""
+    try:
+        yield
+    except IntegrityError as error:
+        if _is_primary_key_violation(error):
+            raise NotFoundError from error
+        raise
 
 
 def _get_or_create_response(request: Request, create_response: Callable[[], Response]) -> Response:

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from django.db import IntegrityError, transaction
+from django.db.models import QuerySet
 
 from accounts.models import User
 from messaging.catalogue import load_catalogue, render_text
@@ -55,6 +56,16 @@ def create_messages(*, messages: Sequence[Message]) -> None:
     """Insert messages in the given order, and their pending records, in two queries."""
     Message.objects.bulk_create(messages)
     PendingRecord.objects.bulk_create(record for message in messages for record in message.records)
+
+
+def lock_pending_records(*, messages: QuerySet[Message]) -> list[PendingRecord]:
+    """Lock and return the pending records of messages. The fixed order prevents deadlocks."""
+    return list(
+        PendingRecord.objects.filter(message__in=messages)
+        .select_related("message")
+        .select_for_update(of=["self"])
+        .order_by("message__sequence", "row_index")
+    )
 
 
 def append_assistant_message(

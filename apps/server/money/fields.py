@@ -18,6 +18,12 @@ class AmountField(serializers.IntegerField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=1, max_value=MAX_AMOUNT, **kwargs)
 
+    def to_internal_value(self, data: Any) -> int:
+        # IntegerField strips a zero fraction, so it would read the grouped "95.000" as 95.
+        if isinstance(data, str) and "." in data:
+            self.fail("invalid")
+        return super().to_internal_value(data)
+
 
 class BoundedDateField(serializers.DateField):
     default_validators = [MinValueValidator(MIN_DATE), MaxValueValidator(MAX_DATE)]

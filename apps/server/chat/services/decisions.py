@@ -7,6 +7,7 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import User
@@ -15,10 +16,11 @@ from chat.feature import ConfirmedRecord
 from chat.registry import get_registry
 from chat.serializers import MessageSerializer
 from core.errors import NotFoundError
+from core.idempotency import reject_duplicate_id
 from messaging.drafts import JsonObject
 from messaging.models import Message, MessageRole, PendingRecord, PendingRecordState
 from messaging.selectors import list_messages
-from messaging.services import build_reply, create_messages
+from messaging.services import build_reply, create_messages, lock_pending_records
 
 MAX_DECISION_REPLY_COUNT = 20
 
@@ -73,12 +75,7 @@ def undo_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
 def _lock_cards(user: User, record_ids: Collection[UUID]) -> list[Message]:
     """Return the messages that hold record_ids, with all their rows locked and loaded."""
     card_ids = PendingRecord.objects.filter(id__in=record_ids).values("message_id")
-    records = (
-        PendingRecord.objects.filter(message__in=card_ids, message__user=user)
-        .select_related("message")
-        .select_for_update(of=["self"])
-        .order_by("message__sequence", "row_index")
-    )
+    records = lock_pending_records(messages=list_messages(user=user).filter(id__in=card_ids))
     if not set(record_ids) <= {record.id for record in records}:
         raise NotFoundError
     records_by_card: dict[Message, list[PendingRecord]] = defaultdict(list)
@@ -105,7 +102,8 @@ def _save_card(
     registry = get_registry()
     for kind_name in dict.fromkeys(record.kind for record in confirmed_records):
         records_of_kind = [record for record in confirmed_records if record.kind == kind_name]
-        registry.record_kinds[kind_name].save(user, records_of_kind)
+        with reject_duplicate_id():
+            registry.record_kinds[kind_name].save(user, records_of_kind)
     replies = [
         build_reply(user=user, draft=draft, assistant_key=card.assistant_key, reply_to=card)
         for hook in registry.after_save_hooks
@@ -132,9 +130,12 @@ def _apply_edits(user: User, record: PendingRecord, edits: JsonObject) -> Confir
 
 def _list_replies_since(user: User, cards: Sequence[Message], saved_at: datetime) -> list[Message]:
     # Selected by time, to include a note that a domain service appended during the save, and so
-    # that a repeated request returns the same replies.
+    # that a repeated request returns the same replies. Replies to other messages are excluded.
     replies = list_messages(user=user).filter(
-        role=MessageRole.ASSISTANT, sequence__gt=cards[0].sequence, created_at__gte=saved_at
+        Q(reply_to__in=cards) | Q(reply_to=None),
+        role=MessageRole.ASSISTANT,
+        sequence__gt=cards[0].sequence,
+        created_at__gte=saved_at,
     )
     return list(replies[:MAX_DECISION_REPLY_COUNT])
 

@@ -8,11 +8,18 @@ from django.utils import timezone
 from accounts.models import User
 from chat.dispatch import Answer, dispatch_message
 from chat.prompts import PROMPT_ATTACHMENT_TYPES
-from chat.selectors import Exchange, build_routing_context, find_exchange, find_previous_reply
+from chat.selectors import (
+    Exchange,
+    build_routing_context,
+    find_exchange,
+    find_open_reply,
+    list_previous_replies,
+)
 from core.errors import NotFoundError
+from core.idempotency import reject_duplicate_id
 from messaging.models import Message, MessageRole, PendingRecordState
 from messaging.selectors import list_messages
-from messaging.services import build_reply, create_messages
+from messaging.services import build_reply, create_messages, lock_pending_records
 from routing.skills import Skill
 
 
@@ -35,16 +42,15 @@ def send_message(
         time_zone=time_zone or user.time_zone,
     )
     message.records = []
-    try:
-        return _answer_message(user, message, previous_message_id)
-    except IntegrityError:
-        # A concurrent request with the same message_id committed first.
-        exchange = find_exchange(user=user, message_id=message_id)
-        if exchange is not None:
+    with reject_duplicate_id():
+        try:
+            return _answer_message(user, message, previous_message_id)
+        except IntegrityError:
+            # A concurrent request with the same message_id committed first.
+            exchange = find_exchange(user=user, message_id=message_id)
+            if exchange is None:
+                raise
             return exchange
-        if Message.objects.filter(id=message_id).exists():
-            raise NotFoundError from None
-        raise
 
 
 @transaction.atomic
@@ -56,13 +62,12 @@ def reroute_message(
     message = list_messages(user=user).get(replies=prompt)
     replies = list(list_messages(user=user).filter(replaces=prompt))
     if not replies:
-        if Message.objects.filter(id=reply_id).exists():
-            raise NotFoundError
         selected_skill = Skill(skill or prompt.skill)
         context = build_routing_context(user=user, message=message, selected_skill=selected_skill)
         answer = dispatch_message(user=user, text=message.text, context=context)
         replies = _build_replies(user, answer, message, replaces=prompt, first_reply_id=reply_id)
-        create_messages(messages=replies)
+        with reject_duplicate_id():
+            create_messages(messages=replies)
         prompt.attachment = {**(prompt.attachment or {}), "is_used": True}
         prompt.save(update_fields=["attachment"])
     return Exchange(message, replies, [prompt])
@@ -70,7 +75,7 @@ def reroute_message(
 
 @transaction.atomic
 def _answer_message(user: User, message: Message, previous_message_id: UUID | None) -> Exchange:
-    previous_reply = find_previous_reply(user=user, previous_message_id=previous_message_id)
+    previous_reply = _lock_previous_reply(user, previous_message_id)
     context = build_routing_context(user=user, message=message, previous_reply=previous_reply)
     answer = dispatch_message(user=user, text=message.text, context=context)
     corrected_reply = previous_reply if answer.is_correction else None
@@ -104,6 +109,16 @@ def _build_replies(
         )
         for index, draft in enumerate(answer.drafts)
     ]
+
+
+def _lock_previous_reply(user: User, previous_message_id: UUID | None) -> Message | None:
+    """Return the reply that a new message may continue, with its pending records locked."""
+    if previous_message_id is None:
+        return None
+    replies = list_previous_replies(user=user, previous_message_id=previous_message_id)
+    # Without the lock, a correction could propose a copy of a card that is being saved.
+    lock_pending_records(messages=replies)
+    return find_open_reply(replies)
 
 
 def _lock_prompt(user: User, message_id: UUID) -> Message:

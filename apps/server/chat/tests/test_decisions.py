@@ -1,10 +1,20 @@
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
+from django.db import transaction
 
 from accounts.tests.clients import SignedInClient
-from chat.tests.api import get_reply, list_updated_states, post_cancel, post_save, post_undo
-from core.tests.concurrency import run_concurrently
+from chat.tests.api import (
+    get_reply,
+    list_updated_states,
+    post_cancel,
+    post_message,
+    post_save,
+    post_undo,
+)
+from core.tests.concurrency import run_concurrently, wait_for_blocked_query
+from money.tests.factories import TransactionFactory
 from money.transactions.models import Transaction
 
 
@@ -64,6 +74,36 @@ def test_repeated_save_returns_the_first_result(api_client, records):
 
     assert second_response.json() == first_response.json()
     assert list_stored_amounts() == [45_000, 70_000]
+
+
+def test_repeated_save_omits_the_replies_to_later_messages(api_client, records):
+    post_save(api_client, records)
+    get_reply(api_client, "bún 40k")
+
+    assert post_save(api_client, records).json()["replies"] == []
+
+
+def test_record_id_in_use_returns_404_and_saves_nothing(api_client, user, records):
+    TransactionFactory(user=user, id=records[0]["id"], amount=1_000)
+
+    assert post_save(api_client, records).status_code == 404
+    assert list_stored_amounts() == [1_000]
+
+
+def test_correction_during_a_save_does_not_copy_the_card(transactional_db, api_client, user):
+    card = get_reply(api_client, "phở 45k")
+    second_client = SignedInClient(user)
+
+    def post_correction():
+        return post_message(second_client, "à nhầm 54k", previousMessageId=card["id"])
+
+    with ThreadPoolExecutor(1) as executor, transaction.atomic():
+        post_save(api_client, card["pendingRecords"])
+        future = executor.submit(run_concurrently, post_correction, thread_count=1)
+        wait_for_blocked_query()
+
+    (response,) = future.result()
+    assert response.json()["updatedMessages"] == []
 
 
 def test_repeated_save_does_not_recreate_a_deleted_transaction(api_client, records):

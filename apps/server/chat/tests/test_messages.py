@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from accounts.tests.clients import SignedInClient
-from chat.tests.api import get_reply, post_message
+from chat.tests.api import get_reply, post_message, post_save
 from core.tests.concurrency import run_concurrently
 from messaging.models import Message, PendingRecord
 from money.transactions.models import Transaction
@@ -71,6 +71,15 @@ def test_repeated_id_returns_the_first_result_before_validation(api_client):
     assert response.json() == first_result
 
 
+def test_repeated_id_returns_the_current_state_of_a_saved_card(api_client):
+    reply = get_reply(api_client, "phở 45k")
+    post_save(api_client, reply["pendingRecords"], amount=54_000)
+
+    (record,) = get_reply(api_client, "phở 45k", id=reply["replyTo"])["pendingRecords"]
+
+    assert (record["state"], record["payload"]["amount"]) == ("saved", 54_000)
+
+
 def test_concurrent_requests_with_one_id_store_one_exchange(transactional_db, api_client, user):
     message_id = str(uuid4())
 
@@ -125,9 +134,10 @@ def test_user_without_an_assistant_is_asked_to_switch_one_on(user):
 
 @time_machine.travel("2027-01-28T09:41+07:00", tick=False)
 def test_121st_message_in_a_minute_returns_429(api_client):
-    status_codes = [post_message(api_client, "phở 45k").status_code for _ in range(121)]
+    responses = [post_message(api_client, "phở 45k") for _ in range(121)]
 
-    assert status_codes == [200] * 120 + [429]
+    assert [response.status_code for response in responses] == [200] * 120 + [429]
+    assert "120 tin" in responses[-1].json()["message"]
 
 
 def test_new_user_has_no_history(api_client, other_client):

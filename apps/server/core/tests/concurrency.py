@@ -1,3 +1,4 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
@@ -17,3 +18,18 @@ def run_concurrently(function, *, thread_count):
 
     with ThreadPoolExecutor(thread_count) as executor:
         return list(executor.map(run_function, range(thread_count)))
+
+
+def wait_for_blocked_query(timeout_seconds=10):
+    """Returns when a query of another connection waits for a lock that this connection holds."""
+    deadline = time.monotonic() + timeout_seconds
+    while time.monotonic() < deadline:
+        with connection.cursor() as cursor:
+            cursor.execute(
+                "SELECT 1 FROM pg_locks"
+                " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+            )
+            if cursor.fetchone():
+                return
+        time.sleep(0.01)
+    raise TimeoutError(f"no query was blocked within timeout_seconds={timeout_seconds}")

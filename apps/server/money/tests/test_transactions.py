@@ -34,6 +34,7 @@ def test_amount_is_stored_exactly(api_client, amount):
         ("amount", 0),
         ("amount", 10**12 + 1),
         ("amount", 1.5),
+        ("amount", "95.000"),
         ("direction", "sideways"),
         ("category", "pets"),
         ("note", "a" * 501),
