@@ -1,7 +1,6 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from typing import Any
 
-from django.core.validators import MinValueValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -13,8 +12,6 @@ from messaging.drafts import JsonObject
 from messaging.models import Expression, Message, MessageRole, PendingRecord
 
 MAX_MESSAGE_LENGTH = 2000
-# Date arithmetic on a time near the year 1 overflows.
-MIN_SENT_AT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_RECORDS_PER_DECISION = 100
 
 
@@ -44,6 +41,15 @@ class OptionalChoiceField(serializers.ChoiceField):
         return value or None
 
 
+class OffsetDateTimeField(serializers.DateTimeField):
+    """Requires a UTC offset. DRF would assume the server's, which can change the local date."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if value.tzinfo is None:
+            self.fail("invalid", format="ISO 8601 with a UTC offset")
+        return super().enforce_timezone(value)
+
+
 class MessageSerializer(serializers.Serializer[Message]):
     id = serializers.UUIDField()
     sequence = serializers.IntegerField(help_text="Increases in server order.")
@@ -61,7 +67,7 @@ class MessageSerializer(serializers.Serializer[Message]):
 class SendMessageSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="message_id")
     text = NfcCharField(max_length=MAX_MESSAGE_LENGTH)
-    sent_at = serializers.DateTimeField(validators=[MinValueValidator(MIN_SENT_AT)])
+    sent_at = OffsetDateTimeField()
     time_zone = TimeZoneField(required=False)
     previous_message_id = serializers.UUIDField(
         required=False,

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
@@ -22,6 +22,9 @@ from messaging.selectors import list_messages
 from messaging.services import build_reply, create_messages, lock_pending_records
 from routing.skills import Skill
 
+# An earlier sent_at comes from a device whose clock was reset.
+MIN_SENT_AT = datetime(2020, 1, 1, tzinfo=UTC)
+
 
 def send_message(
     *,
@@ -33,12 +36,13 @@ def send_message(
     previous_message_id: UUID | None = None,
 ) -> Exchange:
     """Store a user message with its replies. If the message is refused, nothing is stored."""
+    now = timezone.now()
     message = Message(
         id=message_id,
         user=user,
         role=MessageRole.USER,
         text=text,
-        sent_at=min(sent_at, timezone.now()),
+        sent_at=sent_at if MIN_SENT_AT <= sent_at <= now else now,
         time_zone=time_zone or user.time_zone,
     )
     message.records = []
