@@ -12,6 +12,6 @@ module.exports = {
   // lucide-react-native ships .mjs files.
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|lucide-react-native|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|lucide-react-native|standard-navigation|yaml))',
   ],
 };

@@ -33,6 +33,8 @@ export function addLocalMonths(month: LocalMonth, monthCount: number): LocalMont
   return getLocalMonth(toLocalDate(addMonths(parseLocalDate(month), monthCount)));
 }
 
-export function getDeviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+/** The IANA name. Undefined on a device that reports only an offset, such as "GMT+07:00". */
+export function getDeviceTimeZone(): string | undefined {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return timeZone.includes(':') ? undefined : timeZone;
 }

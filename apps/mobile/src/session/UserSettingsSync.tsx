@@ -12,7 +12,7 @@ export function UserSettingsSync() {
   const { locale, timeZone } = useUser();
   const { mutate: updateUser } = useUpdateUser();
   const isOnline = useIsOnline();
-  const deviceTimeZone = getDeviceTimeZone();
+  const deviceTimeZone = getDeviceTimeZone() ?? timeZone;
   const shouldUpdateTimeZone = isOnline && timeZone !== deviceTimeZone;
 
   useEffect(() => void deviceValues.set(localePreference, locale), [deviceValues, locale]);
