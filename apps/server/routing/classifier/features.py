@@ -1,47 +1,126 @@
 """Turns a sentence into named features. Training and inference share this module."""
 
 import re
+from collections.abc import Sequence
+from datetime import date
+from functools import cache
 from itertools import pairwise
 
-from routing.text import fold_text, normalize_text
+from routing.amounts import Amount, Notation, find_amounts, find_numerals
+from routing.dates import find_dates, list_date_indexes
+from routing.lexicon import load_phrase_lists
+from routing.money.categories import match_longest_phrase
+from routing.numerals import Numeral
+from routing.sentence import Sentence
+from routing.tokens import Token, TokenKind
 
-# Each group is scaled to unit length, so that character n-grams do not outweigh words.
+# Each group is scaled to unit length, so that the many words of a long sentence do not drown
+# out its one amount or cue.
 FeatureGroups = tuple[set[str], ...]
 
-CHARACTER_NGRAM_SIZES = (3, 4, 5)
-TOKEN_PATTERN = re.compile(r"\d+(?:[.,:/]\d+)*(?:[^\W_]+)?|[^\W\d_]+|[?:+*/=%$^×÷-]")
-NUMBER_SHAPES = (
-    ("<time>", re.compile(r"\d{1,2}(?:[hg]\d{0,2}p?|:\d\d\w*|[ap]m)")),
-    ("<date>", re.compile(r"\d{1,2}/\d{1,2}(?:/\d{2,4})?")),
-    ("<amount>", re.compile(r"[\d.,]+(?:k|tr|m|n|ng|d|vnd|ty|cu|trieu|nghin|ngan)(?:\d+k?)?")),
-    ("<amount>", re.compile(r"\d{1,3}(?:[.,]\d{3})+|\d{2,}000")),
-    ("<number>", re.compile(r"[\d.,]+")),
+_TOPIC_FILE_NAME = "topics"
+_CUE_FILE_NAMES = (_TOPIC_FILE_NAME, "debts", "splits")
+_GRAMMAR_CUES = (
+    *("debt_borrow", "debt_lend", "debt_repay", "debt_collect", "split_verb"),
+    *("debt", "budget", "split", "reminder", "journal", "foreign_currency", "notification"),
+    *("question", "hypothesis", "plan", "future", "negation", "abandonment", "hearsay"),
+    *("outsider", "non_payment_notice", "record_request", "past_marker", "income", "expense"),
 )
+_CHARACTER_NGRAM_SIZES = (3, 4)
+# A Vietnamese syllable without diacritics.
+_SYLLABLE = re.compile(r"(?:ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx])?[aeiouy]{1,3}(?:ch|n[gh]|[cmnpt])?")
+# Only the position of a date matters here, not the day that it resolves to.
+_REFERENCE_DATE = date(2028, 12, 31)
 
 
 def extract_features(text: str) -> FeatureGroups:
-    words = TOKEN_PATTERN.findall(normalize_text(text).lower())
-    terms = [_build_term(word) for word in words]
-    accented_words = {f"a {word}" for word in words if word.isalpha() and not word.isascii()}
+    sentence = Sentence(text, _CUE_FILE_NAMES)
+    date_indexes = list_date_indexes(find_dates(sentence, _REFERENCE_DATE))
+    numerals = find_numerals(sentence, date_indexes)
+    amounts = find_amounts(sentence, numerals)
+    terms = _list_terms(sentence, amounts)
+    accented_words = {token.spelling for token in sentence.tokens if token.spelling != token.folded}
     return (
-        {f"w {term}" for term in terms} | accented_words,
-        {f"b {left} {right}" for left, right in pairwise(["^", *terms, "$"])},
+        {f"word {term}" for term in (*terms, *accented_words)},
+        {f"pair {left} {right}" for left, right in pairwise(["<start>", *terms, "<end>"])},
         _extract_character_ngrams(terms),
+        _pair_with_amount(_extract_classes(sentence, numerals, terms), amounts),
     )
 
 
-def _build_term(word: str) -> str:
-    folded = fold_text(word)
-    if not folded[:1].isdigit():
-        return folded
-    return next((name for name, shape in NUMBER_SHAPES if shape.fullmatch(folded)), "<code>")
+def _list_terms(sentence: Sentence, amounts: Sequence[Amount]) -> list[str]:
+    """Return the folded tokens, with one placeholder for each amount, number, date and time."""
+    amounts_by_start = {amount.start: amount for amount in amounts}
+    terms = []
+    index = 0
+    while index < len(sentence.tokens):
+        amount = amounts_by_start.get(index)
+        terms.append(_describe_amount(amount) if amount else _describe_token(sentence[index]))
+        index = amount.end if amount else index + 1
+    return terms
 
 
-def _extract_character_ngrams(terms: list[str]) -> set[str]:
-    padded_terms = [f" {term} " for term in terms if term.isalpha()]
+def _describe_amount(amount: Amount) -> str:
+    if amount.is_foreign:
+        return "<foreign-amount>"
+    return "<bare-amount>" if amount.notation is Notation.BARE else "<amount>"
+
+
+def _describe_token(token: Token) -> str:
+    if token.kind in (TokenKind.WORD, TokenKind.SYMBOL):
+        return "<line-break>" if token.text == "\n" else token.folded
+    return f"<{token.kind.name.lower()}>"
+
+
+def _extract_character_ngrams(terms: Sequence[str]) -> set[str]:
+    padded_terms = {f" {term} " for term in terms if term.isalpha()}
     return {
-        f"c {term[start : start + size]}"
+        f"ngram {term[start : start + size]}"
         for term in padded_terms
-        for size in CHARACTER_NGRAM_SIZES
+        for size in _CHARACTER_NGRAM_SIZES
         for start in range(len(term) - size + 1)
     }
+
+
+@cache
+def _list_cues() -> tuple[str, ...]:
+    return (*_GRAMMAR_CUES, *load_phrase_lists(_TOPIC_FILE_NAME))
+
+
+def _extract_classes(
+    sentence: Sentence, numerals: Sequence[Numeral], terms: Sequence[str]
+) -> set[str]:
+    classes = {cue for cue in _list_cues() if sentence.contains(cue)}
+    goods = filter(None, (match_longest_phrase(sentence.tokens, start) for start in sentence.span))
+    classes |= {"food" if match.label == "food" else "goods" for match in goods}
+    words = [term for term in terms if term.isalpha()]
+    foreign_count = sum(len(word) > 3 and not _SYLLABLE.fullmatch(word) for word in words)
+    conditions = {
+        "final_question": _ends_with_question(sentence),
+        "fragment": len(words) <= 1,
+        "foreign_word": 0 < foreign_count < len(words) / 2,
+        "member_count": any(sentence.is_at("member_unit", numeral.end) for numeral in numerals),
+        "operation": any(
+            sentence.match("binary_operator", left.end) == right.start
+            for left, right in pairwise(numerals)
+        ),
+    }
+    return classes | {name for name, holds in conditions.items() if holds}
+
+
+def _pair_with_amount(classes: set[str], amounts: Sequence[Amount]) -> set[str]:
+    """The pairs let a linear model learn that "phim" with a price is an expense."""
+    amount_kind = min(map(_describe_amount, amounts), default="<no-amount>")
+    return {
+        f"class {name}"
+        for name in (amount_kind, *classes, *(f"{name} {amount_kind}" for name in classes))
+    }
+
+
+def _ends_with_question(sentence: Sentence) -> bool:
+    end = len(sentence.tokens)
+    while sentence[end - 1].kind is TokenKind.SYMBOL:
+        if sentence[end - 1].text == "?":
+            return True
+        end -= 1
+    return sentence.is_before("question_particle", sentence.skip_back("question_tail", end))

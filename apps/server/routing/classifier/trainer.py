@@ -51,7 +51,7 @@ def train_model(examples: Sequence[TrainingExample]) -> SkillModel:
     # liblinear accepts only 32-bit sparse indices.
     matrix.indices, matrix.indptr = matrix.indices.astype(np.int32), matrix.indptr.astype(np.int32)
 
-    estimator = LinearSVC(C=REGULARIZATION_C, dual=True, tol=0.01, random_state=0)
+    estimator = LinearSVC(C=REGULARIZATION_C, dual=True, tol=0.05, random_state=0)
     held_out_scores = cross_val_predict(
         estimator,
         matrix,
@@ -60,8 +60,11 @@ def train_model(examples: Sequence[TrainingExample]) -> SkillModel:
         cv=StratifiedGroupKFold(CALIBRATION_FOLD_COUNT, shuffle=True, random_state=0),
         method="decision_function",
     )
+    # Calibrated on the sentences as written, of which a realistic share has no diacritics.
+    written_scores, written_labels = held_out_scores[::2], labels[::2]
     temperature = min(
-        CANDIDATE_TEMPERATURES, key=lambda value: _compute_log_loss(held_out_scores / value, labels)
+        CANDIDATE_TEMPERATURES,
+        key=lambda value: _compute_log_loss(written_scores / value, written_labels),
     )
     estimator.fit(matrix, labels)
     return SkillModel(
