@@ -65,6 +65,8 @@ def find_amounts(sentence: Sentence, numerals: Sequence[Numeral]) -> list[Amount
 
 def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
     start, end, value = numeral.start, numeral.end, round(numeral.value)
+    if value == 0 and sentence.is_word(start):
+        return None
     if foreign_end := sentence.match("foreign_currency", end):
         return Amount(value, start, foreign_end, Notation.EXPLICIT, is_foreign=True)
     if (foreign_start := sentence.match_before("foreign_currency_prefix", start)) is not None:
@@ -180,6 +182,10 @@ def _is_price(
         return False
     if sentence.is_before("times", amount.start) or sentence.is_at("times", amount.end):
         return amount.value >= 10_000 and (previous is None or previous.end + 1 != amount.start)
+    if sentence.contains("spoken_price", range(amount.start, amount.end)):
+        return not (
+            _precedes_noun(sentence, amount) and _is_in_same_clause(sentence, amount, following)
+        )
     if sentence.is_before("price_verb", amount.start) or sentence.is_at("correction", amount.end):
         return amount.value >= 10_000 or not _precedes_noun(sentence, amount)
     is_in_list = _is_in_same_clause(sentence, amount, following)
@@ -199,5 +205,4 @@ def _is_price(
         return True
     if sentence.is_before("counting_verb", amount.start) or not sentence.is_word(amount.start - 1):
         return amount.value >= 25_000 and following is None
-    is_between_prices = previous is not None and is_in_list
-    return amount.value >= 10_000 or is_between_prices
+    return amount.value >= 10_000 or (is_in_list and (previous is not None or amount.start <= 2))

@@ -46,7 +46,9 @@ def list_date_indexes(mentions: Iterable[DateMention]) -> set[int]:
 
 def _dates_something_else(sentence: Sentence, mention: DateMention, today: date) -> bool:
     """Return whether the date is a deadline or an occasion, as in "quà 20/11"."""
-    if sentence.is_before("before_occasion", mention.start):
+    if sentence.is_before("before_occasion", mention.start) and not sentence.is_at(
+        "past_day_prefix", mention.start
+    ):
         return True
     if mention.day is not None and mention.day > today and sentence.is_word(mention.start - 1):
         return not sentence.contains("notification")
@@ -201,7 +203,7 @@ def _parse_weekday(sentence: Sentence, start: int, today: date) -> DateMention |
     weekday, end = weekday_match
     if parse_small_number(sentence, end - 1) and not _parse_calendar_number(sentence, end - 1):
         return None
-    trailing_week = _match_cue(sentence, end, _WEEK_OFFSET_CUES)
+    trailing_week = _match_cue(sentence, sentence.skip("week_part", end), _WEEK_OFFSET_CUES)
     if week := leading_week or trailing_week:
         day = today + timedelta(weeks=week[0], days=weekday - today.weekday())
         return DateMention(day, start, trailing_week[1] if trailing_week else end)

@@ -15,7 +15,7 @@ _BARE_PRICE_RATIO = 6.0
 _COMPETING_CUE_RATIO = 0.1
 _NO_AMOUNT_RATIO = 0.3
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
-_MINIMUM_PRIOR = 0.01
+_MINIMUM_PRIOR = 0.03
 
 _COMPETING_CUES = ("debt", "budget", "split", "reminder", "journal")
 # Skills that share their nouns with purchases, but whose requests do not state a price.

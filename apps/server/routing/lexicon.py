@@ -33,6 +33,7 @@ class PhraseMatch(NamedTuple):
     end: int
     # False when the match assumes diacritics that the user did not type.
     is_exact: bool
+    spellings: tuple[str, ...]
 
 
 class _Phrase(NamedTuple):
@@ -75,12 +76,10 @@ class Lexicon:
     """
 
     def __init__(self, file_names: Iterable[str]) -> None:
-        self.labels: set[str] = set()
         self._phrases: dict[tuple[str, ...], list[_Phrase]] = defaultdict(list)
         self._prefixes: set[tuple[str, ...]] = set()
         for file_name in file_names:
             for label, phrases in load_phrase_lists(file_name).items():
-                self.labels.add(label)
                 for phrase in phrases:
                     self._add_phrase(label, phrase)
 
@@ -94,6 +93,19 @@ class Lexicon:
     def list_folded_phrases(self) -> list[str]:
         return [" ".join(key) for key in self._phrases]
 
+    def match_longest(self, words: Sequence[Word], start: int) -> PhraseMatch | None:
+        matches = self.match_phrases(words, start)
+        return max(matches, key=lambda match: (match.end, match.is_exact), default=None)
+
+    def find_longest_phrases(self, words: Sequence[Word]) -> Iterator[PhraseMatch]:
+        """Yield non-overlapping phrases from left to right, each as long as possible."""
+        index = 0
+        while index < len(words):
+            match = self.match_longest(words, index)
+            if match is not None:
+                yield match
+            index = match.end if match else index + 1
+
     def match_phrases(self, words: Sequence[Word], start: int) -> Iterator[PhraseMatch]:
         """Yield the phrases that begin at words[start], shortest first."""
         key: tuple[str, ...] = ()
@@ -106,7 +118,12 @@ class Lexicon:
             for phrase in self._phrases.get(key, ()):
                 is_exact = phrase.spellings == spellings
                 if is_exact or _matches_when_folded(phrase, typed_words):
-                    yield PhraseMatch(phrase.label, start, end, is_exact)
+                    yield PhraseMatch(phrase.label, start, end, is_exact, phrase.spellings)
+
+
+@cache
+def load_lexicon(*file_names: str) -> Lexicon:
+    return Lexicon(file_names)
 
 
 def _matches_when_folded(phrase: _Phrase, words: Sequence[Word]) -> bool:

@@ -1,19 +1,13 @@
 """A tokenised message, indexed by the cue phrases that the grammars test for."""
 
 from collections import defaultdict
-from functools import cache
 
-from routing.lexicon import Lexicon, PhraseMatch
+from routing.lexicon import Lexicon, PhraseMatch, load_lexicon
 from routing.spelling import CUE_FILE_NAMES
 from routing.text import normalize_text
 from routing.tokens import BOUNDARY_TOKEN, Token, TokenKind, tokenize_text
 
 _CLAUSE_PUNCTUATION = frozenset(",.;!?\n|…•")
-
-
-@cache
-def _load_cues(extra_file_names: tuple[str, ...]) -> Lexicon:
-    return Lexicon((*CUE_FILE_NAMES, *extra_file_names))
 
 
 class Sentence:
@@ -28,7 +22,7 @@ class Sentence:
         self.span = range(len(self.tokens))
         self._ends: dict[str, dict[int, int]] = defaultdict(dict)
         self._starts: dict[str, dict[int, int]] = defaultdict(dict)
-        for match in self._list_cue_matches(_load_cues(extra_cue_file_names)):
+        for match in self._list_cue_matches(load_lexicon(*CUE_FILE_NAMES, *extra_cue_file_names)):
             self._ends[match.label][match.start] = match.end
             self._starts[match.label].setdefault(match.end, match.start)
 

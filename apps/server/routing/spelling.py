@@ -6,7 +6,7 @@ from functools import cache, lru_cache
 from routing.lexicon import build_spelling, load_phrase_lists, split_phrase, split_tone
 from routing.text import fold_text
 
-CUE_FILE_NAMES = ("numbers", "dates", "prices", "directions", "intents", "fillers")
+CUE_FILE_NAMES = ("numbers", "dates", "prices", "directions", "intents", "fillers", "compounds")
 CATEGORY_FILE_NAMES = ("expenses", "incomes")
 
 _TELEX_LETTERS = str.maketrans(

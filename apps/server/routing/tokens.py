@@ -1,10 +1,10 @@
 """Splits normalised text into words, numbers, dates, times and symbols."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum
 
-from routing.lexicon import Word
+from routing.lexicon import Word, load_lexicon
 from routing.spelling import correct_word, load_vocabulary
 from routing.text import fold_text
 
@@ -65,4 +65,14 @@ def tokenize_text(text: str) -> list[Token]:
             folded = fold_text(spelling)
             is_literal = folded != spelling or (uses_diacritics and spelling in load_vocabulary())
             tokens.append(Token(spelling, folded, is_literal, kind, match[0], offset, is_attached))
-    return tokens
+    return _restore_diacritics(tokens)
+
+
+def _restore_diacritics(tokens: list[Token]) -> list[Token]:
+    """Spell each known phrase as its lexicon does, so that "sua xe" no longer matches "sữa"."""
+    restored = list(tokens)
+    for match in load_lexicon("expenses", "compounds").find_longest_phrases(tokens):
+        if len(match.spellings) > 1 and not match.is_exact:
+            for index, spelling in enumerate(match.spellings, match.start):
+                restored[index] = replace(tokens[index], spelling=spelling, is_literal=True)
+    return restored

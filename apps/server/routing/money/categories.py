@@ -7,7 +7,7 @@ from typing import Literal
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from routing.lexicon import Lexicon, PhraseMatch, Word
+from routing.lexicon import Lexicon, PhraseMatch, Word, load_lexicon
 from routing.sentence import Sentence
 from routing.spelling import is_known_word
 from routing.tokens import BOUNDARY_TOKEN
@@ -18,14 +18,13 @@ DEFAULT_CATEGORY = "other"
 # The precedence of a phrase, by the suffix of its lexicon key. The lowest wins.
 _RANKS = {"purpose": 0, "": 1, "fallback": 2, "guess": 2, "generic": 3}
 _FALLBACK_RANK = _RANKS["fallback"]
-_FUNCTION_WORD_CUES = ("plain_word", "measure", "leading_filler", "trailing_filler", "person")
+_FUNCTION_WORD_CUES = ("plain_word", "frequent_word", "classifier", "leading_filler")
 _MINIMUM_FUZZY_LENGTH = 5
 _MAXIMUM_FUZZY_WORD_COUNT = 12
 
 
-@cache
 def _load_lexicon(direction: Direction) -> Lexicon:
-    return Lexicon(["incomes" if direction == "in" else "expenses"])
+    return load_lexicon("incomes" if direction == "in" else "expenses")
 
 
 @cache
@@ -45,19 +44,7 @@ def _get_category(match: PhraseMatch) -> str:
 def match_longest_phrase(
     words: Sequence[Word], start: int, direction: Direction = "out"
 ) -> PhraseMatch | None:
-    matches = _load_lexicon(direction).match_phrases(words, start)
-    return max(matches, key=lambda match: (match.end, match.is_exact), default=None)
-
-
-def _list_matches(words: Sequence[Word], direction: Direction) -> list[PhraseMatch]:
-    matches = []
-    index = 0
-    while index < len(words):
-        match = match_longest_phrase(words, index, direction)
-        if match is not None:
-            matches.append(match)
-        index = match.end if match else index + 1
-    return matches
+    return _load_lexicon(direction).match_longest(words, start)
 
 
 def _choose_match(
@@ -66,8 +53,9 @@ def _choose_match(
     """Return the most informative phrase of span. Its positions are relative to span."""
     words = [BOUNDARY_TOKEN if index in excluded else sentence[index] for index in span]
     matches = [
-        _demote_if_ambiguous(sentence, match, span.start + match.start)
-        for match in _list_matches(words, direction)
+        weighed
+        for match in _load_lexicon(direction).find_longest_phrases(words)
+        if (weighed := _weigh_guess(sentence, match, span.start + match.start))
     ]
 
     def rank_match(match: PhraseMatch) -> tuple[int, bool]:
@@ -76,12 +64,19 @@ def _choose_match(
     return min(matches, key=rank_match, default=None)
 
 
-def _demote_if_ambiguous(sentence: Sentence, match: PhraseMatch, index: int) -> PhraseMatch:
-    """Without diacritics, "cho" (chợ) and "cai" (cải) are more often function words."""
+def _weigh_guess(sentence: Sentence, match: PhraseMatch, index: int) -> PhraseMatch | None:
+    """Demote a word without diacritics that may be a function word, as "cua" and "cai" may.
+
+    It names goods only in a noun's position: before the price, or after a verb or a measure.
+    """
     is_guess = match.end - match.start == 1 and not match.is_exact
-    if is_guess and any(sentence.is_at(cue, index) for cue in _FUNCTION_WORD_CUES):
+    if not is_guess or not any(sentence.is_at(cue, index) for cue in _FUNCTION_WORD_CUES):
+        return match
+    is_final = not sentence.is_word(index + 1) or sentence.is_at("price_link", index + 1)
+    is_object = any(sentence.is_before(cue, index) for cue in ("counting_verb", "measure"))
+    if is_final or (is_object and not sentence.is_at("classifier", index)):
         return match._replace(label=f"{_get_category(match)}_guess")
-    return match
+    return None
 
 
 @lru_cache(maxsize=5_000)

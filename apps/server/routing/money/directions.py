@@ -5,6 +5,7 @@ from collections.abc import Collection
 from routing.money.categories import Direction, match_longest_phrase, names_goods
 from routing.money.items import Item
 from routing.sentence import Sentence
+from routing.tokens import TokenKind
 
 # The longest subject, as in "anh trai Minh Tuấn".
 _SUBJECT_LENGTH = 4
@@ -75,6 +76,8 @@ def _scan_span(sentence: Sentence, span: range, skipped: Collection[int]) -> Dir
 def _read_cue(sentence: Sentence, index: int, span: range) -> tuple[Direction | None, int]:
     """Return the direction that the longest cue at index states, and the end of that cue."""
     readings: list[tuple[Direction | None, int]] = []
+    if (end := sentence.match("payer", index)) and _is_paying(sentence, index, end):
+        return "in", len(sentence.tokens)
     if end := sentence.match("refund", index):
         readings.append(("in", end))
     for cue in ("give_verb", "pay_verb"):
@@ -91,12 +94,21 @@ def _read_cue(sentence: Sentence, index: int, span: range) -> tuple[Direction | 
     return max(readings, key=lambda reading: reading[1], default=(None, index))
 
 
+def _is_paying(sentence: Sentence, start: int, end: int) -> bool:
+    """Return whether a payer that opens its clause pays, as in "học sinh đóng tiền học"."""
+    verb_start = sentence.skip("adverb", end)
+    is_transfer = any(sentence.is_at(cue, verb_start) for cue in ("give_verb", "pay_verb"))
+    return is_transfer and not sentence.is_word(start - 1) and not sentence.is_at("vendor", start)
+
+
 def _match_leading_income(sentence: Sentence, index: int, span: range) -> int | None:
     end = sentence.match("leading_income", index)
     if end is None:
         return None
     head = sentence.skip_back("income_head", index)
-    is_head = head <= span.start or not sentence.is_word(head - 1)
+    is_head = head <= span.start or sentence[head - 1].kind is TokenKind.SYMBOL
+    if sentence.is_at("not_a_sale", end):
+        return None
     is_head = is_head or any(
         sentence.is_before(cue, head) for cue in ("today", "yesterday", "payer")
     )
@@ -126,7 +138,12 @@ def _read_transfer(sentence: Sentence, verb: range, span: range) -> Direction:
     recipient = sentence.skip("recipient_marker", verb.stop)
     if sentence.contains("passive", subject):
         return "in"
-    if recipient > verb.stop and sentence.is_at("first_person", recipient):
+    is_addressed = recipient > verb.stop or sentence.contains("english_verb", verb)
+    if (
+        is_addressed
+        and sentence.is_at("first_person", recipient)
+        and not _is_mother(sentence, verb, recipient)
+    ):
         return "in"
     if not subject:
         return "out"
@@ -154,8 +171,15 @@ def _read_transfer(sentence: Sentence, verb: range, span: range) -> Direction:
     return _read_gift(sentence, subject, verb, recipient)
 
 
+def _is_mother(sentence: Sentence, verb: range, index: int) -> bool:
+    """Tell the "me" (mẹ) of "gui cho me" from that of "sent to me"."""
+    return sentence[index].folded == "me" and not sentence.contains("english_verb", verb)
+
+
 def _read_gift(sentence: Sentence, subject: range, verb: range, recipient: int) -> Direction:
     """Decide a gift from a relative, whose kinship term may be the speaker's word for "I"."""
+    if sentence.is_at("celebration", verb.stop) and not sentence.is_at("parent", subject.start):
+        return "out"
     is_elder = len(subject) == 1 and sentence.is_at("elder", subject.start)
     if sentence.is_at("person", recipient):
         if is_elder:

@@ -39,7 +39,9 @@ def split_items(
             subclauses=_divide_span(
                 span, price, lambda i: sentence.is_punctuation(i) or sentence.is_at("subclause", i)
             ),
-            field_indexes=frozenset({*range(price.start, price.end), *date_indexes}),
+            field_indexes=frozenset(date_indexes).union(
+                *(range(amount.start, amount.end) for amount in price.amounts)
+            ),
         )
         for price, span in zip(prices, spans, strict=True)
     ]
@@ -102,7 +104,12 @@ def _choose_date(
     for previous, mention in pairwise(dates):
         if sentence.contains("correction", range(previous.end, mention.start)):
             return mention
+    dates = [mention for mention in dates if not item.price.start < mention.start < item.price.end]
     leading = [mention for mention in dates if mention.start < item.price.start]
+    if own := [mention for mention in leading if mention.start in item.subclauses[0]]:
+        # In "sáng nay trả tiền ăn tối qua", the second date names what was paid for.
+        is_object = sentence.contains("billing_verb", range(own[0].end, own[-1].start))
+        return own[0] if is_object else own[-1]
     if leading and leading[-1].start in item.clauses[0]:
         return leading[-1]
     trailing = [mention for mention in dates if mention.start >= item.price.start]

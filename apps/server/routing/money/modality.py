@@ -23,6 +23,8 @@ def _is_question(sentence: Sentence, item: Item) -> bool:
     if sentence.contains("record_request"):
         return False
     clause = item.clauses[0]
+    if sentence.is_at("question_opener", 0) or sentence.is_at("command", 0):
+        return True
     if sentence.contains("question", clause) or _ends_in_question(sentence, clause):
         return True
     # "vừa đóng 2tr7 không biết theo nổi không" reports a payment before it wonders.
@@ -58,9 +60,13 @@ def _is_unrealised(sentence: Sentence, item: Item) -> bool:
     if sentence.contains("hypothesis", range(item.span.start, item.price.start)):
         return not sentence.contains("past_marker", clause)
     for index in reversed(range(item.span.start, item.price.start)):
-        if sentence.is_at("past_marker", index) or sentence.is_at("contrast", index):
+        is_past = sentence.is_at("past_marker", index) and not sentence.is_before("negation", index)
+        if is_past or sentence.is_at("contrast", index):
             return False
-        if sentence.is_at("negation", index) and not sentence.contains("refund", item.span):
+        is_negated = sentence.is_at("negation", index) and not any(
+            sentence.contains(cue, item.span) for cue in ("refund", "fee")
+        )
+        if is_negated and not sentence.is_before("correction", index + 1):
             return index in clause
         if sentence.is_at("hearsay", index) and not sentence.contains("spending_verb", clause):
             return True
@@ -88,6 +94,8 @@ def _is_future(sentence: Sentence, index: int, clause: range) -> bool:
 
 def _is_abandoned(sentence: Sentence, item: Item) -> bool:
     after = range(item.price.end, item.span.stop)
+    if sentence.contains("retraction", after):
+        return True
     if sentence.contains("abandonment", after):
         return not sentence.contains("past_marker", range(item.clauses[0].start, item.price.start))
     return False
@@ -97,7 +105,8 @@ def _is_quotation(sentence: Sentence, item: Item) -> bool:
     """Return whether the item only states a price: "cái áo này 300k", "giá xăng 21k"."""
     if any(sentence.contains(cue, item.span) for cue in ("past_marker", "record_request")):
         return False
-    if sentence.contains("non_payment_notice"):
+    lead = range(max(item.span.start, item.price.start - 4), item.price.start)
+    if sentence.contains("non_payment_notice") or sentence.contains("statement", lead):
         return True
     if sentence.contains("expense", range(item.span.start, item.price.start)):
         return False

@@ -14,9 +14,9 @@ _KEPT_SYMBOLS = frozenset(")%")
 
 def build_note(sentence: Sentence, item: Item) -> str:
     """Return the item's description without its amount, its date and conversational words."""
-    phrases_by_clause = [
-        _list_phrases(sentence, clause, item.field_indexes) for clause in item.clauses
-    ]
+    # What follows the first amount in a discount or a correction does not describe the item.
+    excluded = item.field_indexes.union(range(item.price.start, item.price.end))
+    phrases_by_clause = [_list_phrases(sentence, clause, excluded) for clause in item.clauses]
     described = [phrases for phrases in phrases_by_clause if phrases]
     if not described:
         return ""

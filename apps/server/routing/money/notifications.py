@@ -26,7 +26,9 @@ def is_notification(sentence: Sentence, amounts: Sequence[Amount]) -> bool:
     if not any(_is_unabbreviated(sentence, amount) for amount in amounts):
         return False
     marker_count = sum(sentence.is_at("notification", index) for index in sentence.span)
-    marker_count += sentence.contains("notification_source")
+    if marker_count == 0:
+        return False
+    marker_count += sentence.is_at("addressee", 0) + sentence.contains("notification_source")
     marker_count += any(token.kind is TokenKind.TIME for token in sentence.tokens)
     return marker_count >= _MINIMUM_MARKER_COUNT
 

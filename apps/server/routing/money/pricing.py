@@ -32,6 +32,7 @@ class Price:
     start: int
     end: int
     is_foreign: bool
+    amounts: tuple[Amount, ...]
 
 
 def compute_prices(
@@ -48,7 +49,7 @@ def compute_prices(
         is_last = index + 1 == len(amounts)
         role = _find_role(sentence, amount, before, after, has_price=bool(prices), is_last=is_last)
         value = round(amount.value * find_multiplier(sentence, before, after, counts))
-        price = Price(value, amount.start, amount.end, amount.is_foreign)
+        price = Price(value, amount.start, amount.end, amount.is_foreign, (amount,))
         if (
             role is Role.PRICE
             and prices
@@ -78,18 +79,19 @@ def _resolve_breakdown(sentence: Sentence, amounts: Sequence[Amount]) -> Sequenc
 def _apply_role(prices: list[Price], price: Price, role: Role) -> None:
     if role is Role.PRICE:
         prices.append(price)
-    elif not prices:
         return
-    elif (
+    if not prices:
+        return
+    current = prices[-1]
+    if (
         role is Role.REPLACEMENT
         or (role is Role.TOTAL and len(prices) == 1)
-        or (role is Role.REDUCED_PRICE and price.value < prices[-1].value)
+        or (role is Role.REDUCED_PRICE and price.value < current.value)
     ):
-        prices[-1] = replace(price, start=prices[-1].start)
-    elif role in (Role.DISCOUNT, Role.CHANGE) and price.value < prices[-1].value:
-        prices[-1] = replace(prices[-1], value=prices[-1].value - price.value, end=price.end)
-    else:
-        prices[-1] = replace(prices[-1], end=price.end)
+        current = replace(current, value=price.value, is_foreign=price.is_foreign)
+    elif role in (Role.DISCOUNT, Role.CHANGE) and price.value < current.value:
+        current = replace(current, value=current.value - price.value)
+    prices[-1] = replace(current, end=price.end, amounts=current.amounts + price.amounts)
 
 
 def _converts_currency(sentence: Sentence, previous: Price, price: Price, gap: range) -> bool:
@@ -146,7 +148,7 @@ def _find_role(
     if _has_direct_cue(sentence, "change", before) or sentence.is_at("change_suffix", amount.end):
         return Role.CHANGE
     if sentence.is_before("tendered", amount.start):
-        return Role.TENDERED
+        return Role.REPLACEMENT if sentence.contains("no_change", after) else Role.TENDERED
     if _is_final_price(sentence, before):
         return Role.REDUCED_PRICE
     is_deduction = sentence.contains("deduction_verb", _find_lead(sentence, before))

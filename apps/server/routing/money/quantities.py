@@ -47,6 +47,8 @@ def find_multiplier(
     marker = marker or _find_repeated_unit(sentence, before, earlier)
     if marker is None:
         return _ONE
+    # A count just before the next price belongs to the next item.
+    later = later if after.stop == len(sentence.tokens) else []
     candidates = [
         count for count in (*reversed(earlier), *later) if _is_quantity(sentence, count, marker)
     ]
@@ -82,6 +84,7 @@ def _find_prefix_marker(sentence: Sentence, before: range) -> range | None:
             is_count = sentence.is_at("one", index) and (
                 sentence.skip("price_link", index + 2) < before.stop
                 or not sentence.is_punctuation(index - 1)
+                or index <= before.start + 1
             )
             # "hết có mỗi 20k" means "only 20k".
             return None if is_count or index + 1 == before.stop else range(index, index + 1)
