@@ -65,10 +65,14 @@ def find_amounts(sentence: Sentence, numerals: Sequence[Numeral]) -> list[Amount
 
 def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
     start, end, value = numeral.start, numeral.end, round(numeral.value)
-    if value == 0 and sentence.is_word(start):
+    if sentence.is_at("digit_0", start) and value == 0:
         return None
-    if foreign_end := sentence.match("foreign_currency", end):
+    # Without diacritics, "do" (đô) is a currency only when no word follows it.
+    is_final_currency = sentence.is_at("short_currency", end) and not sentence.is_word(end + 1)
+    if foreign_end := sentence.match("foreign_currency", end) or (is_final_currency and end + 1):
         return Amount(value, start, foreign_end, Notation.EXPLICIT, is_foreign=True)
+    if (dong_start := sentence.match_before("dong_prefix", start)) is not None:
+        return Amount(value, dong_start, sentence.skip("dong", end), Notation.EXPLICIT)
     if (foreign_start := sentence.match_before("foreign_currency_prefix", start)) is not None:
         return Amount(value, foreign_start, end, Notation.EXPLICIT, is_foreign=True)
     # The "D" of "3D" is not a currency.
@@ -76,8 +80,6 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
         value < 10 and sentence[end].text in "dD"
     ):
         return Amount(value, start, dong_end, Notation.EXPLICIT)
-    if (dong_start := sentence.match_before("dong_prefix", start)) is not None:
-        return Amount(value, dong_start, end, Notation.EXPLICIT)
     if sentence.is_at("not_money_unit", end) or sentence.is_at("product_number", start):
         return None
     if value < 10_000 and sentence.is_before("display", start):
@@ -186,7 +188,8 @@ def _is_price(
         return not (
             _precedes_noun(sentence, amount) and _is_in_same_clause(sentence, amount, following)
         )
-    if sentence.is_before("price_verb", amount.start) or sentence.is_at("correction", amount.end):
+    is_introduced = any(sentence.is_before(cue, amount.start) for cue in ("price_verb", "tendered"))
+    if is_introduced or sentence.is_at("correction", amount.end):
         return amount.value >= 10_000 or not _precedes_noun(sentence, amount)
     is_in_list = _is_in_same_clause(sentence, amount, following)
     if following is not None and is_in_list and following.notation is not Notation.BARE:
@@ -205,4 +208,6 @@ def _is_price(
         return True
     if sentence.is_before("counting_verb", amount.start) or not sentence.is_word(amount.start - 1):
         return amount.value >= 25_000 and following is None
-    return amount.value >= 10_000 or (is_in_list and (previous is not None or amount.start <= 2))
+    precedes_goods = names_goods(sentence, range(amount.end, amount.end + 2))
+    is_listed = is_in_list and (previous is not None or (amount.start <= 2 and precedes_goods))
+    return amount.value >= 10_000 or is_listed

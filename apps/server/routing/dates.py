@@ -249,6 +249,8 @@ def _parse_period(sentence: Sentence, start: int, today: date) -> DateMention | 
         return DateMention(today - timedelta(days=today.day), start, end)
     if end := sentence.match("last_month", start):
         return DateMention(_subtract_months(today, 1), start, end)
+    if end := sentence.match("start_of_week", start):
+        return DateMention(today - timedelta(days=today.weekday()), start, end)
     if end := sentence.match("start_of_month", start):
         return DateMention(today.replace(day=1), start, end)
     return None

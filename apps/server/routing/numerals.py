@@ -121,7 +121,9 @@ def _separates_goods_from_price(sentence: Sentence, numeral: Numeral, remainder:
 
 def _is_fraction(sentence: Sentence, remainder: Numeral, scale: int) -> bool:
     """Tell the 4 of "2 triệu 4" from the count in "2 triệu 4 người"."""
-    if remainder.value.denominator != 1:
+    if remainder.value.denominator != 1 or (
+        remainder.value == 0 and sentence.is_word(remainder.start)
+    ):
         return False
     if sentence[remainder.start].is_attached:
         return True
@@ -230,7 +232,9 @@ def _parse_hundreds(sentence: Sentence, start: int) -> Numeral | None:
 
 
 def _begins_another_number(sentence: Sentence, numeral: Numeral) -> bool:
-    if sentence.is_at("not_a_fraction", numeral.start) or sentence.is_at("hundred", numeral.end):
+    if numeral.value == 0 or sentence.is_at("not_a_fraction", numeral.start):
+        return True
+    if sentence.is_at("hundred", numeral.end):
         return True
     is_count = sentence.is_at("measure", numeral.end) and not match_scale(sentence, numeral.end)
     return is_count and numeral.value < 10

@@ -80,7 +80,7 @@ def correct_word(word: str) -> tuple[str, ...]:
         return (_load_telex_forms()[spelling],)
     unstretched = _STRETCHED_ENDING.sub(r"\1", letters) + tone
     with_final_ng = re.sub("(?<!n)g$", "ng", letters) + tone
-    for candidate in (unstretched, with_final_ng):
+    for candidate in (unstretched, _STRETCHED_ENDING.sub("", letters) + tone, with_final_ng):
         if is_known_word(candidate):
             return (candidate,)
     return teencode.get(unstretched, (spelling,))

@@ -23,6 +23,8 @@ _TOKEN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+_CLAUSE = re.compile(r"[^,.:;|\n]+")
+_LONG_WORD = re.compile(r"[^\W\d_]{2,}")
 # Below this share of words with diacritics, the writer is taken to omit them.
 _MINIMUM_ACCENTED_SHARE = 0.25
 
@@ -51,28 +53,36 @@ BOUNDARY_TOKEN = Token("", "", True, TokenKind.BOUNDARY, "", 0, False)
 
 def tokenize_text(text: str) -> list[Token]:
     """Return the tokens of text, which must be the output of normalize_text."""
-    matches = list(_TOKEN.finditer(text))
-    words = [match[0] for match in matches if match.lastgroup == "WORD" and len(match[0]) > 1]
-    accented_count = sum(not word.isascii() for word in words)
-    uses_diacritics = accented_count > len(words) * _MINIMUM_ACCENTED_SHARE
+    uses_diacritics = _compute_accented_share(text) > _MINIMUM_ACCENTED_SHARE
+    # A bank's memo has no diacritics even when the rest of its notification does.
+    unaccented_offsets = {
+        offset
+        for clause in _CLAUSE.finditer(text)
+        if clause[0].isascii() and len(_LONG_WORD.findall(clause[0])) >= 3
+        for offset in range(*clause.span())
+    }
     tokens = []
-    for match in matches:
-        kind = TokenKind(match.lastgroup)
-        offset = match.start()
+    for match in _TOKEN.finditer(text):
+        kind, offset = TokenKind(match.lastgroup), match.start()
         is_attached = offset > 0 and text[offset - 1] not in " \n"
-        spellings = correct_word(match[0]) if kind is TokenKind.WORD else (match[0],)
-        for spelling in spellings:
+        is_deliberate = uses_diacritics and offset not in unaccented_offsets
+        for spelling in correct_word(match[0]) if kind is TokenKind.WORD else (match[0],):
             folded = fold_text(spelling)
-            is_literal = folded != spelling or (uses_diacritics and spelling in load_vocabulary())
+            is_literal = folded != spelling or (is_deliberate and spelling in load_vocabulary())
             tokens.append(Token(spelling, folded, is_literal, kind, match[0], offset, is_attached))
     return _restore_diacritics(tokens)
+
+
+def _compute_accented_share(text: str) -> float:
+    words = _LONG_WORD.findall(text)
+    return sum(not word.isascii() for word in words) / max(len(words), 1)
 
 
 def _restore_diacritics(tokens: list[Token]) -> list[Token]:
     """Spell each known phrase as its lexicon does, so that "sua xe" no longer matches "sữa"."""
     restored = list(tokens)
     for match in load_lexicon("expenses", "compounds").find_longest_phrases(tokens):
-        if len(match.spellings) > 1 and not match.is_exact:
+        if len(match.spellings) > 1:
             for index, spelling in enumerate(match.spellings, match.start):
                 restored[index] = replace(tokens[index], spelling=spelling, is_literal=True)
     return restored

@@ -21,6 +21,7 @@ _FALLBACK_RANK = _RANKS["fallback"]
 _FUNCTION_WORD_CUES = ("plain_word", "frequent_word", "classifier", "leading_filler")
 _MINIMUM_FUZZY_LENGTH = 5
 _MAXIMUM_FUZZY_WORD_COUNT = 12
+_MAXIMUM_FUZZY_SPAN_COUNT = 2
 
 
 def _load_lexicon(direction: Direction) -> Lexicon:
@@ -119,8 +120,8 @@ def find_category(
         match for span in spans if (match := _choose_match(sentence, span, direction, excluded))
     ]
     best = next((match for match in matches if _get_rank(match) < _FALLBACK_RANK), None)
-    if best is None and spans:
-        best = _match_misspelling(sentence, spans[0], direction)
+    for span in spans[:_MAXIMUM_FUZZY_SPAN_COUNT]:
+        best = best or _match_misspelling(sentence, span, direction)
     best = best or min(matches, key=_get_rank, default=None)
     return _get_category(best) if best else None
 

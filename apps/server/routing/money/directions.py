@@ -21,6 +21,8 @@ def find_direction(sentence: Sentence, item: Item) -> Direction | None:
     before = range(own_part.start, price.start)
     if _is_earned(sentence, before) or sentence.is_before("refund", price.start):
         return "in"
+    if sentence.is_before("cost_verb", price.start) and not sentence.contains("sale_verb", before):
+        return "out"
     earlier = [part for part in item.subclauses[1:] if part.start < price.start]
     later = [part for part in item.subclauses[1:] if part.start > price.start]
     for span in (before, range(price.end, own_part.stop), *earlier, *later):
@@ -146,7 +148,7 @@ def _read_transfer(sentence: Sentence, verb: range, span: range) -> Direction:
     ):
         return "in"
     if not subject:
-        return "out"
+        return "in" if _continues_donor(sentence, verb, recipient) else "out"
     if sentence.contains("payer", subject):
         is_product = sentence.is_at("billing_verb", verb.start) and sentence.contains(
             "vendor", subject
@@ -169,6 +171,17 @@ def _read_transfer(sentence: Sentence, verb: range, span: range) -> Direction:
     if sentence.is_at("pay_verb", verb.start):
         return "in" if sentence.is_at("repay_suffix", verb.stop) else "out"
     return _read_gift(sentence, subject, verb, recipient)
+
+
+def _continues_donor(sentence: Sentence, verb: range, recipient: int) -> bool:
+    """Return whether the sentence's subject is the giver: "mẹ thấy thương nên cho 500k"."""
+    start = sentence.skip("time_opener", 0)
+    return (
+        sentence.is_at("donor", start)
+        and sentence.is_at("donor_verb", verb.start)
+        and not any(sentence.is_at(cue, recipient) for cue in ("person", "given_name", "payer"))
+        and not sentence.contains("recipient_lead", range(start, verb.start))
+    )
 
 
 def _is_mother(sentence: Sentence, verb: range, index: int) -> bool:

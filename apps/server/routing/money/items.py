@@ -97,6 +97,11 @@ def assign_dates(
     return assigned
 
 
+def _is_comparison(sentence: Sentence, item: Item, mention: DateMention) -> bool:
+    """Return whether the date belongs to an earlier price: "900k, tháng trước có 600k"."""
+    return mention.start > item.price.start and sentence.is_at("comparison", mention.start)
+
+
 def _choose_date(
     sentence: Sentence, item: Item, dates: Sequence[DateMention]
 ) -> DateMention | None:
@@ -104,7 +109,7 @@ def _choose_date(
     for previous, mention in pairwise(dates):
         if sentence.contains("correction", range(previous.end, mention.start)):
             return mention
-    dates = [mention for mention in dates if not item.price.start < mention.start < item.price.end]
+    dates = [mention for mention in dates if not _is_comparison(sentence, item, mention)]
     leading = [mention for mention in dates if mention.start < item.price.start]
     if own := [mention for mention in leading if mention.start in item.subclauses[0]]:
         # In "sáng nay trả tiền ăn tối qua", the second date names what was paid for.

@@ -25,21 +25,20 @@ def _is_question(sentence: Sentence, item: Item) -> bool:
     clause = item.clauses[0]
     if sentence.is_at("question_opener", 0) or sentence.is_at("command", 0):
         return True
-    if sentence.contains("question", clause) or _ends_in_question(sentence, clause):
+    if _is_interrogative(sentence, clause):
         return True
-    # "vừa đóng 2tr7 không biết theo nổi không" reports a payment before it wonders.
+    # "vừa đóng 2tr7, tháng này còn bao nhiêu" reports a payment before it asks.
     if sentence.contains("completion", clause):
         return False
-    return any(
-        sentence.contains("question", other) or _ends_in_question(sentence, other)
-        for other in item.clauses[1:]
-        if other.start > clause.start
-    )
+    later_clauses = (other for other in item.clauses[1:] if other.start > clause.start)
+    return any(_is_interrogative(sentence, other) for other in later_clauses)
 
 
-def _ends_in_question(sentence: Sentence, clause: range) -> bool:
+def _is_interrogative(sentence: Sentence, clause: range) -> bool:
     if sentence.contains("rhetorical", clause):
         return False
+    if sentence.contains("question", clause):
+        return True
     end = clause.stop
     while (
         end > clause.start

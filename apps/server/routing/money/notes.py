@@ -16,16 +16,15 @@ def build_note(sentence: Sentence, item: Item) -> str:
     """Return the item's description without its amount, its date and conversational words."""
     # What follows the first amount in a discount or a correction does not describe the item.
     excluded = item.field_indexes.union(range(item.price.start, item.price.end))
-    phrases_by_clause = [_list_phrases(sentence, clause, excluded) for clause in item.clauses]
-    described = [phrases for phrases in phrases_by_clause if phrases]
-    if not described:
-        return ""
-    with_goods = (
-        phrases for phrases in described if any(names_goods(sentence, phrase) for phrase in phrases)
+    candidates = [
+        phrases for span in item.subclauses if (phrases := _list_phrases(sentence, span, excluded))
+    ]
+    informative = (
+        phrases
+        for phrases in candidates
+        if any(names_goods(sentence, span) or sentence.contains("income", span) for span in phrases)
     )
-    is_short = sum(map(len, described[0])) <= 1
-    phrases = next(with_goods, described[0]) if is_short else described[0]
-    return format_note(sentence, phrases)
+    return format_note(sentence, next(informative, candidates[0] if candidates else []))
 
 
 def format_note(sentence: Sentence, phrases: Iterable[range]) -> str:
@@ -45,10 +44,8 @@ def _list_phrases(sentence: Sentence, clause: range, excluded: Collection[int]) 
         if is_excluded:
             continue
         phrase = trim_phrase(sentence, range(indexes[0], indexes[-1] + 1))
-        is_remark = bool(phrases) and not (
-            sentence.is_at("note_continuation", phrase.start) or names_goods(sentence, phrase)
-        )
-        if phrase and not is_remark:
+        is_remark = bool(phrases) and not sentence.is_at("note_continuation", phrase.start)
+        if phrase and not is_remark and not sentence.is_at("price_remark", phrase.start):
             phrases.append(phrase)
     return phrases
 
@@ -56,13 +53,16 @@ def _list_phrases(sentence: Sentence, clause: range, excluded: Collection[int]) 
 def trim_phrase(sentence: Sentence, span: range) -> range:
     """Return span without the fillers and symbols at its ends."""
     start, end = span.start, span.stop
-    for index in span:
-        if sentence.is_at("record_request", index) and names_goods(sentence, range(start, index)):
+    for index in span[1:]:
+        is_tail = sentence.is_at("record_request", index) or sentence.is_at("price_remark", index)
+        if is_tail and names_goods(sentence, range(start, index)):
             end = index
             break
     while start < end:
         filler_end = sentence.match("leading_filler", start)
-        if sentence[start].kind is TokenKind.SYMBOL:
+        if sentence.is_at("times", start + 1):
+            start += 2
+        elif sentence[start].kind is TokenKind.SYMBOL:
             start += 1
         elif filler_end and filler_end <= end:
             start = filler_end
@@ -77,4 +77,4 @@ def trim_phrase(sentence: Sentence, span: range) -> range:
             end = filler_start
         else:
             break
-    return range(start, end)
+    return range(start, max(start, end))

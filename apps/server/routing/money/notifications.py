@@ -92,7 +92,8 @@ def _find_memo(sentence: Sentence, amount: Amount, amounts: Sequence[Amount]) ->
     after = range(amount.end, len(sentence.tokens))
     starts = [end for index in sentence.span if (end := sentence.match("memo", index))]
     starts += [end for index in after if (end := sentence.match("weak_memo", index))]
-    starts += [sentence.skip("notification_header", sentence.find_clause(amount.start).start)]
+    if not _read_sign(sentence, amount):
+        starts += [sentence.skip("notification_header", sentence.find_clause(amount.start).start)]
     starts += [amount.end, amounts[-1].end]
     memos = (_read_memo(sentence, start, amount_starts) for start in starts)
     return next(filter(None, memos), range(0))
@@ -117,4 +118,5 @@ def _ends_memo(sentence: Sentence, index: int, amount_starts: set[int]) -> bool:
     token = sentence[index]
     is_code = token.kind is not TokenKind.WORD and (len(token.text) > 2 or token.text in "*+")
     is_field = sentence.is_at("memo_end", index) or index in amount_starts
-    return is_code or is_field or sentence.is_punctuation(index)
+    is_inside_name = token.text == "." and sentence[index + 1].is_attached
+    return is_code or is_field or (sentence.is_punctuation(index) and not is_inside_name)

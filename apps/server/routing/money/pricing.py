@@ -196,6 +196,10 @@ def _is_correction(sentence: Sentence, before: range, after: range) -> bool:
         return not names_goods(sentence, range(before.start, cue_start))
     if sentence.is_at("final_confirmation", after.start):
         return True
+    if sentence.is_punctuation(before.stop - 1) and sentence.is_before(
+        "rejection", before.stop - 1
+    ):
+        return True
     words = [index for index in before if sentence.is_word(index)]
     if words and all(sentence.is_at("correction_interjection", index) for index in words):
         return True
@@ -207,7 +211,8 @@ def _is_final_price(sentence: Sentence, before: range) -> bool:
     end = sentence.skip_back("approximation", before.stop)
     start = sentence.match_before("final_price", end)
     if start is not None and start >= before.start:
-        return True
+        is_ambiguous = not sentence[start].is_literal and end - start == 1
+        return not (is_ambiguous and names_goods(sentence, before))
     is_discounted = sentence.contains("discount", before) and sentence.is_before("price_verb", end)
     is_discounted = is_discounted and not sentence.is_before("discount", end)
     return (
@@ -223,9 +228,10 @@ def _apply_percentages(
     """Apply each percentage that follows a price, or that precedes a list price."""
     adjusted = list(prices)
     for count in counts:
-        end = sentence.match("percent", count.end)
+        end = sentence.match("percent", count.end) or sentence.match("half_price", count.start)
         if end is None or not adjusted or count.value >= 100:
             continue
+        share = count.value if sentence.is_at("half_price", count.start) else count.value / 100
         earlier = [index for index, price in enumerate(adjusted) if price.start < count.start]
         index = earlier[-1] if earlier else 0
         price = adjusted[index]
@@ -237,11 +243,11 @@ def _apply_percentages(
         if sentence.contains("inclusion", lead):
             continue
         if sentence.contains("discount", lead) or sentence.is_at("discount_suffix", end):
-            factor = 1 - count.value / 100
+            factor = 1 - share
         elif sentence.contains("surcharge", lead) or sentence.is_at("surcharge", end):
-            factor = 1 + count.value / 100
+            factor = 1 + share
         elif sentence.contains("final_price", lead):
-            factor = count.value / 100
+            factor = share
         else:
             continue
         adjusted[index] = replace(price, value=round(price.value * factor), end=max(end, price.end))

@@ -22,6 +22,7 @@ from routing.text import build_item_key
 MAXIMUM_ITEM_COUNT = 20
 # Each item can have a list price, a discount and a final price.
 _MAXIMUM_AMOUNT_COUNT = 3 * MAXIMUM_ITEM_COUNT
+_MINIMUM_WATER_BILL = 60_000
 
 
 @dataclass(frozen=True)
@@ -109,25 +110,33 @@ def _classify_item(
 ) -> tuple[Direction, str]:
     """Return the direction and the category. What the item omits, it shares with the previous."""
     direction = find_direction(sentence, item)
-    if previous is None:
-        direction = direction or "out"
-        return direction, _find_item_category(sentence, item, direction) or DEFAULT_CATEGORY
-    previous_item, previous_record = previous
     if direction is None:
-        # "mẹ cho 500k, bố 300k" and "bán gà 300k, vịt 200k", but not "bán rau 200k, xăng 50k".
-        is_sale = sentence.contains("sale_verb", previous_item.span)
-        sold_category = _find_item_category(sentence, previous_item) if is_sale else None
-        is_parallel = _find_item_category(sentence, item) in (None, "family", sold_category)
-        direction = previous_record.direction if is_parallel else "out"
-    category = _find_item_category(sentence, item, direction)
-    is_utility = sentence.is_before("utility", item.price.start) and not names_goods(
-        sentence, item.span
-    )
-    if is_utility and previous_record.category in ("bills", "housing"):
-        category = "bills"
-    if category is None and direction == previous_record.direction:
-        category = previous_record.category
-    return direction, category or DEFAULT_CATEGORY
+        direction = (
+            previous[1].direction
+            if previous and _is_parallel(sentence, item, previous[0])
+            else "out"
+        )
+    inherited = previous[1].category if previous and previous[1].direction == direction else None
+    if direction == "out" and _is_water_bill(sentence, item, inherited):
+        return direction, "bills"
+    return direction, _find_item_category(
+        sentence, item, direction
+    ) or inherited or DEFAULT_CATEGORY
+
+
+def _is_parallel(sentence: Sentence, item: Item, previous: Item) -> bool:
+    """Accept "mẹ cho 500k, bố 300k" and "bán gà 300k, vịt 200k", not "bán rau 200k, xăng 50k"."""
+    is_sale = sentence.contains("sale_verb", previous.span)
+    sold_category = _find_item_category(sentence, previous) if is_sale else None
+    return _find_item_category(sentence, item) in (None, "family", sold_category)
+
+
+def _is_water_bill(sentence: Sentence, item: Item, previous_category: str | None) -> bool:
+    """Tell the utility from the drink, both "nước", by the price and the previous item."""
+    if not sentence.contains("utility", item.span) or names_goods(sentence, item.span):
+        return False
+    is_large = item.price.value >= _MINIMUM_WATER_BILL and not sentence.contains("spending_verb")
+    return is_large or previous_category in ("bills", "housing")
 
 
 def _extract_notification(

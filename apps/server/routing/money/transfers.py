@@ -7,7 +7,9 @@ from routing.sentence import Sentence
 
 def is_own_transfer(sentence: Sentence, item: Item) -> bool:
     clause = item.clauses[0]
-    if any(sentence.contains(cue, clause) for cue in ("fee", "income", "payer", "spending_verb")):
+    if any(sentence.contains(cue, clause) for cue in ("fee", "income", "spending_verb")):
+        return False
+    if sentence.is_at("payer", clause.start):
         return False
     if sentence.contains("own_transfer", clause):
         return not _names_another_person(sentence, clause)
