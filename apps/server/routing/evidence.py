@@ -37,9 +37,12 @@ def weigh_skills(
     if extraction.is_unpaid or extraction.is_lone_amount:
         _move_weight(weights, Skill.MONEY_RECORD, Skill.UNKNOWN)
     elif extraction.problem is Problem.MISSING_AMOUNT:
-        if _is_meal(sentence):
+        if sentence.contains("payment_word") and not sentence.contains("eating"):
+            _move_weight(weights, Skill.NUTRITION_RECORD, Skill.MONEY_RECORD)
+        elif _is_meal(sentence):
             _move_weight(weights, Skill.MONEY_RECORD, Skill.NUTRITION_RECORD)
-        weights[Skill.MONEY_RECORD] *= _NO_AMOUNT_RATIO
+        else:
+            weights[Skill.MONEY_RECORD] *= _NO_AMOUNT_RATIO
     else:
         ratio = _compute_record_ratio(sentence, extraction)
         if ratio > 1:

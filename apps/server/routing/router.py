@@ -20,9 +20,19 @@ def route_message(text: str, context: RoutingContext) -> RoutingResult:
     if context.selected_skill is not None:
         return _extract_result(context.selected_skill, 1.0, sentence, context)
     if completed_text := complete_text(sentence, context):
-        return _extract_result(Skill.MONEY_RECORD, 1.0, Sentence(completed_text), context)
-    if correction := correct_records(sentence, context):
-        return correction
+        return _route_completed_sentence(Sentence(completed_text), context)
+    return correct_records(sentence, context) or _route_sentence(sentence, context)
+
+
+def _route_completed_sentence(sentence: Sentence, context: RoutingContext) -> RoutingResult:
+    """Route a sentence whose amount was asked for: a transaction unless it is another record."""
+    result = _route_sentence(sentence, context)
+    if result.records or result.problem:
+        return result
+    return _extract_result(Skill.MONEY_RECORD, 1.0, sentence, context)
+
+
+def _route_sentence(sentence: Sentence, context: RoutingContext) -> RoutingResult:
     extraction = extract_transactions(sentence, context)
     ranking = weigh_skills(classify_text(sentence.text), sentence, extraction)
     skill, confidence = ranking[0]

@@ -177,7 +177,8 @@ def _continues_donor(sentence: Sentence, verb: range, recipient: int) -> bool:
     """Return whether the sentence's subject is the giver: "mẹ thấy thương nên cho 500k"."""
     start = sentence.skip("time_opener", 0)
     return (
-        sentence.is_at("donor", start)
+        start < verb.start
+        and sentence.is_at("donor", start)
         and sentence.is_at("donor_verb", verb.start)
         and not any(sentence.is_at(cue, recipient) for cue in ("person", "given_name", "payer"))
         and not sentence.contains("recipient_lead", range(start, verb.start))

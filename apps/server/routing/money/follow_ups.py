@@ -2,28 +2,28 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from typing import TypeVar
 
 from routing.amounts import Amount, find_amounts, find_numerals
 from routing.context import Problem, RoutingContext, RoutingResult
 from routing.dates import DateMention, find_dates, list_date_indexes
-from routing.money.categories import Direction, find_category
+from routing.money.categories import DEFAULT_CATEGORY, Direction, find_category
 from routing.money.notes import format_note, trim_phrase
 from routing.money.transactions import find_amount_problem
 from routing.records import TransactionRecord
 from routing.sentence import Sentence
 from routing.skills import Skill
-from routing.text import build_item_key
 
 _CORRECTION_CUES = ("correction", "rejection", "confirmation")
 _FILLER_CUES = (
     *_CORRECTION_CUES,
     "correction_interjection",
     "field_name",
-    "leading_filler",
-    "trailing_filler",
+    "answer_filler",
 )
 _DIRECTION_CUES: dict[str, Direction] = {"income_label": "in", "expense_label": "out"}
 _MAXIMUM_TOKEN_COUNT = 24
+_Field = TypeVar("_Field", Amount, DateMention)
 
 
 @dataclass(frozen=True)
@@ -44,7 +44,17 @@ def _parse_follow_up(sentence: Sentence, context: RoutingContext) -> FollowUp:
             covered.update(range(start, sentence.match(cue, start) or start))
     end = sentence.find("rejection") or len(sentence.tokens)
     words = [index for index in range(end) if sentence.is_word(index) and index not in covered]
-    return FollowUp(amounts, dates, range(words[0], words[-1] + 1) if words else range(0))
+    description = range(words[0], words[-1] + 1) if words else range(0)
+    return FollowUp(amounts, dates, _find_label(sentence, description) or description)
+
+
+def _find_label(sentence: Sentence, description: range) -> range | None:
+    """Return the name of a category or a direction that covers description, such as "đi lại"."""
+    for cue in ("category_name", *_DIRECTION_CUES):
+        end = sentence.match(cue, description.start)
+        if description and end is not None and end >= description.stop:
+            return range(description.start, end)
+    return None
 
 
 def complete_text(sentence: Sentence, context: RoutingContext) -> str | None:
@@ -54,8 +64,8 @@ def complete_text(sentence: Sentence, context: RoutingContext) -> str | None:
     follow_up = _parse_follow_up(sentence, context)
     if not follow_up.amounts or follow_up.description:
         return None
-    # "hết" marks the number as the price even when the previous message ends in a number.
-    return f"{context.incomplete_text.rstrip(' .!?')} hết {sentence.text}"
+    # "là" marks the number as the price even when the previous message ends in a number.
+    return f"{context.incomplete_text.rstrip(' .!?')} là {sentence.text}"
 
 
 def correct_records(sentence: Sentence, context: RoutingContext) -> RoutingResult | None:
@@ -63,10 +73,10 @@ def correct_records(sentence: Sentence, context: RoutingContext) -> RoutingResul
     if not context.open_records or len(sentence.tokens) > _MAXIMUM_TOKEN_COUNT:
         return None
     follow_up = _parse_follow_up(sentence, context)
-    if not _is_correction(sentence, follow_up):
+    if not _is_correction(sentence, follow_up, context.open_records):
         return None
-    amounts = [a for a in follow_up.amounts if not sentence.is_before("rejection", a.start)]
-    dates = [d for d in follow_up.dates if not sentence.is_before("rejection", d.start)]
+    amounts = _drop_rejected(sentence, follow_up.amounts)
+    dates = _drop_rejected(sentence, follow_up.dates)
     if problem := _find_problem(amounts, dates):
         return RoutingResult(Skill.MONEY_RECORD, 1.0, problem=problem)
     records = list(context.open_records)
@@ -86,14 +96,26 @@ def correct_records(sentence: Sentence, context: RoutingContext) -> RoutingResul
     return RoutingResult(Skill.MONEY_RECORD, 1.0, tuple(records), is_correction=True)
 
 
-def _is_correction(sentence: Sentence, follow_up: FollowUp) -> bool:
+def _drop_rejected(sentence: Sentence, fields: Sequence[_Field]) -> list[_Field]:
+    return [field for field in fields if not sentence.is_before("rejection", field.start)]
+
+
+def _is_correction(
+    sentence: Sentence, follow_up: FollowUp, records: Sequence[TransactionRecord]
+) -> bool:
+    is_contrast = sentence.contains("rejection") or sentence.contains("final_confirmation")
+    has_weak_cue = any(
+        sentence.contains(cue) for cue in (*_CORRECTION_CUES, "correction_interjection")
+    )
     if not follow_up.description:
-        return bool(follow_up.amounts or follow_up.dates)
+        return has_weak_cue or len(follow_up.amounts) + len(follow_up.dates) == 1
     # In "phở 45k à nhầm 50k" the cue corrects the message itself, not the card.
     opening = sentence.skip("correction_opener", 0)
-    has_cue = sentence.is_at("correction", opening) or sentence.is_at("rejection", opening)
-    is_contrast = sentence.contains("rejection") or sentence.contains("final_confirmation")
-    return has_cue or is_contrast
+    if is_contrast or sentence.is_at("correction", opening):
+        return True
+    is_label = _find_label(sentence, follow_up.description) and not follow_up.amounts
+    is_row = any(_names_row(sentence, follow_up.description, record) for record in records)
+    return has_weak_cue and bool(is_label or (is_row and len(follow_up.amounts) < 2))
 
 
 def _find_problem(amounts: Sequence[Amount], dates: Sequence[DateMention]) -> Problem | None:
@@ -108,21 +130,18 @@ def _find_problem(amounts: Sequence[Amount], dates: Sequence[DateMention]) -> Pr
 
 def _names_row(sentence: Sentence, description: range, record: TransactionRecord) -> bool:
     words = {sentence[index].folded for index in description if sentence.is_word(index)}
-    note_words = {token.folded for token in Sentence(record.note).tokens}
-    return bool(words) and words <= note_words | set(build_item_key(record.note).split())
+    return bool(words) and words <= {token.folded for token in Sentence(record.note).tokens}
 
 
 def _find_named_row(
     sentence: Sentence, follow_up: FollowUp, records: Sequence[TransactionRecord]
 ) -> int | None:
-    """Return the row that the message names by its note or by its rejected amount."""
-    rejected_values = {
-        amount.value for amount in follow_up.amounts if amount is not follow_up.amounts[-1]
-    } | {a.value for a in follow_up.amounts if sentence.is_before("rejection", a.start)}
+    """Return the row that the message names by its note or by its current amount."""
     for index, record in enumerate(records):
         if _names_row(sentence, follow_up.description, record):
             return index
-    return next((i for i, record in enumerate(records) if record.amount in rejected_values), None)
+    values = {amount.value for amount in follow_up.amounts} if len(follow_up.amounts) > 1 else ()
+    return next((index for index, record in enumerate(records) if record.amount in values), None)
 
 
 def _apply_description(
@@ -131,7 +150,7 @@ def _apply_description(
     for cue, direction in _DIRECTION_CUES.items():
         if sentence.match(cue, description.start) == description.stop:
             note = Sentence(record.note)
-            category = find_category(note, [note.span], direction) or "other"
+            category = find_category(note, [note.span], direction) or DEFAULT_CATEGORY
             return replace(record, direction=direction, category=category)
     category = find_category(sentence, [description], record.direction)
     if category is None:

@@ -38,14 +38,18 @@ def format_note(sentence: Sentence, phrases: Iterable[range]) -> str:
 
 
 def _list_phrases(sentence: Sentence, clause: range, excluded: Collection[int]) -> list[range]:
+    """Return the runs of clause between excluded tokens, without remarks such as "ngon xỉu"."""
     phrases: list[range] = []
     for is_excluded, group in groupby(clause, key=lambda index: index in excluded):
         indexes = list(group)
-        if is_excluded:
-            continue
         phrase = trim_phrase(sentence, range(indexes[0], indexes[-1] + 1))
-        is_remark = bool(phrases) and not sentence.is_at("note_continuation", phrase.start)
-        if phrase and not is_remark and not sentence.is_at("price_remark", phrase.start):
+        if is_excluded or not phrase or sentence.is_at("price_remark", indexes[0]):
+            continue
+        if not phrases:
+            phrases.append(phrase)
+        elif sentence.is_at("note_continuation", indexes[0]):
+            phrases.append(range(indexes[0], phrase.stop))
+        elif names_goods(sentence, phrase) and not names_goods(sentence, phrases[0]):
             phrases.append(phrase)
     return phrases
 

@@ -32,6 +32,7 @@ class Price:
     start: int
     end: int
     is_foreign: bool
+    # Every amount that belongs to the item, including a list price that precedes start.
     amounts: tuple[Amount, ...]
 
 
@@ -60,6 +61,9 @@ def compute_prices(
             role = Role.IGNORED
         was_tendered = role is Role.TENDERED
         _apply_role(prices, price, role)
+    if prices:
+        skipped = tuple(amount for amount in amounts if amount.start < prices[0].start)
+        prices[0] = replace(prices[0], amounts=skipped + prices[0].amounts)
     return _apply_percentages(sentence, prices, counts)
 
 
@@ -171,6 +175,8 @@ def _is_aside(sentence: Sentence, amount: Amount, before: range, *, has_price: b
     clause = range(max(sentence.find_clause(amount.start).start, before.start), amount.start)
     is_unpaid = any(sentence.contains(cue, clause) for cue in ("plan", "future", "negation"))
     if is_unpaid and not sentence.contains("completion", clause):
+        return True
+    if not has_price and sentence.is_before("carried", amount.start):
         return True
     return sentence.is_at("balance_suffix", amount.end) or any(
         _has_direct_cue(sentence, cue, before) for cue in ("rejection", "balance", "list_price")
