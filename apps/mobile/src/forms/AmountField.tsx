@@ -68,7 +68,12 @@ export function AmountField<Values extends FieldValues>({
       style={!compact && styles.largeInput}
       trailing={
         <>
-          <Text aria-hidden variant={compact ? 'heading' : 'title'} color="textSubtle">
+          <Text
+            aria-hidden
+            variant={compact ? 'heading' : 'title'}
+            color="textSubtle"
+            maxFontSizeMultiplier={1.2}
+          >
             ₫
           </Text>
           {!compact && formattedText !== text && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState } from '@xomnho/design';
+import { EmptyState, Text } from '@xomnho/design';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 
 interface EmptyMonthProps {
   isCurrentMonth: boolean;
@@ -16,7 +16,13 @@ export function EmptyMonth({ isCurrentMonth, onAdd }: EmptyMonthProps) {
     <EmptyState
       assistantKey="money"
       title={t(isCurrentMonth ? 'money.emptyTitle' : 'money.emptyOtherMonthTitle')}
-      message={t('money.emptyMessage', { example: draft })}
+      message={
+        <Trans
+          i18nKey="money.emptyMessage"
+          values={{ example: draft }}
+          components={{ strong: <Text variant="bodyStrong" /> }}
+        />
+      }
       action={{
         icon: MessageCircle,
         label: t('money.openChat'),

@@ -48,8 +48,15 @@ export function ExpenseChartCard({ summary }: ExpenseChartCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing[4] },
-  legend: { flex: 1, gap: 2 },
+  // Large text or a long amount moves the legend below the chart.
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing[4],
+  },
+  legend: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   legendRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
