@@ -7,19 +7,26 @@ import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
 import { buildMessage, buildRecord } from './messages';
 
+// The first launch also transforms the modules that React Native loads lazily.
+const LAUNCH_TIMEOUT_MS = 45_000;
+
 const openCard = buildMessage({ pendingRecords: [buildRecord()] });
 
 async function openChat(history: Message[]) {
   const { server, services } = createTestServices();
   server.setResponse('GET /messages', { next: null, results: history });
-  await renderApp(services);
-  await screen.findByTestId(history.length > 0 ? 'message-list' : 'empty-chat');
+  renderApp(services);
+  await screen.findByTestId(
+    history.length > 0 ? 'message-list' : 'empty-chat',
+    {},
+    { timeout: LAUNCH_TIMEOUT_MS }
+  );
   return { server, services };
 }
 
-async function sendText(text: string) {
-  await fireEvent.changeText(screen.getByTestId('composer-input'), text);
-  await fireEvent.press(screen.getByTestId('composer-send'));
+function sendText(text: string) {
+  fireEvent.changeText(screen.getByTestId('composer-input'), text);
+  fireEvent.press(screen.getByTestId('composer-send'));
 }
 
 test('typing renders no message row', async () => {
@@ -28,7 +35,7 @@ test('typing renders no message row', async () => {
   expect(renderText).toHaveBeenCalled();
   renderText.mockClear();
 
-  await fireEvent.changeText(screen.getByTestId('composer-input'), 'phở');
+  fireEvent.changeText(screen.getByTestId('composer-input'), 'phở');
 
   expect(screen.getByTestId('composer-input')).toHaveDisplayValue('phở');
   expect(renderText).not.toHaveBeenCalled();
@@ -36,10 +43,10 @@ test('typing renders no message row', async () => {
 
 test('the draft survives a relaunch', async () => {
   const { services } = await openChat([]);
-  await fireEvent.changeText(screen.getByTestId('composer-input'), 'phở 4');
+  fireEvent.changeText(screen.getByTestId('composer-input'), 'phở 4');
 
-  await screen.unmount();
-  await renderApp(services);
+  screen.unmount();
+  renderApp(services);
 
   expect(await screen.findByTestId('composer-input')).toHaveDisplayValue('phở 4');
 });
@@ -47,7 +54,7 @@ test('the draft survives a relaunch', async () => {
 test('a message over the length limit is kept and cannot be sent', async () => {
   await openChat([]);
 
-  await fireEvent.changeText(screen.getByTestId('composer-input'), 'a'.repeat(2_001));
+  fireEvent.changeText(screen.getByTestId('composer-input'), 'a'.repeat(2_001));
 
   expect(screen.getByText(/tối đa 2\.000 ký tự/)).toBeOnTheScreen();
   expect(screen.getByTestId('composer-send')).toBeDisabled();
@@ -58,9 +65,9 @@ test("a refused save keeps the card and its edits, and shows the server's messag
   server.setHandler('POST /pending-records/save', () =>
     buildErrorResponse(402, 'limit', 'Sổ đã đầy')
   );
-  await fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
 
-  await fireEvent.press(screen.getByTestId('card-save'));
+  fireEvent.press(screen.getByTestId('card-save'));
 
   expect(await screen.findByText('Sổ đã đầy')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Thu' })).toBeSelected();
@@ -75,7 +82,7 @@ test("a 409 adopts the server's state of the card", async () => {
     409
   );
 
-  await fireEvent.press(screen.getByTestId('card-cancel'));
+  fireEvent.press(screen.getByTestId('card-cancel'));
 
   expect(await screen.findByText('Đã lưu vào Sổ tiền')).toBeOnTheScreen();
 });
@@ -93,9 +100,9 @@ test('a corrected card keeps the edits of its other fields', async () => {
     ],
     updatedMessages: [buildMessage({ pendingRecords: [buildRecord('cancelled')] })],
   });
-  await fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Thu' }));
 
-  await sendText('nhầm, 54k');
+  sendText('nhầm, 54k');
 
   await screen.findByTestId('cancelled-card');
   expect(screen.getByTestId('confirm-card')).toHaveTextContent(/54\.000/);
@@ -108,7 +115,7 @@ test('a skill button reroutes the sentence to that skill', async () => {
     buildMessage({ attachment: { isUsed: false, options, type: 'skillChoice' } }),
   ]);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Ghi khoản chi' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Ghi khoản chi' }));
 
   await waitFor(() =>
     expect(server.listRequests('POST /messages/reply-1/reroute')).toMatchObject([

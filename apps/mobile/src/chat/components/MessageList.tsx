@@ -1,4 +1,4 @@
-import { Button, createThemedStyles, IconButton, useAnnouncement, useTheme } from '@xomnho/design';
+import { Button, createThemedStyles, IconButton, useTheme } from '@xomnho/design';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {
   useCallback,
@@ -18,9 +18,9 @@ import { useSession, useUser } from '../../session';
 import { rerouteOperation, sendMessageOperation } from '../operations';
 import { listExtensionValues } from '../registry';
 import { buildTimeline, type TimelineEntry } from '../timeline';
+import { useReplyArrival } from '../useReplyArrival';
 import { ChatSkeleton } from './ChatSkeleton';
 import { EmptyChat } from './EmptyChat';
-import { stripFormatting } from './FormattedText';
 import { TimelineRow } from './TimelineRow';
 import { TypingIndicator } from './TypingIndicator';
 
@@ -50,7 +50,6 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
   const isDelayed = useIsDeliveryDelayed();
   const listRef = useRef<FlatList<TimelineEntry>>(null);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
-  const [mountedAt] = useState(Date.now);
 
   const timeline = useMemo(
     () => buildTimeline(query.data ?? [], outboxItems),
@@ -63,8 +62,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
     outboxItems.some(
       item => item.status === 'queued' && OPERATION_TYPES_WITH_REPLY.includes(item.type)
     );
-  const isReplyNew = lastReply && Date.parse(lastReply.createdAt) > mountedAt;
-  useAnnouncement(isReplyNew ? stripFormatting(lastReply.text) : undefined);
+  useReplyArrival(lastReply);
 
   function scrollToLatest(): void {
     listRef.current?.scrollToOffset({ offset: 0 });
