@@ -128,13 +128,13 @@ test('an unticked row of a card with several items is not saved', async ({ page 
 
 test('the next message supplies a missing amount', async ({ page }) => {
   await signIn(page);
-  await sendMessage(page, 'hôm qua mua thịt gà');
+  await sendMessage(page, 'hôm qua đóng tiền điện');
   await expect(page.getByTestId('assistant-message')).toHaveCount(1);
   await expect(page.getByTestId('confirm-card')).toHaveCount(0);
 
   await sendMessage(page, '95k');
 
-  await expect(page.getByTestId('confirm-card')).toContainText(/95\.000.*Hôm qua.*Thịt gà/);
+  await expect(page.getByTestId('confirm-card')).toContainText(/95\.000.*Hôm qua.*điện/);
 });
 
 test('a later sentence corrects the open card', async ({ page }) => {

@@ -120,11 +120,7 @@ export function MultipleTransactionsCard({ card, onOpenForm }: MultipleTransacti
           subtitle={buildSubtitle(row.payload)}
           title={getTransactionTitle(row.payload, t)}
           trailing={
-            <AmountText
-              variant="button"
-              color={row.isSelected ? 'text' : 'textSubtle'}
-              maxWidth={110}
-            >
+            <AmountText variant="button" color={row.isSelected ? 'text' : 'textSubtle'}>
               {formatAmount(getSignedAmount(row.payload))}
             </AmountText>
           }
