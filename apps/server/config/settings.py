@@ -6,6 +6,11 @@ from typing import Any
 
 import environ
 
+from config.components.jobs import *  # noqa: F403
+from config.components.photos import *  # noqa: F403
+from config.components.sources import *  # noqa: F403
+from config.components.subscriptions import *  # noqa: F403
+
 env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -14,8 +19,22 @@ PROJECT_APPS = [
     "core",
     "accounts",
     "legal",
+    "live",
     "messaging",
+    "subscriptions",
+    "sources",
     "money",
+    "reminders",
+    "anniversaries",
+    "journal",
+    "nutrition",
+    "vocabulary",
+    "cards",
+    "flower_shop",
+    "info",
+    "leisure",
+    "photos",
+    "usage",
     "chat",
 ]
 INSTALLED_APPS = [
@@ -32,6 +51,7 @@ MIDDLEWARE = [
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "core.middleware.require_content_length",
+    "live.middleware.publish_writes",
 ]
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 ROOT_URLCONF = "config.urls"

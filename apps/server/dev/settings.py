@@ -11,6 +11,7 @@ ENVIRONMENT_DEFAULTS = {
     "SECRET_KEY": "django-insecure-development-key-that-signs-only-local-tokens",
     # A phone reaches the API through the developer's LAN address, which varies.
     "ALLOWED_HOSTS": "*",
+    "REDIS_URL": "",
     "EMAIL_HOST": "127.0.0.1",
     "DEFAULT_FROM_EMAIL": "Xóm Nhỏ <hello@example.test>",
     "OPERATOR_NAME": "Xóm Nhỏ",
@@ -30,6 +31,10 @@ from config.settings import (  # noqa: E402
     PROJECT_APPS,
     SPECTACULAR_SETTINGS,
 )
+from dev.components.jobs import *  # noqa: E402, F403
+from dev.components.photos import *  # noqa: E402, F403
+from dev.components.sources import *  # noqa: E402, F403
+from dev.components.subscriptions import *  # noqa: E402, F403
 
 PROJECT_APPS = [*PROJECT_APPS, "dev"]
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]

@@ -7,6 +7,7 @@ PRODUCTION_ENVIRONMENT = {
     "SECRET_KEY": secrets.token_urlsafe(50),
     "ALLOWED_HOSTS": "api.example.com",
     "DATABASE_URL": os.environ["DATABASE_URL"],
+    "REDIS_URL": "redis://127.0.0.1:6379/0",
     "EMAIL_HOST": "smtp.example.com",
     "DEFAULT_FROM_EMAIL": "hello@example.com",
     "OPERATOR_NAME": "Example",

@@ -28,7 +28,9 @@ _GRAMMAR_CUES = (
 )
 _CHARACTER_NGRAM_SIZES = (3, 4)
 # A Vietnamese syllable without diacritics.
-_SYLLABLE = re.compile(r"(?:ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx])?[aeiouy]{1,3}(?:ch|n[gh]|[cmnpt])?")
+_SYLLABLE = re.compile(
+    r"(?:ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx])?[aeiouy]{1,3}(?:ch|n[gh]|[cmnpt])?"
+)
 # Only the position of a date matters here, not the day that it resolves to.
 _REFERENCE_DATE = date(2028, 12, 31)
 

@@ -16,7 +16,13 @@ logger = logging.getLogger(__name__)
 ROUTING_DIRECTORY = Path(__file__).resolve().parent.parent
 TRAINING_DIRECTORY = ROUTING_DIRECTORY / "training"
 CACHE_DIRECTORY = ROUTING_DIRECTORY.parent / "var" / "routing"
-SOURCE_PATTERNS = ("training/*.txt", "lexicons/*.toml", "*.py", "classifier/*.py", "money/categories.py")
+SOURCE_PATTERNS = (
+    "training/*.txt",
+    "lexicons/*.toml",
+    "*.py",
+    "classifier/*.py",
+    "money/categories.py",
+)
 
 
 def load_or_train_model(cache_directory: Path = CACHE_DIRECTORY) -> SkillModel:

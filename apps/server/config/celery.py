@@ -1,0 +1,13 @@
+import os
+
+from celery import Celery
+
+from core.jobs import BEAT_SCHEDULE
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+app = Celery("xomnho")
+app.config_from_object("django.conf:settings", namespace="CELERY")
+app.autodiscover_tasks()
+# Beat imports every app's tasks module, which fills this dictionary, before it reads the schedule.
+app.conf.beat_schedule = BEAT_SCHEDULE

@@ -1,0 +1,1 @@
+"""The stand-ins of one feature each, as overrides of config.components."""

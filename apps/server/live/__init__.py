@@ -1,0 +1,1 @@
+"""Tells a signed-in app over a WebSocket that its data has changed."""
