@@ -1,6 +1,36 @@
+import { calendarFeature } from './calendar';
+import { cardsFeature } from './cards';
 import { chatFeature } from './chat';
+import { deviceSkillsFeature } from './deviceSkills';
+import { flowerShopFeature } from './flowerShop';
+import { infoFeature } from './info';
+import { journalFeature } from './journal';
+import { leisureFeature } from './leisure';
+import { liveFeature } from './live';
 import { moneyFeature } from './money';
+import { nutritionFeature } from './nutrition';
+import { photosFeature } from './photos';
 import { recordsFeature } from './records';
+import { remindersFeature } from './reminders';
 import type { Feature } from './session';
+import { subscriptionFeature } from './subscription';
+import { vocabularyFeature } from './vocabulary';
 
-export const features: Feature[] = [chatFeature, moneyFeature, recordsFeature];
+export const features: Feature[] = [
+  calendarFeature,
+  cardsFeature,
+  chatFeature,
+  deviceSkillsFeature,
+  flowerShopFeature,
+  infoFeature,
+  journalFeature,
+  leisureFeature,
+  liveFeature,
+  moneyFeature,
+  nutritionFeature,
+  photosFeature,
+  recordsFeature,
+  remindersFeature,
+  subscriptionFeature,
+  vocabularyFeature,
+];

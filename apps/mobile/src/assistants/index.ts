@@ -1,3 +1,4 @@
 export * from './components/AssistantGrid';
 export * from './selection';
 export * from './useSetAssistants';
+export * from './useOpenAssistantScreen';

@@ -1,5 +1,10 @@
+export type * from './billing';
 export type * from './database';
 export type * from './dateTimePicker';
+export type * from './fileSharer';
 export type * from './networkMonitor';
+export type * from './notifier';
+export type * from './photoDevice';
 export * from './services';
+export type * from './speechRecognizer';
 export type * from './tokenStore';

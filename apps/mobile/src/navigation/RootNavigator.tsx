@@ -6,9 +6,12 @@ import { useMemo, useSyncExternalStore } from 'react';
 
 import { features } from '../features';
 import { AssistantPickerScreen } from '../screens/AssistantPickerScreen';
+import { FlowerShopScreen } from '../screens/FlowerShopScreen';
 import { LoadingUserScreen } from '../screens/LoadingUserScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
 import { SignInCodeScreen } from '../screens/SignInCodeScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { TransactionSearchScreen } from '../screens/TransactionSearchScreen';
 import { SessionContext, UserSettingsSync, useSessionManager, useUserQuery } from '../session';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -65,6 +68,13 @@ function SignedInNavigator() {
           <>
             <Stack.Screen name="tabs" component={TabNavigator} />
             <Stack.Screen name="assistantPicker" component={AssistantPickerScreen} />
+            <Stack.Screen name="flowerShop" component={FlowerShopScreen} />
+            <Stack.Screen
+              name="paywall"
+              component={PaywallScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen name="transactionSearch" component={TransactionSearchScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createThemedStyles, Icon, PressableScale, Text, type IconComponent } from '@xomnho/design';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +13,8 @@ import type { TabRoutes } from './routes';
 const icons: Record<keyof TabRoutes, IconComponent> = {
   chat: MessageCircle,
   money: Wallet,
+  assistants: Store,
+  calendar: CalendarDays,
   settings: Settings,
 };
 

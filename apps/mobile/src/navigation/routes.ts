@@ -1,8 +1,20 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+export type AssistantRoutes = {
+  hub: undefined;
+  vocabulary: undefined;
+  nutrition: undefined;
+  info: undefined;
+  cards: undefined;
+  leisure: { catalog?: 'films' | 'books'; query?: string } | undefined;
+};
+
 export type TabRoutes = {
   chat: { draft?: string } | undefined;
-  money: { month?: string } | undefined;
+  money: { month?: string; segment?: 'transactions' | 'budgets' | 'debts' | 'splits' } | undefined;
+  assistants: NavigatorScreenParams<AssistantRoutes> | undefined;
+  calendar:
+    { date?: string; reminderId?: string; segment?: 'lunar' | 'reminders' | 'journal' } | undefined;
   settings: undefined;
 };
 
@@ -12,4 +24,7 @@ export type RootRoutes = {
   onboarding: undefined;
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   assistantPicker: undefined;
+  flowerShop: undefined;
+  paywall: undefined;
+  transactionSearch: undefined;
 };

@@ -2,8 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { User } from '../../src/api';
 import type { Services } from '../../src/native';
+import { createTestBilling } from './billing';
 import { createMemoryDatabase, FakeNetworkMonitor, FakeTokenStore } from './fakeDevice';
+import { FakeFileSharer } from './FakeFileSharer';
+import { FakeNotifier } from './FakeNotifier';
+import { FakePhotoDevice } from './FakePhotoDevice';
 import { FakeServer } from './FakeServer';
+import { FakeSocket } from './FakeSocket';
+import { FakeSpeechRecognizer } from './FakeSpeechRecognizer';
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
@@ -25,12 +31,23 @@ export function buildUser(overrides: Partial<User> = {}): User {
 export function createTestServices(user = buildUser()) {
   const server = new FakeServer();
   server.setResponse('GET /me', user);
+  const sockets: FakeSocket[] = [];
   const services = {
     apiUrl: 'http://api.example.test',
+    billing: createTestBilling(),
     database: createMemoryDatabase(),
     fetch: server.fetch,
+    fileSharer: new FakeFileSharer(),
     generateId: () => randomUUID(),
     networkMonitor: new FakeNetworkMonitor(),
+    notifier: new FakeNotifier(),
+    openSocket: url => {
+      const socket = new FakeSocket(url);
+      sockets.push(socket);
+      return socket as unknown as WebSocket;
+    },
+    photoDevice: new FakePhotoDevice(),
+    speechRecognizer: new FakeSpeechRecognizer(),
     tokenStore: new FakeTokenStore({
       userId: user.id,
       accessToken: 'access-1',
@@ -39,5 +56,5 @@ export function createTestServices(user = buildUser()) {
     DateTimePicker: () => null,
     Gradient: () => null,
   } satisfies Services;
-  return { server, services };
+  return { server, services, sockets };
 }

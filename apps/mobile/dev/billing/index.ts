@@ -1,0 +1,5 @@
+import type { Billing } from '../../src/native';
+
+export function createDevBilling(): Billing {
+  return {};
+}

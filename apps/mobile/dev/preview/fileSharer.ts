@@ -1,0 +1,5 @@
+import type { FileSharer } from '../../src/native';
+
+export function createPreviewFileSharer(): FileSharer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifier } from '../../src/native';
+
+export function createPreviewNotifier(): Notifier {
+  return {};
+}

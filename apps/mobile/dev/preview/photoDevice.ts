@@ -1,0 +1,5 @@
+import type { PhotoDevice } from '../../src/native';
+
+export function createPreviewPhotoDevice(): PhotoDevice {
+  return {};
+}

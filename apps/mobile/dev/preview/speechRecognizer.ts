@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '../../src/native';
+
+export function createPreviewSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ChatExtension } from '../records';
+import type { Feature } from '../session';
+
+export const flowerShopChatExtension: ChatExtension = {};
+export const flowerShopFeature: Feature = {};

@@ -1,0 +1,3 @@
+import type { arithmetic as vi } from '../vi/arithmetic';
+
+export const arithmetic: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { calendar as vi } from '../vi/calendar';
+
+export const calendar: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { cards as vi } from '../vi/cards';
+
+export const cards: typeof vi = {};

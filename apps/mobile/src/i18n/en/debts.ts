@@ -1,0 +1,3 @@
+import type { debts as vi } from '../vi/debts';
+
+export const debts: typeof vi = {};

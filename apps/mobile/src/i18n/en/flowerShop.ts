@@ -1,0 +1,3 @@
+import type { flowerShop as vi } from '../vi/flowerShop';
+
+export const flowerShop: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { hub as vi } from '../vi/hub';
+
+export const hub: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { info as vi } from '../vi/info';
+
+export const info: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { journal as vi } from '../vi/journal';
+
+export const journal: typeof vi = {};

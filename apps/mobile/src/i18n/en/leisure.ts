@@ -1,0 +1,3 @@
+import type { leisure as vi } from '../vi/leisure';
+
+export const leisure: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { nutrition as vi } from '../vi/nutrition';
+
+export const nutrition: typeof vi = {};

@@ -1,0 +1,3 @@
+import type { photos as vi } from '../vi/photos';
+
+export const photos: typeof vi = {};

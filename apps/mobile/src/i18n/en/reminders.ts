@@ -1,0 +1,3 @@
+import type { reminders as vi } from '../vi/reminders';
+
+export const reminders: typeof vi = {};

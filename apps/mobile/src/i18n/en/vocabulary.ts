@@ -1,0 +1,3 @@
+import type { vocabulary as vi } from '../vi/vocabulary';
+
+export const vocabulary: typeof vi = {};

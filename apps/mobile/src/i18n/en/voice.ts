@@ -1,0 +1,3 @@
+import type { voice as vi } from '../vi/voice';
+
+export const voice: typeof vi = {};

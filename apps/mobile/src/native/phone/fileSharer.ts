@@ -1,0 +1,5 @@
+import type { FileSharer } from '../fileSharer';
+
+export function createPhoneFileSharer(): FileSharer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoDevice } from '../photoDevice';
+
+export function createPhonePhotoDevice(): PhotoDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '../speechRecognizer';
+
+export function createPhoneSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}

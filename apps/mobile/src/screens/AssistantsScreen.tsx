@@ -1,0 +1,5 @@
+import { Screen } from '@xomnho/design';
+
+export function AssistantsScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@xomnho/design';
+
+export function NutritionScreen() {
+  return <Screen />;
+}

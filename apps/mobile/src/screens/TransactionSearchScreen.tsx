@@ -1,0 +1,5 @@
+import { Screen } from '@xomnho/design';
+
+export function TransactionSearchScreen() {
+  return <Screen />;
+}

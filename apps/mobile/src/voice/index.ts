@@ -1,0 +1,3 @@
+import type { ChatExtension } from '../records';
+
+export const voiceChatExtension: ChatExtension = {};

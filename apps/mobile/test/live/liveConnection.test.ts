@@ -1,0 +1,54 @@
+import { openLiveConnection } from '../../src/live/liveConnection';
+import { createTestServices } from '../support/services';
+import { launchSession } from '../support/session';
+
+async function setUp() {
+  const { services, sockets } = createTestServices();
+  const { session } = await launchSession(services);
+  session.queryClient.setQueryData(['notes'], []);
+  jest.useFakeTimers();
+  const disconnect = openLiveConnection(session);
+  const isStale = () => session.queryClient.getQueryState(['notes'])?.isInvalidated;
+  return { disconnect, isStale, socket: sockets[0]!, sockets };
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('the token is sent in the first frame, not in the URL', async () => {
+  const { socket } = await setUp();
+
+  socket.onopen?.();
+
+  expect([socket.url, socket.sentFrames]).toEqual(['ws://api.example.test/live', ['access-1']]);
+});
+
+test('a change marks cached data as stale', async () => {
+  const { isStale, socket } = await setUp();
+
+  socket.onmessage?.({ data: 'transactions' });
+  jest.runAllTimers();
+
+  expect(isStale()).toBe(true);
+});
+
+test('a reconnection marks cached data as stale', async () => {
+  const { isStale, socket, sockets } = await setUp();
+  socket.onmessage?.({ data: 'ready' });
+  socket.onclose?.({ code: 1006 });
+  jest.runAllTimers();
+  expect(isStale()).toBe(false);
+
+  sockets[1]?.onmessage?.({ data: 'ready' });
+  jest.runAllTimers();
+
+  expect(isStale()).toBe(true);
+});
+
+test('disconnecting opens no further socket', async () => {
+  const { disconnect, sockets } = await setUp();
+
+  disconnect();
+  jest.runAllTimers();
+
+  expect(sockets).toHaveLength(1);
+});
