@@ -9,10 +9,9 @@ from datetime import datetime
 from pathlib import Path
 from typing import Any
 
-from routing.router import route_message
-
 from routing.cli.serialization import serialize_result
 from routing.context import RoutingContext
+from routing.router import route_message
 
 JsonObject = dict[str, Any]
 

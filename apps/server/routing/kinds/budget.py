@@ -13,6 +13,8 @@ from routing.money.categories import find_category
 from routing.records import BudgetRecord
 from routing.sentence import Sentence
 
+_NAMED_CATEGORIES = ("investment", "gifts", "housing", "family", "other")
+
 
 def extract_budget(sentence: Sentence) -> BudgetRecord:
     amounts = require_amounts(sentence)
@@ -23,7 +25,9 @@ def extract_budget(sentence: Sentence) -> BudgetRecord:
     monthly_limit = validate_amount((new_amounts or amounts)[-1].value)
     # "ngân sách" contains "sách" (books), so the command's own words are left out.
     excluded_indexes = list_indexes([*amounts, *find_cue_mentions(sentence, "budget_term")])
-    category = find_category(sentence, list_phrases(sentence, excluded_indexes, "budget_filler"))
+    phrases = list_phrases(sentence, excluded_indexes, "budget_filler")
+    named = (key for key in _NAMED_CATEGORIES if sentence.contains(f"budget_for_{key}"))
+    category = next(named, None) or find_category(sentence, phrases)
     if category is None:
         raise FieldError(Problem.MISSING_CATEGORY)
     return BudgetRecord(category, monthly_limit)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from routing.context import Problem
-from routing.kinds.fields import FieldError, Mention, match_longest_cue
+from routing.kinds.fields import FieldError, Mention, match_longest_cue, skip_prefixes
 from routing.numerals import match_scale, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
@@ -23,7 +23,7 @@ class DayAndMonth(Mention):
 
 def parse_day_and_month(sentence: Sentence, start: int) -> DayAndMonth | None:
     """Parse "20/10", "mùng 6 tháng 8", "rằm tháng giêng", "ngày 25" and English equivalents."""
-    index = sentence.skip("calendar_day_prefix", start)
+    index = skip_prefixes(sentence, "calendar_day_prefix", start)
     if sentence[index].kind is TokenKind.DATE:
         return _parse_date_token(sentence, start, index)
     if reversed_date := _parse_month_then_day(sentence, start, index):
@@ -118,7 +118,7 @@ def _parse_month_then_day(sentence: Sentence, start: int, index: int) -> DayAndM
         month_match = match_longest_cue(sentence, number_start, _MONTH_CUES)
     if month_match is None:
         return None
-    day_match = _match_day(sentence, sentence.skip("calendar_day_prefix", month_match[1]))
+    day_match = _match_day(sentence, skip_prefixes(sentence, "calendar_day_prefix", month_match[1]))
     return DayAndMonth(start, day_match[1], day_match[0], month_match[0]) if day_match else None
 
 

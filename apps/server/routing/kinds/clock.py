@@ -7,7 +7,7 @@ from enum import IntEnum
 from fractions import Fraction
 
 from routing.context import Problem
-from routing.kinds.fields import FieldError, Mention, match_longest_cue
+from routing.kinds.fields import FieldError, Mention, match_longest_cue, skip_prefixes
 from routing.numerals import match_scale, parse_numeral, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
@@ -56,7 +56,7 @@ def parse_day_part(sentence: Sentence, start: int) -> DayPartMention | None:
 
 def parse_clock(sentence: Sentence, start: int) -> ClockMention | None:
     """Parse "20:00", "7h30", "sáu rưỡi", "8 giờ kém 15", "3pm" and "lúc 7"."""
-    index = sentence.skip("clock_prefix", start)
+    index = skip_prefixes(sentence, "clock_prefix", start)
     token = sentence[index]
     digital_time = _DIGITAL_TIME.fullmatch(token.text)
     if digital_time and (token.kind is TokenKind.TIME or parse_day_part(sentence, index + 1)):
@@ -114,7 +114,7 @@ def _match_minute(sentence: Sentence, start: int) -> tuple[int, int]:
 
 def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
     """Parse "15p nữa", "sau 1 tiếng rưỡi", "in half an hour" and "hẹn giờ 10 phút"."""
-    index = sentence.skip("delay_prefix", start)
+    index = skip_prefixes(sentence, "delay_prefix", start)
     duration = _match_duration(sentence, index)
     if duration is None:
         return None
@@ -139,7 +139,7 @@ def _match_duration(sentence: Sentence, start: int) -> tuple[Fraction, int] | No
         return None
     count, index = (numeral.value, numeral.end) if numeral else (Fraction(1), start)
     unit = match_longest_cue(
-        sentence, sentence.skip("english_article", index), _MINUTES_BY_UNIT_CUE
+        sentence, skip_prefixes(sentence, "english_article", index), _MINUTES_BY_UNIT_CUE
     )
     if unit is None:
         return None

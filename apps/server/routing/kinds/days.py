@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
 from routing.kinds.calendar_dates import parse_day_and_month
-from routing.kinds.fields import Mention, find_mentions, match_longest_cue
+from routing.kinds.fields import Mention, find_mentions, match_longest_cue, skip_prefixes
 from routing.numerals import parse_small_number
 from routing.sentence import Sentence
 
@@ -58,7 +58,7 @@ def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DayMenti
 
 def _parse_weekday(sentence: Sentence, start: int, today: date) -> DayMention | None:
     leading_week = match_longest_cue(sentence, start, _WEEK_CUES)
-    index = sentence.skip("upcoming_prefix", leading_week[1] if leading_week else start)
+    index = skip_prefixes(sentence, "upcoming_prefix", leading_week[1] if leading_week else start)
     match = match_longest_cue(sentence, index, _WEEKDAYS_BY_CUE)
     if match is None or sentence.is_before("before_weekday_homonym", index):
         return None
@@ -118,7 +118,7 @@ def _resolve_day_of_month(
 
 def _parse_day_count(sentence: Sentence, start: int, today: date) -> DayMention | None:
     """Parse "3 ngày nữa", "sau 2 tuần" and "in 2 months"."""
-    index = sentence.skip("delay_prefix", start)
+    index = skip_prefixes(sentence, "delay_prefix", start)
     number = parse_small_number(sentence, index)
     if number is None:
         return None

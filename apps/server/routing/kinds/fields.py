@@ -11,6 +11,8 @@ from routing.money.transactions import find_amount_problem
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
+_MAXIMUM_PREFIX_COUNT = 3
+
 
 class FieldError(Exception):
     """A required field is missing or invalid."""
@@ -50,6 +52,13 @@ def find_cue_mentions(sentence: Sentence, cue: str) -> list[Mention]:
 
 def list_indexes(mentions: Iterable[Mention | Amount]) -> set[int]:
     return {index for mention in mentions for index in range(mention.start, mention.end)}
+
+
+def skip_prefixes(sentence: Sentence, cue: str, start: int) -> int:
+    """Like Sentence.skip, but bounded, so that a parser tried at every index stays linear."""
+    for _ in range(_MAXIMUM_PREFIX_COUNT):
+        start = sentence.match(cue, start) or start
+    return start
 
 
 def match_longest_cue(

@@ -83,12 +83,17 @@ def _parse_name(
         and _is_capitalized(sentence, end)
     ):
         end += 1
-    return Person(start, end, Reference.NAME, sentence.get_text(range(name_start, end)))
+    return Person(start, end, Reference.NAME, _format_name(sentence, range(name_start, end)))
 
 
 def _build_person(sentence: Sentence, start: int, end: int, reference: Reference) -> Person:
     name_start = min(sentence.skip("possessive", start), end - 1)
-    return Person(start, end, reference, sentence.get_text(range(name_start, end)))
+    return Person(start, end, reference, _format_name(sentence, range(name_start, end)))
+
+
+def _format_name(sentence: Sentence, span: range) -> str:
+    name = sentence.get_text(span)
+    return name.title() if sentence.text.isupper() else name
 
 
 def _is_capitalized(sentence: Sentence, index: int) -> bool:

@@ -28,6 +28,7 @@ from routing.kinds.fields import (
     list_indexes,
     list_phrases,
     match_longest_cue,
+    skip_prefixes,
 )
 from routing.money.notes import format_note
 from routing.records import ReminderRecord, Repeat
@@ -86,13 +87,14 @@ def extract_reminder(sentence: Sentence, now: datetime) -> ReminderRecord:
 
 def _find_commands(sentence: Sentence) -> list[Mention]:
     """Return the phrases such as "nhắc mình", which are not part of the reminder's text."""
-    return [
-        Mention(
-            sentence.skip_back("command_prefix", command.start),
-            sentence.skip("reminder_recipient", command.end),
-        )
-        for command in find_cue_mentions(sentence, "reminder_command")
-    ]
+    commands = []
+    for verb in find_cue_mentions(sentence, "reminder_command"):
+        end = skip_prefixes(sentence, "reminder_favor", verb.end)
+        # One pronoun only: the second "toi" of "nhac toi toi mai" is "tối".
+        has_recipient = sentence.is_before("reminder_recipient", end)
+        end = end if has_recipient else sentence.match("reminder_recipient", end) or end
+        commands.append(Mention(sentence.skip_back("command_prefix", verb.start), end))
+    return commands
 
 
 def _parse_repeat(sentence: Sentence, start: int) -> _RepeatMention | None:
