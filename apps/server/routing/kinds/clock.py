@@ -114,6 +114,8 @@ def _match_minute(sentence: Sentence, start: int) -> tuple[int, int]:
 
 def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
     """Parse "15p nữa", "sau 1 tiếng rưỡi", "in half an hour" and "hẹn giờ 10 phút"."""
+    if sentence.is_before("before_delay_homonym", start):
+        return None
     index = skip_prefixes(sentence, "delay_prefix", start)
     duration = _match_duration(sentence, index)
     if duration is None:
@@ -135,12 +137,11 @@ def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
 
 def _match_duration(sentence: Sentence, start: int) -> tuple[Fraction, int] | None:
     numeral = parse_numeral(sentence, start)
-    if numeral is None and not sentence.is_at("english_article", start):
-        return None
     count, index = (numeral.value, numeral.end) if numeral else (Fraction(1), start)
-    unit = match_longest_cue(
-        sentence, skip_prefixes(sentence, "english_article", index), _MINUTES_BY_UNIT_CUE
-    )
+    # Compared as typed, because the tokenizer reads "in an" as "in ấn" (printing).
+    if sentence[index].text.lower() in ("a", "an"):
+        index += 1
+    unit = match_longest_cue(sentence, index, _MINUTES_BY_UNIT_CUE) if index > start else None
     if unit is None:
         return None
     unit_minutes, end = unit
