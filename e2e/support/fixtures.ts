@@ -24,6 +24,8 @@ export const test = base.extend<PreviewOptions & Fixtures>({
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await use(page);
+    // A route handler that is still fetching would fail when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
