@@ -1,5 +1,5 @@
 import type { Billing } from '../../src/native';
 
 export function createDevBilling(): Billing {
-  return {};
+  return {} as Billing;
 }
