@@ -1,0 +1,3 @@
+from anniversaries.tests.factories import AnniversaryFactory
+
+ROW_FACTORIES = {"/anniversaries/{id}": AnniversaryFactory}
