@@ -3,6 +3,147 @@ info:
   title: Xóm Nhỏ API
   version: 1.0.0
 paths:
+  /anniversaries:
+    get:
+      operationId: anniversariesList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - anniversaries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAnniversaryList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: anniversariesCreate
+      tags:
+      - anniversaries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AnniversaryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Anniversary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /anniversaries/{id}:
+    get:
+      operationId: anniversariesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this anniversary.
+        required: true
+      tags:
+      - anniversaries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Anniversary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: anniversariesPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this anniversary.
+        required: true
+      tags:
+      - anniversaries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAnniversaryRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Anniversary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: anniversariesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this anniversary.
+        required: true
+      tags:
+      - anniversaries
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -550,6 +691,69 @@ components:
             $ref: '#/components/schemas/AssistantKey'
       required:
       - assistantKeys
+    Anniversary:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 100
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+        leapMonth:
+          type: boolean
+        leadDays:
+          type: integer
+          maximum: 30
+          minimum: 0
+      required:
+      - id
+      - leadDays
+      - leapMonth
+      - lunarDay
+      - lunarMonth
+      - name
+    AnniversaryRequest:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+        leapMonth:
+          type: boolean
+        leadDays:
+          type: integer
+          maximum: 30
+          minimum: 0
+      required:
+      - id
+      - leadDays
+      - leapMonth
+      - lunarDay
+      - lunarMonth
+      - name
     AssistantKey:
       type: string
       enum:
@@ -729,6 +933,19 @@ components:
       enum:
       - user
       - assistant
+    PaginatedAnniversaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Anniversary'
+        next:
+          type: string
+          nullable: true
     PaginatedMessageList:
       type: object
       required:
@@ -755,6 +972,31 @@ components:
         next:
           type: string
           nullable: true
+    PatchedAnniversaryRequest:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+        leapMonth:
+          type: boolean
+        leadDays:
+          type: integer
+          maximum: 30
+          minimum: 0
     PatchedTransactionRequest:
       type: object
       description: The fields that the user edits, on a confirm card or in the form.

@@ -1,5 +1,10 @@
 import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
+import { writeAnniversaryOperation } from './anniversaries/writes';
+
+export * from './anniversaries/queries';
+export * from './components/LunarDayPicker';
+export * from './lunar';
 
 export const calendarChatExtension: ChatExtension = {};
-export const calendarFeature: Feature = {};
+export const calendarFeature: Feature = { outboxOperations: [writeAnniversaryOperation] };

@@ -1,0 +1,3 @@
+export * from './canChi';
+export * from './conversion';
+export * from './formatting';
