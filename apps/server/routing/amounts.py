@@ -75,9 +75,9 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
         return Amount(value, dong_start, sentence.skip("dong", end), Notation.EXPLICIT)
     if (foreign_start := sentence.match_before("foreign_currency_prefix", start)) is not None:
         return Amount(value, foreign_start, end, Notation.EXPLICIT, is_foreign=True)
-    # The "D" of "3D" is not a currency.
+    # The "D" of "3D" and the "dong" of "thang sau dong hoc" are not currencies.
     if (dong_end := sentence.match("dong", end)) and not (
-        value < 10 and sentence[end].text in "dD"
+        value < 10 and sentence[end].text.isascii()
     ):
         return Amount(value, start, dong_end, Notation.EXPLICIT)
     if sentence.is_at("not_money_unit", end) or sentence.is_at("product_number", start):

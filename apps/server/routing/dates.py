@@ -7,7 +7,8 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
 
-from routing.numerals import Numeral, match_scale, match_value, parse_small_number
+from routing.lexicon import load_phrase_lists
+from routing.numerals import FIRST_WORD_CUES, Numeral, match_scale, match_value, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
@@ -33,11 +34,23 @@ def find_dates(sentence: Sentence, today: date) -> list[DateMention]:
     mentions = []
     index = 0
     while index < len(sentence.tokens):
-        mention = next(filter(None, (parse(sentence, index, today) for parse in _PARSERS)), None)
+        mention = _parse_date(sentence, index, today)
         if mention is not None and not _dates_something_else(sentence, mention, today):
             mentions.append(mention)
         index = mention.end if mention else index + 1
     return mentions
+
+
+def _parse_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
+    cues = sentence.list_cues(start)
+    is_numeric = sentence[start].kind in (TokenKind.NUMBER, TokenKind.DATE)
+    if (
+        not is_numeric
+        and cues.isdisjoint(FIRST_WORD_CUES)
+        and load_phrase_lists("dates").keys().isdisjoint(cues)
+    ):
+        return None
+    return next(filter(None, (parse(sentence, start, today) for parse in _PARSERS)), None)
 
 
 def list_date_indexes(mentions: Iterable[DateMention]) -> set[int]:
@@ -154,10 +167,11 @@ def _parse_day_of_month(sentence: Sentence, start: int, today: date) -> DateMent
     if sentence[start - 1].kind is TokenKind.NUMBER and len(sentence[start - 1].text) == 1:
         return None
     previous_month = _subtract_months(today, 1)
-    if end := sentence.match("last_month", number.end):
-        return DateMention(_build_date(previous_month.year, previous_month.month, day), start, end)
-    if end := sentence.match("this_month", number.end):
-        return DateMention(_build_date(today.year, today.month, day), start, end)
+    for cue, month_date in (("last_month", previous_month), ("this_month", today)):
+        if month_end := sentence.match(cue, number.end):
+            return DateMention(
+                _build_date(month_date.year, month_date.month, day), start, month_end
+            )
     if sentence.is_at("measure", number.end) or sentence[number.end].text == "%":
         return None
     month_date = today if day <= today.day else previous_month

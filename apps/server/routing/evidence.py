@@ -11,11 +11,11 @@ from routing.skills import Skill
 # Likelihood ratios for money.record, chosen on the development sentences.
 _NOTIFICATION_RATIO = 200.0
 _EXPLICIT_PRICE_RATIO = 30.0
-_BARE_PRICE_RATIO = 6.0
-_COMPETING_CUE_RATIO = 0.1
+_BARE_PRICE_RATIO = 3.0
+_COMPETING_CUE_RATIO = 0.5
 _NO_AMOUNT_RATIO = 0.3
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
-_MINIMUM_PRIOR = 0.03
+_MINIMUM_PRIOR = 0.01
 
 _COMPETING_CUES = ("debt", "budget", "split", "reminder", "journal")
 # Skills that share their nouns with purchases, but whose requests do not state a price.

@@ -72,7 +72,7 @@ class Lexicon:
     """The labelled phrases of some lexicon files.
 
     A word typed without diacritics matches a phrase that has them, unless the phrase is prefixed
-    with "=", or is a single word and the typed word is literal.
+    with "=" or all of the typed words are literal.
     """
 
     def __init__(self, file_names: Iterable[str]) -> None:
@@ -115,9 +115,10 @@ class Lexicon:
                 return
             typed_words = words[start:end]
             spellings = tuple(word.spelling for word in typed_words)
+            is_literal = all(word.is_literal for word in typed_words)
             for phrase in self._phrases.get(key, ()):
                 is_exact = phrase.spellings == spellings
-                if is_exact or _matches_when_folded(phrase, typed_words):
+                if is_exact or (not is_literal and _matches_when_folded(phrase, typed_words)):
                     yield PhraseMatch(phrase.label, start, end, is_exact, phrase.spellings)
 
 
@@ -127,9 +128,7 @@ def load_lexicon(*file_names: str) -> Lexicon:
 
 
 def _matches_when_folded(phrase: _Phrase, words: Sequence[Word]) -> bool:
-    if phrase.requires_diacritics or all(word.is_literal for word in words):
-        return False
-    return all(
+    return not phrase.requires_diacritics and all(
         word.spelling in (spelling, word.folded)
         for word, spelling in zip(words, phrase.spellings, strict=True)
     )

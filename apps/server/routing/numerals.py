@@ -12,6 +12,17 @@ _DIGIT_CUES = {f"digit_{value}": value for value in range(10)}
 _FINAL_DIGIT_CUES = {**_DIGIT_CUES, "final_1": 1, "final_4": 4, "final_5": 5}
 _ENGLISH_CUES = {f"english_{value}": value for value in (*range(1, 20), *range(20, 100, 10))}
 _SCALE_CUES = {f"scale_{10**power}": 10**power for power in (3, 4, 5, 6, 9)}
+FIRST_WORD_CUES = frozenset(
+    (
+        *_DIGIT_CUES,
+        *_ENGLISH_CUES,
+        "ten",
+        "hundred",
+        "half",
+        "standalone_scale",
+        "english_implied_one",
+    )
+)
 _GROUPED_DIGITS = re.compile(r"([1-9][0-9]{0,2}(?:[.,'][0-9]{3})+)(?:[.,]([0-9]{1,2}))?")
 _DECIMAL_DIGITS = re.compile(r"([0-9]+)(?:[.,]([0-9]+))?")
 _MAXIMUM_DIGIT_COUNT = 30
@@ -39,10 +50,9 @@ def parse_digits(text: str, *, prefers_decimal: bool = False) -> Fraction | None
 
 
 def match_value(sentence: Sentence, index: int, values_by_cue: dict[str, int]) -> int | None:
-    """Return the value of the first cue of values_by_cue that matches at index."""
-    if not sentence.is_word(index):
-        return None
-    return next((value for cue, value in values_by_cue.items() if sentence.is_at(cue, index)), None)
+    """Return the lowest value among the cues of values_by_cue that match at index."""
+    cues = values_by_cue.keys() & sentence.list_cues(index)
+    return min(values_by_cue[cue] for cue in cues) if cues and sentence.is_word(index) else None
 
 
 def match_scale(sentence: Sentence, index: int) -> int | None:
@@ -51,6 +61,10 @@ def match_scale(sentence: Sentence, index: int) -> int | None:
 
 def parse_numeral(sentence: Sentence, start: int) -> Numeral | None:
     """Return the longest numeral that begins at start."""
+    if sentence[start].kind is not TokenKind.NUMBER and FIRST_WORD_CUES.isdisjoint(
+        sentence.list_cues(start)
+    ):
+        return None
     coefficient = _parse_coefficient(sentence, start) or _parse_implied_one(sentence, start)
     if coefficient is None:
         return None

@@ -8,6 +8,8 @@ from routing.text import normalize_text
 from routing.tokens import BOUNDARY_TOKEN, Token, TokenKind, tokenize_text
 
 _CLAUSE_PUNCTUATION = frozenset(",.;!?\n|…•")
+# Keeps the time linear in the length of a text that repeats one cue.
+_MAXIMUM_SKIP_COUNT = 8
 
 
 class Sentence:
@@ -22,7 +24,9 @@ class Sentence:
         self.span = range(len(self.tokens))
         self._ends: dict[str, dict[int, int]] = defaultdict(dict)
         self._starts: dict[str, dict[int, int]] = defaultdict(dict)
+        self._cues: dict[int, set[str]] = defaultdict(set)
         for match in self._list_cue_matches(load_lexicon(*CUE_FILE_NAMES, *extra_cue_file_names)):
+            self._cues[match.start].add(match.label)
             self._ends[match.label][match.start] = match.end
             self._starts[match.label].setdefault(match.end, match.start)
 
@@ -53,18 +57,26 @@ class Sentence:
     def is_at(self, cue: str, start: int) -> bool:
         return start in self._ends[cue]
 
+    def list_cues(self, start: int) -> set[str]:
+        """Return the cues that have a phrase beginning at start."""
+        return self._cues[start]
+
     def is_before(self, cue: str, end: int) -> bool:
         return end in self._starts[cue]
 
     def skip(self, cue: str, start: int) -> int:
         """Return the first index from start that is not covered by consecutive phrases of cue."""
-        while end := self.match(cue, start):
+        for _ in range(_MAXIMUM_SKIP_COUNT):
+            if (end := self.match(cue, start)) is None:
+                break
             start = end
         return start
 
     def skip_back(self, cue: str, end: int) -> int:
         """Return the start of the consecutive phrases of cue that end just before end."""
-        while (start := self.match_before(cue, end)) is not None:
+        for _ in range(_MAXIMUM_SKIP_COUNT):
+            if (start := self.match_before(cue, end)) is None:
+                break
             end = start
         return end
 

@@ -115,6 +115,7 @@ def _match_leading_income(sentence: Sentence, index: int, span: range) -> int | 
         sentence.is_before(cue, head) for cue in ("today", "yesterday", "payer")
     )
     is_unambiguous = sentence[index].is_literal and sentence.is_at("accented_income", index)
+    is_unambiguous = is_unambiguous and not sentence.is_at("sale_to_speaker", index)
     return end if is_head or is_unambiguous else None
 
 

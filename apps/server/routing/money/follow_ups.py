@@ -108,7 +108,8 @@ def _is_correction(
         sentence.contains(cue) for cue in (*_CORRECTION_CUES, "correction_interjection")
     )
     if not follow_up.description:
-        return has_weak_cue or len(follow_up.amounts) + len(follow_up.dates) == 1
+        field_count = len(follow_up.amounts) + len(follow_up.dates)
+        return (has_weak_cue or field_count == 1) and not sentence.contains("operator")
     # In "phở 45k à nhầm 50k" the cue corrects the message itself, not the card.
     opening = sentence.skip("correction_opener", 0)
     if is_contrast or sentence.is_at("correction", opening):
@@ -150,8 +151,8 @@ def _apply_description(
     for cue, direction in _DIRECTION_CUES.items():
         if sentence.match(cue, description.start) == description.stop:
             note = Sentence(record.note)
-            category = find_category(note, [note.span], direction) or DEFAULT_CATEGORY
-            return replace(record, direction=direction, category=category)
+            category = find_category(note, [note.span], direction)
+            return replace(record, direction=direction, category=category or DEFAULT_CATEGORY)
     category = find_category(sentence, [description], record.direction)
     if category is None:
         return record

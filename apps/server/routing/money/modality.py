@@ -4,8 +4,8 @@ from routing.money.categories import names_goods
 from routing.money.items import Item
 from routing.sentence import Sentence
 
-# The number of tokens that can stand between an outsider and the verb: "sếp mình vừa mới mua".
-_SUBJECT_DISTANCE = 4
+# The number of tokens that can separate a cue from what it governs: "sếp mình vừa mới mua".
+_CUE_DISTANCE = 4
 
 
 def is_unpaid(sentence: Sentence, item: Item) -> bool:
@@ -72,7 +72,7 @@ def _is_unrealised(sentence: Sentence, item: Item) -> bool:
         is_planned = sentence.is_at("plan", index) or _is_future(sentence, index, clause)
         earlier = range(clause.start, index)
         if is_planned and not any(
-            sentence.contains(cue, earlier) for cue in ("past_marker", "spending_verb")
+            sentence.contains(cue, earlier) for cue in ("past_marker", "buying_verb")
         ):
             return index in clause or not sentence.contains("expense", clause)
     return False
@@ -104,8 +104,9 @@ def _is_quotation(sentence: Sentence, item: Item) -> bool:
     """Return whether the item only states a price: "cái áo này 300k", "giá xăng 21k"."""
     if any(sentence.contains(cue, item.span) for cue in ("past_marker", "record_request")):
         return False
-    lead = range(max(item.span.start, item.price.start - 4), item.price.start)
-    if sentence.contains("non_payment_notice") or sentence.contains("statement", lead):
+    is_notice = sentence.contains("non_payment_notice") and not sentence.is_at("billing_verb", 0)
+    lead = range(max(item.span.start, item.price.start - _CUE_DISTANCE), item.price.start)
+    if is_notice or sentence.contains("statement", lead):
         return True
     if sentence.contains("expense", range(item.span.start, item.price.start)):
         return False
@@ -130,7 +131,7 @@ def _is_third_party(sentence: Sentence, item: Item) -> bool:
         subject_end = sentence.match("outsider", start) or _match_named_person(sentence, start)
         if subject_end is None:
             continue
-        verbs = range(subject_end, min(subject_end + _SUBJECT_DISTANCE + 1, before.stop))
+        verbs = range(subject_end, min(subject_end + _CUE_DISTANCE + 1, before.stop))
         if sentence.contains("purchase_verb", verbs):
             return True
     return False

@@ -215,7 +215,9 @@ def _is_correction(sentence: Sentence, before: range, after: range) -> bool:
 def _is_final_price(sentence: Sentence, before: range) -> bool:
     """Tell "giảm còn 280k" from "còn trà đá 5k", which is another item."""
     end = sentence.skip_back("approximation", before.stop)
-    start = sentence.match_before("final_price", end)
+    start = sentence.match_before("final_price", end) or sentence.match_before(
+        "final_price", before.stop
+    )
     if start is not None and start >= before.start:
         is_ambiguous = not sentence[start].is_literal and end - start == 1
         return not (is_ambiguous and names_goods(sentence, before))

@@ -43,7 +43,9 @@ def find_multiplier(
         return later[0].value
     if sentence.is_before("times", before.stop) and earlier:
         return _read_quantity(sentence, earlier[-1])
-    marker = _find_suffix_marker(sentence, after, earlier) or _find_prefix_marker(sentence, before)
+    marker = _find_suffix_marker(sentence, after, earlier) or _find_prefix_marker(
+        sentence, before, earlier
+    )
     marker = marker or _find_repeated_unit(sentence, before, earlier)
     if marker is None:
         return _ONE
@@ -62,32 +64,42 @@ def _find_suffix_marker(
     end = sentence.match("per_unit_suffix", after.start)
     if end is None or end > after.stop:
         return None
+    if sentence.is_at("needs_unit", after.start) and not _is_unit(sentence, end, earlier):
+        return None
     if sentence.is_at("one", after.start):
         # In "2 phở 90k 1 trà đá 5k", the 1 counts the next item.
-        has_unit = sentence.is_at("measure", end)
         is_repeated = any(sentence[count.end].folded == sentence[end].folded for count in earlier)
         ends_phrase = not sentence.is_word(end + 1) or sentence.is_at("after_amount", end + 1)
-        if not has_unit or not (is_repeated or ends_phrase):
+        if not is_repeated and not ends_phrase:
             return None
     return range(after.start, end)
 
 
-def _find_prefix_marker(sentence: Sentence, before: range) -> range | None:
+def _is_unit(sentence: Sentence, index: int, counts: Sequence[Numeral]) -> bool:
+    return sentence.is_at("measure", index) or any(
+        count.end != index and sentence[count.end].folded == sentence[index].folded
+        for count in counts
+    )
+
+
+def _find_prefix_marker(
+    sentence: Sentence, before: range, earlier: Sequence[Numeral]
+) -> range | None:
     """Return the span of the "mỗi" in "mỗi ly 25k"."""
     for index in reversed(before[-_PREFIX_DISTANCE:]):
         if sentence.is_punctuation(index):
             return None
         if end := sentence.match("unit_price", index):
             return range(index, end)
-        if sentence.is_at("per_unit_prefix", index):
+        # The unit tells "mỗi ly" from "có mỗi 20k" (only) and from "moi" (mới).
+        if sentence.is_at("per_unit_prefix", index) and _is_unit(sentence, index + 1, earlier):
             # "1 ly 25k" is a unit price, but the 1 of "2 phở 1 trà đá 95k" is a count.
             is_count = sentence.is_at("one", index) and (
                 sentence.skip("price_link", index + 2) < before.stop
                 or not sentence.is_punctuation(index - 1)
                 or index <= before.start + 1
             )
-            # "hết có mỗi 20k" means "only 20k".
-            return None if is_count or index + 1 == before.stop else range(index, index + 1)
+            return None if is_count else range(index, index + 1)
     return None
 
 
@@ -106,6 +118,8 @@ def _find_repeated_unit(
 def _is_quantity(sentence: Sentence, count: Numeral, marker: range) -> bool:
     return not (
         count.start in marker
+        or count.value == 0
+        or sentence.is_at("not_a_fraction", count.start)
         or sentence.is_at("not_count_unit", count.end)
         or is_labelled(sentence, count)
         or not sentence.is_word(count.end)
