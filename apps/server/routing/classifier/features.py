@@ -2,12 +2,10 @@
 
 import re
 from collections.abc import Sequence
-from datetime import date
 from functools import cache
 from itertools import pairwise
 
 from routing.amounts import Amount, Notation, find_amounts, find_numerals
-from routing.dates import find_dates, list_date_indexes
 from routing.lexicon import load_phrase_lists
 from routing.money.categories import match_longest_phrase
 from routing.numerals import Numeral
@@ -31,14 +29,11 @@ _CHARACTER_NGRAM_SIZES = (3, 4)
 _SYLLABLE = re.compile(
     r"(?:ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx])?[aeiouy]{1,3}(?:ch|n[gh]|[cmnpt])?"
 )
-# Only the position of a date matters here, not the day that it resolves to.
-_REFERENCE_DATE = date(2028, 12, 31)
 
 
 def extract_features(text: str) -> FeatureGroups:
     sentence = Sentence(text, _CUE_FILE_NAMES)
-    date_indexes = list_date_indexes(find_dates(sentence, _REFERENCE_DATE))
-    numerals = find_numerals(sentence, date_indexes)
+    numerals = find_numerals(sentence)
     amounts = find_amounts(sentence, numerals)
     terms = _list_terms(sentence, amounts)
     accented_words = {token.spelling for token in sentence.tokens if token.spelling != token.folded}
