@@ -1,4 +1,4 @@
-export type * from './billing';
+export * from './billing';
 export type * from './database';
 export type * from './dateTimePicker';
 export type * from './fileSharer';
