@@ -330,6 +330,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/usage:
+    get:
+      operationId: meUsageRetrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Usage'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /messages:
     get:
       operationId: messagesList
@@ -499,6 +519,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Decision'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /subscription:
+    get:
+      operationId: subscriptionRetrieve
+      tags:
+      - subscription
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /subscription/verify:
+    post:
+      operationId: subscriptionVerifyCreate
+      description: Reads a purchase from its store. 200, 400 and 409 are definitive;
+        retry any other.
+      tags:
+      - subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyPurchaseRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VerifiedPurchase'
           description: ''
         default:
           description: Any 4xx or 5xx response.
@@ -842,6 +910,43 @@ components:
       required:
       - replies
       - updatedMessages
+    Entitlement:
+      type: object
+      properties:
+        status:
+          nullable: true
+          description: Null if the user has no purchase.
+          allOf:
+          - $ref: '#/components/schemas/SubscriptionStatus'
+        plan:
+          nullable: true
+          allOf:
+          - $ref: '#/components/schemas/SubscriptionPlan'
+        nextPlan:
+          nullable: true
+          description: Set if the next renewal changes plan.
+          allOf:
+          - $ref: '#/components/schemas/SubscriptionPlan'
+        platform:
+          nullable: true
+          allOf:
+          - $ref: '#/components/schemas/StorePlatform'
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        willRenew:
+          type: boolean
+        hasPaymentProblem:
+          type: boolean
+      required:
+      - expiresAt
+      - hasPaymentProblem
+      - nextPlan
+      - plan
+      - platform
+      - status
+      - willRenew
     Exchange:
       type: object
       properties:
@@ -1196,6 +1301,27 @@ components:
       required:
       - label
       - skill
+    StorePlatform:
+      type: string
+      enum:
+      - ios
+      - android
+    SubscriptionPlan:
+      type: string
+      enum:
+      - monthly
+      - yearly
+    SubscriptionStatus:
+      type: string
+      enum:
+      - pending
+      - active
+      - grace_period
+      - billing_retry
+      - paused
+      - expired
+      - revoked
+      - replaced
     Tier:
       type: string
       enum:
@@ -1380,6 +1506,24 @@ components:
       - expense
       - income
       - transactionCount
+    Usage:
+      type: object
+      properties:
+        transactionCount:
+          type: integer
+        transactionLimit:
+          type: integer
+          nullable: true
+          description: Null for Premium.
+        photosToday:
+          type: integer
+        photoLimit:
+          type: integer
+      required:
+      - photoLimit
+      - photosToday
+      - transactionCount
+      - transactionLimit
     User:
       type: object
       properties:
@@ -1431,6 +1575,21 @@ components:
       - premiumUntil
       - tier
       - timeZone
+    VerifiedPurchase:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/User'
+        entitlement:
+          $ref: '#/components/schemas/Entitlement'
+        purchaseStatus:
+          description: The status of the submitted receipt's purchase.
+          allOf:
+          - $ref: '#/components/schemas/SubscriptionStatus'
+      required:
+      - entitlement
+      - purchaseStatus
+      - user
     VerifyCodeRequest:
       type: object
       properties:
@@ -1446,6 +1605,19 @@ components:
       required:
       - code
       - email
+    VerifyPurchaseRequest:
+      type: object
+      properties:
+        platform:
+          $ref: '#/components/schemas/StorePlatform'
+        receipt:
+          type: string
+          minLength: 1
+          description: Apple's signed transaction or Google's purchase token.
+          maxLength: 20000
+      required:
+      - platform
+      - receipt
     Error:
       type: object
       required:

@@ -8,13 +8,19 @@ from accounts.models import User
 from accounts.services import lock_user
 from money.transactions.models import LearnedCategory, Transaction
 from routing.text import build_item_key
+from subscriptions.limits import check_transaction_limit, get_transaction_limit
 
 
 @atomic(savepoint=False)
 def create_transactions(*, user: User, transactions: Sequence[Transaction]) -> None:
     """Insert transactions, all or none. Every path that adds a transaction calls this function."""
-    # The lock serializes one user's inserts, so that rules over all their rows cannot race.
-    lock_user(user=user)
+    # The lock serializes one user's inserts, so that concurrent saves cannot exceed the limit.
+    user = lock_user(user=user)
+    limit = get_transaction_limit(user=user)
+    if limit is not None:
+        # The slice bounds the cost for a large account whose Premium has lapsed.
+        stored_count = user.transactions.all()[:limit].count()
+        check_transaction_limit(user=user, stored_count=stored_count, added_count=len(transactions))
     Transaction.objects.bulk_create(transactions)
 
 
