@@ -36,11 +36,13 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="false"
     tools:replace="android:allowBackup,android:supportsRtl">
+    <!-- With launchMode singleTask, returning from a banking app through the launcher would close
+         the Google Play purchase sheet. -->
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
       android:exported="true"
-      android:launchMode="singleTask"
+      android:launchMode="singleTop"
       android:screenOrientation="portrait"
       android:theme="@style/Theme.App.SplashScreen"
       android:windowSoftInputMode="adjustResize">
