@@ -1,0 +1,1 @@
+"""Recognition of Vietnamese dishes in photos."""
