@@ -7,7 +7,6 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
 
-from routing.lexicon import load_phrase_lists
 from routing.numerals import FIRST_WORD_CUES, Numeral, match_scale, match_value, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
@@ -17,6 +16,8 @@ _WEEK_OFFSET_CUES = {"two_weeks_ago": -2, "last_week": -1, "this_week": 0, "next
 _WEEKDAY_CUES = {f"weekday_{index}": index for index in range(7)}
 _ENGLISH_MONTH_CUES = {f"english_month_{month}": month for month in range(1, 13)}
 _HOLIDAY_CUES = {"new_year": (1, 1), "christmas_eve": (24, 12), "christmas": (25, 12)}
+# Stands for a number or date token among the cues of a token.
+_DIGITS = "<digits>"
 _YEARS = range(2000, 2101)
 # 29 February recurs within this many years.
 _LEAP_CYCLE_YEARS = 8
@@ -43,14 +44,10 @@ def find_dates(sentence: Sentence, today: date) -> list[DateMention]:
 
 def _parse_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
     cues = sentence.list_cues(start)
-    is_numeric = sentence[start].kind in (TokenKind.NUMBER, TokenKind.DATE)
-    if (
-        not is_numeric
-        and cues.isdisjoint(FIRST_WORD_CUES)
-        and load_phrase_lists("dates").keys().isdisjoint(cues)
-    ):
-        return None
-    return next(filter(None, (parse(sentence, start, today) for parse in _PARSERS)), None)
+    if sentence[start].kind in (TokenKind.NUMBER, TokenKind.DATE):
+        cues = cues | {_DIGITS}
+    parsers = (parse for parse, first_cues in _PARSERS.items() if not cues.isdisjoint(first_cues))
+    return next(filter(None, (parse(sentence, start, today) for parse in parsers)), None)
 
 
 def list_date_indexes(mentions: Iterable[DateMention]) -> set[int]:
@@ -270,12 +267,14 @@ def _parse_period(sentence: Sentence, start: int, today: date) -> DateMention | 
     return None
 
 
-_PARSERS: tuple[Callable[[Sentence, int, date], DateMention | None], ...] = (
-    _parse_elapsed_time,
-    _parse_relative_day,
-    _parse_numeric_date,
-    _parse_english_date,
-    _parse_weekday,
-    _parse_day_of_month,
-    _parse_period,
-)
+_PERIOD_CUES = ("last_weekend", "last_week", "last_month", "end_of_last_month")
+# Each parser, in order of precedence, with the cues that its phrases can begin with.
+_PARSERS: dict[Callable[[Sentence, int, date], DateMention | None], set[str]] = {
+    _parse_elapsed_time: {"ago_prefix", _DIGITS, *FIRST_WORD_CUES},
+    _parse_relative_day: {"short_yesterday", "short_today", *_DAY_OFFSET_CUES},
+    _parse_numeric_date: {"day_prefix", _DIGITS},
+    _parse_english_date: {"day_prefix", _DIGITS, *_ENGLISH_MONTH_CUES},
+    _parse_weekday: {"weekday_prefix", *_WEEKDAY_CUES, *_WEEK_OFFSET_CUES},
+    _parse_day_of_month: {"day_prefix", _DIGITS, *FIRST_WORD_CUES},
+    _parse_period: {"start_of_week", "start_of_month", *_PERIOD_CUES, *_HOLIDAY_CUES},
+}

@@ -17,7 +17,7 @@ _NO_AMOUNT_RATIO = 0.3
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
 _MINIMUM_PRIOR = 0.01
 
-_COMPETING_CUES = ("debt", "budget", "split", "reminder", "journal")
+_COMPETING_CUES = ("budget", "split", "reminder", "journal")
 # Skills that share their nouns with purchases, but whose requests do not state a price.
 _UNPRICED_SKILLS = (
     Skill.NUTRITION_RECORD,
@@ -69,8 +69,8 @@ def _is_meal(sentence: Sentence) -> bool:
 def _compute_record_ratio(sentence: Sentence, extraction: Extraction) -> float:
     if extraction.is_notification:
         return _NOTIFICATION_RATIO
-    has_competing_cue = any(sentence.contains(cue) for cue in _COMPETING_CUES)
-    if has_competing_cue and not sentence.contains("loan_instalment"):
+    is_debt = sentence.contains("debt") and not sentence.contains("loan_instalment")
+    if is_debt or any(sentence.contains(cue) for cue in _COMPETING_CUES):
         return _COMPETING_CUE_RATIO
     if not extraction.is_described or sentence.contains("other_topic"):
         return 1.0

@@ -7,6 +7,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
+from operator import attrgetter
 from pathlib import Path
 from typing import NamedTuple
 
@@ -95,7 +96,7 @@ class Lexicon:
 
     def match_longest(self, words: Sequence[Word], start: int) -> PhraseMatch | None:
         matches = self.match_phrases(words, start)
-        return max(matches, key=lambda match: (match.end, match.is_exact), default=None)
+        return max(matches, key=attrgetter("end", "is_exact")) if matches else None
 
     def find_longest_phrases(self, words: Sequence[Word]) -> Iterator[PhraseMatch]:
         """Yield non-overlapping phrases from left to right, each as long as possible."""
@@ -106,20 +107,26 @@ class Lexicon:
                 yield match
             index = match.end if match else index + 1
 
-    def match_phrases(self, words: Sequence[Word], start: int) -> Iterator[PhraseMatch]:
-        """Yield the phrases that begin at words[start], shortest first."""
+    def match_phrases(self, words: Sequence[Word], start: int) -> list[PhraseMatch]:
+        """Return the phrases that begin at words[start], shortest first."""
+        matches = []
         key: tuple[str, ...] = ()
         for end in range(start + 1, len(words) + 1):
             key += (words[end - 1].folded,)
             if key not in self._prefixes:
-                return
+                break
+            if key not in self._phrases:
+                continue
             typed_words = words[start:end]
             spellings = tuple(word.spelling for word in typed_words)
             is_literal = all(word.is_literal for word in typed_words)
-            for phrase in self._phrases.get(key, ()):
+            for phrase in self._phrases[key]:
                 is_exact = phrase.spellings == spellings
                 if is_exact or (not is_literal and _matches_when_folded(phrase, typed_words)):
-                    yield PhraseMatch(phrase.label, start, end, is_exact, phrase.spellings)
+                    matches.append(
+                        PhraseMatch(phrase.label, start, end, is_exact, phrase.spellings)
+                    )
+        return matches
 
 
 @cache

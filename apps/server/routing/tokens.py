@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass, replace
 from enum import Enum
+from functools import lru_cache
 
 from routing.lexicon import Word, load_lexicon
 from routing.spelling import correct_word, load_vocabulary
@@ -51,7 +52,9 @@ class Token(Word):
 BOUNDARY_TOKEN = Token("", "", True, TokenKind.BOUNDARY, "", 0, False)
 
 
-def tokenize_text(text: str) -> list[Token]:
+# The router, the classifier and a record's grammar each tokenise the same message in turn.
+@lru_cache(maxsize=1)
+def tokenize_text(text: str) -> tuple[Token, ...]:
     """Return the tokens of text, which must be the output of normalize_text."""
     uses_diacritics = _compute_accented_share(text) > _MINIMUM_ACCENTED_SHARE
     # A bank's memo has no diacritics even when the rest of its notification does.
@@ -61,11 +64,13 @@ def tokenize_text(text: str) -> list[Token]:
         if clause[0].isascii() and len(_LONG_WORD.findall(clause[0])) >= 3
         for offset in range(*clause.span())
     }
-    tokens = []
+    tokens: list[Token] = []
     for match in _TOKEN.finditer(text):
         kind, offset = TokenKind(match.lastgroup), match.start()
         is_attached = offset > 0 and text[offset - 1] not in " \n"
-        is_deliberate = uses_diacritics and offset not in unaccented_offsets
+        # People who type diacritics still write "50 ngan" and "2ty".
+        follows_number = bool(tokens) and tokens[-1].kind is TokenKind.NUMBER
+        is_deliberate = uses_diacritics and not follows_number and offset not in unaccented_offsets
         for spelling in correct_word(match[0]) if kind is TokenKind.WORD else (match[0],):
             folded = fold_text(spelling)
             is_literal = folded != spelling or (is_deliberate and spelling in load_vocabulary())
@@ -78,11 +83,11 @@ def _compute_accented_share(text: str) -> float:
     return sum(not word.isascii() for word in words) / max(len(words), 1)
 
 
-def _restore_diacritics(tokens: list[Token]) -> list[Token]:
+def _restore_diacritics(tokens: list[Token]) -> tuple[Token, ...]:
     """Spell each known phrase as its lexicon does, so that "sua xe" no longer matches "sữa"."""
     restored = list(tokens)
     for match in load_lexicon("expenses", "compounds").find_longest_phrases(tokens):
         if len(match.spellings) > 1:
             for index, spelling in enumerate(match.spellings, match.start):
                 restored[index] = replace(tokens[index], spelling=spelling, is_literal=True)
-    return restored
+    return tuple(restored)

@@ -109,13 +109,14 @@ def _match_leading_income(sentence: Sentence, index: int, span: range) -> int | 
         return None
     head = sentence.skip_back("income_head", index)
     is_head = head <= span.start or sentence[head - 1].kind is TokenKind.SYMBOL
-    if sentence.is_at("not_a_sale", end):
+    if sentence.is_at("not_a_sale", end) or (
+        index > span.start and sentence.is_at("sale_to_speaker", index)
+    ):
         return None
     is_head = is_head or any(
         sentence.is_before(cue, head) for cue in ("today", "yesterday", "payer")
     )
     is_unambiguous = sentence[index].is_literal and sentence.is_at("accented_income", index)
-    is_unambiguous = is_unambiguous and not sentence.is_at("sale_to_speaker", index)
     return end if is_head or is_unambiguous else None
 
 

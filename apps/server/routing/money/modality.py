@@ -2,6 +2,7 @@
 
 from routing.money.categories import names_goods
 from routing.money.items import Item
+from routing.numerals import parse_numeral
 from routing.sentence import Sentence
 
 # The number of tokens that can separate a cue from what it governs: "sếp mình vừa mới mua".
@@ -47,7 +48,9 @@ def _is_interrogative(sentence: Sentence, clause: range) -> bool:
     ):
         end -= 1
     end = sentence.skip_back("question_tail", end)
-    is_scale = sentence.is_before("scale_1000", end) and not sentence.is_word(end - 2)
+    is_scale = (
+        sentence.is_before("scale_1000", end) and parse_numeral(sentence, end - 2) is not None
+    )
     is_particle = sentence.is_before("question_particle", end) and not is_scale
     is_particle = is_particle and not sentence.is_before("correction", end)
     return is_particle or sentence[clause.stop].text == "?"

@@ -62,7 +62,7 @@ def _find_suffix_marker(
 ) -> range | None:
     """Return the span of the "/" in "25k/ly" or of the "một" in "25k một ly"."""
     end = sentence.match("per_unit_suffix", after.start)
-    if end is None or end > after.stop:
+    if end is None or end > after.stop or sentence[end].text.isdigit():
         return None
     if sentence.is_at("needs_unit", after.start) and not _is_unit(sentence, end, earlier):
         return None

@@ -86,19 +86,18 @@ def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extract
 
 
 def _is_described(sentence: Sentence, item: Item) -> bool:
-    return bool(find_direction(sentence, item) or _find_item_category(sentence, item))
+    return bool(_find_item_category(sentence, item) or find_direction(sentence, item))
 
 
 def _is_lone_amount(sentence: Sentence, item: Item) -> bool:
-    if find_direction(sentence, item) or names_goods(sentence, item.span):
-        return False
-    indexes = [index for index in item.span if index not in item.field_indexes]
-    return all(
-        any(sentence.is_at(cue, index) for cue in ("given_name", "person", "trailing_filler"))
-        if sentence.is_word(index)
-        else _find_item_category(sentence, item) in (None, "family")
-        for index in indexes
+    has_only_names = all(
+        not sentence.list_cues(index).isdisjoint(("given_name", "person", "trailing_filler"))
+        for index in item.span
+        if sentence.is_word(index) and index not in item.field_indexes
     )
+    if not has_only_names or find_direction(sentence, item):
+        return False
+    return _find_item_category(sentence, item) in (None, "family")
 
 
 def _find_item_category(sentence: Sentence, item: Item, direction: Direction = "out") -> str | None:
@@ -126,9 +125,11 @@ def _classify_item(
 
 def _is_parallel(sentence: Sentence, item: Item, previous: Item) -> bool:
     """Accept "mẹ cho 500k, bố 300k" and "bán gà 300k, vịt 200k", not "bán rau 200k, xăng 50k"."""
-    is_sale = sentence.contains("sale_verb", previous.span)
-    sold_category = _find_item_category(sentence, previous) if is_sale else None
-    return _find_item_category(sentence, item) in (None, "family", sold_category)
+    category = _find_item_category(sentence, item)
+    if sentence.contains("sale_verb", previous.span):
+        return category in (None, _find_item_category(sentence, previous))
+    names_person = sentence.contains("person", item.span) and category in (None, "family")
+    return names_person and sentence.contains("give_verb", previous.span)
 
 
 def _is_water_bill(sentence: Sentence, item: Item, previous_category: str | None) -> bool:

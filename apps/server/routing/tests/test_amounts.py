@@ -120,3 +120,7 @@ def test_amount_above_the_maximum_is_a_problem():
 
 def test_zero_amount_is_a_problem():
     assert extract("phở 0đ").problem is Problem.AMOUNT_TOO_SMALL
+
+
+def test_scale_without_diacritics_is_read_in_an_accented_sentence():
+    assert extract_field("ăn phở bò 50 ngan", "amount") == [50_000]
