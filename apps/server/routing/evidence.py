@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from routing.context import Problem
-from routing.money.categories import find_category
+from routing.money.categories import find_category, names_goods
 from routing.money.transactions import Extraction
 from routing.sentence import Sentence
 from routing.skills import Skill
@@ -13,11 +13,12 @@ _NOTIFICATION_RATIO = 200.0
 _EXPLICIT_PRICE_RATIO = 30.0
 _BARE_PRICE_RATIO = 3.0
 _COMPETING_CUE_RATIO = 0.5
-_NO_AMOUNT_RATIO = 0.3
+_MISSING_AMOUNT_RATIO = 20.0
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
 _MINIMUM_PRIOR = 0.01
 
 _COMPETING_CUES = ("budget", "split", "reminder", "journal")
+_NON_REPORT_CUES = (*_COMPETING_CUES, "debt", "question", "command", "eating", "future")
 # Skills that share their nouns with purchases, but whose requests do not state a price.
 _UNPRICED_SKILLS = (
     Skill.NUTRITION_RECORD,
@@ -37,12 +38,11 @@ def weigh_skills(
     if extraction.is_unpaid or extraction.is_lone_amount:
         _move_weight(weights, Skill.MONEY_RECORD, Skill.UNKNOWN)
     elif extraction.problem is Problem.MISSING_AMOUNT:
-        if sentence.contains("payment_word") and not sentence.contains("eating"):
+        if _reports_payment(sentence):
             _move_weight(weights, Skill.NUTRITION_RECORD, Skill.MONEY_RECORD)
+            weights[Skill.MONEY_RECORD] *= _MISSING_AMOUNT_RATIO
         elif _is_meal(sentence):
             _move_weight(weights, Skill.MONEY_RECORD, Skill.NUTRITION_RECORD)
-        else:
-            weights[Skill.MONEY_RECORD] *= _NO_AMOUNT_RATIO
     else:
         ratio = _compute_record_ratio(sentence, extraction)
         if ratio > 1:
@@ -58,6 +58,17 @@ def weigh_skills(
 def _move_weight(weights: dict[Skill, float], source: Skill, target: Skill) -> None:
     weights[target] += weights[source]
     weights[source] = 0.0
+
+
+def _reports_payment(sentence: Sentence) -> bool:
+    """Return whether a sentence without a price opens as "hôm qua mua áo" does."""
+    verb_start = sentence.skip("report_opener", 0)
+    if not sentence.is_at("payment_verb", verb_start) or not names_goods(sentence, sentence.span):
+        return False
+    is_question = (
+        sentence.is_before("question_particle", len(sentence.tokens)) or "?" in sentence.text
+    )
+    return not is_question and not any(sentence.contains(cue) for cue in _NON_REPORT_CUES)
 
 
 def _is_meal(sentence: Sentence) -> bool:

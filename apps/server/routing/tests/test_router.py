@@ -71,8 +71,9 @@ def test_food_without_a_price_is_a_meal():
     assert route("ăn 2 trứng").skill is Skill.NUTRITION_RECORD
 
 
-def test_purchase_without_a_price_asks_for_the_amount():
-    assert route("mua thịt gà").problem is Problem.MISSING_AMOUNT
+@pytest.mark.parametrize("text", ["mua thịt gà", "hôm qua mua cái áo khoác", "nạp điện thoại"])
+def test_purchase_without_a_price_asks_for_the_amount(text):
+    assert route(text).problem is Problem.MISSING_AMOUNT
 
 
 def test_selected_skill_replaces_classification():
