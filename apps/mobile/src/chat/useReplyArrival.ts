@@ -2,9 +2,8 @@ import { useAnnouncement } from '@xomnho/design';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Message } from '../records';
+import { stripFormatting, type Message } from '../records';
 import { useSession } from '../session';
-import { stripFormatting } from './components/FormattedText';
 import { draftValue } from './draft';
 
 /** Announces a new reply, and dismisses an idle keyboard that would hide part of its card. */

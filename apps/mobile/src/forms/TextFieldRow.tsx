@@ -17,17 +17,15 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-interface TextFieldRowProps<Values extends FieldValues> extends Pick<
-  TextFieldProps,
-  'autoCapitalize' | 'autoFocus' | 'label' | 'placeholder'
-> {
+import { buildTextValidator, type TextRules } from './textValidator';
+
+interface TextFieldRowProps<Values extends FieldValues>
+  extends
+    TextRules,
+    Pick<TextFieldProps, 'autoCapitalize' | 'autoFocus' | 'label' | 'placeholder'> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   icon: IconComponent;
-  /** Longer text is refused with a message. The input's own limit would cut pasted text. */
-  maxLength: number;
-  /** Makes the field required. */
-  requiredMessage?: string;
 }
 
 export function TextFieldRow<Values extends FieldValues>({
@@ -39,11 +37,7 @@ export function TextFieldRow<Values extends FieldValues>({
   ...inputProps
 }: TextFieldRowProps<Values>) {
   const { t } = useTranslation();
-  const validateText = (text: string) => {
-    const characterCount = [...text.trim().normalize('NFC')].length;
-    if (characterCount === 0) return requiredMessage ?? true;
-    return characterCount <= maxLength || t('money.textTooLong', { maxLength });
-  };
+  const validateText = buildTextValidator({ maxLength, requiredMessage }, t);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

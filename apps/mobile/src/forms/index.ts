@@ -5,4 +5,5 @@ export * from './DiscardDialog';
 export * from './FormSheet';
 export * from './parseAmount';
 export * from './TextFieldRow';
+export * from './textValidator';
 export * from './useDateTimePicker';

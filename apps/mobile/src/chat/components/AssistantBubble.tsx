@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Message } from '../../records';
+import { FormattedText, type Message } from '../../records';
 import { findAttachment } from '../registry';
-import { FormattedText } from './FormattedText';
 import { MessageAttachment } from './MessageAttachment';
 
 const LARGE_CHARACTER_SIZE = 100;

@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+
+export interface TextRules {
+  /** Longer text is refused with a message. The input's own limit would cut pasted text. */
+  maxLength: number;
+  /** Makes the field required. */
+  requiredMessage?: string;
+}
+
+/** Counts characters as the server does: trimmed, in NFC. */
+export function buildTextValidator(
+  { maxLength, requiredMessage }: TextRules,
+  t: TFunction
+): (text: string) => string | true {
+  return text => {
+    const characterCount = [...text.trim().normalize('NFC')].length;
+    if (characterCount === 0) return requiredMessage ?? true;
+    return characterCount <= maxLength || t('money.textTooLong', { maxLength });
+  };
+}
