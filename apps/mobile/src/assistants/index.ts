@@ -1,4 +1,5 @@
 export * from './components/AssistantGrid';
+export * from './components/AssistantTile';
 export * from './selection';
 export * from './useSetAssistants';
 export * from './useOpenAssistantScreen';
