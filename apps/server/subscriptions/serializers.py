@@ -36,3 +36,16 @@ class VerifiedPurchaseSerializer(serializers.Serializer[Any]):
     purchase_status = serializers.ChoiceField(
         SubscriptionStatus.choices, help_text="The status of the submitted receipt's purchase."
     )
+
+
+class AppStoreNotificationSerializer(serializers.Serializer[Any]):
+    signed_payload = serializers.CharField()
+
+
+class PubSubMessageSerializer(serializers.Serializer[Any]):
+    message_id = serializers.CharField(max_length=200)
+    data = serializers.CharField(source="encoded_data")  # type: ignore[assignment]
+
+
+class GooglePlayNotificationSerializer(serializers.Serializer[Any]):
+    message = PubSubMessageSerializer()

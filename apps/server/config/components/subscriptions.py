@@ -22,7 +22,6 @@ APP_STORE_PLANS = {
 GOOGLE_PLAY_PRODUCT_ID = "premium"
 
 APP_STORE_BUNDLE_ID = _env.str("APP_STORE_BUNDLE_ID", default="app.xomnho")
-APP_STORE_APP_ID = _env.int("APP_STORE_APP_ID", default=None)
 APP_STORE_ISSUER_ID = _env.str("APP_STORE_ISSUER_ID", default="")
 APP_STORE_KEY_ID = _env.str("APP_STORE_KEY_ID", default="")
 APP_STORE_PRIVATE_KEY_FILE = _env.str("APP_STORE_PRIVATE_KEY_FILE", default="")

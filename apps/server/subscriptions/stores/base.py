@@ -2,14 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Protocol
+from pathlib import Path
+from typing import Any, Protocol
 from uuid import UUID
 
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-# Connect and read timeouts. Two consecutive requests must fit in the app's 15 s timeout.
-REQUEST_TIMEOUT_SECONDS = (2, 5)
+from subscriptions.errors import StoreUnavailableError
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -64,3 +64,17 @@ def parse_billing_account_id(value: object) -> UUID | None:
         return UUID(str(value))
     except ValueError:
         return None
+
+
+def get_required_setting(name: str) -> Any:
+    value = getattr(settings, name)
+    if not value:
+        raise StoreUnavailableError(f"{name} is not set")
+    return value
+
+
+def read_credential_file(path: str) -> bytes:
+    try:
+        return Path(path).read_bytes()
+    except OSError as error:
+        raise StoreUnavailableError(f"cannot read path={path}: {error.strerror}") from error
