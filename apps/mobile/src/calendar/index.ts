@@ -1,10 +1,11 @@
-import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
 import { writeAnniversaryOperation } from './anniversaries/writes';
 
 export * from './anniversaries/queries';
+export * from './chat';
+export * from './components/LunarCalendarView';
 export * from './components/LunarDayPicker';
 export * from './lunar';
+export { answerCalendarQuestion } from './questions/answerQuestion';
 
-export const calendarChatExtension: ChatExtension = {};
 export const calendarFeature: Feature = { outboxOperations: [writeAnniversaryOperation] };

@@ -12,7 +12,7 @@ export interface LunarDate extends LunarDay {
   lunarYear: number;
 }
 
-interface LunarMonth extends Omit<LunarDate, 'lunarDay'> {
+export interface LunarMonth extends Omit<LunarDate, 'lunarDay'> {
   firstDayNumber: number;
   dayCount: number;
 }
@@ -27,7 +27,7 @@ export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-function fromDayNumber(dayNumber: number): LocalDate {
+export function fromDayNumber(dayNumber: number): LocalDate {
   return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 }
 
@@ -50,17 +50,17 @@ function decodeTable(): LunarMonth[][] {
 
 const monthsByYear = decodeTable();
 
-function listMonths(lunarYear: number): LunarMonth[] {
+export function listLunarMonths(lunarYear: number): LunarMonth[] {
   return monthsByYear[lunarYear - FIRST_LUNAR_YEAR] ?? [];
 }
 
 function findMonth(lunarYear: number, lunarMonth: number, leapMonth: boolean) {
-  return listMonths(lunarYear).find(
+  return listLunarMonths(lunarYear).find(
     month => month.lunarMonth === lunarMonth && month.leapMonth === leapMonth
   );
 }
 
-function getSolarYear(date: LocalDate): number {
+export function getSolarYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 
@@ -68,7 +68,7 @@ function getSolarYear(date: LocalDate): number {
 export function convertToLunar(date: LocalDate): LunarDate | null {
   const dayNumber = toDayNumber(date);
   const year = getSolarYear(date);
-  const month = [...listMonths(year - 1), ...listMonths(year)].find(
+  const month = [...listLunarMonths(year - 1), ...listLunarMonths(year)].find(
     ({ firstDayNumber, dayCount }) =>
       firstDayNumber <= dayNumber && dayNumber < firstDayNumber + dayCount
   );
@@ -104,4 +104,11 @@ export function findNextLunarOccurrence(day: LunarDay, fromDate: LocalDate): Loc
   return occurrence && occurrence >= fromDate
     ? occurrence
     : findLunarOccurrence(day, lunarYear + 1);
+}
+
+/** A day of month 11 or 12 can fall twice in one solar year, or not at all. */
+export function listLunarOccurrences(day: LunarDay, solarYear: number): LocalDate[] {
+  return [solarYear - 1, solarYear]
+    .flatMap(lunarYear => findLunarOccurrence(day, lunarYear) ?? [])
+    .filter(date => getSolarYear(date) === solarYear);
 }

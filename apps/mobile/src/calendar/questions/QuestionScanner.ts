@@ -1,0 +1,56 @@
+/** Lower case, without diacritics or punctuation, with single spaces. */
+function foldText(text: string): string {
+  return (
+    text
+      .normalize('NFC')
+      .toLowerCase()
+      // Without its accent, "tháng sáu" (month 6) would read as "tháng sau" (next month).
+      .replace(/tháng sáu/g, 'tháng 6')
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]|['’]s\b/g, '')
+      .replace(/đ/g, 'd')
+      .replace(/(\d) ?[/.-] ?(?=\d)/g, '$1/')
+      .replace(/(\d)(?=(?:al|am|dl)\b)/g, '$1 ')
+      .replace(/[\s?!.,;"“”'’~…-]+/g, ' ')
+      .trim()
+  );
+}
+
+function matchWords(text: string, pattern: string): RegExpExecArray | null {
+  return new RegExp(`(?:^| )(?:${pattern})(?= |$)`).exec(text);
+}
+
+/** Matches whole words of a folded sentence, and tracks the words that no pattern has taken. */
+export class QuestionScanner {
+  private readonly text: string;
+  private remainingText: string;
+
+  constructor(text: string) {
+    this.text = foldText(text);
+    this.remainingText = this.text;
+  }
+
+  /** Searches the whole sentence, taken words included. */
+  contains(pattern: string): boolean {
+    return matchWords(this.text, pattern) !== null;
+  }
+
+  /** Removes the first match from the remaining words, and returns its capture groups. */
+  take(pattern: string): (string | undefined)[] | null {
+    const match = matchWords(this.remainingText, pattern);
+    if (!match) return null;
+    this.remainingText =
+      this.remainingText.slice(0, match.index) +
+      this.remainingText.slice(match.index + match[0].length);
+    return match.slice(1);
+  }
+
+  /** Takes the first of `patterns` that matches, and returns the value that is paired with it. */
+  takeFirst<Value>(patterns: [string, Value][]): Value | undefined {
+    return patterns.find(([pattern]) => this.take(pattern))?.[1];
+  }
+
+  listRemainingWords(): string[] {
+    return this.remainingText.split(' ').filter(Boolean);
+  }
+}
