@@ -790,6 +790,78 @@ components:
       - lunarDay
       - lunarMonth
       - name
+    AnniversaryPayload:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        name:
+          type: string
+          maxLength: 100
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+        leapMonth:
+          type: boolean
+        leadDays:
+          type: integer
+          maximum: 30
+          minimum: 0
+      required:
+      - leadDays
+      - leapMonth
+      - lunarDay
+      - lunarMonth
+      - name
+    AnniversaryPayloadRequest:
+      type: object
+      description: The fields that the user edits, on a confirm card or in the form.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+        leapMonth:
+          type: boolean
+        leadDays:
+          type: integer
+          maximum: 30
+          minimum: 0
+      required:
+      - leadDays
+      - leapMonth
+      - lunarDay
+      - lunarMonth
+      - name
+    AnniversaryPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/AnniversaryPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
     AnniversaryRequest:
       type: object
       description: The fields that the user edits, on a confirm card or in the form.
@@ -846,13 +918,32 @@ components:
       - type
     Attachment:
       oneOf:
+      - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
       discriminator:
         propertyName: type
         mapping:
+          calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
+    CalendarQuestionAttachment:
+      type: object
+      description: A question that the app answers, because the lunar calendar is
+        on the device.
+      properties:
+        type:
+          type: string
+        text:
+          type: string
+        askedOn:
+          type: string
+          format: date
+          description: The sender's date, which the question calls today.
+      required:
+      - askedOn
+      - text
+      - type
     Category:
       type: string
       enum:
@@ -1137,13 +1228,16 @@ components:
           minLength: 1
     PendingRecord:
       oneOf:
+      - $ref: '#/components/schemas/AnniversaryPendingRecord'
       - $ref: '#/components/schemas/TransactionPendingRecord'
       discriminator:
         propertyName: kind
         mapping:
+          anniversary: '#/components/schemas/AnniversaryPendingRecord'
           transaction: '#/components/schemas/TransactionPendingRecord'
     PendingRecordPayloadRequest:
       oneOf:
+      - $ref: '#/components/schemas/AnniversaryPayloadRequest'
       - $ref: '#/components/schemas/TransactionPayloadRequest'
     PendingRecordState:
       type: string

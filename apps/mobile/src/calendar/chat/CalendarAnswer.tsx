@@ -1,6 +1,7 @@
+import { Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 
-import { FormattedText, type AttachmentProps } from '../../records';
+import type { AttachmentProps } from '../../records';
 import { useAnniversaries } from '../anniversaries/queries';
 import { answerRoutedQuestion } from '../questions/answerQuestion';
 
@@ -10,5 +11,5 @@ export function CalendarAnswer({ attachment }: AttachmentProps<'calendarQuestion
   useTranslation();
   const { anniversaries } = useAnniversaries();
   const text = answerRoutedQuestion(attachment.text, { today: attachment.askedOn, anniversaries });
-  return <FormattedText text={text} />;
+  return <Text selectable>{text.split('**').join('')}</Text>;
 }

@@ -25,8 +25,8 @@ export class QuestionScanner {
   private readonly text: string;
   private remainingText: string;
 
-  constructor(text: string) {
-    this.text = foldText(text);
+  constructor(readonly originalText: string) {
+    this.text = foldText(originalText);
     this.remainingText = this.text;
   }
 
@@ -48,6 +48,12 @@ export class QuestionScanner {
   /** Takes the first of `patterns` that matches, and returns the value that is paired with it. */
   takeFirst<Value>(patterns: [string, Value][]): Value | undefined {
     return patterns.find(([pattern]) => this.take(pattern))?.[1];
+  }
+
+  discardWords(words: string[]): void {
+    this.remainingText = this.listRemainingWords()
+      .filter(word => !words.includes(word))
+      .join(' ');
   }
 
   listRemainingWords(): string[] {

@@ -151,7 +151,11 @@ function answerSubject(question: Question, context: QuestionContext): string {
 /** The reply in the app's language, with `**` around bold text. Null when unsure: ask the server. */
 export function answerCalendarQuestion(text: string, context: QuestionContext): string | null {
   const question = parseQuestion(text, context);
-  return question?.isCertain ? answerSubject(question, context) : null;
+  if (!question?.isCertain) return null;
+  // An empty cache may only mean that the anniversaries have not been fetched yet.
+  const { subject } = question;
+  if (subject.kind === 'anniversaries' && subject.matches.length === 0) return null;
+  return answerSubject(question, context);
 }
 
 /** For a sentence that the server has routed to the calendar, so unknown words are tolerated. */

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../../format';
+import { parseLocalDate, type LocalDate } from '../../format';
 import type { Anniversary } from '../anniversaries/queries';
 import type { HolidayKey } from '../holidays';
 import { getSolarYear } from '../lunar';
@@ -36,32 +36,58 @@ function listUnknownWords(scanner: QuestionScanner): string[] {
   return scanner.listRemainingWords().filter(word => !vocabulary.NEUTRAL_WORDS.has(word));
 }
 
-function listNameWords({ name }: Anniversary): string[] {
-  const scanner = new QuestionScanner(name);
-  scanner.take(vocabulary.ANNIVERSARY_TERM);
-  return scanner.listRemainingWords().filter(word => /^\w+$/.test(word));
+function splitWords(text: string): string[] {
+  return text
+    .normalize('NFC')
+    .toLowerCase()
+    .split(/[\s?!.,]+/);
 }
 
-/** "giỗ ngoại" matches both "Giỗ ông ngoại" and "Giỗ bà ngoại"; "giỗ ba" prefers "Giỗ ba". */
+function listNameWords({ name }: Anniversary): string[] {
+  return new QuestionScanner(name).listRemainingWords();
+}
+
+/** Compares with diacritics, which tell "ba" (father) from "bà" (grandmother). */
+function countExactWords({ name }: Anniversary, text: string): number {
+  const words = splitWords(text);
+  return splitWords(name).filter(
+    word => !['ngày', 'giỗ', 'gio'].includes(word) && words.includes(word)
+  ).length;
+}
+
+/** "giỗ ngoại" matches both "Giỗ ông ngoại" and "Giỗ bà ngoại". */
 function takeAnniversaries(scanner: QuestionScanner, anniversaries: Anniversary[]): Subject {
   const unknownWords = listUnknownWords(scanner);
-  const remainingWords = scanner.listRemainingWords();
   const candidates = anniversaries
-    .map(anniversary => ({ anniversary, words: listNameWords(anniversary) }))
-    .filter(({ words }) => unknownWords.every(word => words.includes(word)));
-  const fullMatches = candidates.filter(
-    ({ words }) => words.length > 0 && words.every(word => remainingWords.includes(word))
-  );
-  const matches = fullMatches.length > 0 ? fullMatches : candidates;
-  if (matches.length > 0) unknownWords.forEach(word => scanner.take(word));
+    .filter(anniversary => unknownWords.every(word => listNameWords(anniversary).includes(word)))
+    .map(anniversary => ({
+      anniversary,
+      score: countExactWords(anniversary, scanner.originalText),
+    }));
+  const bestScore = Math.max(...candidates.map(({ score }) => score));
+  if (candidates.length > 0) scanner.discardWords(unknownWords);
   return {
     kind: 'anniversaries',
-    matches: matches.map(({ anniversary }) => anniversary),
+    matches: candidates
+      .filter(({ score }) => score === bestScore)
+      .map(({ anniversary }) => anniversary),
     isNamed: unknownWords.length > 0,
   };
 }
 
-function takeSubject(scanner: QuestionScanner, anniversaries: Anniversary[]): Subject | null {
+/** "thứ sáu tuần sau". Without a week, the weekday's next date. */
+function takeWeekday(scanner: QuestionScanner, today: LocalDate): Subject | null {
+  const weekdayIndex = vocabulary.WEEKDAYS.findIndex(pattern => scanner.take(pattern));
+  if (weekdayIndex < 0) return null;
+  const offsetInWeek = weekdayIndex - ((parseLocalDate(today).getDay() + 6) % 7);
+  const weekOffset = scanner.takeFirst(vocabulary.RELATIVE_WEEKS) ?? (offsetInWeek < 0 ? 1 : 0);
+  return { kind: 'relativeDay', dayOffset: offsetInWeek + 7 * weekOffset };
+}
+
+function takeSubject(
+  scanner: QuestionScanner,
+  { anniversaries, today }: QuestionContext
+): Subject | null {
   const date = takeSpokenDate(scanner);
   if (date) return { kind: 'date', date };
   const holidayKey = scanner.takeFirst(vocabulary.HOLIDAY_NAMES);
@@ -75,6 +101,8 @@ function takeSubject(scanner: QuestionScanner, anniversaries: Anniversary[]): Su
   if (scanner.contains(vocabulary.MONTH_LENGTH_TERM)) {
     return { kind: 'monthLength', month: takeMonth(scanner), monthOffset };
   }
+  const weekday = takeWeekday(scanner, today);
+  if (weekday) return weekday;
   const dayOffset = scanner.takeFirst(vocabulary.RELATIVE_DAYS);
   const lunarDay = scanner.takeFirst([
     ['ram|full moon', 15],
@@ -98,25 +126,32 @@ function isQuestion(scanner: QuestionScanner, subject: Subject): boolean {
   if (scanner.contains(vocabulary.TIME_QUESTION)) return true;
   switch (subject.kind) {
     case 'relativeDay':
-      return scanner.contains(`${vocabulary.LUNAR_MARKER}|${vocabulary.CAN_CHI_TERM}`);
+      return scanner.contains(`${vocabulary.LUNAR_MARKER}|can chi`);
     case 'date':
       return scanner.contains('doi|sang|convert|what|(?:bao nhieu|may) (?:am|duong)');
+    case 'monthlyDay':
+    case 'holiday':
+      return scanner.contains('co phai|chua');
     default:
-      return ['year', 'monthLength', 'holidays'].includes(subject.kind);
+      return subject.kind !== 'anniversaries';
   }
 }
 
 export function parseQuestion(text: string, context: QuestionContext): Question | null {
   const scanner = new QuestionScanner(text);
+  scanner.take(vocabulary.NEUTRAL_PHRASES);
   const [year] = scanner.take('(?:nam )?([12]\\d{3})') ?? [];
   const yearOffset = scanner.takeFirst(vocabulary.RELATIVE_YEARS);
-  const subject = takeSubject(scanner, context.anniversaries);
+  const subject = takeSubject(scanner, context);
   if (!subject) return null;
   return {
     subject,
     year: year ? Number(year) : undefined,
     relativeYear: yearOffset === undefined ? undefined : getSolarYear(context.today) + yearOffset,
     asksForAuspice: scanner.contains(vocabulary.AUSPICIOUS_TERM),
-    isCertain: listUnknownWords(scanner).length === 0 && isQuestion(scanner, subject),
+    isCertain:
+      listUnknownWords(scanner).length === 0 &&
+      !vocabulary.MISLEADING_WORD_PATTERN.test(text.normalize('NFC')) &&
+      isQuestion(scanner, subject),
   };
 }
