@@ -526,6 +526,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /photos:
+    post:
+      operationId: photosCreate
+      description: Analyzes a photo. After a 202, repeat the request; a known id needs
+        no other field.
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoResult'
+          description: ''
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingPhoto'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}:
+    get:
+      operationId: photosRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /subscription:
     get:
       operationId: subscriptionRetrieve
@@ -921,12 +983,16 @@ components:
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
+      - $ref: '#/components/schemas/PhotoAttachment'
+      - $ref: '#/components/schemas/ReceiptAttachment'
       discriminator:
         propertyName: type
         mapping:
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
+          photo: '#/components/schemas/PhotoAttachment'
+          receipt: '#/components/schemas/ReceiptAttachment'
     CalendarQuestionAttachment:
       type: object
       description: A question that the app answers, because the lunar calendar is
@@ -1168,6 +1234,34 @@ components:
         next:
           type: string
           nullable: true
+    ParsedPhoto:
+      oneOf:
+      - $ref: '#/components/schemas/ParsedReceipt'
+    ParsedReceipt:
+      type: object
+      properties:
+        merchant:
+          type: string
+          nullable: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptItem'
+          description: They need not add up to the total.
+        isTotalUncertain:
+          type: boolean
+        total:
+          type: integer
+        date:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - date
+      - isTotalUncertain
+      - items
+      - merchant
+      - total
     PatchedAnniversaryRequest:
       type: object
       description: The fields that the user edits, on a confirm card or in the form.
@@ -1226,6 +1320,14 @@ components:
         timeZone:
           type: string
           minLength: 1
+    PendingPhoto:
+      type: object
+      properties:
+        photoId:
+          type: string
+          format: uuid
+      required:
+      - photoId
     PendingRecord:
       oneOf:
       - $ref: '#/components/schemas/AnniversaryPendingRecord'
@@ -1245,6 +1347,100 @@ components:
       - proposed
       - saved
       - cancelled
+    PhotoAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        photoId:
+          type: string
+          format: uuid
+          description: GET /photos/{id} returns the image.
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - height
+      - photoId
+      - type
+      - width
+    PhotoKind:
+      type: string
+      enum:
+      - receipt
+      - meal
+    PhotoResult:
+      type: object
+      properties:
+        replies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        updatedMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+          description: Earlier messages that changed.
+        message:
+          $ref: '#/components/schemas/Message'
+        photoId:
+          type: string
+          format: uuid
+        parsed:
+          $ref: '#/components/schemas/ParsedPhoto'
+      required:
+      - message
+      - parsed
+      - photoId
+      - replies
+      - updatedMessages
+    PhotoUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PhotoKind'
+        image:
+          type: string
+          format: binary
+      required:
+      - id
+      - image
+      - kind
+    ReceiptAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        merchant:
+          type: string
+          nullable: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceiptItem'
+          description: They need not add up to the total.
+        isTotalUncertain:
+          type: boolean
+      required:
+      - isTotalUncertain
+      - items
+      - merchant
+      - type
+    ReceiptItem:
+      type: object
+      properties:
+        name:
+          type: string
+        amount:
+          type: integer
+          description: The price of the whole quantity.
+      required:
+      - amount
+      - name
     RecordIdsRequest:
       type: object
       properties:

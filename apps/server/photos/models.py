@@ -1,6 +1,10 @@
 import uuid
+from typing import Any
 
-from django.db import models
+from django.core.files.storage import default_storage
+from django.db import models, transaction
+from django.db.models.signals import post_delete
+from django.dispatch import receiver
 from django.utils import timezone
 
 from accounts.models import User
@@ -37,3 +41,10 @@ class PhotoUpload(models.Model):
 
     def __str__(self) -> str:
         return f"{self.state} {self.kind} photo {self.id}"
+
+
+@receiver(post_delete, sender=PhotoUpload)
+def delete_file_of_deleted_row(instance: PhotoUpload, **kwargs: Any) -> None:
+    """Also runs when the deletion of a user cascades."""
+    if storage_key := instance.storage_key:
+        transaction.on_commit(lambda: default_storage.delete(storage_key), robust=True)

@@ -1,10 +1,12 @@
 from datetime import datetime, time, timedelta
+from uuid import UUID
 
 from django.db.models import Max, Q, QuerySet
 from django.utils import timezone
 
 from accounts.models import User
 from accounts.selectors import get_local_time
+from photos.errors import MealNotRecognizedError, ReceiptUnreadableError
 from photos.models import PhotoState, PhotoUpload
 
 # A pending upload holds one unit of quota for this long.
@@ -15,12 +17,26 @@ MIN_QUOTA_DAY_LENGTH = timedelta(hours=12)
 
 def count_photos_today(*, user: User) -> int:
     """Count the uploads that use quota: the analyzed ones and the unexpired reservations."""
-    is_reserved = Q(state=PhotoState.PENDING, uploaded_at__gt=timezone.now() - RESERVATION_TIMEOUT)
-    return _list_uploads_today(user).filter(Q(state=PhotoState.ANALYZED) | is_reserved).count()
+    uses_quota = Q(state=PhotoState.ANALYZED) | _build_reservation_filter()
+    return _list_uploads_today(user).filter(uses_quota).count()
 
 
-def count_attempts_today(*, user: User) -> int:
-    return _list_uploads_today(user).count()
+def count_unrecognized_photos_today(*, user: User) -> int:
+    """Count the failed analyses, except those that a fault of the server caused."""
+    error_codes = [ReceiptUnreadableError.code, MealNotRecognizedError.code]
+    return _list_uploads_today(user).filter(error_code__in=error_codes).count()
+
+
+def find_photo(*, user: User, photo_id: UUID) -> PhotoUpload | None:
+    return PhotoUpload.objects.filter(user=user, id=photo_id).first()
+
+
+def list_reservations() -> QuerySet[PhotoUpload]:
+    return PhotoUpload.objects.filter(_build_reservation_filter())
+
+
+def list_expired_reservations() -> QuerySet[PhotoUpload]:
+    return PhotoUpload.objects.filter(state=PhotoState.PENDING).exclude(_build_reservation_filter())
 
 
 def get_quota_reset_time(*, user: User) -> datetime:
@@ -38,3 +54,7 @@ def get_quota_reset_time(*, user: User) -> datetime:
 
 def _list_uploads_today(user: User) -> QuerySet[PhotoUpload]:
     return PhotoUpload.objects.filter(user=user, quota_resets_at__gt=timezone.now())
+
+
+def _build_reservation_filter() -> Q:
+    return Q(state=PhotoState.PENDING, uploaded_at__gt=timezone.now() - RESERVATION_TIMEOUT)
