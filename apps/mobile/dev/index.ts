@@ -4,9 +4,9 @@ import { createPhoneServices } from '../src/native/phone';
 import { registerApp } from '../src/registerApp';
 import { buildApiUrl } from './apiUrl';
 import { createDevBilling } from './billing';
+import { phoneStoreHost } from './billing/phoneStoreHost';
 
 const sourceCode = NativeModules.SourceCode as { getConstants: () => { scriptURL: string } };
+const apiUrl = buildApiUrl(sourceCode.getConstants().scriptURL);
 
-registerApp(
-  createPhoneServices(buildApiUrl(sourceCode.getConstants().scriptURL), createDevBilling())
-);
+registerApp(createPhoneServices(apiUrl, createDevBilling(apiUrl, phoneStoreHost)));

@@ -1,5 +1,31 @@
 import type { Billing } from '../../src/native';
+import { FakeBilling, type PurchaseMode, type StoreEvent } from './FakeBilling';
+import type { StoreHost } from './storeHost';
 
-export function createDevBilling(): Billing {
-  return {} as Billing;
+const MODE_LABELS: [PurchaseMode, string][] = [
+  ['cancel', 'Cancel the next purchase'],
+  ['fail', 'Fail the next purchase'],
+  ['pending', 'Leave the next purchase pending'],
+];
+
+const EVENT_LABELS: [StoreEvent, string][] = [
+  ['approve', 'Approve'],
+  ['renew', 'Renew'],
+  ['payment_problem', 'Start the grace period'],
+  ['hold', 'Put on hold'],
+  ['expire', 'Expire'],
+  ['refund', 'Refund'],
+];
+
+export function createDevBilling(apiUrl: string, host: StoreHost): Billing {
+  const billing = new FakeBilling(apiUrl, host);
+  host.registerCommands([
+    ...MODE_LABELS.map(([mode, label]) => ({
+      label,
+      run: () => void (billing.nextPurchaseMode = mode),
+    })),
+    ...EVENT_LABELS.map(([event, label]) => ({ label, run: () => billing.simulateEvent(event) })),
+    { label: 'Use a new store account', run: () => billing.resetAccount() },
+  ]);
+  return billing;
 }

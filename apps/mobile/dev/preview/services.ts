@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../../src/native';
 import { buildApiUrl } from '../apiUrl';
 import { createDevBilling } from '../billing';
+import { previewStoreHost } from '../billing/previewStoreHost';
 import { createPreviewDatabase } from './database';
 import { createPreviewFileSharer } from './fileSharer';
 import { previewNetworkMonitor } from './networkMonitor';
@@ -16,7 +17,7 @@ import { previewTokenStore } from './tokenStore';
 export function createPreviewServices(): Services {
   return {
     apiUrl: buildApiUrl(location.href),
-    billing: createDevBilling(),
+    billing: createDevBilling(buildApiUrl(location.href), previewStoreHost),
     database: createPreviewDatabase(),
     fetch: (request, options) => fetch(request, options),
     fileSharer: createPreviewFileSharer(),

@@ -3,7 +3,7 @@ import { Banner, Button, DecisionRow, IconButton, Sheet } from '@xomnho/design';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +27,8 @@ interface FormSheetProps<Values extends FieldValues> {
   onSubmit: (values: Values) => unknown;
   /** Adds the delete button. */
   deletion?: FormDeletion;
+  /** False hides the sheet while another screen is open, and keeps the input. */
+  visible?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -47,6 +49,7 @@ export function FormSheet<Values extends FieldValues>({
   submitLabel,
   onSubmit,
   deletion,
+  visible = true,
   onClose,
   children,
 }: FormSheetProps<Values>) {
@@ -58,6 +61,9 @@ export function FormSheet<Values extends FieldValues>({
     onSuccess: onClose,
     onError: error => setServerErrors(form, error),
   });
+  const { reset: resetWrite } = write;
+  // The other screen can remove the cause of the error, as an upgrade does.
+  useEffect(() => (visible ? undefined : resetWrite()), [resetWrite, visible]);
   const isBusy = isSubmitting || write.isPending;
   const submitForm = form.handleSubmit(values => write.mutate(() => onSubmit(values)));
   const closeDialog = () => setOpenDialog(null);
@@ -69,7 +75,7 @@ export function FormSheet<Values extends FieldValues>({
 
   return (
     <Sheet
-      visible
+      visible={visible}
       title={title}
       closeLabel={t('common.close')}
       onClose={requestClose}

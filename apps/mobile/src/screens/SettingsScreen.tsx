@@ -1,20 +1,26 @@
-import { Card, Screen, ScreenHeader, Text } from '@xomnho/design';
+import { Card, Screen, ScreenHeader, spacing, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { version } from '../../package.json';
 import { AssistantsRow, LanguageRow, ProfileRow, SignOutRow, ThemeRow } from '../settings';
+import { PlanCard, PlanNotice, RestoreRow, TierBadge, UsageSummary } from '../subscription';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen scroll header={<ScreenHeader title={t('settings.title')} />}>
-      <Card variant="list">
-        <ProfileRow />
+      <Card style={styles.accountCard}>
+        <ProfileRow trailing={<TierBadge />} />
+        <UsageSummary />
       </Card>
+      <PlanNotice />
+      <PlanCard />
       <Card variant="list">
         <AssistantsRow />
         <LanguageRow />
         <ThemeRow />
+        <RestoreRow />
       </Card>
       <Card variant="list">
         <SignOutRow />
@@ -25,3 +31,7 @@ export function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  accountCard: { gap: spacing[1], paddingBottom: spacing[3], paddingTop: spacing[2] },
+});

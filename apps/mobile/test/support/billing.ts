@@ -1,8 +1,8 @@
 import type { Billing, Offer, Purchase } from '../../src/native';
 
 const OFFERS: Offer[] = [
-  { planId: 'monthly', priceText: '49.000 ₫', priceMicros: 49_000_000_000, currency: 'VND' },
-  { planId: 'yearly', priceText: '399.000 ₫', priceMicros: 399_000_000_000, currency: 'VND' },
+  { planId: 'monthly', priceText: '39.000 ₫', priceMicros: 39_000_000_000, currency: 'VND' },
+  { planId: 'yearly', priceText: '299.000 ₫', priceMicros: 299_000_000_000, currency: 'VND' },
 ];
 
 export const PURCHASE: Purchase = { platform: 'ios', transactionId: '1001', receipt: 'receipt-1' };

@@ -1,5 +1,6 @@
 import { AmountText, Checkbox, Chip, createThemedStyles, ListRow } from '@xomnho/design';
 import Calendar from 'lucide-react-native/icons/calendar';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -58,10 +59,15 @@ function DateChip({ onChange, value }: { value: LocalDate; onChange: (date: Loca
 }
 
 interface MultipleTransactionsCardProps extends RecordCardProps<'transaction'> {
+  errorAction?: ComponentProps<typeof ConfirmCardFrame>['errorAction'];
   onOpenForm: (row: RecordRow<'transaction'>) => void;
 }
 
-export function MultipleTransactionsCard({ card, onOpenForm }: MultipleTransactionsCardProps) {
+export function MultipleTransactionsCard({
+  card,
+  errorAction,
+  onOpenForm,
+}: MultipleTransactionsCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sharedDate = findSharedValue(card.rows.map(row => row.payload.occurredOn));
@@ -102,6 +108,7 @@ export function MultipleTransactionsCard({ card, onOpenForm }: MultipleTransacti
   return (
     <ConfirmCardFrame
       card={card}
+      errorAction={errorAction}
       header={header}
       saveLabel={t('records.transaction.saveCount', { count })}
     >

@@ -1,7 +1,9 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordCardProps, RecordRow } from '../../records';
+import { LimitSheet, useTransactionLimit } from '../../subscription';
 import { TransactionFormSheet } from '../components/TransactionFormSheet';
 import { MultipleTransactionsCard } from './MultipleTransactionsCard';
 import { SingleTransactionCard } from './SingleTransactionCard';
@@ -10,12 +12,31 @@ export function ProposedTransactionCard({ card }: RecordCardProps<'transaction'>
   const { t } = useTranslation();
   const [editedRow, setEditedRow] = useState<RecordRow<'transaction'> | null>(null);
   const [firstRow] = card.rows;
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { isBlocked, wasRefused } = useTransactionLimit(card.error, card.selectedRowCount);
+  const [isLimitVisible, setIsLimitVisible] = useState(false);
+  const [hasSeenRefusal, setHasSeenRefusal] = useState(wasRefused);
+
+  // Only a new refusal opens the sheet; one restored at launch shows the banner alone.
+  if (wasRefused !== hasSeenRefusal) {
+    setHasSeenRefusal(wasRefused);
+    setIsLimitVisible(wasRefused && isFocused && !editedRow);
+  }
+
+  const cardProps = {
+    card: wasRefused && !isBlocked ? { ...card, error: null } : card,
+    errorAction: isBlocked
+      ? { label: t('subscription.viewPremium'), onPress: () => navigation.navigate('paywall') }
+      : undefined,
+    onOpenForm: setEditedRow,
+  };
   return (
     <>
       {firstRow && card.rows.length === 1 ? (
-        <SingleTransactionCard card={card} row={firstRow} onOpenForm={setEditedRow} />
+        <SingleTransactionCard {...cardProps} row={firstRow} />
       ) : (
-        <MultipleTransactionsCard card={card} onOpenForm={setEditedRow} />
+        <MultipleTransactionsCard {...cardProps} />
       )}
       {editedRow && (
         <TransactionFormSheet
@@ -26,6 +47,16 @@ export function ProposedTransactionCard({ card }: RecordCardProps<'transaction'>
           onSubmit={values => card.editRow(editedRow.id, values)}
         />
       )}
+      <LimitSheet
+        limit="transactions"
+        secondaryAction={{
+          label: t('subscription.limit.openTransactions'),
+          onPress: () =>
+            navigation.navigate('tabs', { params: { segment: 'transactions' }, screen: 'money' }),
+        }}
+        visible={isLimitVisible}
+        onClose={() => setIsLimitVisible(false)}
+      />
     </>
   );
 }

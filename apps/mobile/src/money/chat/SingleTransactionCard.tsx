@@ -13,7 +13,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Tag from 'lucide-react-native/icons/tag';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -74,11 +74,17 @@ function EditableAmount({ amount, onPress, tone }: EditableAmountProps) {
 }
 
 interface SingleTransactionCardProps extends RecordCardProps<'transaction'> {
+  errorAction?: ComponentProps<typeof ConfirmCardFrame>['errorAction'];
   row: RecordRow<'transaction'>;
   onOpenForm: (row: RecordRow<'transaction'>) => void;
 }
 
-export function SingleTransactionCard({ card, onOpenForm, row }: SingleTransactionCardProps) {
+export function SingleTransactionCard({
+  card,
+  errorAction,
+  onOpenForm,
+  row,
+}: SingleTransactionCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
@@ -115,7 +121,7 @@ export function SingleTransactionCard({ card, onOpenForm, row }: SingleTransacti
 
   return (
     <>
-      <ConfirmCardFrame card={card} header={header}>
+      <ConfirmCardFrame card={card} errorAction={errorAction} header={header}>
         <FieldRow
           icon={Tag}
           label={t('money.category')}

@@ -1,5 +1,6 @@
 import { Divider, SegmentedControl, spacing, Text } from '@xomnho/design';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +28,10 @@ interface TransactionFormSheetProps {
   /** The sheet closes when this resolves. A rejection is shown, and the input is kept. */
   onSubmit: (values: TransactionValues) => unknown;
   deletion?: FormDeletion;
+  visible?: boolean;
   onClose: () => void;
+  /** A sheet that opens above the form. */
+  children?: ReactNode;
 }
 
 const limits = constraints.TransactionPayloadRequest;
@@ -36,6 +40,7 @@ const limits = constraints.TransactionPayloadRequest;
 export function TransactionFormSheet({
   initialValues,
   onSubmit,
+  children,
   ...sheetProps
 }: TransactionFormSheetProps) {
   const { t } = useTranslation();
@@ -111,6 +116,7 @@ export function TransactionFormSheet({
           maxLength={limits.note.maxLength}
         />
       </View>
+      {children}
     </FormSheet>
   );
 }

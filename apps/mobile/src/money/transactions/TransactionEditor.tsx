@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api';
 import { formatCurrency, getLocalMonth, getToday, type LocalMonth } from '../../format';
 import { useServices } from '../../native';
 import { useSession } from '../../session';
+import { LimitSheet, TRANSACTION_LIMIT_CODE } from '../../subscription';
 import { TransactionFormSheet, type TransactionValues } from '../components/TransactionFormSheet';
 import type { Transaction } from './queries';
 import { createTransactionOperation, deleteTransaction, updateTransaction } from './writes';
@@ -34,10 +37,21 @@ export function TransactionEditor({
   const { generateId } = useServices();
   // One id for every attempt, so that a repeated save cannot add a second transaction.
   const [newId] = useState(generateId);
+  const isFocused = useIsFocused();
+  const [isLimitVisible, setIsLimitVisible] = useState(false);
+
+  const createTransaction = async (values: TransactionValues) => {
+    try {
+      await session.outbox.submit(createTransactionOperation, { id: newId, ...values });
+    } catch (error) {
+      setIsLimitVisible(hasErrorCode(error, TRANSACTION_LIMIT_CODE));
+      throw error;
+    }
+  };
 
   const saveTransaction = async (values: TransactionValues) => {
     if (transaction) await updateTransaction(session, transaction.id, values);
-    else await session.outbox.submit(createTransactionOperation, { id: newId, ...values });
+    else await createTransaction(values);
     onSaved(getLocalMonth(values.occurredOn));
   };
 
@@ -53,8 +67,15 @@ export function TransactionEditor({
           onDelete: () => deleteTransaction(session, transaction.id),
         }
       }
+      visible={isFocused}
       onSubmit={saveTransaction}
       onClose={onClose}
-    />
+    >
+      <LimitSheet
+        limit="transactions"
+        visible={isLimitVisible}
+        onClose={() => setIsLimitVisible(false)}
+      />
+    </TransactionFormSheet>
   );
 }

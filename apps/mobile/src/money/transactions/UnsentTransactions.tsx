@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { Badge, Button, Card, DecisionRow, SectionHeader, spacing, Text } from '@xomnho/design';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Crown from 'lucide-react-native/icons/crown';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +11,7 @@ import { formatCurrency, formatDate } from '../../format';
 import { DeleteDialog } from '../../forms';
 import { useSession } from '../../session';
 import type { OutboxItem } from '../../storage';
+import { useTransactionLimit } from '../../subscription';
 import { TransactionRow } from './TransactionRow';
 import type { NewTransaction } from './writes';
 
@@ -20,10 +23,15 @@ function FailureActions({ item }: UnsentItemProps) {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const navigation = useNavigation();
+  const { isBlocked, wasRefused } = useTransactionLimit(item.error);
+  const isReadyToSave = wasRefused && !isBlocked;
   return (
     <View style={styles.failure}>
-      <Text role="alert" variant="caption" color="danger">
-        {item.error?.message ?? t('common.unexpectedError')}
+      <Text role="alert" variant="caption" color={isReadyToSave ? 'accentText' : 'danger'}>
+        {isReadyToSave
+          ? t('subscription.limit.readyToSave')
+          : (item.error?.message ?? t('common.unexpectedError'))}
       </Text>
       <DecisionRow>
         <Button
@@ -34,6 +42,15 @@ function FailureActions({ item }: UnsentItemProps) {
         />
         <Button compact label={t('common.retry')} onPress={() => void outbox.retry(item.id)} />
       </DecisionRow>
+      {isBlocked && (
+        <Button
+          compact
+          variant="premium"
+          icon={Crown}
+          label={t('subscription.viewPremium')}
+          onPress={() => navigation.navigate('paywall')}
+        />
+      )}
       <DeleteDialog
         visible={isDialogOpen}
         title={t('money.deleteTitle')}

@@ -1,0 +1,94 @@
+import { Button, IconButton, Screen, size, spacing, useTheme, useToast } from '@xomnho/design';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOpenLegalPage, useUser } from '../../session';
+import { PaymentProblemBanner } from '../plan/PlanNotice';
+import { getRenewalPlanId, useSubscription } from '../queries';
+import { useCheckout } from '../useCheckout';
+import { BenefitTable } from './BenefitTable';
+import { PaywallHero } from './PaywallHero';
+import { PremiumActivated } from './PremiumActivated';
+import { PurchaseForm } from './PurchaseForm';
+
+/** Sells Premium to a free user, and the other plan to a subscriber. */
+export function Paywall({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { gradients } = useTheme();
+  const { showToast } = useToast();
+  const openLegalPage = useOpenLegalPage();
+  const isPremium = useUser().tier === 'premium';
+  const [wasPremium] = useState(isPremium);
+  const { data: subscription } = useSubscription();
+  const checkout = useCheckout(outcome => {
+    if (outcome !== 'planChanged') return;
+    showToast(t('subscription.outcomes.planChanged', { returnObjects: true }));
+    onClose();
+  });
+
+  // The tier also changes without a checkout, when a pending payment is approved.
+  if (isPremium && (!wasPremium || checkout.outcome === 'entitled')) {
+    return <PremiumActivated onClose={onClose} />;
+  }
+  return (
+    <Screen
+      scroll
+      contentStyle={styles.content}
+      edges={['top', 'bottom']}
+      gradient={gradients.premium}
+      gradientHeight={340}
+      header={
+        <View style={styles.closeButton}>
+          <IconButton icon={X} label={t('common.close')} variant="surface" onPress={onClose} />
+        </View>
+      }
+      testID="paywall"
+    >
+      <PaywallHero />
+      <PaymentProblemBanner />
+      <BenefitTable />
+      <PurchaseForm
+        checkout={checkout}
+        currentPlanId={isPremium ? getRenewalPlanId(subscription) : undefined}
+      />
+      <View style={styles.links}>
+        <Button
+          variant="link"
+          label={t('subscription.restore')}
+          loading={checkout.runningAction === 'restore'}
+          onPress={checkout.restorePurchases}
+        />
+        {(['terms', 'privacy'] as const).map(page => (
+          <Button
+            key={page}
+            role="link"
+            variant="link"
+            tone="neutral"
+            label={t(`subscription.paywall.links.${page}`)}
+            onPress={() => openLegalPage(page)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Overlaps the illustration, and stays in view while the content scrolls.
+  closeButton: {
+    alignSelf: 'flex-start',
+    marginBottom: -size.touchTarget - spacing[1],
+    marginLeft: size.screenPadding,
+    marginTop: spacing[1],
+    zIndex: 1,
+  },
+  content: { paddingBottom: 0, paddingTop: 0 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: -spacing[3],
+  },
+});

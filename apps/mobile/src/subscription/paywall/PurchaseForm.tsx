@@ -1,0 +1,135 @@
+import { Button, Skeleton, spacing, Text } from '@xomnho/design';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices, type PlanId } from '../../native';
+import { getFailureOutcome, type CheckoutOutcome } from '../checkout';
+import { OutcomeBanner } from '../OutcomeBanner';
+import { useOffers } from '../queries';
+import type { Checkout } from '../useCheckout';
+import { PlanOptions } from './PlanOptions';
+
+const RETRYABLE_OUTCOMES: (CheckoutOutcome | null)[] = [
+  'failed',
+  'notEntitled',
+  'serverUnreachable',
+  'storeUnreachable',
+];
+
+interface PurchaseFormProps {
+  checkout: Checkout;
+  /** The plan that a purchase replaces. */
+  currentPlanId?: PlanId;
+}
+
+export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
+  const { t } = useTranslation();
+  const { platform } = useServices().billing;
+  const offersQuery = useOffers();
+  const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
+  const { outcome, runningAction } = checkout;
+  const offers = offersQuery.data ?? [];
+  const selectableOffers = offers.filter(({ planId }) => planId !== currentPlanId);
+  const offer =
+    selectableOffers.find(({ planId }) => planId === preferredPlanId) ?? selectableOffers[0];
+
+  // The user has paid, so the form offers no second purchase.
+  if (outcome === 'unverified') {
+    return (
+      <RetryPrompt
+        isLoading={runningAction !== null}
+        label={t('subscription.paywall.checkAgain')}
+        outcome={outcome}
+        onRetry={checkout.retryVerification}
+      />
+    );
+  }
+  if (offersQuery.isPending) {
+    return (
+      <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>
+        <Skeleton height={110} radius={20} />
+        <Skeleton height={56} radius={16} />
+      </View>
+    );
+  }
+  if (!offer) {
+    const { error, isFetching, refetch } = offersQuery;
+    return (
+      <RetryPrompt
+        isLoading={isFetching}
+        label={t('common.retry')}
+        outcome={outcome ?? (error ? getFailureOutcome(error) : 'offerUnavailable')}
+        onRetry={() => void refetch()}
+      />
+    );
+  }
+
+  const isRetry = RETRYABLE_OUTCOMES.includes(outcome);
+  const action = isRetry ? 'retry' : currentPlanId ? 'change' : 'subscribe';
+  const price = t(`subscription.price.${offer.planId}`, { price: offer.priceText });
+  const store = t(`subscription.stores.${platform}`);
+  return (
+    <>
+      <PlanOptions
+        currentPlanId={currentPlanId}
+        disabled={runningAction !== null}
+        offers={offers}
+        selectedPlanId={offer.planId}
+        onSelect={setPreferredPlanId}
+      />
+      <View style={styles.actions}>
+        {outcome && <OutcomeBanner outcome={outcome} />}
+        <Button
+          variant="premium"
+          disabled={runningAction === 'restore'}
+          icon={isRetry ? RefreshCw : undefined}
+          label={t(`subscription.paywall.actions.${action}`, { price })}
+          loading={runningAction === 'purchase'}
+          style={styles.button}
+          testID="purchase-button"
+          onPress={() => checkout.purchasePlan(offer.planId, currentPlanId)}
+        />
+        <Text variant="caption" color="textSubtle" align="center">
+          {currentPlanId && `${t(`subscription.paywall.changeTerms.${offer.planId}`)} `}
+          {t(`subscription.paywall.terms.${offer.planId}`, { price: offer.priceText, store })}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+interface RetryPromptProps {
+  isLoading: boolean;
+  label: string;
+  outcome: CheckoutOutcome;
+  onRetry: () => void;
+}
+
+function RetryPrompt({ isLoading, label, onRetry, outcome }: RetryPromptProps) {
+  return (
+    <View style={styles.actions}>
+      <OutcomeBanner outcome={outcome} />
+      <Button
+        variant="premium"
+        icon={RefreshCw}
+        label={label}
+        loading={isLoading}
+        style={styles.button}
+        onPress={onRetry}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing[2], marginTop: 'auto' },
+  button: { minHeight: 56 },
+  skeleton: {
+    flexGrow: 1,
+    gap: spacing[3],
+    justifyContent: 'space-between',
+    paddingTop: spacing[3],
+  },
+});

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  Character,
+  createThemedStyles,
+  GradientFill,
+  Icon,
+  PressableScale,
+  Text,
+  useTheme,
+} from '@xomnho/design';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useUser } from '../../session';
+import { useOffers, useSubscription } from '../queries';
+import { describeRenewal } from './describePlan';
+import { ManagePlanSheet } from './ManagePlanSheet';
+
+interface PremiumCardProps {
+  title: string;
+  caption: string;
+  onPress: () => void;
+}
+
+function PremiumCard({ caption, onPress, title }: PremiumCardProps) {
+  const { gradients } = useTheme();
+  const styles = useStyles();
+  return (
+    <PressableScale role="button" style={styles.card} testID="plan-card" onPress={onPress}>
+      <GradientFill colors={gradients.premiumCard} start={{ x: 0, y: 0 }} end={{ x: 1, y: 0 }} />
+      <Character assistantKey="money" expression="celebrating" size={60} />
+      <View style={styles.body}>
+        <Text variant="heading" color="onPremium">
+          {title}
+        </Text>
+        <Text variant="caption" color="onPremium">
+          {caption}
+        </Text>
+      </View>
+      <View>
+        <Icon icon={ChevronRight} color="onPremium" />
+      </View>
+    </PressableScale>
+  );
+}
+
+function UpgradeCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: offers = [] } = useOffers();
+  const prices = offers.map(({ planId, priceText }) =>
+    t(`subscription.price.${planId}`, { price: priceText })
+  );
+  return (
+    <PremiumCard
+      caption={prices.join(' · ') || t('subscription.activated.transactions')}
+      title={t('subscription.upgrade')}
+      onPress={() => navigation.navigate('paywall')}
+    />
+  );
+}
+
+function ManageCard() {
+  const { t } = useTranslation();
+  const { premiumUntil } = useUser();
+  const { data: subscription } = useSubscription();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const renewalText = describeRenewal(subscription, premiumUntil, t);
+  return (
+    <>
+      <PremiumCard
+        caption={renewalText}
+        title={t(`subscription.manage.titles.${subscription?.plan ?? 'unknown'}`)}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ManagePlanSheet
+        renewalText={renewalText}
+        subscription={subscription}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+export function PlanCard() {
+  return useUser().tier === 'premium' ? <ManageCard /> : <UpgradeCard />;
+}
+
+const useStyles = createThemedStyles(({ radius, spacing }) => ({
+  body: { flex: 1 },
+  card: {
+    alignItems: 'center',
+    borderRadius: radius.lg,
+    flexDirection: 'row',
+    gap: spacing[2],
+    overflow: 'hidden',
+    paddingLeft: 10,
+    paddingRight: 14,
+    paddingVertical: spacing[2],
+  },
+}));

@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import type { PlanId } from '../native';
+import { useSession, useUserValue } from '../session';
+import {
+  getFailureOutcome,
+  purchasePlan,
+  restorePurchases,
+  retryVerification,
+  type CheckoutOutcome,
+} from './checkout';
+import { unverifiedPurchasesValue } from './purchaseVerifier';
+
+type CheckoutAction = 'purchase' | 'restore' | 'verify';
+
+interface CheckoutRequest {
+  action: CheckoutAction;
+  run: () => Promise<CheckoutOutcome>;
+}
+
+export interface Checkout {
+  runningAction: CheckoutAction | null;
+  /** `unverified` for as long as a paid purchase awaits the server, also after a relaunch. */
+  outcome: CheckoutOutcome | null;
+  purchasePlan: (planId: PlanId, replacedPlanId?: PlanId) => void;
+  restorePurchases: () => void;
+  retryVerification: () => void;
+}
+
+export function useCheckout(onOutcome?: (outcome: CheckoutOutcome) => void): Checkout {
+  const session = useSession();
+  const [unverifiedPurchases] = useUserValue(unverifiedPurchasesValue);
+  // State updates too late to stop a double tap from opening two payment sheets.
+  const isRunningRef = useRef(false);
+  const { data, isPending, mutate, variables } = useMutation({
+    mutationFn: ({ run }: CheckoutRequest) => run().catch(getFailureOutcome),
+    onSuccess: outcome => {
+      isRunningRef.current = false;
+      onOutcome?.(outcome);
+    },
+  });
+
+  function startAction(action: CheckoutAction, run: CheckoutRequest['run']): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    mutate({ action, run });
+  }
+
+  function getOutcome(): CheckoutOutcome | null {
+    if (isPending) return variables.action === 'verify' ? 'unverified' : null;
+    if (unverifiedPurchases.length > 0) return 'unverified';
+    return data === 'unverified' ? null : (data ?? null);
+  }
+
+  return {
+    outcome: getOutcome(),
+    purchasePlan: (planId, replacedPlanId) =>
+      startAction('purchase', () => purchasePlan(session, planId, replacedPlanId)),
+    restorePurchases: () => startAction('restore', () => restorePurchases(session)),
+    retryVerification: () => startAction('verify', () => retryVerification(session)),
+    runningAction: isPending ? variables.action : null,
+  };
+}

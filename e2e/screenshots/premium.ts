@@ -1,0 +1,51 @@
+import { captureScreen, expect, sendMessage, t, test } from '../support';
+import { openPaywall, runStoreCommand, signInWithTransactions } from '../support/premium';
+
+test('transaction limit', async ({ page }) => {
+  await signInWithTransactions(page, 1000);
+  await sendMessage(page, 'hôm qua mua thịt gà 95k');
+  await page.getByTestId('card-save').click();
+  await expect(page.getByText(t('subscription.usage.savedTransactions'))).toBeVisible();
+  await captureScreen(page, 'transaction-limit');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'transaction-limit-card');
+});
+
+test('paywall', async ({ page }) => {
+  const purchaseButton = page.getByTestId('purchase-button');
+  await signInWithTransactions(page, 642);
+  await openPaywall(page);
+  await expect(purchaseButton).toBeVisible();
+  await captureScreen(page, 'paywall');
+
+  await runStoreCommand(page, 'Fail the next purchase');
+  await purchaseButton.click();
+  await expect(page.getByText(t('subscription.outcomes.storeUnreachable.title'))).toBeVisible();
+  await captureScreen(page, 'paywall-store-error');
+
+  await page.route('**/subscription/verify', route => route.abort(), { times: 1 });
+  await purchaseButton.click();
+  const checkButton = page.getByRole('button', { name: t('subscription.paywall.checkAgain') });
+  await expect(checkButton).toBeVisible();
+  await captureScreen(page, 'paywall-unverified');
+
+  await checkButton.click();
+  await expect(page.getByText(t('subscription.activated.title'))).toBeVisible();
+  await captureScreen(page, 'premium-activated');
+
+  await page.getByRole('button', { name: t('subscription.activated.continue') }).click();
+  await captureScreen(page, 'settings-premium');
+  await page.getByTestId('plan-card').click();
+  await captureScreen(page, 'settings-manage-plan');
+  await page.getByRole('button', { name: t('subscription.manage.changeFrom.yearly') }).click();
+  await captureScreen(page, 'paywall-change-plan');
+
+  await page
+    .getByTestId('paywall')
+    .getByRole('button', { name: t('common.close') })
+    .click();
+  await runStoreCommand(page, 'Put on hold');
+  await expect(page.getByText(t('subscription.problems.suspended.title'))).toBeVisible();
+  await captureScreen(page, 'settings-payment-problem');
+});
