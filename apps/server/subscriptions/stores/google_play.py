@@ -148,7 +148,7 @@ def _get_access_token() -> str:
     try:
         credentials = _load_credentials(key_bytes)
         if not credentials.valid:
-            credentials.refresh(partial(Request(), timeout=REQUEST_TIMEOUT_SECONDS))
+            credentials.refresh(partial(Request(), timeout=REQUEST_TIMEOUT_SECONDS))  # type: ignore[no-untyped-call]
     except (GoogleAuthError, ValueError) as error:
         raise StoreUnavailableError(f"service account raised {type(error).__name__}") from error
     return str(credentials.token)
@@ -157,7 +157,7 @@ def _get_access_token() -> str:
 @cache
 def _load_credentials(key_bytes: bytes) -> Credentials:
     """The cached credentials keep their access token until it expires."""
-    credentials: Credentials = Credentials.from_service_account_info(
+    credentials: Credentials = Credentials.from_service_account_info(  # type: ignore[no-untyped-call]
         json.loads(key_bytes), scopes=[API_SCOPE]
     )
     return credentials

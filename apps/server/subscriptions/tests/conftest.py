@@ -20,6 +20,7 @@ def clock():
 def http_mock(clock, settings, monkeypatch):
     """Selects the production stores, and refuses every request that has no fixture."""
     settings.SUBSCRIPTION_STORES = SUBSCRIPTION_STORES
+    settings.CELERY_TASK_ALWAYS_EAGER = True
     # A test's own transaction never commits, so its callbacks run at once.
     if connection.in_atomic_block:
         monkeypatch.setattr(transaction, "on_commit", lambda callback: callback())
