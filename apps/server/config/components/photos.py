@@ -22,3 +22,6 @@ FILE_UPLOAD_PERMISSIONS = 0o600
 PHOTO_RESULT_TIMEOUT_SECONDS = 8.0
 # An analysis takes a second of CPU and 500 MB, which must not delay the other jobs.
 CELERY_TASK_ROUTES = {"photos.tasks.run_photo_analysis": {"queue": "photos"}}
+
+MODEL_DIRECTORY = _env.str("MODEL_DIRECTORY", default="")
+MEAL_BACKBONE_LOCATOR = "photos.meals.backbone.get_installed_backbone_path"

@@ -8,26 +8,32 @@ from photos.receipts.vocabulary import build_match_key, load_vocabulary
 from routing.lexicon import load_phrase_lists
 
 _MAX_PHRASE_WORD_COUNT = 4
-# A digit between letters is a misread vowel; any other is a size or a code.
-_WORD = re.compile(r"[^\W\d_]+(?:[68&][^\W\d_]+)?")
+# A 6, 8 or & after a letter is a misread vowel, unless it begins a number.
+_WORD = r"[^\W\d_]+(?:[68&](?!\d)[^\W\d_]*)?"
+_WORD_SEQUENCE = re.compile(rf"(?<!\w){_WORD}(?: {_WORD})*(?!\w)")
+_MISSING_SPACE = re.compile(r"(?<=[a-z]{2})(?=[A-Z]|\d\d)")
 
 
 def restore_diacritics(name: str) -> str:
     """Replace each known phrase, the longest first, and leave the rest of name as it was read."""
-    words = name.split()
-    restored_words: list[str] = []
+    return _WORD_SEQUENCE.sub(_restore_word_sequence, _MISSING_SPACE.sub(" ", name))
+
+
+def _restore_word_sequence(match: re.Match[str]) -> str:
+    words = match[0].split()
+    restored_phrases: list[str] = []
     while words:
-        word_count, text = _restore_leading_phrase(words)
-        restored_words.append(text)
+        starts_name = match.start() == 0 and not restored_phrases
+        word_count, phrase = _restore_first_phrase(words, _load_spellings(starts_name))
+        restored_phrases.append(phrase)
         words = words[word_count:]
-    return " ".join(restored_words)
+    return " ".join(restored_phrases)
 
 
-def _restore_leading_phrase(words: list[str]) -> tuple[int, str]:
+def _restore_first_phrase(words: list[str], spellings: dict[str, str]) -> tuple[int, str]:
     for word_count in range(min(len(words), _MAX_PHRASE_WORD_COUNT), 0, -1):
         text = " ".join(words[:word_count])
-        spelling = _load_spellings().get(build_match_key(text))
-        if spelling and all(_WORD.fullmatch(word) for word in words[:word_count]):
+        if spelling := spellings.get(build_match_key(text)):
             if text.isupper():
                 return word_count, spelling.upper()
             return word_count, spelling.capitalize() if text[0].isupper() else spelling
@@ -35,7 +41,7 @@ def _restore_leading_phrase(words: list[str]) -> tuple[int, str]:
 
 
 @cache
-def _load_spellings() -> dict[str, str]:
+def _load_spellings(starts_name: bool) -> dict[str, str]:
     phrases_by_key: dict[str, set[str]] = defaultdict(set)
     for phrases in load_phrase_lists("expenses").values():
         # A single syllable has too many possible spellings.
@@ -43,5 +49,6 @@ def _load_spellings() -> dict[str, str]:
             if phrase.replace(" ", "").isalpha():
                 phrases_by_key[build_match_key(phrase)].add(phrase)
     spellings = {key: phrases.pop() for key, phrases in phrases_by_key.items() if len(phrases) == 1}
-    preferred_spellings = load_vocabulary("items")["spellings"]
+    lists = load_vocabulary("items")
+    preferred_spellings = lists["spellings"] + (lists["leading_spellings"] if starts_name else [])
     return spellings | {build_match_key(phrase): phrase for phrase in preferred_spellings}

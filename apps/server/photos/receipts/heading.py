@@ -14,7 +14,7 @@ MIN_MERCHANT_SCORE = 0.8
 
 _DOCUMENT_TITLE = re.compile(r"hoa.{1,3}n(?:ban|thanh|$)|^hoadon|^phieu|^receipt|^invoice")
 _CONTACT_DETAIL = re.compile(
-    r"www|@|\d{4}|,.*,|^\d+\W|\b(?:dc|dt|tel|dia ?chi|hotline|ma ?so|mst|ngay|tp)\b|\b[pq]\."
+    r"www|[@:]|\d{4}|,.*,|^\d+\W|\b(?:dc|dt|tel|dia ?chi|hotline|ma ?so|mst|ngay|tp)\b|\b[pq]\."
 )
 # In order of preference. The time often follows the year without a space.
 _DATE_PATTERNS = [

@@ -16,7 +16,8 @@ _TABLE_HEADER = re.compile(r"dongia|thanhtien|tenhang|tenmon|mathang|^sanpham|de
 _COLUMN_VALUE = re.compile(
     r"v?at ?[\do]*%?|gia ?ban|cai|hop|goi|chai|lon|bich|tui|ly|kg|vnd|[dx]|[\W\d_]"
 )
-_LEADING_CODE = re.compile(r"^\W*(?:\w?\d{5,}|\d{1,2}(?=[ .)]|[^\W\d]{3}))\W*")
+_CODE = re.compile(r"\b\w{0,3}\d{7,}|\bVAT ?:? ?\d+%?")
+_LINE_NUMBER = re.compile(r"^\W*\d{1,2}(?:[ .)]+|(?=[^\W\d]{4}))")
 _TRAILING_COLUMNS = re.compile(r"(?:\s+(?:x?[\d.,%]+|[dđx]))+$")
 
 
@@ -37,7 +38,9 @@ def read_items(rows: Sequence[Row]) -> list[ReceiptItem]:
         if not row.amounts:
             name_above = name or name_above
         elif name or name_above:
-            items.append(ReceiptItem(restore_diacritics(name or name_above), row.amount))
+            # A name that begins in lower case has wrapped from the row above.
+            full_name = name if name[:1].isupper() else f"{name_above} {name}".strip()
+            items.append(ReceiptItem(restore_diacritics(full_name)[:MAX_NAME_LENGTH], row.amount))
             name_above = ""
     return items
 
@@ -52,7 +55,7 @@ def _skip_heading(rows: Sequence[Row]) -> Sequence[Row]:
 def _read_name(row: Row) -> str:
     if len(_COLUMN_VALUE.sub("", fold_text(row.label))) < 2:
         return ""
-    name = _LEADING_CODE.sub("", " ".join(row.label.split()))
+    name = _LINE_NUMBER.sub("", " ".join(_CODE.sub("", row.label).split()))
     if row.amounts:
         name = _TRAILING_COLUMNS.sub("", name)
-    return name.strip(" :.-")[:MAX_NAME_LENGTH]
+    return name.strip(" :.-")

@@ -57,7 +57,13 @@ def find_total(summary_rows: Sequence[Row], item_sum: int) -> Total | None:
     best, *others = candidates
     is_contested = any(best.score - other.score < CONFIRMATION_SCORE for other in others)
     is_supported = best.label_score > 0 and best.confirmation_count > 0
-    return Total(best.amount, is_uncertain=is_contested or not is_supported)
+    # A subtotal with a discount or a tax means that the final amount was not read.
+    is_intermediate = (
+        best.label_score == LABEL_SCORES[Role.SUBTOTAL]
+        and any(row.role in ADJUSTMENT_ROLES for row in rows)
+        and not _is_paid(best.amount, rows)
+    )
+    return Total(best.amount, is_uncertain=is_contested or is_intermediate or not is_supported)
 
 
 def _build_candidate(

@@ -5,8 +5,8 @@ from pathlib import Path
 
 from routing.text import fold_text
 
-# The recognizer lacks most Vietnamese letters. It reads "ô" as 6, 8 or &, and "ư" as "ur".
-_MISREAD_O = re.compile(r"(?<=[a-z])[068&](?=[a-z])|(?<=\bs)[68]\b")
+# The recognizer lacks most Vietnamese letters. It reads "ô" as 6, 8 or &, "ơ" as d, "ư" as ur.
+_MISREAD_O = re.compile(r"(?<=[a-z])[068&](?=[a-z])|(?<=\b[cs])[68]\b|(?<=u)d(?=[cn])")
 _MISREAD_U = re.compile(r"u[ri](?=[ao])")
 _NON_LETTERS = re.compile(r"[^a-z]")
 
