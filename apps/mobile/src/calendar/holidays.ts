@@ -51,3 +51,7 @@ export function listHolidayDates(key: HolidayKey, solarYear: number): LocalDate[
     ? [`${solarYear}-${date}`]
     : listLunarOccurrences(date, solarYear);
 }
+
+export function isLunarHoliday(key: HolidayKey): boolean {
+  return typeof HOLIDAY_DATES[key] !== 'string';
+}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { constraints, type Schemas } from '../../api';
-import { FormSheet, type FormDeletion } from '../../forms';
+import { buildTextValidator, FormSheet, type FormDeletion } from '../../forms';
 import { LunarDayPicker } from '../components/LunarDayPicker';
 import { formatLeadDays } from './describeAnniversary';
 import { NextDateNote } from './NextDateNote';
@@ -45,11 +45,10 @@ export function AnniversaryFormSheet({
     },
   });
   const { control } = form;
-  const validateName = (text: string) => {
-    const characterCount = [...text.trim().normalize('NFC')].length;
-    if (characterCount === 0) return t('calendar.form.nameRequired');
-    return characterCount <= maxLength || t('money.textTooLong', { maxLength });
-  };
+  const validateName = buildTextValidator(
+    { maxLength, requiredMessage: t('calendar.form.nameRequired') },
+    t
+  );
   const {
     field: { ref, value: name, onChange: changeName },
     fieldState: { error: nameError },

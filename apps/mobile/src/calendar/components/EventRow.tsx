@@ -3,9 +3,10 @@ import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { parseLocalDate, type LocalDate } from '../../format';
+import { formatWeekday, parseLocalDate, type LocalDate } from '../../format';
 import { describeAnniversary } from '../anniversaries/describeAnniversary';
 import { getEventName, type CalendarEvent } from '../events';
+import { isLunarHoliday } from '../holidays';
 import { convertToLunar, formatLunarDay } from '../lunar';
 
 function DateTile({ date, tone }: { date: LocalDate; tone: ToneName }) {
@@ -31,9 +32,9 @@ interface EventRowProps {
 
 export function EventRow({ event, onPress }: EventRowProps) {
   const { t } = useTranslation();
-  const { anniversary, date } = event;
-  const lunarDate = convertToLunar(date);
-  const holidaySubtitle = lunarDate ? formatLunarDay(lunarDate) : undefined;
+  const { anniversary, date, holidayKey } = event;
+  const lunarDate = holidayKey && isLunarHoliday(holidayKey) && convertToLunar(date);
+  const holidaySubtitle = lunarDate ? formatLunarDay(lunarDate) : formatWeekday(date);
   return (
     <ListRow
       leading={<DateTile date={date} tone={anniversary ? 'cards' : 'danger'} />}
