@@ -1,0 +1,85 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from chat.tests.api import get_reply, post_save, post_undo
+from reminders.models import Reminder
+
+SENTENCE = "nhắc tôi gọi mẹ lúc 20:00"
+
+
+@pytest.fixture(autouse=True)
+def set_local_time_to_19_58(time_machine):
+    time_machine.move_to(datetime(2027, 1, 28, 12, 58, tzinfo=UTC))
+
+
+def propose_records(client, text=SENTENCE):
+    return get_reply(client, text)["pendingRecords"]
+
+
+def test_sentence_at_19_58_proposes_a_reminder_at_20_00(api_client):
+    [record] = propose_records(api_client)
+
+    assert record["payload"] == {
+        "text": "Gọi mẹ",
+        "dueDate": "2027-01-28",
+        "dueTime": "20:00",
+        "repeat": "none",
+        "lunarDay": None,
+        "lunarMonth": None,
+    }
+
+
+def test_save_creates_the_reminder_with_the_record_id(api_client):
+    records = propose_records(api_client)
+
+    post_save(api_client, records)
+
+    assert str(Reminder.objects.get().id) == records[0]["id"]
+
+
+def test_undo_deletes_the_reminder(api_client):
+    records = propose_records(api_client)
+    post_save(api_client, records)
+
+    post_undo(api_client, records)
+
+    assert Reminder.objects.count() == 0
+
+
+def test_queued_save_is_accepted_after_the_due_time(api_client, time_machine):
+    records = propose_records(api_client)
+    time_machine.shift(timedelta(minutes=10))
+
+    assert post_save(api_client, records).status_code == 200
+
+
+def test_save_with_a_past_time_returns_400(api_client):
+    response = post_save(api_client, propose_records(api_client), dueTime="08:00")
+
+    assert response.json()["message"] == "Giờ này qua rồi, bạn chọn giờ muộn hơn nhé."
+
+
+def test_past_time_in_the_sentence_is_pointed_out(api_client):
+    reply = get_reply(api_client, "nhắc tôi gọi mẹ lúc 8h sáng nay")
+
+    assert reply["text"].startswith("Giờ này qua mất rồi")
+
+
+def test_sentence_without_a_time_gets_a_question(api_client):
+    reply = get_reply(api_client, "nhắc tôi gọi mẹ")
+
+    assert "nhắc lúc nào" in reply["text"]
+
+
+def test_lunar_date_is_left_for_the_device_to_resolve(api_client):
+    [record] = propose_records(api_client, "nhắc tôi cúng ông Táo 23/12 âm lịch hằng năm")
+
+    payload = record["payload"]
+    assert (payload["dueDate"], payload["lunarDay"], payload["lunarMonth"]) == (None, 23, 12)
+
+
+def test_unresolved_lunar_date_cannot_be_saved(api_client):
+    records = propose_records(api_client, "nhắc tôi cúng ông Táo 23/12 âm lịch hằng năm")
+
+    assert post_save(api_client, records).json()["message"] == "Bạn chọn ngày nhắc nhé."

@@ -1,0 +1,3 @@
+from reminders.tests.factories import ReminderFactory
+
+ROW_FACTORIES = {"/reminders/{id}": ReminderFactory, "/reminders/{id}/fire": ReminderFactory}
