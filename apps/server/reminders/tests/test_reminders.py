@@ -133,7 +133,7 @@ def test_fired_reminder_appears_in_chat(api_client, user):
 def test_concurrent_reports_add_one_message(api_client, user):
     reminder = ReminderFactory(user=user)
 
-    run_concurrently(lambda: post_fire(SignedInClient(user), reminder), count=4)
+    run_concurrently(lambda: post_fire(SignedInClient(user), reminder), thread_count=4)
 
     assert Message.objects.count() == 1
 
