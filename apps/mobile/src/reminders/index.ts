@@ -1,7 +1,11 @@
 import type { Feature } from '../session';
 import { cancelAllNotifications } from './notifications/reconcile';
 import { ReminderEffects } from './ReminderEffects';
-import { completeReminderOperation, createReminderOperation, fireReminderOperation } from './writes';
+import {
+  completeReminderOperation,
+  createReminderOperation,
+  fireReminderOperation,
+} from './writes';
 
 export { remindersChatExtension } from './chat';
 export { RemindersView } from './components/RemindersView';

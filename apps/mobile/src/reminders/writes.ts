@@ -2,7 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiError, isRetryableError, readResponse, type Schemas } from '../api';
 import type { LocalDate } from '../format';
-import { decideRecordsOperation, MESSAGES_QUERY_KEY, type Decision, type RecordPayload } from '../records';
+import {
+  decideRecordsOperation,
+  MESSAGES_QUERY_KEY,
+  type Decision,
+  type RecordPayload,
+} from '../records';
 import type { Session } from '../session';
 import type { OutboxItem, OutboxOperation } from '../storage';
 import type { Reminder, ReminderFields } from './types';

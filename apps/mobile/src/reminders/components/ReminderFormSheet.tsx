@@ -55,7 +55,11 @@ export function ReminderFormSheet({
     field: { ref, value: text, onChange: setText },
     fieldState: textState,
   } = useController({ control, name: 'text', rules: { validate: validateText } });
-  const dueTime = useController({ control, name: 'dueTime', rules: { validate: validateSchedule } });
+  const dueTime = useController({
+    control,
+    name: 'dueTime',
+    rules: { validate: validateSchedule },
+  });
   const dueDate = useController({ control, name: 'dueDate', rules: { deps: 'dueTime' } });
   const repeat = useController({ control, name: 'repeat', rules: { deps: 'dueTime' } }).field;
 

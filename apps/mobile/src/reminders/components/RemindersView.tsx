@@ -112,7 +112,11 @@ export function RemindersView(props: RemindersViewProps) {
         )}
         renderItem={({ item, index, section }) => (
           <CardListItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <ReminderRow occurrence={item} now={now} onPress={() => setEditedId(item.reminder.id)} />
+            <ReminderRow
+              occurrence={item}
+              now={now}
+              onPress={() => setEditedId(item.reminder.id)}
+            />
           </CardListItem>
         )}
       />

@@ -57,7 +57,11 @@ function planReminder(
   const fromDate = getFirstFutureDate(dueTime, now);
   const firstDate = findOpenOccurrence(reminder, fromDate);
   if (!firstDate) return [];
-  const content = { text, title: i18n.t('reminders.notificationTitle'), target: { reminderId: id } };
+  const content = {
+    text,
+    title: i18n.t('reminders.notificationTitle'),
+    target: { reminderId: id },
+  };
 
   if (repeat === 'daily' || repeat === 'weekly') {
     const startsInFirstPeriod = firstDate < addLocalDays(fromDate, repeat === 'daily' ? 1 : 7);
