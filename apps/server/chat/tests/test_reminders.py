@@ -73,13 +73,13 @@ def test_sentence_without_a_time_gets_a_question(api_client):
 
 
 def test_lunar_date_is_left_for_the_device_to_resolve(api_client):
-    [record] = propose_records(api_client, "nhắc tôi cúng ông Táo 23/12 âm lịch hằng năm")
+    [record] = propose_records(api_client, "nhắc tôi cúng ông Táo lúc 8h ngày 23/12 âm lịch")
 
     payload = record["payload"]
     assert (payload["dueDate"], payload["lunarDay"], payload["lunarMonth"]) == (None, 23, 12)
 
 
 def test_unresolved_lunar_date_cannot_be_saved(api_client):
-    records = propose_records(api_client, "nhắc tôi cúng ông Táo 23/12 âm lịch hằng năm")
+    records = propose_records(api_client, "nhắc tôi cúng ông Táo lúc 8h ngày 23/12 âm lịch")
 
     assert post_save(api_client, records).json()["message"] == "Bạn chọn ngày nhắc nhé."
