@@ -108,7 +108,7 @@ function isItemOf<Payload>(
 function addReminder(reminders: Reminder[], fields: ReminderFields & { id: string }): Reminder[] {
   // After a lost response, a reminder is both on the server and in the outbox.
   if (reminders.some(({ id }) => id === fields.id)) return reminders;
-  return [...reminders, { ...fields, firedOn: null }];
+  return [...reminders, { ...fields, firedOn: null, completedOn: null }];
 }
 
 function isReminderPayload(payload: RecordPayload): payload is RecordPayload<'reminder'> {

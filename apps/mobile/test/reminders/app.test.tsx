@@ -18,6 +18,8 @@ const payload = {
   dueDate: '2027-01-28',
   dueTime: '20:00',
   repeat: 'none',
+  lunarDay: null,
+  lunarMonth: null,
 } as const;
 
 function buildCard(overrides = {}) {

@@ -7,6 +7,8 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
     dueDate: '2027-01-28',
     dueTime: '20:00',
     repeat: 'none',
+    lunarDay: null,
+    lunarMonth: null,
     firedOn: null,
     completedOn: null,
     ...overrides,

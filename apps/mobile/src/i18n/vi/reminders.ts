@@ -5,7 +5,7 @@ export const reminders = {
   markDone: 'Đã xong: {{text}}',
   emptyTitle: 'Chưa có lời nhắc nào',
   emptyMessage: 'Nhắn “nhắc tôi gọi mẹ lúc 20:00”, hoặc thêm ngay ở đây.',
-  add: 'Thêm lời nhắc',
+  add: 'Thêm nhắc việc',
   offlineMessage: 'Xóm vẫn nhắc bạn đúng giờ.',
   saveFailed: 'Chưa lưu được “{{text}}”',
   completionFailed: 'Chưa đánh dấu được',

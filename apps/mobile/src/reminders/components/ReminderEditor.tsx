@@ -17,7 +17,14 @@ interface EditorProps {
 
 function buildDefaultValues(): ReminderFields {
   const dueAt = startOfHour(addHours(new Date(), 1));
-  return { text: '', dueDate: toLocalDate(dueAt), dueTime: formatTime(dueAt), repeat: 'none' };
+  return {
+    text: '',
+    dueDate: toLocalDate(dueAt),
+    dueTime: formatTime(dueAt),
+    repeat: 'none',
+    lunarDay: null,
+    lunarMonth: null,
+  };
 }
 
 export function NewReminderEditor({ onClose }: EditorProps) {
