@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { constraints } from '../../api';
 import { formatTime, toLocalDate } from '../../format';
-import { FormSheet, type FormDeletion } from '../../forms';
+import { buildTextValidator, FormSheet, type FormDeletion } from '../../forms';
 import { formatDay, formatLunarNote } from '../formatting';
 import { toInstant } from '../occurrences';
 import { REPEATS, type ReminderFields } from '../types';
@@ -42,11 +42,10 @@ export function ReminderFormSheet({
     },
   });
 
-  const validateText = (value: string) => {
-    const characterCount = [...value.trim().normalize('NFC')].length;
-    if (characterCount === 0) return t('reminders.textRequired');
-    return characterCount <= maxLength || t('money.textTooLong', { maxLength });
-  };
+  const validateText = buildTextValidator(
+    { maxLength, requiredMessage: t('reminders.textRequired') },
+    t
+  );
   const validateSchedule = (_: string, values: ReminderFields) =>
     allowsPastTime?.(values) || (findScheduleError(values) ?? true);
 
