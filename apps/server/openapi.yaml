@@ -588,6 +588,183 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reminders:
+    get:
+      operationId: remindersList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - reminders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReminderList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: remindersCreate
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReminderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reminders/{id}:
+    get:
+      operationId: remindersRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this reminder.
+        required: true
+      tags:
+      - reminders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: remindersPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this reminder.
+        required: true
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReminderRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: remindersDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this reminder.
+        required: true
+      tags:
+      - reminders
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reminders/{id}/fire:
+    post:
+      operationId: remindersFireCreate
+      description: Reports that an occurrence is due. The first report adds it to
+        the chat.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this reminder.
+        required: true
+      tags:
+      - reminders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReminderOccurrenceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reminder'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /subscription:
     get:
       operationId: subscriptionRetrieve
@@ -985,6 +1162,7 @@ components:
       - $ref: '#/components/schemas/AssistantOfferAttachment'
       - $ref: '#/components/schemas/PhotoAttachment'
       - $ref: '#/components/schemas/ReceiptAttachment'
+      - $ref: '#/components/schemas/DueReminderAttachment'
       discriminator:
         propertyName: type
         mapping:
@@ -993,6 +1171,7 @@ components:
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
           photo: '#/components/schemas/PhotoAttachment'
           receipt: '#/components/schemas/ReceiptAttachment'
+          dueReminder: '#/components/schemas/DueReminderAttachment'
     CalendarQuestionAttachment:
       type: object
       description: A question that the app answers, because the lunar calendar is
@@ -1067,6 +1246,21 @@ components:
       required:
       - replies
       - updatedMessages
+    DueReminderAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        reminderId:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+      required:
+      - dueDate
+      - reminderId
+      - type
     Entitlement:
       type: object
       properties:
@@ -1221,6 +1415,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedReminderList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reminder'
+        next:
+          type: string
+          nullable: true
     PaginatedTransactionList:
       type: object
       required:
@@ -1287,6 +1494,45 @@ components:
           type: integer
           maximum: 30
           minimum: 0
+    PatchedReminderRequest:
+      type: object
+      description: The fields of a confirm card.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        dueDate:
+          type: string
+          format: date
+        dueTime:
+          type: string
+          pattern: ^\d{2}:\d{2}$
+        repeat:
+          $ref: '#/components/schemas/ReminderRepeat'
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+          nullable: true
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+          nullable: true
+        completedOn:
+          type: string
+          format: date
+          nullable: true
+        savedAt:
+          type: string
+          format: date-time
+          writeOnly: true
+          description: When the user pressed Save; by default now. The due time must
+            be later.
     PatchedTransactionRequest:
       type: object
       description: The fields that the user edits, on a confirm card or in the form.
@@ -1331,15 +1577,18 @@ components:
     PendingRecord:
       oneOf:
       - $ref: '#/components/schemas/AnniversaryPendingRecord'
+      - $ref: '#/components/schemas/ReminderPendingRecord'
       - $ref: '#/components/schemas/TransactionPendingRecord'
       discriminator:
         propertyName: kind
         mapping:
           anniversary: '#/components/schemas/AnniversaryPendingRecord'
+          reminder: '#/components/schemas/ReminderPendingRecord'
           transaction: '#/components/schemas/TransactionPendingRecord'
     PendingRecordPayloadRequest:
       oneOf:
       - $ref: '#/components/schemas/AnniversaryPayloadRequest'
+      - $ref: '#/components/schemas/ReminderPayloadRequest'
       - $ref: '#/components/schemas/TransactionPayloadRequest'
     PendingRecordState:
       type: string
@@ -1470,6 +1719,214 @@ components:
           minLength: 1
       required:
       - refreshToken
+    Reminder:
+      type: object
+      description: The fields of a confirm card.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 200
+        dueDate:
+          type: string
+          format: date
+        dueTime:
+          type: string
+          pattern: ^\d{2}:\d{2}$
+        repeat:
+          $ref: '#/components/schemas/ReminderRepeat'
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+          nullable: true
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+          nullable: true
+        firedOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: No occurrence up to this date is added to the chat.
+        completedOn:
+          type: string
+          format: date
+          nullable: true
+        state:
+          readOnly: true
+          allOf:
+          - $ref: '#/components/schemas/ReminderState'
+      required:
+      - completedOn
+      - dueDate
+      - dueTime
+      - firedOn
+      - id
+      - lunarDay
+      - lunarMonth
+      - repeat
+      - state
+      - text
+    ReminderOccurrenceRequest:
+      type: object
+      properties:
+        dueDate:
+          type: string
+          format: date
+        dueTime:
+          type: string
+          pattern: ^\d{2}:\d{2}$
+      required:
+      - dueDate
+      - dueTime
+    ReminderPayload:
+      type: object
+      description: The fields of a confirm card.
+      properties:
+        text:
+          type: string
+          maxLength: 200
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null until the device resolves lunarDay and lunarMonth.
+        dueTime:
+          type: string
+          pattern: ^\d{2}:\d{2}$
+        repeat:
+          $ref: '#/components/schemas/ReminderRepeat'
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+          nullable: true
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+          nullable: true
+      required:
+      - dueDate
+      - dueTime
+      - lunarDay
+      - lunarMonth
+      - repeat
+      - text
+    ReminderPayloadRequest:
+      type: object
+      description: The fields of a confirm card.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null until the device resolves lunarDay and lunarMonth.
+        dueTime:
+          type: string
+          pattern: ^\d{2}:\d{2}$
+        repeat:
+          $ref: '#/components/schemas/ReminderRepeat'
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+          nullable: true
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+          nullable: true
+      required:
+      - dueDate
+      - dueTime
+      - repeat
+      - text
+    ReminderPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/ReminderPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
+    ReminderRepeat:
+      type: string
+      enum:
+      - none
+      - daily
+      - weekly
+      - monthly
+      - yearly-lunar
+    ReminderRequest:
+      type: object
+      description: The fields of a confirm card.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        dueDate:
+          type: string
+          format: date
+        dueTime:
+          type: string
+          pattern: ^\d{2}:\d{2}$
+        repeat:
+          $ref: '#/components/schemas/ReminderRepeat'
+        lunarDay:
+          type: integer
+          maximum: 30
+          minimum: 1
+          nullable: true
+        lunarMonth:
+          type: integer
+          maximum: 12
+          minimum: 1
+          nullable: true
+        completedOn:
+          type: string
+          format: date
+          nullable: true
+        savedAt:
+          type: string
+          format: date-time
+          writeOnly: true
+          description: When the user pressed Save; by default now. The due time must
+            be later.
+      required:
+      - dueDate
+      - dueTime
+      - id
+      - repeat
+      - text
+    ReminderState:
+      type: string
+      enum:
+      - scheduled
+      - fired
+      - done
     RerouteRequest:
       type: object
       properties:
