@@ -6,6 +6,7 @@ export * from './components/ConfirmCardFrame';
 export * from './components/FormattedText';
 export * from './components/SavedCardFrame';
 export * from './components/StatusNote';
+export { decideRecordsOperation, type Decision } from './decisions';
 export type * from './extension';
 export * from './messageCache';
 export { copyRecordEdits } from './recordEdits';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import * as formattedText from '../../src/chat/components/FormattedText';
+import * as formattedText from '../../src/records/components/FormattedText';
 import type { Message } from '../../src/records';
 import { buildErrorResponse } from '../support/FakeServer';
 import { renderApp } from '../support/renderApp';
