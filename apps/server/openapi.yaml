@@ -242,6 +242,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dishes:
+    get:
+      operationId: dishesRetrieve
+      description: The whole table, which the app stores and searches offline.
+      tags:
+      - dishes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DishTable'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -343,6 +364,175 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Usage'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meals:
+    get:
+      operationId: mealsList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - meals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMealList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: mealsCreate
+      tags:
+      - meals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MealRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meals/{id}:
+    get:
+      operationId: mealsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this meal.
+        required: true
+      tags:
+      - meals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: mealsPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this meal.
+        required: true
+      tags:
+      - meals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMealRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meal'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: mealsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this meal.
+        required: true
+      tags:
+      - meals
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meals/week:
+    get:
+      operationId: mealsWeekRetrieve
+      parameters:
+      - in: query
+        name: end_date
+        schema:
+          type: string
+          format: date
+        description: The last of the seven days. The default is the user's current
+          date.
+      tags:
+      - meals
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealWeek'
           description: ''
         default:
           description: Any 4xx or 5xx response.
@@ -1246,6 +1436,30 @@ components:
       required:
       - replies
       - updatedMessages
+    Dish:
+      type: object
+      properties:
+        item:
+          allOf:
+          - $ref: '#/components/schemas/MealItem'
+          description: One usual serving.
+        names:
+          type: array
+          items:
+            type: string
+          description: In both languages.
+      required:
+      - item
+      - names
+    DishTable:
+      type: object
+      properties:
+        dishes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dish'
+      required:
+      - dishes
     DueReminderAttachment:
       type: object
       properties:
@@ -1328,6 +1542,161 @@ components:
       enum:
       - vi
       - en
+    Meal:
+      type: object
+      properties:
+        eatenAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+          maxItems: 20
+          minItems: 1
+        id:
+          type: string
+          format: uuid
+        totalKcal:
+          type: integer
+          readOnly: true
+        source:
+          readOnly: true
+          allOf:
+          - $ref: '#/components/schemas/TransactionSource'
+      required:
+      - eatenAt
+      - id
+      - items
+      - source
+      - totalKcal
+    MealDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        totalKcal:
+          type: integer
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
+          description: Earliest first.
+      required:
+      - date
+      - meals
+      - totalKcal
+    MealItem:
+      type: object
+      properties:
+        dishKey:
+          type: string
+          nullable: true
+          description: With a key, the name and the estimates come from the dish table.
+          maxLength: 80
+        name:
+          type: string
+          maxLength: 80
+        unit:
+          type: string
+          readOnly: true
+        quantity:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.01
+        servingKcal:
+          type: integer
+          maximum: 5000
+          minimum: 0
+          nullable: true
+          description: Null for an unknown dish, which cannot be saved.
+        servingProteinG:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        kcal:
+          type: integer
+          readOnly: true
+          nullable: true
+        proteinG:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - dishKey
+      - kcal
+      - name
+      - proteinG
+      - quantity
+      - servingKcal
+      - servingProteinG
+      - unit
+    MealItemRequest:
+      type: object
+      properties:
+        dishKey:
+          type: string
+          nullable: true
+          minLength: 1
+          description: With a key, the name and the estimates come from the dish table.
+          maxLength: 80
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        quantity:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.01
+        servingKcal:
+          type: integer
+          maximum: 5000
+          minimum: 0
+          nullable: true
+          description: Null for an unknown dish, which cannot be saved.
+      required:
+      - dishKey
+      - name
+      - quantity
+      - servingKcal
+    MealRequest:
+      type: object
+      properties:
+        eatenAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+          maxItems: 20
+          minItems: 1
+        id:
+          type: string
+          format: uuid
+      required:
+      - eatenAt
+      - id
+      - items
+    MealWeek:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealDay'
+          description: Seven days, earliest first.
+        averageKcal:
+          type: integer
+          description: Over the days that have a meal.
+      required:
+      - averageKcal
+      - days
     Message:
       type: object
       properties:
@@ -1399,6 +1768,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Anniversary'
+        next:
+          type: string
+          nullable: true
+    PaginatedMealList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
         next:
           type: string
           nullable: true
@@ -1494,6 +1876,21 @@ components:
           type: integer
           maximum: 30
           minimum: 0
+    PatchedMealRequest:
+      type: object
+      properties:
+        eatenAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+          maxItems: 20
+          minItems: 1
+        id:
+          type: string
+          format: uuid
     PatchedReminderRequest:
       type: object
       description: The fields of a confirm card.

@@ -1,0 +1,3 @@
+from nutrition.tests.factories import MealFactory
+
+ROW_FACTORIES = {"/meals/{id}": MealFactory}
