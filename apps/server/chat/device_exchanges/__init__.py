@@ -1,0 +1,1 @@
+"""Stores an exchange that the device has answered, so that the history is whole."""

@@ -1,0 +1,55 @@
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.models import User
+from accounts.services import lock_user
+from chat.features.arithmetic import ArithmeticAttachmentSerializer
+from chat.selectors import Exchange, find_exchange
+from chat.services.messages import MIN_SENT_AT
+from core.idempotency import reject_duplicate_id
+from messaging.models import Message, MessageRole
+from messaging.services import create_messages
+
+
+@transaction.atomic
+def store_device_exchange(
+    *,
+    user: User,
+    message_id: UUID,
+    text: str,
+    sent_at: datetime,
+    reply: Mapping[str, Any],
+    time_zone: str | None = None,
+) -> Exchange:
+    """Store a user message and the device's reply. A repeated message_id changes nothing."""
+    # Without the lock, two concurrent repeats would both find no exchange.
+    lock_user(user=user)
+    if exchange := find_exchange(user=user, message_id=message_id):
+        return exchange
+    now = timezone.now()
+    message = Message(
+        id=message_id,
+        user=user,
+        role=MessageRole.USER,
+        text=text,
+        sent_at=sent_at if MIN_SENT_AT <= sent_at <= now else now,
+        time_zone=time_zone or user.time_zone,
+    )
+    message.records = []
+    reply_message = _build_reply(message, **reply)
+    with reject_duplicate_id():
+        create_messages(messages=[message, reply_message])
+    return Exchange(message, [reply_message], [])
+
+
+def _build_reply(message: Message, *, calculation: str | None = None, **fields: Any) -> Message:
+    reply = Message(user=message.user, role=MessageRole.ASSISTANT, reply_to=message, **fields)
+    if calculation:
+        reply.attachment = ArithmeticAttachmentSerializer.build_attachment(expression=calculation)
+    reply.records = []
+    return reply

@@ -1,0 +1,3 @@
+from journal.tests.factories import JournalEntryFactory
+
+ROW_FACTORIES = {"/journal-entries/{id}": JournalEntryFactory}
