@@ -1,1 +1,18 @@
-export type SpeechRecognizer = object;
+export type SpeechLocale = 'vi-VN' | 'en-US';
+
+export type SpeechError = 'permissionDenied' | 'unavailable' | 'noSpeech' | 'network' | 'failed';
+
+export interface SpeechListener {
+  /** The microphone is open. A permission prompt can precede this by any length of time. */
+  onStart: () => void;
+  /** Everything heard so far. `isFinal` may never be true: iOS does not stop on silence. */
+  onTranscript: (text: string, isFinal: boolean) => void;
+  /** From 0 to 1. */
+  onVolume: (level: number) => void;
+  onError: (error: SpeechError) => void;
+}
+
+export interface SpeechRecognizer {
+  /** Returns a function that releases the microphone, after which `listener` is not called. */
+  startListening(locale: SpeechLocale, listener: SpeechListener): () => void;
+}

@@ -1,3 +1,4 @@
 import type { ChatExtension } from '../records';
+import { VoiceButton } from './components/VoiceButton';
 
-export const voiceChatExtension: ChatExtension = {};
+export const voiceChatExtension: ChatExtension = { EmptyComposerButton: VoiceButton };
