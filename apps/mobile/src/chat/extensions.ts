@@ -3,7 +3,6 @@ import { cardsChatExtension } from '../cards';
 import { deviceSkillsChatExtension } from '../deviceSkills';
 import { flowerShopChatExtension } from '../flowerShop';
 import { infoChatExtension } from '../info';
-import { journalChatExtension } from '../journal';
 import { leisureChatExtension } from '../leisure';
 import { moneyChatExtension } from '../money';
 import { nutritionChatExtension } from '../nutrition';
@@ -24,7 +23,6 @@ export const extensions: ChatExtension[] = [
   flowerShopChatExtension,
   remindersChatExtension,
   calendarChatExtension,
-  journalChatExtension,
   deviceSkillsChatExtension,
   photosChatExtension,
   voiceChatExtension,

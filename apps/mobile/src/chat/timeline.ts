@@ -35,6 +35,13 @@ export function isFailedEntry(entry: EntryContent): boolean {
   return entry.type === 'outgoing' && entry.item.status === 'failed';
 }
 
+export function findLastReply(timeline: TimelineEntry[]): Message | undefined {
+  const entry = timeline.find(
+    candidate => candidate.type === 'message' && candidate.message.role === 'assistant'
+  );
+  return entry?.type === 'message' ? entry.message : undefined;
+}
+
 function needsSeparator(entry: EntryContent, olderEntry: EntryContent | undefined): boolean {
   if (!olderEntry) return true;
   return (

@@ -1,5 +1,8 @@
-import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
+import { appendOperation } from './writes';
 
-export const journalChatExtension: ChatExtension = {};
-export const journalFeature: Feature = {};
+export * from './components/JournalView';
+export * from './extractJournalNote';
+export { queueJournalNote } from './writes';
+
+export const journalFeature: Feature = { outboxOperations: [appendOperation] };

@@ -17,7 +17,7 @@ import { useIsDeliveryDelayed, useMessagesQuery } from '../../records';
 import { useSession, useUser } from '../../session';
 import { rerouteOperation, sendMessageOperation } from '../operations';
 import { listExtensionValues } from '../registry';
-import { buildTimeline, type TimelineEntry } from '../timeline';
+import { buildTimeline, findLastReply, type TimelineEntry } from '../timeline';
 import { useReplyArrival } from '../useReplyArrival';
 import { ChatSkeleton } from './ChatSkeleton';
 import { EmptyChat } from './EmptyChat';
@@ -55,7 +55,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
     () => buildTimeline(query.data ?? [], outboxItems),
     [outboxItems, query.data]
   );
-  const lastReply = query.data?.find(message => message.role === 'assistant');
+  const lastReply = findLastReply(timeline);
   const typingKey = assistantKeys.find(key => key === lastReply?.assistantKey) ?? assistantKeys[0];
   const isAwaitingReply =
     !isDelayed &&

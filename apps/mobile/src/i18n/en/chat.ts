@@ -3,13 +3,15 @@ import type { chat as vi } from '../vi/chat';
 export const chat: typeof vi = {
   changeAssistants: 'Change assistants. Now on: {{names}}',
   welcomeTitle: 'Hello, neighbour!',
-  welcomeMessage: 'One sentence is all it takes.',
+  welcomeMessage: 'Say or type one sentence.',
   suggestionsIntro: 'Try one of these:',
-  offlineHint: 'Keep writing. Messages go out once you’re back online.',
+  offlineHint:
+    'Arithmetic, the lunar calendar and the journal still work. Other messages go out later.',
   composerLabel: 'Message',
   composerPlaceholder: 'Say it in a sentence…',
   send: 'Send',
   tooLong: 'A message can have up to {{limit}} characters. Please shorten it.',
+  uploadFailed: 'Couldn’t add “{{text}}” to your chat history.',
   editAgain: 'Edit',
   typing: '{{name}} is replying',
   jumpToLatest: 'Jump to the latest message',

@@ -1,3 +1,31 @@
 import type { journal as vi } from '../vi/journal';
 
-export const journal: typeof vi = {};
+export const journal: typeof vi = {
+  mood: { sad: 'Sad', tired: 'Tired', okay: 'Okay', happy: 'Happy', delighted: 'Great' },
+  moodLabel: 'Mood',
+  todayQuestion: 'How do you feel today?',
+  todayPrompt: 'One line is enough to remember today by.',
+  write: 'Write a few lines',
+  writeMore: 'Write more',
+  pageCount_one: '{{count}} page',
+  pageCount_other: '{{count}} pages',
+  loadMore: 'Show older pages',
+  emptyTitle: 'No earlier pages yet',
+  emptyMessage: 'You can also say “journal: lovely weather today” in Chat.',
+  offlineMessage: 'Keep writing. It syncs once you’re back online.',
+  waiting: 'Saved on this device, waiting to sync',
+  textLabel: 'Journal text',
+  placeholder: 'What’s worth remembering?',
+  morePlaceholder: 'Write more…',
+  appendHint: 'One page a day. What you add goes at the end.',
+  editHint: 'If another device has just written on this page, both texts are kept.',
+  editText: 'Edit what’s written',
+  emptyError: 'Write a few words or pick a mood.',
+  tooLong: 'A journal page holds {{limit}} characters. Please shorten it.',
+  deleteTitle: 'Delete this page?',
+  deleteMessage: 'The page for {{date}} will be gone for good.',
+  saveFailed: 'Couldn’t save what you wrote for {{date}}',
+  draftNotice: 'You have a draft for {{date}}.',
+  continueDraft: 'Continue',
+  appendedReply: 'Added to **today’s journal**.',
+};

@@ -1,0 +1,3 @@
+export * from './Calculation';
+export * from './evaluateExpression';
+export * from './extractExpression';
