@@ -242,6 +242,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /device-exchanges:
+    post:
+      operationId: deviceExchangesCreate
+      description: Stores a message with the device's reply. A repeated id returns
+        the stored exchange.
+      tags:
+      - device-exchanges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceExchangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Exchange'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dishes:
     get:
       operationId: dishesRetrieve
@@ -271,6 +299,123 @@ paths:
       - health
       security:
       - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /journal-entries:
+    get:
+      operationId: journalEntriesList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - journal-entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJournalEntryList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /journal-entries/{id}:
+    delete:
+      operationId: journalEntriesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this journal entry.
+        required: true
+      tags:
+      - journal-entries
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /journal-entries/{id}/edit:
+    post:
+      operationId: journalEntriesEditCreate
+      description: Replaces the text. If it has changed since baseVersion, both texts
+        are kept.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this journal entry.
+        required: true
+      tags:
+      - journal-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JournalEditRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JournalEntry'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /journal-entries/append:
+    post:
+      operationId: journalEntriesAppendCreate
+      description: Adds a line or a mood to the entry of a date, and creates that
+        entry if necessary.
+      tags:
+      - journal-entries
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JournalAppendRequest'
+        required: true
+      security:
+      - jwtAuth: []
       responses:
         '204':
           description: No response body
@@ -1323,6 +1468,19 @@ components:
       - lunarDay
       - lunarMonth
       - name
+    ArithmeticAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        expression:
+          type: string
+          description: 'Decimals and + - * / ^ % √ ( ), separated by spaces: "1200.5
+            / 4". The device evaluates it.'
+          maxLength: 500
+      required:
+      - expression
+      - type
     AssistantKey:
       type: string
       enum:
@@ -1347,6 +1505,7 @@ components:
       - type
     Attachment:
       oneOf:
+      - $ref: '#/components/schemas/ArithmeticAttachment'
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
@@ -1356,6 +1515,7 @@ components:
       discriminator:
         propertyName: type
         mapping:
+          arithmetic: '#/components/schemas/ArithmeticAttachment'
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
@@ -1436,6 +1596,66 @@ components:
       required:
       - replies
       - updatedMessages
+    DeviceExchangeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        sentAt:
+          type: string
+          format: date-time
+        timeZone:
+          type: string
+          minLength: 1
+        previousMessageId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The last message on the sender's screen, of either role.
+        reply:
+          $ref: '#/components/schemas/DeviceReplyRequest'
+      required:
+      - id
+      - reply
+      - sentAt
+      - text
+    DeviceReplyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        assistantKey:
+          $ref: '#/components/schemas/AssistantKey'
+        skill:
+          $ref: '#/components/schemas/DeviceSkill'
+        text:
+          type: string
+          maxLength: 2000
+        expression:
+          $ref: '#/components/schemas/Expression'
+        calculation:
+          type: string
+          minLength: 1
+          description: Becomes the expression of an arithmetic attachment.
+          maxLength: 500
+      required:
+      - assistantKey
+      - expression
+      - id
+      - skill
+      - text
+    DeviceSkill:
+      type: string
+      enum:
+      - arithmetic
+      - calendar.query
+      - journal.append
     Dish:
       type: object
       properties:
@@ -1537,6 +1757,83 @@ components:
       - thinking
       - concerned
       - celebrating
+    JournalAppendRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 20000
+        mood:
+          nullable: true
+          description: Null keeps the mood.
+          allOf:
+          - $ref: '#/components/schemas/JournalMood'
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - id
+      - text
+    JournalEditRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 20000
+        mood:
+          nullable: true
+          description: Null keeps the mood.
+          allOf:
+          - $ref: '#/components/schemas/JournalMood'
+        baseVersion:
+          type: integer
+          minimum: 0
+          description: The version that was edited.
+      required:
+      - baseVersion
+      - text
+    JournalEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        text:
+          type: string
+        mood:
+          nullable: true
+          allOf:
+          - $ref: '#/components/schemas/JournalMood'
+        version:
+          type: integer
+          description: Counts the changes to the text.
+        appendIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - appendIds
+      - date
+      - id
+      - mood
+      - text
+      - version
+    JournalMood:
+      type: string
+      enum:
+      - sad
+      - tired
+      - okay
+      - happy
+      - delighted
     Locale:
       type: string
       enum:
@@ -1768,6 +2065,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Anniversary'
+        next:
+          type: string
+          nullable: true
+    PaginatedJournalEntryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JournalEntry'
         next:
           type: string
           nullable: true
