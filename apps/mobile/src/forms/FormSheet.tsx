@@ -30,6 +30,8 @@ interface FormSheetProps<Values extends FieldValues> {
   /** False hides the sheet while another screen is open, and keeps the input. */
   visible?: boolean;
   onClose: () => void;
+  /** For a form that stores a draft: the close button, the scrim and Back call it without asking. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -51,6 +53,7 @@ export function FormSheet<Values extends FieldValues>({
   deletion,
   visible = true,
   onClose,
+  onDismiss,
   children,
 }: FormSheetProps<Values>) {
   const { t } = useTranslation();
@@ -78,7 +81,7 @@ export function FormSheet<Values extends FieldValues>({
       visible={visible}
       title={title}
       closeLabel={t('common.close')}
-      onClose={requestClose}
+      onClose={onDismiss && !isBusy ? onDismiss : requestClose}
       headerActions={
         deletion && (
           <IconButton

@@ -8,7 +8,7 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Offline, a request fails at once and its screen says so, instead of pausing.
-      mutations: { networkMode: 'always' },
+      mutations: { gcTime: 0, networkMode: 'always' },
       queries: {
         // Restored data must outlast a long period offline.
         gcTime: Infinity,
