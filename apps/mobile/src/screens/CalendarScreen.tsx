@@ -13,6 +13,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LunarCalendarView } from '../calendar';
 import { useToday, type LocalDate } from '../format';
+import { JournalView } from '../journal';
+import { RemindersView } from '../reminders';
 
 const SEGMENTS = ['lunar', 'reminders', 'journal'] as const;
 
@@ -28,7 +30,7 @@ export function CalendarScreen({ navigation, route }: CalendarScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const { date = today, segment = 'lunar' } = route.params ?? {};
+  const { date = today, reminderId, segment = 'lunar' } = route.params ?? {};
   const [isEditorOpen, setIsEditorOpen] = useState(false);
   const editorProps = { isEditorOpen, onEditorClose: () => setIsEditorOpen(false) };
   const openEditor = () => setIsEditorOpen(true);
@@ -67,6 +69,14 @@ export function CalendarScreen({ navigation, route }: CalendarScreenProps) {
           onEditorOpen={openEditor}
         />
       )}
+      {segment === 'reminders' && (
+        <RemindersView
+          {...editorProps}
+          reminderId={reminderId}
+          onReminderOpened={() => navigation.setParams({ reminderId: undefined })}
+        />
+      )}
+      {segment === 'journal' && <JournalView {...editorProps} />}
     </Screen>
   );
 }

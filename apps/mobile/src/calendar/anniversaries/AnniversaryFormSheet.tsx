@@ -83,6 +83,7 @@ export function AnniversaryFormSheet({
               key={option}
               label={formatLeadDays(option, t)}
               selected={option === leadDays.value}
+              style={styles.option}
               onPress={() => leadDays.onChange(option)}
             />
           ))}
@@ -95,5 +96,6 @@ export function AnniversaryFormSheet({
 
 const styles = StyleSheet.create({
   lead: { gap: spacing[1] },
+  option: { flexGrow: 1, paddingHorizontal: spacing[2] },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2] },
 });

@@ -1,7 +1,7 @@
 import { Badge, ListRow, Text, useTheme, type ToneName } from '@xomnho/design';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatWeekday, parseLocalDate, type LocalDate } from '../../format';
 import { describeAnniversary } from '../anniversaries/describeAnniversary';
@@ -34,13 +34,15 @@ export function EventRow({ event, onPress }: EventRowProps) {
   const { t } = useTranslation();
   const { anniversary, date, holidayKey } = event;
   const lunarDate = holidayKey && isLunarHoliday(holidayKey) && convertToLunar(date);
+  // With large text, the badge would leave no room for the name.
+  const hasBadge = useWindowDimensions().fontScale <= 1.3 && !anniversary;
   const holidaySubtitle = lunarDate ? formatLunarDay(lunarDate) : formatWeekday(date);
   return (
     <ListRow
       leading={<DateTile date={date} tone={anniversary ? 'cards' : 'danger'} />}
       title={getEventName(event)}
       subtitle={anniversary ? describeAnniversary(anniversary, t) : holidaySubtitle}
-      trailing={!anniversary && <Badge tone="danger" label={t('calendar.holiday')} />}
+      trailing={hasBadge && <Badge tone="danger" label={t('calendar.holiday')} />}
       chevron={Boolean(anniversary)}
       testID={anniversary ? 'anniversary-row' : 'holiday-row'}
       onPress={() => onPress(event)}
