@@ -1,0 +1,36 @@
+import type { Schemas } from '../../src/api';
+import { buildJsonResponse } from '../support/FakeServer';
+import { buildUser, createTestServices } from '../support/services';
+import { launchSession } from '../support/session';
+
+export const VERIFY_ROUTE = 'POST /subscription/verify';
+
+export const premiumUser = buildUser({ premiumUntil: '2028-01-28T05:00:00Z', tier: 'premium' });
+
+export function buildSubscription(overrides: Partial<Schemas['Entitlement']> = {}) {
+  return {
+    status: 'active',
+    plan: 'yearly',
+    nextPlan: null,
+    platform: 'ios',
+    expiresAt: '2028-01-28T05:00:00Z',
+    willRenew: true,
+    hasPaymentProblem: false,
+    ...overrides,
+  } satisfies Schemas['Entitlement'];
+}
+
+export function buildVerifyResponse(status: 'active' | 'expired' | 'pending' = 'active') {
+  return buildJsonResponse({
+    entitlement: buildSubscription({ status }),
+    purchaseStatus: status,
+    user: status === 'active' ? premiumUser : buildUser(),
+  });
+}
+
+/** A signed-in session whose server accepts every receipt. */
+export async function launchBillingSession(user = buildUser()) {
+  const { server, services } = createTestServices(user);
+  server.setHandler(VERIFY_ROUTE, () => buildVerifyResponse());
+  return { ...(await launchSession(services)), billing: services.billing, server, services };
+}
