@@ -34,7 +34,6 @@ export function useCheckout(onOutcome?: (outcome: CheckoutOutcome) => void): Che
   // State updates too late to stop a double tap from opening two payment sheets.
   const isRunningRef = useRef(false);
   const { data, isPending, mutate, variables } = useMutation({
-    gcTime: 0,
     mutationFn: ({ run }: CheckoutRequest) => run().catch(getFailureOutcome),
     onSuccess: outcome => {
       isRunningRef.current = false;

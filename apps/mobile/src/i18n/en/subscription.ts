@@ -32,6 +32,7 @@ export const subscription: typeof vi = {
       message: 'They reset at 00:00. With Premium you can send {{photoCount}} a day.',
       premiumMessage: 'They reset at 00:00. Until then, you can type or speak.',
     },
+    cardMessage: 'Not saved: the free plan is out of room.',
     openTransactions: 'Open list',
     readyToSave: 'There is room now. Try again to save it.',
   },

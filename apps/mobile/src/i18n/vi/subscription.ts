@@ -7,7 +7,7 @@ export const subscription = {
   unlimited: 'Không giới hạn',
   plans: { monthly: 'Gói tháng', yearly: 'Gói năm' },
   price: { monthly: '{{price}}/tháng', yearly: '{{price}}/năm' },
-  stores: { ios: 'App Store', android: 'Google Play' },
+  stores: { ios: 'App\u00a0Store', android: 'Google Play' },
   usage: {
     transactions: 'Giao dịch',
     savedTransactions: 'Giao dịch đã lưu',
@@ -30,6 +30,7 @@ export const subscription = {
       message: 'Lượt mới có lúc 00:00. Với Premium, bạn gửi được {{photoCount}} ảnh mỗi ngày.',
       premiumMessage: 'Lượt mới có lúc 00:00. Trong lúc chờ, bạn cứ gõ hoặc nói với xóm nha.',
     },
+    cardMessage: 'Sổ không đủ chỗ nên chưa lưu được.',
     openTransactions: 'Mở sổ',
     readyToSave: 'Sổ có chỗ rồi. Bạn bấm Thử lại để lưu nhé.',
   },

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordCardProps, RecordRow } from '../../records';
-import { LimitSheet, useTransactionLimit } from '../../subscription';
+import { LimitSheet, TRANSACTION_LIMIT_CODE, useTransactionLimit } from '../../subscription';
 import { TransactionFormSheet } from '../components/TransactionFormSheet';
 import { MultipleTransactionsCard } from './MultipleTransactionsCard';
 import { SingleTransactionCard } from './SingleTransactionCard';
@@ -24,8 +24,9 @@ export function ProposedTransactionCard({ card }: RecordCardProps<'transaction'>
     setIsLimitVisible(wasRefused && isFocused && !editedRow);
   }
 
+  const limitError = { code: TRANSACTION_LIMIT_CODE, message: t('subscription.limit.cardMessage') };
   const cardProps = {
-    card: wasRefused && !isBlocked ? { ...card, error: null } : card,
+    card: wasRefused ? { ...card, error: isBlocked ? limitError : null } : card,
     errorAction: isBlocked
       ? { label: t('subscription.viewPremium'), onPress: () => navigation.navigate('paywall') }
       : undefined,

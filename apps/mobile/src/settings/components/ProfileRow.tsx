@@ -2,10 +2,13 @@ import { InitialAvatar, ListRow, TextField } from '@xomnho/design';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { constraints } from '../../api';
 import { FormSheet } from '../../forms';
 import { useUpdateUser, useUser } from '../../session';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface ProfileRowProps {
   trailing?: ReactNode;
@@ -15,6 +18,7 @@ export function ProfileRow({ trailing }: ProfileRowProps) {
   const { t } = useTranslation();
   const { displayName, email } = useUser();
   const [isEditing, setIsEditing] = useState(false);
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   return (
     <>
       <ListRow
@@ -22,9 +26,11 @@ export function ProfileRow({ trailing }: ProfileRowProps) {
         subtitle={email}
         testID="profile-row"
         title={displayName || t('settings.noDisplayName')}
-        trailing={trailing}
+        trailing={isInline && trailing}
         onPress={() => setIsEditing(true)}
-      />
+      >
+        {!isInline && <View style={styles.stacked}>{trailing}</View>}
+      </ListRow>
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
     </>
   );
@@ -55,3 +61,5 @@ function DisplayNameSheet({ onClose }: { onClose: () => void }) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { alignItems: 'flex-start' } });

@@ -1,16 +1,13 @@
 import { Banner, Skeleton, spacing, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useUsage } from '../queries';
 import { UsageMeter } from './UsageMeter';
 
-const MIN_METER_WIDTH = 130;
-
 export function UsageSummary() {
   const { t } = useTranslation();
   const { data: usage, isError, refetch } = useUsage();
-  const meterStyle = { flexBasis: MIN_METER_WIDTH * useWindowDimensions().fontScale, flexGrow: 1 };
 
   if (!usage && isError) {
     return (
@@ -29,7 +26,7 @@ export function UsageSummary() {
             count={usage.transactionCount}
             label={t('subscription.usage.transactions')}
             limit={usage.transactionLimit}
-            style={meterStyle}
+            style={styles.meter}
             testID="transaction-usage"
             tone="money"
           />
@@ -37,7 +34,7 @@ export function UsageSummary() {
             count={usage.photosToday}
             label={t('subscription.usage.photosToday')}
             limit={usage.photoLimit}
-            style={meterStyle}
+            style={styles.meter}
             testID="photo-usage"
           />
         </View>
@@ -52,6 +49,7 @@ export function UsageSummary() {
 }
 
 const styles = StyleSheet.create({
+  meter: { flexGrow: 1, minWidth: '46%' },
   meters: { columnGap: spacing[4], flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing[2] },
   summary: { gap: spacing[2] },
 });

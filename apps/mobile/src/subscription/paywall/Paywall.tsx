@@ -46,7 +46,7 @@ export function Paywall({ onClose }: { onClose: () => void }) {
       }
       testID="paywall"
     >
-      <PaywallHero />
+      <PaywallHero hasBanner={checkout.outcome !== null && checkout.outcome !== 'unverified'} />
       <PaymentProblemBanner />
       <BenefitTable />
       <PurchaseForm

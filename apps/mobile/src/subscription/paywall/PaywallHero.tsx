@@ -7,20 +7,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TIER_LIMITS } from '../limits/tierLimits';
 
 const MIN_ILLUSTRATION_HEIGHT = 64;
+const MIN_CROPPED_HEIGHT = 120;
 const MAX_ILLUSTRATION_HEIGHT = 186;
 // The stores require the price and the terms to be visible, so the illustration yields its space.
 const RESERVED_HEIGHT = 575;
+const BANNER_HEIGHT = 70;
 
-export function PaywallHero() {
+export function PaywallHero({ hasBanner }: { hasBanner: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const reservedHeight = RESERVED_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0);
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - reservedHeight;
   const height = Math.min(Math.max(freeHeight, MIN_ILLUSTRATION_HEIGHT), MAX_ILLUSTRATION_HEIGHT);
   return (
     <View>
       <View style={styles.illustration}>
-        <Illustration name="premium" width="100%" height={height} />
+        <Illustration
+          name="premium"
+          width="100%"
+          height={height}
+          contentFit={height < MIN_CROPPED_HEIGHT ? 'contain' : 'cover'}
+          contentPosition="bottom"
+        />
       </View>
       <View accessible role="heading" style={styles.title}>
         <Text variant="display">{t('common.appName')}</Text>

@@ -1,11 +1,9 @@
 import { CheckIndicator, createThemedStyles, PressableScale, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Offer, PlanId } from '../../native';
 import { computeYearlySavingPercent, formatMonthlyEquivalent } from '../pricing';
-
-const MIN_OPTION_WIDTH = 140;
 
 interface PlanOptionsProps {
   offers: Offer[];
@@ -20,7 +18,6 @@ export function PlanOptions(props: PlanOptionsProps) {
   const { currentPlanId, disabled, offers, onSelect, selectedPlanId } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const flexBasis = MIN_OPTION_WIDTH * useWindowDimensions().fontScale;
   const percent = computeYearlySavingPercent(offers);
 
   function getCaption(offer: Offer): string {
@@ -40,7 +37,7 @@ export function PlanOptions(props: PlanOptionsProps) {
             role="radio"
             aria-checked={isSelected}
             disabled={disabled || planId === currentPlanId}
-            style={[styles.option, { flexBasis }, isSelected && styles.selected]}
+            style={[styles.option, isSelected && styles.selected]}
             testID={`plan-${planId}`}
             onPress={() => onSelect(planId)}
           >
@@ -73,6 +70,8 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderRadius: 20,
     borderWidth: 2,
     flexGrow: 1,
+    // The options stack when large text makes one wider than this.
+    minWidth: '47%',
     padding: spacing[3],
     paddingTop: 14,
   },

@@ -46,35 +46,32 @@ function PremiumCard({ caption, onPress, title }: PremiumCardProps) {
   );
 }
 
-function UpgradeCard() {
+export function PlanCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { premiumUntil, tier } = useUser();
   const { data: offers = [] } = useOffers();
+  const { data: subscription } = useSubscription();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const renewalText = describeRenewal(subscription, premiumUntil, t);
   const prices = offers.map(({ planId, priceText }) =>
     t(`subscription.price.${planId}`, { price: priceText })
   );
   return (
-    <PremiumCard
-      caption={prices.join(' · ') || t('subscription.activated.transactions')}
-      title={t('subscription.upgrade')}
-      onPress={() => navigation.navigate('paywall')}
-    />
-  );
-}
-
-function ManageCard() {
-  const { t } = useTranslation();
-  const { premiumUntil } = useUser();
-  const { data: subscription } = useSubscription();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const renewalText = describeRenewal(subscription, premiumUntil, t);
-  return (
     <>
-      <PremiumCard
-        caption={renewalText}
-        title={t(`subscription.manage.titles.${subscription?.plan ?? 'unknown'}`)}
-        onPress={() => setIsSheetVisible(true)}
-      />
+      {tier === 'premium' ? (
+        <PremiumCard
+          caption={renewalText}
+          title={t(`subscription.manage.titles.${subscription?.plan ?? 'unknown'}`)}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      ) : (
+        <PremiumCard
+          caption={prices.join(' · ') || t('subscription.activated.transactions')}
+          title={t('subscription.upgrade')}
+          onPress={() => navigation.navigate('paywall')}
+        />
+      )}
       <ManagePlanSheet
         renewalText={renewalText}
         subscription={subscription}
@@ -83,10 +80,6 @@ function ManageCard() {
       />
     </>
   );
-}
-
-export function PlanCard() {
-  return useUser().tier === 'premium' ? <ManageCard /> : <UpgradeCard />;
 }
 
 const useStyles = createThemedStyles(({ radius, spacing }) => ({
