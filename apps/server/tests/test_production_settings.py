@@ -1,6 +1,7 @@
 import os
 import secrets
 
+from dev.meals.backbone import get_or_build_backbone
 from tests.processes import run_manage
 
 PRODUCTION_ENVIRONMENT = {
@@ -26,11 +27,19 @@ print("dev imported:", "dev" in sys.modules)
 
 
 def test_deploy_check_reports_no_warning():
-    result = run_manage(
-        "check", "--deploy", "--fail-level=WARNING", environment=PRODUCTION_ENVIRONMENT
-    )
+    model_directory = get_or_build_backbone().parent
+    environment = {**PRODUCTION_ENVIRONMENT, "MODEL_DIRECTORY": str(model_directory)}
+
+    result = run_manage("check", "--deploy", "--fail-level=WARNING", environment=environment)
 
     assert (result.returncode, result.stderr) == (0, "")
+
+
+def test_deploy_check_fails_without_the_meal_backbone():
+    result = run_manage("check", "--deploy", environment=PRODUCTION_ENVIRONMENT)
+
+    assert result.returncode == 1
+    assert "MODEL_DIRECTORY is not set" in result.stderr
 
 
 def test_server_does_not_start_without_secret_key():
