@@ -29,6 +29,7 @@ def test_fitted_classifier_separates_dishes_and_non_food():
 
 def test_only_the_later_photo_of_a_similar_pair_is_a_duplicate():
     features = generate_features([0, 1, 2, 3, 1])
+    features[4] = features[1] * 1.05
 
     assert find_duplicates(features, 0.7).tolist() == [False, False, False, False, True]
 
