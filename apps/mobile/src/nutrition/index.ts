@@ -1,10 +1,9 @@
-import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
+import { createMealOperation } from './writes';
 
-export const nutritionChatExtension: ChatExtension = {};
-export const nutritionFeature: Feature = {};
+export { nutritionChatExtension } from './chat';
+export { MealEditor } from './components/MealEditor';
+export { MealDiary } from './diary/MealDiary';
+export { useNutritionSummary } from './useNutritionSummary';
 
-/** The line under this assistant's tile on the Assistants tab. */
-export function useNutritionSummary(): string | undefined {
-  return undefined;
-}
+export const nutritionFeature: Feature = { outboxOperations: [createMealOperation] };

@@ -1,0 +1,42 @@
+import type { Schemas } from '../api';
+import type { MealItem } from './meals';
+
+const MAXIMUM_RESULT_COUNT = 30;
+
+function splitWords(text: string): string[] {
+  const foldedText = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/đ/g, 'd');
+  return foldedText.match(/[a-z0-9]+/g) ?? [];
+}
+
+/** Zero without a shared word. Whole words, a shared first word and a short name rank higher. */
+function scoreName(nameWords: string[], queryWords: string[]): number {
+  const wordScores = queryWords.map((word, index): number => {
+    if (nameWords.includes(word)) return 10;
+    const isBeingTyped = index === queryWords.length - 1;
+    return isBeingTyped && nameWords.some(nameWord => nameWord.startsWith(word)) ? 7 : 0;
+  });
+  const score = wordScores.reduce((total, wordScore) => total + wordScore, 0);
+  if (score === 0) return 0;
+  return score + (nameWords[0] === queryWords[0] ? 2 : 0) + 1 / nameWords.length;
+}
+
+/** Ignores case and diacritics. A partial match counts, so an unknown dish finds similar ones. */
+export function createDishSearch(dishes: Schemas['Dish'][]): (query: string) => MealItem[] {
+  const entries = dishes.map(({ item, names }) => ({ item, names: names.map(splitWords) }));
+  return query => {
+    const queryWords = splitWords(query);
+    return entries
+      .map(({ item, names }) => ({
+        item,
+        score: Math.max(...names.map(nameWords => scoreName(nameWords, queryWords))),
+      }))
+      .filter(({ score }) => score > 0 || query.trim() === '')
+      .sort((first, second) => second.score - first.score)
+      .slice(0, MAXIMUM_RESULT_COUNT)
+      .map(({ item }) => item);
+  };
+}
