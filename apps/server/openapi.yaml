@@ -662,7 +662,7 @@ paths:
       operationId: mealsWeekRetrieve
       parameters:
       - in: query
-        name: end_date
+        name: until
         schema:
           type: string
           format: date
@@ -1961,6 +1961,71 @@ components:
       - name
       - quantity
       - servingKcal
+    MealPayload:
+      type: object
+      properties:
+        eatenAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+          maxItems: 20
+          minItems: 1
+        alternatives:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+          description: Other dishes that the first item may be.
+          maxItems: 20
+        totalKcal:
+          type: integer
+          readOnly: true
+      required:
+      - alternatives
+      - eatenAt
+      - items
+      - totalKcal
+    MealPayloadRequest:
+      type: object
+      properties:
+        eatenAt:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+          maxItems: 20
+          minItems: 1
+        alternatives:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+          description: Other dishes that the first item may be.
+          maxItems: 20
+      required:
+      - alternatives
+      - eatenAt
+      - items
+    MealPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/MealPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
     MealRequest:
       type: object
       properties:
@@ -2284,17 +2349,20 @@ components:
     PendingRecord:
       oneOf:
       - $ref: '#/components/schemas/AnniversaryPendingRecord'
+      - $ref: '#/components/schemas/MealPendingRecord'
       - $ref: '#/components/schemas/ReminderPendingRecord'
       - $ref: '#/components/schemas/TransactionPendingRecord'
       discriminator:
         propertyName: kind
         mapping:
           anniversary: '#/components/schemas/AnniversaryPendingRecord'
+          meal: '#/components/schemas/MealPendingRecord'
           reminder: '#/components/schemas/ReminderPendingRecord'
           transaction: '#/components/schemas/TransactionPendingRecord'
     PendingRecordPayloadRequest:
       oneOf:
       - $ref: '#/components/schemas/AnniversaryPayloadRequest'
+      - $ref: '#/components/schemas/MealPayloadRequest'
       - $ref: '#/components/schemas/ReminderPayloadRequest'
       - $ref: '#/components/schemas/TransactionPayloadRequest'
     PendingRecordState:

@@ -23,7 +23,9 @@ def answer_question(text: str, *, user: User, now: datetime) -> list[ReplyDraft]
     times = MealTimes(sentence, now)
     foods = find_foods(sentence, times.indexes)
     known_foods = [food for food in foods if food.dish]
-    is_health_question = sentence.contains("health_question")
+    # Compared as typed, because the tokenizer reads "bmi" as "bánh mì".
+    mentions_bmi = any(token.text.lower() == "bmi" for token in sentence.tokens)
+    is_health_question = mentions_bmi or sentence.contains("health_question")
     notes = [_REFERENCE_NOTE] if is_health_question else []
     asks_for_figures = sentence.contains("nutrient") or not is_health_question
 

@@ -109,7 +109,8 @@ class MealSerializer(MealFieldsSerializer):
 
 
 class MealWeekFilterSerializer(serializers.Serializer[Any]):
-    end_date = serializers.DateField(
+    until = serializers.DateField(
+        source="end_date",
         required=False,
         validators=[MinValueValidator(MIN_TIME.date()), MaxValueValidator(MAX_TIME.date())],
         help_text="The last of the seven days. The default is the user's current date.",

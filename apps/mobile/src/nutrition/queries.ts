@@ -13,7 +13,7 @@ export function useMealWeek(endDate: LocalDate): UseQueryResult<Schemas['MealWee
   const { api } = useSession();
   return useQuery({
     queryKey: [...MEALS_QUERY_KEY, 'week', endDate],
-    queryFn: () => readResponse(api.GET('/meals/week', { params: { query: { endDate } } })),
+    queryFn: () => readResponse(api.GET('/meals/week', { params: { query: { until: endDate } } })),
   });
 }
 

@@ -22,7 +22,7 @@ class Food:
     start: int
 
 
-def find_foods(sentence: Sentence, time_indexes: Collection[int] = ()) -> list[Food]:
+def find_foods(sentence: Sentence, time_indexes: Collection[int]) -> list[Food]:
     foods: list[Food] = []
     segments = split_segments(sentence, time_indexes)
     for is_separator, clause in groupby(segments, lambda segment: segment.role is Role.SEPARATOR):
@@ -46,17 +46,17 @@ def _join_unknown_names(segments: Iterator[Segment]) -> Iterator[Segment]:
 def _drop_remarks(clause: Sequence[Segment]) -> list[Segment]:
     """Remove the unknown words that are not in a food's position, and what precedes the verb."""
     kept: list[Segment] = []
+    names_dish = any(segment.label and segment.role in _NAME_ROLES for segment in clause)
+    has_kept_food = has_kept_dish = False
     for segment in clause:
-        if segment.role is Role.VERB and not any(earlier.role is Role.DISH for earlier in kept):
-            kept = []
-        elif segment.role is Role.UNKNOWN and not segment.label:
-            follows_quantity = bool(kept) and kept[-1].role in (Role.COUNT, Role.UNIT, Role.MEASURE)
-            has_other_food = any(other.label and other.role in _NAME_ROLES for other in clause)
-            follows_food = any(earlier.role in _NAME_ROLES for earlier in kept)
-            if follows_quantity or not (has_other_food or follows_food):
-                kept.append(segment)
-        elif segment.role is not Role.FILLER:
+        follows_quantity = bool(kept) and kept[-1].role in (Role.COUNT, Role.UNIT, Role.MEASURE)
+        is_remark = segment.role is Role.UNKNOWN and not (segment.label or follows_quantity)
+        if segment.role is Role.VERB and not has_kept_dish:
+            kept, has_kept_food = [], False
+        elif segment.role is not Role.FILLER and not (is_remark and (names_dish or has_kept_food)):
             kept.append(segment)
+            has_kept_food |= segment.role in _NAME_ROLES
+            has_kept_dish |= segment.role in _NAME_ROLES and bool(segment.label)
     return kept
 
 

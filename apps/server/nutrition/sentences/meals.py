@@ -5,6 +5,7 @@ from datetime import datetime
 
 from messaging.catalogue import render_text
 from nutrition.items import (
+    MAX_ITEM_COUNT,
     MAX_NAME_LENGTH,
     MIN_QUANTITY,
     MealItem,
@@ -19,7 +20,7 @@ from routing.sentence import Sentence
 
 @dataclass(frozen=True)
 class ParsedMeals:
-    # In the order of the sentence. Quantities and kcal are not checked against their limits.
+    # In the order of the sentence. The caller checks the limits of nutrition.items.
     items_by_time: dict[datetime, list[MealItem]]
     has_invalid_date: bool
 
@@ -28,7 +29,7 @@ def parse_meals(text: str, *, now: datetime, locale: str) -> ParsedMeals:
     sentence = Sentence(text, CUE_FILE_NAMES)
     times = MealTimes(sentence, now)
     items_by_time: dict[datetime, list[MealItem]] = {}
-    for food in find_foods(sentence, times.indexes):
+    for food in find_foods(sentence, times.indexes)[: MAX_ITEM_COUNT + 1]:
         items = items_by_time.setdefault(times.resolve_time(food.start), [])
         items.append(build_food_item(food, locale=locale))
     return ParsedMeals(items_by_time, any(mention.day is None for mention in times.dates))

@@ -145,7 +145,8 @@ def _match_number(sentence: Sentence, start: int) -> Segment | None:
         return Segment(Role.COUNT, start, start + 1, fraction)
     if sentence[start].kind is TokenKind.NUMBER:
         value, end = parse_digits(sentence[start].text), start + 1
-    elif numeral := parse_small_number(sentence, start):
+    # "không" is a negation, not the digit 0.
+    elif (numeral := parse_small_number(sentence, start)) and numeral.value:
         value, end = numeral.value, numeral.end
     else:
         return None

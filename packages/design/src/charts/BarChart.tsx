@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 
 import { FadeInView } from '../motion/FadeInView';
 import { PressableScale } from '../motion/PressableScale';
@@ -8,6 +9,7 @@ import { typography } from '../theme/tokens';
 import type { ToneName } from '../theme/tones';
 import { getFraction } from './getFraction';
 
+const BAR_RADIUS = 10;
 const MINIMUM_BAR_HEIGHT = 4;
 
 export interface BarDatum {
@@ -47,19 +49,23 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
             key={index}
             accessible
             aria-label={bar['aria-label']}
-            {...(bar.onPress && { onPress: bar.onPress })}
+            {...(bar.onPress && { role: 'button', onPress: bar.onPress })}
             style={styles.column}
           >
             <Text variant="micro" style={styles.valueLabel} {...textProps}>
               {bar.valueLabel}
             </Text>
-            <View
-              style={[
-                styles.bar,
-                { height: barHeight, backgroundColor: tones[tone].fill },
-                !bar.highlighted && styles.dimmedBar,
-              ]}
-            />
+            <View style={styles.bar}>
+              <Svg width="100%" height={barHeight}>
+                <Rect
+                  width="100%"
+                  height={barHeight}
+                  rx={Math.min(BAR_RADIUS, barHeight / 2)}
+                  fill={tones[tone].fill}
+                  opacity={bar.highlighted ? 1 : 0.5}
+                />
+              </Svg>
+            </View>
             <Text
               variant={bar.highlighted ? 'label' : 'caption'}
               style={styles.label}
@@ -77,8 +83,7 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  bar: { width: 30, maxWidth: '80%', borderRadius: 10 },
-  dimmedBar: { opacity: 0.5 },
+  bar: { width: 30, maxWidth: '80%' },
   valueLabel: { fontFamily: typography.heading.fontFamily },
   label: { lineHeight: typography.label.lineHeight },
 });
