@@ -4,13 +4,12 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
 from accounts.models import User
 from accounts.services import lock_user
 from chat.features.arithmetic import ArithmeticAttachmentSerializer
 from chat.selectors import Exchange, find_exchange
-from chat.services.messages import MIN_SENT_AT
+from chat.services.messages import build_user_message
 from core.idempotency import reject_duplicate_id
 from messaging.models import Message, MessageRole
 from messaging.services import create_messages
@@ -31,16 +30,9 @@ def store_device_exchange(
     lock_user(user=user)
     if exchange := find_exchange(user=user, message_id=message_id):
         return exchange
-    now = timezone.now()
-    message = Message(
-        id=message_id,
-        user=user,
-        role=MessageRole.USER,
-        text=text,
-        sent_at=sent_at if MIN_SENT_AT <= sent_at <= now else now,
-        time_zone=time_zone or user.time_zone,
+    message = build_user_message(
+        user=user, message_id=message_id, text=text, sent_at=sent_at, time_zone=time_zone
     )
-    message.records = []
     reply_message = _build_reply(message, **reply)
     with reject_duplicate_id():
         create_messages(messages=[message, reply_message])

@@ -26,16 +26,10 @@ from routing.skills import Skill
 MIN_SENT_AT = datetime(2020, 1, 1, tzinfo=UTC)
 
 
-def send_message(
-    *,
-    user: User,
-    message_id: UUID,
-    text: str,
-    sent_at: datetime,
-    time_zone: str | None = None,
-    previous_message_id: UUID | None = None,
-) -> Exchange:
-    """Store a user message with its replies. If the message is refused, nothing is stored."""
+def build_user_message(
+    *, user: User, message_id: UUID, text: str, sent_at: datetime, time_zone: str | None
+) -> Message:
+    """Return an unsaved message, for create_messages."""
     now = timezone.now()
     message = Message(
         id=message_id,
@@ -46,6 +40,22 @@ def send_message(
         time_zone=time_zone or user.time_zone,
     )
     message.records = []
+    return message
+
+
+def send_message(
+    *,
+    user: User,
+    message_id: UUID,
+    text: str,
+    sent_at: datetime,
+    time_zone: str | None = None,
+    previous_message_id: UUID | None = None,
+) -> Exchange:
+    """Store a user message with its replies. If the message is refused, nothing is stored."""
+    message = build_user_message(
+        user=user, message_id=message_id, text=text, sent_at=sent_at, time_zone=time_zone
+    )
     with reject_duplicate_id():
         try:
             return _answer_message(user, message, previous_message_id)
