@@ -20,7 +20,7 @@ export function Calculation({ attachment, message }: AttachmentProps<'arithmetic
   return (
     // The outer variant sets the line height, which must fit the result.
     <Text selectable variant="title">
-      <Text color="textMuted">
+      <Text variant="body" color="textMuted">
         {`${formatExpression(attachment.expression)} ${result.isRounded ? '≈' : '='} `}
       </Text>
       <Text variant="title" testID="calculation-result">

@@ -5,8 +5,7 @@ export const chat: typeof vi = {
   welcomeTitle: 'Hello, neighbour!',
   welcomeMessage: 'Say or type one sentence.',
   suggestionsIntro: 'Try one of these:',
-  offlineHint:
-    'Arithmetic, the lunar calendar and the journal still work. Other messages go out later.',
+  offlineHint: 'Arithmetic, lunar dates and the journal still work.',
   composerLabel: 'Message',
   composerPlaceholder: 'Say it in a sentence…',
   send: 'Send',

@@ -3,7 +3,7 @@ export const chat = {
   welcomeTitle: 'Chào bạn mới tới!',
   welcomeMessage: 'Nói hoặc gõ một câu là đủ.',
   suggestionsIntro: 'Bạn thử vài câu này xem:',
-  offlineHint: 'Tính nhẩm, lịch âm, nhật ký vẫn dùng được. Tin khác sẽ gửi khi có mạng.',
+  offlineHint: 'Tính nhẩm, lịch âm, nhật ký vẫn dùng được.',
   composerLabel: 'Tin nhắn',
   composerPlaceholder: 'Nhắn một câu cho xóm…',
   send: 'Gửi',
