@@ -25,6 +25,11 @@ const ERRORS: Record<string, SpeechError> = {
 
 export function createPreviewSpeechRecognizer(): SpeechRecognizer {
   return {
+    // A page cannot open the browser's site settings.
+    openSettings() {
+      window.alert('Allow the microphone in the site settings, beside the address bar.');
+      return Promise.resolve();
+    },
     startListening(locale, listener) {
       const Recognition = (globalThis as SpeechGlobals).webkitSpeechRecognition;
       if (!Recognition) {

@@ -15,4 +15,6 @@ export interface SpeechListener {
 export interface SpeechRecognizer {
   /** Returns a function that releases the microphone, after which `listener` is not called. */
   startListening(locale: SpeechLocale, listener: SpeechListener): () => void;
+  /** Opens the system screen on which a denied permission can be granted. */
+  openSettings(): Promise<void>;
 }

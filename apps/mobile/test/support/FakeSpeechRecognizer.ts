@@ -5,6 +5,7 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   locale: SpeechLocale | null = null;
   /** Null while the microphone is released. */
   listener: SpeechListener | null = null;
+  readonly openSettings = jest.fn(() => Promise.resolve());
 
   startListening(locale: SpeechLocale, listener: SpeechListener) {
     this.locale = locale;

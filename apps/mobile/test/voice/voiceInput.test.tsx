@@ -39,8 +39,16 @@ test('an interrupted sentence is kept in the composer', async () => {
   expect(screen.getByTestId('composer-input')).toHaveDisplayValue('phở');
 });
 
+test('a denied permission leads to the system settings', async () => {
+  const { listener, recognizer } = await pressMicrophone();
+  act(() => listener.onError('permissionDenied'));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Mở cài đặt' }));
+
+  expect(recognizer.openSettings).toHaveBeenCalledTimes(1);
+});
+
 test.each([
-  ['permissionDenied', 'Mở cài đặt'],
   ['unavailable', 'Để mình gõ'],
   ['noSpeech', 'Nói lại'],
 ] as const)('%s offers %s', async (error, name) => {

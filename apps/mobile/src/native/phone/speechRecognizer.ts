@@ -1,5 +1,5 @@
 import Voice, { type SpeechErrorEvent } from '@react-native-voice/voice';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type { SpeechError, SpeechListener, SpeechRecognizer } from '../speechRecognizer';
 
@@ -53,6 +53,7 @@ export function createPhoneSpeechRecognizer(): SpeechRecognizer {
   }
 
   return {
+    openSettings: () => Linking.openSettings(),
     startListening(locale, listener) {
       activeListener = listener;
       startRecognition(locale, listener).catch(() => {

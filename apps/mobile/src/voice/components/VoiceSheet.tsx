@@ -11,8 +11,9 @@ import Mic from 'lucide-react-native/icons/mic';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useServices } from '../../native';
 import { useUser } from '../../session';
 import type { useDictation } from '../useDictation';
 import { Waveform } from './Waveform';
@@ -23,12 +24,13 @@ interface VoiceSheetProps {
 
 function VoiceActions({ dictation }: VoiceSheetProps) {
   const { t } = useTranslation();
+  const { speechRecognizer } = useServices();
   const { close, error, finish, start, transcript } = dictation;
   if (error === 'unavailable') return <Button label={t('voice.typeInstead')} onPress={close} />;
 
   function openSettings(): void {
     close();
-    void Linking.openSettings();
+    void speechRecognizer.openSettings();
   }
 
   return (
