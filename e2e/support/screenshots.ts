@@ -11,7 +11,9 @@ const ANIMATION_DURATION_MS = 500;
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const variant = test.info().project.name;
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.waitForFunction(() => [...document.images].every(image => image.complete));
+  await page.waitForFunction(() =>
+    [...document.images].every(image => image.complete || !image.checkVisibility())
+  );
   await page.screenshot({
     path: path.join(REPOSITORY_DIRECTORY, 'output/screenshots', variant, `${name}.png`),
     animations: 'disabled',
