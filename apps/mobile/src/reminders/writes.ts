@@ -2,7 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { ApiError, isRetryableError, readResponse, type Schemas } from '../api';
 import type { LocalDate } from '../format';
-import { MESSAGES_QUERY_KEY, type RecordPayload } from '../records';
+import {
+  decideRecordsOperation,
+  MESSAGES_QUERY_KEY,
+  type Decision,
+  type RecordPayload,
+} from '../records';
 import type { Session } from '../session';
 import type { OutboxItem, OutboxOperation } from '../storage';
 import type { Reminder, ReminderFields } from './types';
@@ -10,11 +15,6 @@ import type { Reminder, ReminderFields } from './types';
 export const REMINDERS_QUERY_KEY = ['reminders'];
 
 export type NewReminder = ReminderFields & { id: string; savedAt: string };
-
-interface Decision {
-  action: 'save' | 'cancel' | 'undo';
-  records: { id: string; payload: RecordPayload }[];
-}
 
 interface Completion {
   id: string;
@@ -105,10 +105,6 @@ function isItemOf<Payload>(
   return item.type === operation.type;
 }
 
-function isDecisionItem(item: OutboxItem): item is OutboxItem<Decision> {
-  return item.type === 'records.decide';
-}
-
 function addReminder(reminders: Reminder[], fields: ReminderFields & { id: string }): Reminder[] {
   // After a lost response, a reminder is both on the server and in the outbox.
   if (reminders.some(({ id }) => id === fields.id)) return reminders;
@@ -130,7 +126,8 @@ function applyDecision(reminders: Reminder[], { action, records }: Decision): Re
 
 export function isReminderDecision(item: OutboxItem): boolean {
   return (
-    isDecisionItem(item) && item.payload.records.some(({ payload }) => isReminderPayload(payload))
+    isItemOf(item, decideRecordsOperation) &&
+    item.payload.records.some(({ payload }) => isReminderPayload(payload))
   );
 }
 
@@ -138,7 +135,7 @@ export function isReminderDecision(item: OutboxItem): boolean {
 export function applyQueuedWrite(reminders: Reminder[], item: OutboxItem): Reminder[] {
   if (item.status !== 'queued') return reminders;
   if (isItemOf(item, createReminderOperation)) return addReminder(reminders, item.payload);
-  if (isDecisionItem(item)) return applyDecision(reminders, item.payload);
+  if (isItemOf(item, decideRecordsOperation)) return applyDecision(reminders, item.payload);
   if (!isItemOf(item, completeReminderOperation)) return reminders;
   const { id, completedOn } = item.payload;
   return reminders.map(reminder => (reminder.id === id ? { ...reminder, completedOn } : reminder));

@@ -37,5 +37,5 @@ export function DueReminderActions({ attachment }: AttachmentProps<'dueReminder'
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2] },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2], marginTop: spacing[2] },
 });

@@ -1,10 +1,12 @@
-import { Character, FieldError, FieldRow, PressableScale, spacing, Text } from '@xomnho/design';
+import { FieldError, FieldRow, Icon, PressableScale, spacing, Text } from '@xomnho/design';
+import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getToday } from '../../format';
 import {
@@ -18,6 +20,8 @@ import { formatDay, formatLunarNote } from '../formatting';
 import { resolveLunarDate } from '../occurrences';
 import type { ReminderFields } from '../types';
 import { findScheduleError } from '../validation';
+
+const MAX_DISPLAY_TEXT_LENGTH = 36;
 
 interface ReminderCardProps extends RecordCardProps<'reminder'> {
   row: RecordRow<'reminder'>;
@@ -50,23 +54,27 @@ function ReminderCard({ card, row: { id, payload } }: ReminderCardProps) {
   }
 
   const header = (
-    <View style={styles.header}>
-      <View style={styles.headerText}>
-        <ConfirmCardTitle
-          card={card}
-          title={t('reminders.cardTitle', { assistant: t(`assistants.${card.tone}.name`) })}
-        />
-        <PressableScale
-          role="button"
-          aria-label={t('reminders.editText', { text: fields.text })}
-          style={styles.textButton}
-          onPress={openForm}
+    <>
+      <ConfirmCardTitle
+        card={card}
+        icon={Bell}
+        title={t('reminders.cardTitle', { assistant: t(`assistants.${card.tone}.name`) })}
+      />
+      <PressableScale
+        role="button"
+        aria-label={t('reminders.editText', { text: fields.text })}
+        style={styles.textButton}
+        onPress={openForm}
+      >
+        <Text
+          variant={fields.text.length > MAX_DISPLAY_TEXT_LENGTH ? 'heading' : 'display'}
+          style={styles.text}
         >
-          <Text variant="title">{fields.text}</Text>
-        </PressableScale>
-      </View>
-      <Character assistantKey={card.tone} expression="happy" size={68} />
-    </View>
+          {fields.text}
+        </Text>
+        <Icon icon={Pencil} size={20} tone={card.tone} />
+      </PressableScale>
+    </>
   );
 
   return (
@@ -114,7 +122,12 @@ export function ProposedReminderCard({ card }: RecordCardProps<'reminder'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: spacing[2] },
-  headerText: { flex: 1, paddingTop: spacing[1] },
-  textButton: { justifyContent: 'center', minHeight: 44 },
+  text: { flexShrink: 1 },
+  textButton: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing[3],
+    marginBottom: spacing[1],
+    minHeight: 44,
+  },
 });
