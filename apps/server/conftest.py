@@ -26,3 +26,8 @@ def api_client(user):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture(autouse=True)
+def isolate_media(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path
