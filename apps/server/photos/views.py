@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.core.files.storage import default_storage
-from django.http import FileResponse
+from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -58,12 +58,14 @@ class PhotosView(APIView):
 
 class PhotoImageView(APIView):
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
-    def get(self, request: Request, id: UUID) -> FileResponse:
+    def get(self, request: Request, id: UUID) -> HttpResponse:
         photo = find_photo(user=get_request_user(request), photo_id=id)
         if photo is None or not photo.storage_key:
             raise NotFoundError
-        return FileResponse(
-            default_storage.open(photo.storage_key),
+        with default_storage.open(photo.storage_key) as file:
+            content = file.read()
+        return HttpResponse(
+            content,
             content_type="image/jpeg",
             headers={"Cache-Control": "private, max-age=31536000", "Vary": "Authorization"},
         )

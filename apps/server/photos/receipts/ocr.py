@@ -1,5 +1,6 @@
 """Finds and recognizes the text of a photo with the PP-OCRv4 models that RapidOCR bundles."""
 
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from statistics import fmean
 
@@ -37,10 +38,9 @@ def recognize_text(image: Image.Image) -> list[TextBox]:
     if _is_upside_down(crops):
         crops = _rotate_crops(crops)
         boxes = np.roll(np.array(image.size, np.float32) - boxes, 2, axis=1)
-    result = _load_engine().recognize_txt(crops)
     return [
         _build_text_box(text, score, corners)
-        for text, score, corners in zip(result.txts, result.scores, boxes, strict=True)
+        for (text, score), corners in zip(_recognize_crops(crops), boxes, strict=True)
         if score >= MIN_TEXT_SCORE and text.strip()
     ]
 
@@ -51,13 +51,12 @@ def _load_engine() -> RapidOCR:
     return RapidOCR(
         params={
             "Global.log_level": "error",
-            "EngineConfig.onnxruntime.intra_op_num_threads": THREAD_COUNT,
+            "EngineConfig.onnxruntime.intra_op_num_threads": 1,
             "EngineConfig.onnxruntime.enable_cpu_mem_arena": True,
             # The default enlarges the image until its shorter side has 736 pixels.
             "Det.limit_type": "max",
             # The default pads every crop to 320 pixels, twice the width of a typical amount.
             "Rec.rec_img_shape": [3, 48, 128],
-            "Rec.rec_batch_num": 1,
         }
     )
 
@@ -83,6 +82,13 @@ def _widen_boxes(boxes: Quadrilaterals) -> Quadrilaterals:
     return (boxes + np.stack([-margins, margins, margins, -margins], axis=1)).astype(np.float32)
 
 
+def _recognize_crops(crops: list[Pixels]) -> list[tuple[str, float]]:
+    """Give each thread whole crops: ONNX Runtime's own threads spin while the CPU is busy."""
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        results = executor.map(_load_engine().recognize_txt, ([crop] for crop in crops))
+        return [(result.txts[0], result.scores[0]) for result in results]
+
+
 def _is_vertical(boxes: Quadrilaterals) -> bool:
     total_width, total_height = np.ptp(boxes, axis=1).sum(axis=0)
     return bool(total_height > total_width)
@@ -97,12 +103,8 @@ def _is_upside_down(crops: list[Pixels]) -> bool:
 
 
 def _score_crops(crops: list[Pixels]) -> float:
-    result = _load_engine().recognize_txt(crops)
     # Inverted text is often read as two or three characters, with a high score.
-    return fmean(
-        score * min(1, len(text) / 6)
-        for text, score in zip(result.txts, result.scores, strict=True)
-    )
+    return fmean(score * min(1, len(text) / 6) for text, score in _recognize_crops(crops))
 
 
 def _rotate_crops(crops: list[Pixels]) -> list[Pixels]:

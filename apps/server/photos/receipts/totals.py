@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import combinations
+from itertools import combinations, pairwise
 
 from photos.receipts.rows import TOTAL_ROLES, Role, Row
 
@@ -77,6 +77,13 @@ def _build_candidate(
         _is_close(amount, item_sum),
         is_adjusted,
         _is_paid(amount, rows),
+        # A subtraction that holds is further evidence, even if the change has no legible label.
+        any(
+            row.role is Role.PAYMENT
+            and next_row.role in (Role.CHANGE, None)
+            and row.amount - next_row.amount == amount != next_row.amount
+            for row, next_row in pairwise(rows)
+        ),
     ]
     return _Candidate(amount, max(label_scores, default=0), sum(confirmations))
 

@@ -43,6 +43,7 @@ UNCERTAIN_TOTALS = {
     "no confirmation": ("TONG CONG: | VND461,200", 461_200),
     "items disagree": (f"{ITEMS}Tong cong | 700.000", 700_000),
     "illegible label": (f"{ITEMS}Xq zw | 100.000\nTien mat | 100.000", 100_000),
+    "illegible label above cash and change": ("Xq | 85.000\nCash | 90.000\nChange | 5.000", 85_000),
     "cash labelled as a total": (
         f"{ITEMS}So luong: 2 | 100.000\nTien mat | 500.000\nTong thanh toan | 500.000\n"
         "Tien thoi lai | 400.000",
