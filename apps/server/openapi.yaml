@@ -2201,6 +2201,7 @@ components:
     ParsedPhoto:
       oneOf:
       - $ref: '#/components/schemas/ParsedReceipt'
+      - $ref: '#/components/schemas/MealPayload'
     ParsedReceipt:
       type: object
       properties:

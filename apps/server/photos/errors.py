@@ -70,7 +70,6 @@ class MealRecognitionUnavailableError(AnalysisError):
     }
 
 
-ANALYSIS_ERRORS_BY_CODE = {
-    error_class.code: error_class
-    for error_class in (AnalysisError, *AnalysisError.__subclasses__())
-}
+def build_analysis_error(code: str) -> AnalysisError:
+    classes_by_code = {subclass.code: subclass for subclass in AnalysisError.__subclasses__()}
+    return classes_by_code.get(code, AnalysisError)()

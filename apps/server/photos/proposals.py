@@ -1,7 +1,8 @@
 """Turns an image into the reply that carries its confirm card."""
 
+import logging
 from collections import Counter
-from dataclasses import dataclass, replace
+from dataclasses import asdict, dataclass, replace
 from datetime import datetime
 
 from PIL import Image
@@ -12,7 +13,13 @@ from chat.features.transactions import TRANSACTION_KIND
 from messaging.drafts import JsonObject, ReplyDraft
 from messaging.formatting import format_amount
 from money.transactions.selectors import get_learned_categories
-from photos.errors import MealRecognitionUnavailableError, ReceiptUnreadableError
+from nutrition.proposals import propose_photo_meal
+from photos.errors import (
+    MealNotRecognizedError,
+    MealRecognitionUnavailableError,
+    ReceiptUnreadableError,
+)
+from photos.meals import BackboneUnavailableError, recognize_meal
 from photos.receipts.ocr import recognize_text
 from photos.receipts.parser import Receipt, parse_receipt
 from photos.serializers import ParsedReceiptSerializer
@@ -21,6 +28,8 @@ from routing.records import TransactionRecord
 from routing.sentence import Sentence
 from routing.skills import Skill
 from routing.text import build_item_key
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -44,7 +53,7 @@ def propose_receipt(image: Image.Image, user: User, local_time: datetime) -> Pro
         note=note,
         occurred_on=receipt.date or local_time.date(),
     )
-    parsed = dict(ParsedReceiptSerializer(receipt).data)
+    parsed = dict(ParsedReceiptSerializer(asdict(receipt)).data)
     draft = ReplyDraft(
         _select_receipt_reply_key(receipt),
         {"amount": format_amount(receipt.total, locale=user.locale)},
@@ -56,7 +65,22 @@ def propose_receipt(image: Image.Image, user: User, local_time: datetime) -> Pro
 
 
 def propose_meal(image: Image.Image, user: User, local_time: datetime) -> Proposal:
-    raise MealRecognitionUnavailableError
+    try:
+        predictions = recognize_meal(image)
+    except BackboneUnavailableError as error:
+        logger.error("Meal recognition is unavailable: %s", error)
+        raise MealRecognitionUnavailableError from error
+    if not predictions:
+        raise MealNotRecognizedError
+    dish_keys = [prediction.dish_key for prediction in predictions]
+    record = propose_photo_meal(dish_keys, user=user, local_time=local_time)
+    draft = ReplyDraft(
+        "nutrition.photo_meal",
+        {"dish": record.payload["items"][0]["name"]},
+        records=[record],
+        assistant_key=AssistantKey.NUTRITION,
+    )
+    return Proposal(Skill.NUTRITION_RECORD, draft, record.payload)
 
 
 def _choose_category(receipt: Receipt) -> str:

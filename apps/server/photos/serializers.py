@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from chat.features.photos import ReceiptDetailsSerializer
 from chat.serializers import ExchangeSerializer
+from nutrition.serializers import MealPayloadSerializer
 from photos.images import MAX_FILE_SIZE, build_size_error
 from photos.models import PhotoKind, PhotoUpload
 
@@ -16,7 +17,7 @@ class PhotoUploadSerializer(serializers.Serializer[Any]):
     # An empty file gets the same error as any other file that is not an image.
     image = serializers.FileField(source="file", allow_empty_file=True)
 
-    def validate_image(self, file: UploadedFile) -> UploadedFile:
+    def validate_image(self, file: "UploadedFile[bytes]") -> "UploadedFile[bytes]":
         if (file.size or 0) > MAX_FILE_SIZE:
             raise build_size_error()
         return file
@@ -29,7 +30,9 @@ class ParsedReceiptSerializer(ReceiptDetailsSerializer):
 
 @extend_schema_field(
     PolymorphicProxySerializer(
-        "ParsedPhoto", [ParsedReceiptSerializer], resource_type_field_name=None
+        "ParsedPhoto",
+        [ParsedReceiptSerializer, MealPayloadSerializer],
+        resource_type_field_name=None,
     )
 )
 class ParsedPhotoField(serializers.JSONField):

@@ -19,7 +19,7 @@ from core.idempotency import IdempotencyKeySerializer
 from core.jobs import enqueue_task
 from core.rate_limits import RateLimit
 from core.serializers import validate_body
-from photos.errors import ANALYSIS_ERRORS_BY_CODE
+from photos.errors import build_analysis_error
 from photos.images import MAX_FILE_SIZE, build_size_error
 from photos.models import PhotoState, PhotoUpload
 from photos.selectors import find_photo
@@ -73,7 +73,7 @@ class PhotoImageView(APIView):
 
 def _build_upload_response(user: User, photo: PhotoUpload) -> Response:
     if photo.state == PhotoState.FAILED:
-        raise ANALYSIS_ERRORS_BY_CODE[photo.error_code]
+        raise build_analysis_error(photo.error_code)
     if photo.state == PhotoState.PENDING:
         return Response(PendingPhotoSerializer(photo).data, status.HTTP_202_ACCEPTED)
     exchange = find_exchange(user=user, message_id=photo.id)

@@ -72,14 +72,14 @@ def _detect_boxes(image: Image.Image) -> Quadrilaterals:
     boxes = _load_engine().text_det(_convert_to_bgr(reduced_image)).boxes
     if boxes is None:
         return np.empty((0, 4, 2), np.float32)
-    return (np.asarray(boxes[:MAX_BOX_COUNT]) / scale).astype(np.float32)
+    return np.asarray(boxes[:MAX_BOX_COUNT] / scale, np.float32)
 
 
 def _widen_boxes(boxes: Quadrilaterals) -> Quadrilaterals:
     top_edges, left_edges = boxes[:, 1] - boxes[:, 0], boxes[:, 3] - boxes[:, 0]
     widths, heights = (np.linalg.norm(edges, axis=1) for edges in (top_edges, left_edges))
     margins = top_edges * (HORIZONTAL_MARGIN * heights / widths)[:, None]
-    return (boxes + np.stack([-margins, margins, margins, -margins], axis=1)).astype(np.float32)
+    return np.asarray(boxes + np.stack([-margins, margins, margins, -margins], axis=1), np.float32)
 
 
 def _recognize_crops(crops: list[Pixels]) -> list[tuple[str, float]]:
