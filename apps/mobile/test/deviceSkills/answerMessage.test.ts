@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { extractExpression } from '../../src/arithmetic';
+import { answerCalendarQuestion } from '../../src/calendar';
 import { deviceSkillsFeature } from '../../src/deviceSkills';
 import { answerMessage } from '../../src/deviceSkills/answerMessage';
 import { extractJournalNote, journalFeature } from '../../src/journal';
@@ -69,15 +70,17 @@ test.each(['phở 45k', '15/7'])('%s is left to the server', async text => {
   expect(listPayloads(session)).toEqual([]);
 });
 
-test('no development sentence of another skill is read as arithmetic or a journal note', () => {
+test('no development sentence of another skill is answered on the device', () => {
   const rows = readdirSync(EVALUATION_DIRECTORY)
     .filter(name => name.startsWith('development'))
     .flatMap(name => readFileSync(path.join(EVALUATION_DIRECTORY, name), 'utf8').trim().split('\n'))
     .map(line => JSON.parse(line) as { skill: string; text: string });
 
+  const context = { anniversaries: [], today: '2027-01-28' };
   const misreadRows = rows.filter(
     ({ skill, text }) =>
       (skill !== 'arithmetic' && extractExpression(text) !== null) ||
+      (skill !== 'calendar.query' && answerCalendarQuestion(text, context) !== null) ||
       (skill !== 'journal.append' && extractJournalNote(text) !== null)
   );
 

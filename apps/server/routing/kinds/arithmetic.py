@@ -72,6 +72,8 @@ def is_date_or_time(text: str) -> bool:
 
 def extract_expression(text: str) -> str | None:
     """Return "120 / 4" for "một trăm hai mươi chia bốn", or None if text has no calculation."""
+    if len(text) > MAX_EXPRESSION_LENGTH:
+        return None
     text = _FINAL_QUESTION_WORD.sub(r"\1", normalize_text(text).lower())
     for symbol, pattern in _PHRASE_PATTERNS.items():
         text = pattern.sub(f" {symbol} ", text)
