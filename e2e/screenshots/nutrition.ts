@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { addLocalDays, getToday, parseLocalDate } from '../../apps/mobile/src/format/localDate';
 import {
   captureScreen,
   createAccount,
@@ -14,25 +13,25 @@ import {
   test,
 } from '../support';
 
-const MEALS: [dayOffset: number, hour: number, dishKey: string, quantity: number][] = [
-  [0, 7, 'pho_bo_tai', 1],
-  [0, 12, 'com_tam_suon', 1],
-  [0, 15, 'sua_chua_trai_cay', 1],
-  [-1, 12, 'bun_cha', 2.75],
-  [-2, 12, 'com_ga', 2.75],
-  [-3, 12, 'bun_bo_hue', 3],
-  [-4, 12, 'mi_quang', 3.75],
-  [-5, 12, 'lau_bo', 3],
-  [-6, 12, 'com_chien', 3.25],
+const MEALS: [dayIndex: number, time: string, dishKey: string, quantity: number][] = [
+  [6, '07:30', 'pho_bo_tai', 1],
+  [6, '12:30', 'com_tam_suon', 1],
+  [6, '15:30', 'sua_chua_trai_cay', 1],
+  [5, '12:30', 'bun_cha', 2.75],
+  [4, '12:30', 'com_ga', 2.75],
+  [3, '12:30', 'bun_bo_hue', 3],
+  [2, '12:30', 'mi_quang', 3.75],
+  [1, '12:30', 'lau_bo', 3],
+  [0, '12:30', 'com_chien', 3.25],
 ];
 
 test('nutrition', async ({ page }) => {
   const account = await createAccount({ assistantKeys: ['nutrition'] });
-  for (const [dayOffset, hour, dishKey, quantity] of MEALS) {
-    const eatenAt = parseLocalDate(addLocalDays(getToday(), dayOffset));
-    eatenAt.setHours(hour, 30);
+  const { days } = await requireData(account.api.GET('/meals/week'));
+  for (const [dayIndex, time, dishKey, quantity] of MEALS) {
+    const eatenAt = `${days[dayIndex]?.date}T${time}:00+07:00`;
     const items = [{ dishKey, name: dishKey, quantity, servingKcal: null }];
-    const body = { id: randomUUID(), eatenAt: eatenAt.toISOString(), items };
+    const body = { id: randomUUID(), eatenAt, items };
     await requireData(account.api.POST('/meals', { body }));
   }
   await openApp(page, account);

@@ -95,7 +95,8 @@ class MealPayloadSerializer(MealFieldsSerializer):
 class MealSerializer(MealFieldsSerializer):
     id = serializers.UUIDField()
     total_kcal = serializers.IntegerField(read_only=True)
-    source = serializers.ChoiceField(MealSource.choices, read_only=True)
+    # The stubs see Field.source, but the metaclass removes declared fields from the class.
+    source = serializers.ChoiceField(MealSource.choices, read_only=True)  # type: ignore[assignment]
 
     def create(self, validated_data: JsonObject) -> Meal:
         return Meal.objects.create(source=MealSource.MANUAL, **validated_data)

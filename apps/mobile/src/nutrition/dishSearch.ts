@@ -2,6 +2,21 @@ import type { Schemas } from '../api';
 import type { MealItem } from './meals';
 
 const MAXIMUM_RESULT_COUNT = 30;
+// Listed before anything is typed.
+const COMMON_DISH_KEYS = new Set([
+  'pho_bo',
+  'bun_bo_hue',
+  'bun_cha',
+  'hu_tieu',
+  'mi_goi',
+  'com_trang',
+  'com_tam_suon',
+  'com_van_phong',
+  'banh_mi',
+  'ca_phe_sua_da',
+  'tra_sua',
+  'trung_luoc',
+]);
 
 function splitWords(text: string): string[] {
   const foldedText = text
@@ -28,13 +43,18 @@ function scoreName(nameWords: string[], queryWords: string[]): number {
 export function createDishSearch(dishes: Schemas['Dish'][]): (query: string) => MealItem[] {
   const entries = dishes.map(({ item, names }) => ({ item, names: names.map(splitWords) }));
   return query => {
+    if (query.trim() === '') {
+      return dishes
+        .map(({ item }) => item)
+        .filter(item => COMMON_DISH_KEYS.has(item.dishKey ?? ''));
+    }
     const queryWords = splitWords(query);
     return entries
       .map(({ item, names }) => ({
         item,
         score: Math.max(...names.map(nameWords => scoreName(nameWords, queryWords))),
       }))
-      .filter(({ score }) => score > 0 || query.trim() === '')
+      .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score)
       .slice(0, MAXIMUM_RESULT_COUNT)
       .map(({ item }) => item);

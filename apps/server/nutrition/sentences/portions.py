@@ -30,7 +30,7 @@ class Portion:
                 self.count = (self.count or 1) + 0.5
             case Role.UNIT:
                 self.unit = UnitGroup(segment.label)
-            case Role.MEASURE if self.count is not None:
+            case Role.MEASURE if self.count is not None and self.unit is None:
                 self.grams_per_count = segment.value
             case Role.SIZE:
                 self.size_factor = segment.value

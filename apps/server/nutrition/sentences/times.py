@@ -80,9 +80,12 @@ class MealTimes:
     def _select_mention(self, mentions: list[MentionT], index: int) -> MentionT | None:
         """Return the nearest mention in the clause of index, else the previous, else the first."""
         clause = self._sentence.find_clause(index)
-        earlier = [mention for mention in mentions if mention.start < index][::-1]
-        in_clause = [mention for mention in (*earlier, *mentions) if mention.start in clause]
-        return next(iter(in_clause or earlier or mentions), None)
+        in_clause = [mention for mention in mentions if mention.start in clause]
+        candidates = in_clause or mentions
+        for mention in reversed(candidates):
+            if mention.start < index:
+                return mention
+        return candidates[0] if candidates else None
 
     def _parse_period(self, start: int) -> PeriodMention | None:
         for cue, period in _PERIODS.items():

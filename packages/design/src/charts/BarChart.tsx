@@ -61,8 +61,8 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
                   width="100%"
                   height={barHeight}
                   rx={Math.min(BAR_RADIUS, barHeight / 2)}
-                  fill={tones[tone].fill}
-                  opacity={bar.highlighted ? 1 : 0.5}
+                  fill={bar.highlighted ? tones[tone].strong : tones[tone].fill}
+                  opacity={bar.highlighted ? 0.8 : 0.5}
                 />
               </Svg>
             </View>

@@ -43,6 +43,7 @@ export const nutrition: typeof vi = {
     noResults: "Bơ doesn't know this dish yet. Try another name or enter its kcal.",
     enterKcal: 'Enter the kcal yourself',
     name: 'Dish name',
+    namePlaceholder: 'Such as Lasagna',
     nameRequired: 'Enter the name of the dish.',
     servingKcal: 'kcal in one serving',
     invalidKcal: 'Enter a whole number from 0 to {{maximum}}.',

@@ -41,6 +41,7 @@ export const nutrition = {
     noResults: 'Bơ chưa biết món này. Bạn thử tên khác hoặc tự nhập số kcal nhé.',
     enterKcal: 'Tự nhập số kcal',
     name: 'Tên món',
+    namePlaceholder: 'Ví dụ: Bún sứa',
     nameRequired: 'Bạn nhập tên món nhé.',
     servingKcal: 'Số kcal của một phần',
     invalidKcal: 'Bạn nhập một số nguyên từ 0 đến {{maximum}} nhé.',

@@ -65,6 +65,7 @@ export function CustomDishSheet(props: CustomDishSheetProps) {
         name="name"
         icon={Utensils}
         label={t('nutrition.dish.name')}
+        placeholder={t('nutrition.dish.namePlaceholder')}
         autoFocus={!initialName}
         maxLength={limits.name.maxLength}
         requiredMessage={t('nutrition.dish.nameRequired')}

@@ -38,7 +38,7 @@ export function MealItemRow({ item, onChange, onPickDish, onRemove }: MealItemRo
         onPress={onPickDish}
       >
         <View style={styles.name}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.shrinking}>
+          <Text variant="bodyStrong" style={styles.shrinking}>
             {name}
           </Text>
           <Icon icon={ChevronRight} size={16} color="textSubtle" />
