@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { AvatarStack, createThemedStyles, Icon, PressableScale, Text } from '@xomnho/design';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatDate, formatWeekday, useToday } from '../../format';
 import { useUser } from '../../session';
 import { listExtensionValues } from '../registry';
+
+// The mean width of a caption's character, and the header's width outside the subtitle.
+const CHARACTER_WIDTH = 6.4;
+const RESERVED_WIDTH = 180;
 
 export function ChatHeader() {
   const { t } = useTranslation();
@@ -15,10 +19,11 @@ export function ChatHeader() {
   const today = useToday();
   const { assistantKeys } = useUser();
   const names = assistantKeys.map(key => t(`assistants.${key}.name`)).join(', ');
-  const subtitle = [
-    `${formatWeekday(today)}, ${formatDate(today)}`,
-    ...listExtensionValues('getHeaderDetail').map(getDetail => getDetail(today, t)),
-  ].join(' · ');
+  const { width } = useWindowDimensions();
+  const details = listExtensionValues('getHeaderDetail').map(getDetail => getDetail(today, t));
+  const buildSubtitle = (weekdayWidth: 'long' | 'short') =>
+    [`${formatWeekday(today, weekdayWidth)}, ${formatDate(today)}`, ...details].join(' · ');
+  const fitsOneLine = buildSubtitle('long').length * CHARACTER_WIDTH <= width - RESERVED_WIDTH;
 
   return (
     <View style={styles.header}>
@@ -32,7 +37,7 @@ export function ChatHeader() {
           maxFontSizeMultiplier={1.3}
           style={styles.subtitle}
         >
-          {subtitle}
+          {buildSubtitle(fitsOneLine ? 'long' : 'short')}
         </Text>
       </View>
       <PressableScale
