@@ -34,3 +34,21 @@ test('the display name can be changed', async ({ page }) => {
 
   await expect(page.getByTestId('profile-row')).toContainText('Minh Anh');
 });
+
+test('deleting the account signs out this device and another open device', async ({
+  browser,
+  page,
+}) => {
+  const { email } = await signIn(page);
+  const otherPage = await browser.newPage();
+  await signIn(otherPage, { email });
+  await expect(otherPage.getByTestId('composer-input')).toBeVisible();
+  await openTab(page, 'settings');
+
+  await page.getByRole('button', { name: 'Xóa tài khoản' }).click();
+  await page.getByTestId('confirm-account-deletion').click();
+
+  await expect(page.getByLabel('Email của bạn')).toBeVisible();
+  await expect(otherPage.getByLabel('Email của bạn')).toBeVisible();
+  await otherPage.close();
+});

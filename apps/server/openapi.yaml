@@ -469,6 +469,23 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: meDestroy
+      description: Ends access at once. A background job erases the account's rows
+        and photos.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/assistants:
     put:
       operationId: meAssistantsUpdate

@@ -9,4 +9,7 @@ test('settings', async ({ page }) => {
   await page.getByRole('radio', { name: t('settings.themes.system') }).click();
   await page.getByRole('button', { name: t('settings.signOut') }).click();
   await captureScreen(page, 'settings-sign-out');
+  await page.getByRole('button', { name: t('settings.staySignedIn') }).click();
+  await page.getByRole('button', { name: t('settings.deleteAccount') }).click();
+  await captureScreen(page, 'delete-account');
 });

@@ -19,6 +19,12 @@ class CodeAttemptsExceededError(ApiError):
     }
 
 
+class AccountDeletedError(ApiError):
+    status_code = 401
+    code = "account_deleted"
+    messages = {"vi": "Tài khoản này đã được xóa.", "en": "This account has been deleted."}
+
+
 class ResendTooSoonError(RateLimitedError):
     code = "resend_too_soon"
     messages = {

@@ -7,6 +7,5 @@ urlpatterns = [
     path("auth/verify", views.VerifyCodeView.as_view()),
     path("auth/refresh", views.RefreshView.as_view()),
     path("auth/logout", views.LogoutView.as_view()),
-    path("me", views.CurrentUserView.as_view()),
     path("me/assistants", views.ActiveAssistantsView.as_view()),
 ]

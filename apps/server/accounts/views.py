@@ -64,6 +64,7 @@ class LogoutView(PublicApiView):
 
 
 class CurrentUserView(APIView):
+    # Routed by erasure.urls, whose subclass adds DELETE.
     serializer_class = UserSerializer
 
     def get(self, request: Request) -> Response:

@@ -35,6 +35,7 @@ PROJECT_APPS = [
     "leisure",
     "photos",
     "usage",
+    "erasure",
     "chat",
 ]
 INSTALLED_APPS = [

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { version } from '../../package.json';
-import { AssistantsRow, LanguageRow, ProfileRow, SignOutRow, ThemeRow } from '../settings';
+import {
+  AssistantsRow,
+  DeleteAccountRow,
+  LanguageRow,
+  ProfileRow,
+  SignOutRow,
+  ThemeRow,
+} from '../settings';
 import { PlanCard, PlanNotice, RestoreRow, TierBadge, UsageSummary } from '../subscription';
 
 export function SettingsScreen() {
@@ -24,6 +31,7 @@ export function SettingsScreen() {
       </Card>
       <Card variant="list">
         <SignOutRow />
+        <DeleteAccountRow />
       </Card>
       <Text align="center" variant="caption" color="textSubtle">
         {t('settings.version', { version })}

@@ -11,7 +11,8 @@ export { PlanCard } from './plan/PlanCard';
 export { PlanNotice } from './plan/PlanNotice';
 export { RestoreRow } from './plan/RestoreRow';
 export { TierBadge } from './plan/TierBadge';
-export { useUsage, type Usage } from './queries';
+export { useManagementPage } from './plan/useManagementPage';
+export { useSubscription, useUsage, type Usage } from './queries';
 
 function PurchaseSync() {
   const session = useSession();

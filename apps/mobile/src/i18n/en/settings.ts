@@ -16,5 +16,12 @@ export const settings: typeof vi = {
   signOutUnsent_one: '{{count}} item has not been sent. Signing out now will lose it.',
   signOutUnsent_other: '{{count}} items have not been sent. Signing out now will lose them.',
   staySignedIn: 'Stay signed in',
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage: 'Your records, journal and photos will be erased for good within 30 days.',
+  deleteSubscriptionWarning:
+    'Premium is not cancelled for you. Cancel it in the store to stop being charged.',
+  openStore: 'Manage the subscription',
+  keepAccount: 'Keep my account',
   version: 'Xóm Nhỏ {{version}}',
 };

@@ -14,5 +14,12 @@ export const settings = {
   signOutUnsent_one: 'Còn {{count}} mục chưa gửi được. Đăng xuất bây giờ thì mục này sẽ mất.',
   signOutUnsent_other: 'Còn {{count}} mục chưa gửi được. Đăng xuất bây giờ thì các mục này sẽ mất.',
   staySignedIn: 'Ở lại',
+  deleteAccount: 'Xóa tài khoản',
+  deleteTitle: 'Xóa tài khoản?',
+  deleteMessage: 'Sổ sách, nhật ký và ảnh sẽ bị xóa vĩnh viễn trong vòng 30 ngày.',
+  deleteSubscriptionWarning:
+    'Gói Premium không tự hủy. Bạn hủy gói trong cửa hàng để không bị tính phí nữa nhé.',
+  openStore: 'Mở trang quản lý gói',
+  keepAccount: 'Giữ tài khoản',
   version: 'Xóm Nhỏ {{version}}',
 };

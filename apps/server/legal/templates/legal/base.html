@@ -45,6 +45,15 @@
     li + li { margin-top: 6px; }
     li::marker, a { color: var(--link); }
     a { font-weight: 600; }
+    label { display: block; font-weight: 600; }
+    input, button {
+      box-sizing: border-box; width: 100%; min-height: 52px; margin-top: 8px; padding: 0 16px;
+      border-radius: 16px; font: inherit;
+    }
+    input { border: 1.5px solid var(--muted); background: var(--surface); color: inherit; }
+    button { margin-top: 16px; border: 0; background: var(--accent); color: var(--on-accent); font-weight: 700; }
+    button.danger { background: #ffe6e4; color: #b3303f; }
+    .error { color: light-dark(#b3303f, #ffaba6); }
     .date { margin: 0 0 20px; color: var(--muted); }
   </style>
 </head>
@@ -65,6 +74,7 @@
   <footer>
     <a href="terms?locale={{ locale }}">{% if locale == "vi" %}Điều khoản{% else %}Terms{% endif %}</a>
     <a href="privacy?locale={{ locale }}">{% if locale == "vi" %}Quyền riêng tư{% else %}Privacy{% endif %}</a>
+    <a href="delete-account?locale={{ locale }}">{% if locale == "vi" %}Xóa tài khoản{% else %}Delete account{% endif %}</a>
   </footer>
 </body>
 </html>

@@ -1,0 +1,1 @@
+"""Deletes an account: ends access at once, then erases its rows and photos."""
