@@ -242,6 +242,303 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /budgets:
+    get:
+      operationId: budgetsList
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        description: The default is the user's current month.
+      tags:
+      - budgets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BudgetStatus'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: budgetsCreate
+      description: Sets or changes a category's limit from `month` on.
+      tags:
+      - budgets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BudgetRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Budget'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /budgets/{id}:
+    delete:
+      operationId: budgetsDestroy
+      description: Ends the budget from `month` on.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this budget.
+        required: true
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        description: The default is the user's current month.
+      tags:
+      - budgets
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /debt-repayments:
+    post:
+      operationId: debtRepaymentsCreate
+      tags:
+      - debt-repayments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DebtRepaymentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DebtRepayment'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /debt-repayments/{id}:
+    delete:
+      operationId: debtRepaymentsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this debt repayment.
+        required: true
+      tags:
+      - debt-repayments
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /debts:
+    get:
+      operationId: debtsList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - debts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDebtList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: debtsCreate
+      tags:
+      - debts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DebtRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Debt'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /debts/{id}:
+    get:
+      operationId: debtsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this debt.
+        required: true
+      tags:
+      - debts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Debt'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: debtsPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this debt.
+        required: true
+      tags:
+      - debts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDebtRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Debt'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: debtsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this debt.
+        required: true
+      tags:
+      - debts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /debts/summary:
+    get:
+      operationId: debtsSummaryRetrieve
+      tags:
+      - debts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DebtSummary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /device-exchanges:
     post:
       operationId: deviceExchangesCreate
@@ -1117,6 +1414,181 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /splits:
+    get:
+      operationId: splitsList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - splits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSplitList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: splitsCreate
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SplitRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/{id}:
+    get:
+      operationId: splitsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this split.
+        required: true
+      tags:
+      - splits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: splitsPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this split.
+        required: true
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSplitRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: splitsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this split.
+        required: true
+      tags:
+      - splits
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /splits/{id}/payment:
+    post:
+      operationId: splitsPaymentCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this split.
+        required: true
+      tags:
+      - splits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SplitPaymentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Split'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /subscription:
     get:
       operationId: subscriptionRetrieve
@@ -1539,6 +2011,87 @@ components:
           photo: '#/components/schemas/PhotoAttachment'
           receipt: '#/components/schemas/ReceiptAttachment'
           dueReminder: '#/components/schemas/DueReminderAttachment'
+    Budget:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/Category'
+        monthlyLimit:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          description: The limit applies from this month on.
+      required:
+      - category
+      - id
+      - month
+      - monthlyLimit
+    BudgetLevel:
+      type: string
+      enum:
+      - within
+      - near
+      - reached
+    BudgetRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/Category'
+        monthlyLimit:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          description: The limit applies from this month on.
+      required:
+      - category
+      - id
+      - month
+      - monthlyLimit
+    BudgetStatus:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/Category'
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        monthlyLimit:
+          type: integer
+        spentAmount:
+          type: integer
+        remainingAmount:
+          type: integer
+          description: Negative when the limit is exceeded.
+        spentPercent:
+          type: integer
+        level:
+          $ref: '#/components/schemas/BudgetLevel'
+      required:
+      - category
+      - id
+      - level
+      - month
+      - monthlyLimit
+      - remainingAmount
+      - spentAmount
+      - spentPercent
     CalendarQuestionAttachment:
       type: object
       description: A question that the app answers, because the lunar calendar is
@@ -1586,6 +2139,22 @@ components:
       - amount
       - category
       - direction
+    CounterpartyTotal:
+      type: object
+      properties:
+        counterparty:
+          type: string
+        direction:
+          $ref: '#/components/schemas/DebtDirection'
+        remainingAmount:
+          type: integer
+        debtCount:
+          type: integer
+      required:
+      - counterparty
+      - debtCount
+      - direction
+      - remainingAmount
     DayTotal:
       type: object
       properties:
@@ -1598,6 +2167,141 @@ components:
       required:
       - date
       - netAmount
+    Debt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        counterparty:
+          type: string
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/DebtDirection'
+        dueOn:
+          type: string
+          format: date
+          nullable: true
+        settled:
+          type: boolean
+        remainingAmount:
+          type: integer
+          readOnly: true
+        repayments:
+          type: array
+          items:
+            $ref: '#/components/schemas/DebtRepayment'
+          readOnly: true
+      required:
+      - amount
+      - counterparty
+      - direction
+      - dueOn
+      - id
+      - remainingAmount
+      - repayments
+      - settled
+    DebtDirection:
+      type: string
+      enum:
+      - owe
+      - owed
+    DebtRepayment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        debtId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        paidOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - debtId
+      - id
+      - paidOn
+    DebtRepaymentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        debtId:
+          type: string
+          format: uuid
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        paidOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - debtId
+      - id
+      - paidOn
+    DebtRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        counterparty:
+          type: string
+          minLength: 1
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/DebtDirection'
+        dueOn:
+          type: string
+          format: date
+          nullable: true
+        settled:
+          type: boolean
+      required:
+      - amount
+      - counterparty
+      - direction
+      - dueOn
+      - id
+    DebtSummary:
+      type: object
+      properties:
+        owedAmount:
+          type: integer
+          description: What others owe the user.
+        oweAmount:
+          type: integer
+          description: What the user owes.
+        counterpartyTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CounterpartyTotal'
+          description: Largest amount first.
+      required:
+      - counterpartyTotals
+      - oweAmount
+      - owedAmount
     Decision:
       type: object
       properties:
@@ -2150,6 +2854,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedDebtList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Debt'
+        next:
+          type: string
+          nullable: true
     PaginatedJournalEntryList:
       type: object
       required:
@@ -2199,6 +2916,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Reminder'
+        next:
+          type: string
+          nullable: true
+    PaginatedSplitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Split'
         next:
           type: string
           nullable: true
@@ -2269,6 +2999,29 @@ components:
           type: integer
           maximum: 30
           minimum: 0
+    PatchedDebtRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        counterparty:
+          type: string
+          minLength: 1
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/DebtDirection'
+        dueOn:
+          type: string
+          format: date
+          nullable: true
+        settled:
+          type: boolean
     PatchedMealRequest:
       type: object
       properties:
@@ -2323,6 +3076,33 @@ components:
           writeOnly: true
           description: When the user pressed Save; by default now. The due time must
             be later.
+    PatchedSplitRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        total:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        mode:
+          $ref: '#/components/schemas/SplitMode'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitMemberRequest'
+          maxItems: 50
+          minItems: 2
+        payerIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
     PatchedTransactionRequest:
       type: object
       description: The fields that the user edits, on a confirm card or in the form.
@@ -2841,6 +3621,128 @@ components:
       required:
       - label
       - skill
+    Split:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        total:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        mode:
+          $ref: '#/components/schemas/SplitMode'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitMember'
+          maxItems: 50
+          minItems: 2
+        payerIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - id
+      - members
+      - mode
+      - payerIndex
+      - title
+      - total
+    SplitMember:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        share:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+          description: In equal mode, the server computes it.
+        paid:
+          type: boolean
+          description: Always true for the payer.
+      required:
+      - name
+      - paid
+      - share
+    SplitMemberRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        share:
+          type: integer
+          maximum: 1000000000000
+          minimum: 0
+          format: int64
+          description: In equal mode, the server computes it.
+        paid:
+          type: boolean
+          description: Always true for the payer.
+      required:
+      - name
+      - paid
+      - share
+    SplitMode:
+      type: string
+      enum:
+      - equal
+      - custom
+    SplitPaymentRequest:
+      type: object
+      properties:
+        memberIndex:
+          type: integer
+          minimum: 0
+        paid:
+          type: boolean
+      required:
+      - memberIndex
+      - paid
+    SplitRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        total:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        mode:
+          $ref: '#/components/schemas/SplitMode'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitMemberRequest'
+          maxItems: 50
+          minItems: 2
+        payerIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - id
+      - members
+      - mode
+      - payerIndex
+      - title
+      - total
     StorePlatform:
       type: string
       enum:

@@ -8,15 +8,16 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 MAX_AMOUNT = 10**12
+MAX_NAME_LENGTH = 80
 MIN_DATE = date(1970, 1, 1)
 MAX_DATE = date(2100, 12, 31)
 
 
 class AmountField(serializers.IntegerField):
-    """A positive whole number of đồng."""
+    """A whole number of đồng."""
 
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_value=1, max_value=MAX_AMOUNT, **kwargs)
+    def __init__(self, *, min_value: int = 1, **kwargs: Any) -> None:
+        super().__init__(min_value=min_value, max_value=MAX_AMOUNT, **kwargs)
 
     def to_internal_value(self, data: Any) -> int:
         # IntegerField strips a zero fraction, so it would read the grouped "95.000" as 95.

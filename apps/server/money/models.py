@@ -1,5 +1,16 @@
 """Django discovers the models of every resource package through this module."""
 
+from money.budgets.models import Budget, BudgetNote
+from money.debts.models import Debt, DebtRepayment
+from money.splits.models import Split
 from money.transactions.models import LearnedCategory, Transaction
 
-__all__ = ["LearnedCategory", "Transaction"]
+__all__ = [
+    "Budget",
+    "BudgetNote",
+    "Debt",
+    "DebtRepayment",
+    "LearnedCategory",
+    "Split",
+    "Transaction",
+]

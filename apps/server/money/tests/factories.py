@@ -4,7 +4,7 @@ from uuid import uuid4
 import factory
 
 from accounts.tests.factories import UserFactory
-from money.transactions.models import Transaction
+from money.models import Budget, Debt, DebtRepayment, Split, Transaction
 
 
 class TransactionFactory(factory.django.DjangoModelFactory):
@@ -18,6 +18,53 @@ class TransactionFactory(factory.django.DjangoModelFactory):
     note = "Phở"
     occurred_on = date(2027, 1, 13)
     source = "manual"
+
+
+class BudgetFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Budget
+
+    user = factory.SubFactory(UserFactory)
+    category = "food"
+    month = date(2027, 1, 1)
+    monthly_limit = 1_000_000
+
+
+class DebtFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Debt
+
+    user = factory.SubFactory(UserFactory)
+    counterparty = "Minh"
+    amount = 2_000_000
+    direction = "owed"
+
+
+class DebtRepaymentFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = DebtRepayment
+
+    user = factory.SubFactory(UserFactory)
+    debt = factory.SubFactory(DebtFactory, user=factory.SelfAttribute("..user"))
+    amount = 500_000
+    paid_on = date(2027, 1, 13)
+
+
+class SplitFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Split
+
+    user = factory.SubFactory(UserFactory)
+    title = "Lẩu"
+    total = 100_000
+    mode = "equal"
+    payer_index = 0
+    members = factory.LazyFunction(
+        lambda: [
+            {"name": "An", "share": 50_000, "paid": True},
+            {"name": "Hà", "share": 50_000, "paid": False},
+        ]
+    )
 
 
 def build_transaction_payload(**overrides):

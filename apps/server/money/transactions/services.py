@@ -6,6 +6,7 @@ from django.db.transaction import atomic
 
 from accounts.models import User
 from accounts.services import lock_user
+from money.budgets.services import append_budget_notes
 from money.transactions.models import LearnedCategory, Transaction
 from routing.text import build_item_key
 from subscriptions.limits import check_transaction_limit, get_transaction_limit
@@ -22,6 +23,7 @@ def create_transactions(*, user: User, transactions: Sequence[Transaction]) -> N
         stored_count = user.transactions.all()[:limit].count()
         check_transaction_limit(user=user, stored_count=stored_count, added_count=len(transactions))
     Transaction.objects.bulk_create(transactions)
+    append_budget_notes(user=user, transactions=transactions)
 
 
 @atomic
@@ -31,6 +33,7 @@ def update_transaction(*, user: User, transaction: Transaction, **changes: Any) 
         setattr(transaction, field_name, value)
     # Unlike save(), update() does not raise if another device has just deleted the row.
     Transaction.objects.filter(id=transaction.id).update(**changes)
+    append_budget_notes(user=user, transactions=[transaction])
     if transaction.category != previous_category:
         learn_category(user=user, note=transaction.note, category=transaction.category)
 
