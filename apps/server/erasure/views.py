@@ -41,8 +41,8 @@ class DeletionPageView(PublicApiView):
         return render_page(request, TEMPLATE_NAME, {"step": "email"})
 
     def post(self, request: Request) -> HttpResponse:
-        step = "code" if "code" in request.data else "email"
-        context: dict[str, Any] = {"email": request.data.get("email", "")}
+        step = "code" if "code" in request.POST else "email"
+        context: dict[str, Any] = {"email": request.POST.get("email", "")}
         try:
             next_step = self._submit_step(request, step)
         except (ApiError, ValidationError) as error:
