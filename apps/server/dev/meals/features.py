@@ -21,8 +21,10 @@ HEAD_FEATURE_COUNT = 1280
 class FeatureCache:
     def __init__(self, backbone: Backbone, data_directory: Path) -> None:
         self.backbone = backbone
-        backbone_digest = hashlib.sha256(backbone.compute_reference_features().tobytes())
-        self.directory = data_directory / f"features-{backbone_digest.hexdigest()[:12]}"
+        # The key changes with the backbone and with the preprocessing.
+        probe_features = backbone.extract_features(Image.radial_gradient("L").resize((900, 400)))
+        digest = hashlib.sha256(probe_features.tobytes())
+        self.directory = data_directory / f"features-{digest.hexdigest()[:12]}"
         self.directory.mkdir(exist_ok=True)
 
     def load_features(self, photos: Sequence[LabelledPhoto]) -> FloatArray:

@@ -15,7 +15,12 @@ INPUT_SIZE = 260
 # The normalization that Google trained the network with.
 PIXEL_MEAN = 127
 PIXEL_DEVIATION = 128
-# The fraction of the shorter side that the second view of a photo covers.
+# Most training photos exist only as squares of this size. Reducing every photo to it keeps the
+# classifier from learning that a sharp photo shows one of the few dishes that have larger ones.
+THUMBNAIL_SIZE = 224
+# A more elongated photo is cropped first, since squeezing it would distort the dish.
+MAX_ASPECT_RATIO = 4 / 3
+# The fraction of each side that the second view of a photo covers.
 CLOSE_UP_SCALE = 0.7
 
 
@@ -35,9 +40,9 @@ class Backbone:
         )
 
     def extract_features(self, image: Image.Image) -> FloatArray:
-        """Returns one row for the photo's central square and one for a mirrored close-up."""
-        image = image.convert("RGB")
-        views = [crop_center(image, 1), ImageOps.mirror(crop_center(image, CLOSE_UP_SCALE))]
+        """Returns one row for the whole photo and one for a mirrored close-up."""
+        thumbnail = create_thumbnail(image)
+        views = [crop_center(thumbnail, 1), ImageOps.mirror(crop_center(thumbnail, CLOSE_UP_SCALE))]
         return np.stack([self.run_inference(np.asarray(view, np.float32)) for view in views])
 
     def compute_reference_features(self) -> FloatArray:
@@ -58,15 +63,22 @@ def get_installed_backbone_path() -> Path:
     return path
 
 
-def crop_center(image: Image.Image, scale: float) -> Image.Image:
-    side = min(image.size) * scale
-    left, top = (image.width - side) / 2, (image.height - side) / 2
-    box = (left, top, left + side, top + side)
-    return image.resize((INPUT_SIZE, INPUT_SIZE), Image.Resampling.BICUBIC, box, reducing_gap=2)
+def create_thumbnail(image: Image.Image) -> Image.Image:
+    max_side = min(image.size) * MAX_ASPECT_RATIO
+    left, top = (max(side - max_side, 0) / 2 for side in image.size)
+    box = (left, top, image.width - left, image.height - top)
+    size = (THUMBNAIL_SIZE, THUMBNAIL_SIZE)
+    return image.convert("RGB").resize(size, Image.Resampling.BICUBIC, box)
+
+
+def crop_center(thumbnail: Image.Image, scale: float) -> Image.Image:
+    margin = THUMBNAIL_SIZE * (1 - scale) / 2
+    box = (margin, margin, THUMBNAIL_SIZE - margin, THUMBNAIL_SIZE - margin)
+    return thumbnail.resize((INPUT_SIZE, INPUT_SIZE), Image.Resampling.BICUBIC, box)
 
 
 def generate_reference_pixels() -> FloatArray:
     """Integer arithmetic only, so that the image is identical on every platform."""
     y, x = np.indices((INPUT_SIZE, INPUT_SIZE))
     channels = [(x * x + y * y) // 64, x ^ y, x * y // 32]
-    return (np.stack(channels, axis=-1) % 256).astype(np.float32)
+    return np.asarray(np.stack(channels, axis=-1) % 256, np.float32)

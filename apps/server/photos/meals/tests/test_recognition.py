@@ -1,7 +1,7 @@
 import shutil
 
 import pytest
-from PIL import Image
+from PIL import Image, ImageOps
 
 from dev.meals.backbone import get_or_build_backbone
 from photos.meals import BackboneUnavailableError, recognize_meal
@@ -48,3 +48,15 @@ def test_backbone_installed_after_a_failure_is_used_without_restart(model_direct
     shutil.copy(get_or_build_backbone(), model_directory)
 
     assert len(recognize_meal(draw_noodle_soup())) == 3
+
+
+def test_dish_in_an_elongated_photo_is_not_distorted():
+    dish = draw_noodle_soup()
+    regular_photo = ImageOps.pad(dish, (900, 1200), color="sienna")
+    elongated_photo = ImageOps.pad(dish, (900, 2000), color="sienna")
+
+    [expected, *_] = recognize_meal(regular_photo)
+    [actual, *_] = recognize_meal(elongated_photo)
+
+    assert actual.dish_key == expected.dish_key
+    assert actual.probability == pytest.approx(expected.probability, abs=0.02)
