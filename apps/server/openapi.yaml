@@ -1995,6 +1995,7 @@ components:
     Attachment:
       oneOf:
       - $ref: '#/components/schemas/ArithmeticAttachment'
+      - $ref: '#/components/schemas/BudgetNoteAttachment'
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
@@ -2005,6 +2006,7 @@ components:
         propertyName: type
         mapping:
           arithmetic: '#/components/schemas/ArithmeticAttachment'
+          budgetNote: '#/components/schemas/BudgetNoteAttachment'
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
@@ -2039,6 +2041,69 @@ components:
       - within
       - near
       - reached
+    BudgetNoteAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        budget:
+          $ref: '#/components/schemas/BudgetStatus'
+      required:
+      - budget
+      - type
+    BudgetPayload:
+      type: object
+      properties:
+        category:
+          $ref: '#/components/schemas/Category'
+        monthlyLimit:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          description: The limit applies from this month on.
+      required:
+      - category
+      - month
+      - monthlyLimit
+    BudgetPayloadRequest:
+      type: object
+      properties:
+        category:
+          $ref: '#/components/schemas/Category'
+        monthlyLimit:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        month:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+          description: The limit applies from this month on.
+      required:
+      - category
+      - month
+      - monthlyLimit
+    BudgetPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/BudgetPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
     BudgetRequest:
       type: object
       properties:
@@ -2211,6 +2276,68 @@ components:
       enum:
       - owe
       - owed
+    DebtPayload:
+      type: object
+      properties:
+        counterparty:
+          type: string
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/DebtDirection'
+        dueOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - counterparty
+      - direction
+      - dueOn
+    DebtPayloadRequest:
+      type: object
+      properties:
+        counterparty:
+          type: string
+          minLength: 1
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          $ref: '#/components/schemas/DebtDirection'
+        dueOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - counterparty
+      - direction
+      - dueOn
+    DebtPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/DebtPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
     DebtRepayment:
       type: object
       properties:
@@ -2233,6 +2360,70 @@ components:
       - debtId
       - id
       - paidOn
+    DebtRepaymentPayload:
+      type: object
+      properties:
+        counterparty:
+          type: string
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          description: That of the debt.
+          allOf:
+          - $ref: '#/components/schemas/DebtDirection'
+        paidOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - counterparty
+      - direction
+      - paidOn
+    DebtRepaymentPayloadRequest:
+      type: object
+      properties:
+        counterparty:
+          type: string
+          minLength: 1
+          maxLength: 80
+        amount:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        direction:
+          description: That of the debt.
+          allOf:
+          - $ref: '#/components/schemas/DebtDirection'
+        paidOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - counterparty
+      - direction
+      - paidOn
+    DebtRepaymentPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/DebtRepaymentPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
     DebtRepaymentRequest:
       type: object
       properties:
@@ -3146,22 +3337,34 @@ components:
       - photoId
     PendingRecord:
       oneOf:
+      - $ref: '#/components/schemas/BudgetPendingRecord'
       - $ref: '#/components/schemas/AnniversaryPendingRecord'
+      - $ref: '#/components/schemas/DebtPendingRecord'
+      - $ref: '#/components/schemas/DebtRepaymentPendingRecord'
       - $ref: '#/components/schemas/MealPendingRecord'
       - $ref: '#/components/schemas/ReminderPendingRecord'
+      - $ref: '#/components/schemas/SplitPendingRecord'
       - $ref: '#/components/schemas/TransactionPendingRecord'
       discriminator:
         propertyName: kind
         mapping:
+          budget: '#/components/schemas/BudgetPendingRecord'
           anniversary: '#/components/schemas/AnniversaryPendingRecord'
+          debt: '#/components/schemas/DebtPendingRecord'
+          debt_repayment: '#/components/schemas/DebtRepaymentPendingRecord'
           meal: '#/components/schemas/MealPendingRecord'
           reminder: '#/components/schemas/ReminderPendingRecord'
+          split: '#/components/schemas/SplitPendingRecord'
           transaction: '#/components/schemas/TransactionPendingRecord'
     PendingRecordPayloadRequest:
       oneOf:
+      - $ref: '#/components/schemas/BudgetPayloadRequest'
       - $ref: '#/components/schemas/AnniversaryPayloadRequest'
+      - $ref: '#/components/schemas/DebtPayloadRequest'
+      - $ref: '#/components/schemas/DebtRepaymentPayloadRequest'
       - $ref: '#/components/schemas/MealPayloadRequest'
       - $ref: '#/components/schemas/ReminderPayloadRequest'
+      - $ref: '#/components/schemas/SplitPayloadRequest'
       - $ref: '#/components/schemas/TransactionPayloadRequest'
     PendingRecordState:
       type: string
@@ -3698,6 +3901,65 @@ components:
       enum:
       - equal
       - custom
+    SplitPayload:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 120
+        total:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        mode:
+          $ref: '#/components/schemas/SplitMode'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitMember'
+          maxItems: 50
+          minItems: 2
+        payerIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - members
+      - mode
+      - payerIndex
+      - title
+      - total
+    SplitPayloadRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        total:
+          type: integer
+          maximum: 1000000000000
+          minimum: 1
+          format: int64
+        mode:
+          $ref: '#/components/schemas/SplitMode'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/SplitMemberRequest'
+          maxItems: 50
+          minItems: 2
+        payerIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - members
+      - mode
+      - payerIndex
+      - title
+      - total
     SplitPaymentRequest:
       type: object
       properties:
@@ -3709,6 +3971,23 @@ components:
       required:
       - memberIndex
       - paid
+    SplitPendingRecord:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+        state:
+          $ref: '#/components/schemas/PendingRecordState'
+        payload:
+          $ref: '#/components/schemas/SplitPayload'
+      required:
+      - id
+      - kind
+      - payload
+      - state
     SplitRequest:
       type: object
       properties:

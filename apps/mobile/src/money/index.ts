@@ -1,8 +1,12 @@
 import type { Feature } from '../session';
 import { createTransactionOperation } from './transactions/writes';
 
+export { BudgetsView } from './budgets/BudgetsView';
 export { moneyChatExtension } from './chat';
 export { MonthSwitcher } from './components/MonthSwitcher';
+export { SearchButton } from './components/SearchButton';
+export { DebtsView } from './debts/DebtsView';
+export { SplitsView } from './splits/SplitsView';
 export type { Transaction } from './transactions/queries';
 export { TransactionEditor } from './transactions/TransactionEditor';
 export { TransactionsView } from './transactions/TransactionsView';

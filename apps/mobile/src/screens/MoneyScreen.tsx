@@ -1,14 +1,35 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { IconButton, Screen, ScreenHeader } from '@xomnho/design';
+import { IconButton, Screen, ScreenHeader, SegmentedControl, size, spacing } from '@xomnho/design';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getLocalMonth, useToday, type LocalMonth } from '../format';
-import { MonthSwitcher, TransactionEditor, TransactionsView, type Transaction } from '../money';
+import {
+  BudgetsView,
+  DebtsView,
+  MonthSwitcher,
+  SearchButton,
+  SplitsView,
+  TransactionEditor,
+  TransactionsView,
+  type Transaction,
+} from '../money';
+
+const SEGMENTS = [
+  {
+    value: 'transactions',
+    labelKey: 'budgets.transactionsSegment',
+    addKey: 'money.addTransaction',
+  },
+  { value: 'budgets', labelKey: 'budgets.title', addKey: 'budgets.add' },
+  { value: 'debts', labelKey: 'debts.title', addKey: 'debts.add' },
+  { value: 'splits', labelKey: 'splits.title', addKey: 'splits.add' },
+] as const;
 
 type MoneyScreenProps = BottomTabScreenProps<
-  { money: { month?: LocalMonth } | undefined },
+  { money: { month?: LocalMonth; segment?: (typeof SEGMENTS)[number]['value'] } | undefined },
   'money'
 >;
 
@@ -16,11 +37,15 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
   const { t } = useTranslation();
   const currentMonth = getLocalMonth(useToday());
   const month = route.params?.month ?? currentMonth;
-  const [editorTarget, setEditorTarget] = useState<Transaction | 'new' | null>(null);
+  const { value: segment, addKey } =
+    SEGMENTS.find(({ value }) => value === route.params?.segment) ?? SEGMENTS[0];
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedTransaction, setEditedTransaction] = useState<Transaction>();
   // The current month is stored as undefined, so that the screen follows a change of month.
   const selectMonth = (value: LocalMonth) =>
     navigation.setParams({ month: value === currentMonth ? undefined : value });
-  const addTransaction = () => setEditorTarget('new');
+  const startAdding = () => setIsAdding(true);
+  const addProps = { isAdding, onAddingChange: setIsAdding };
 
   return (
     <Screen
@@ -29,27 +54,50 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
           title={t('common.tab.money')}
           actions={
             <>
-              <MonthSwitcher month={month} onChange={selectMonth} />
-              <IconButton
-                icon={Plus}
-                variant="primary"
-                label={t('money.addTransaction')}
-                onPress={addTransaction}
-              />
+              {(segment === 'transactions' || segment === 'budgets') && (
+                <MonthSwitcher month={month} onChange={selectMonth} />
+              )}
+              <IconButton icon={Plus} variant="primary" label={t(addKey)} onPress={startAdding} />
             </>
           }
         />
       }
     >
-      <TransactionsView key={month} month={month} onAdd={addTransaction} onEdit={setEditorTarget} />
-      {editorTarget && (
+      <View style={styles.controls}>
+        <SegmentedControl
+          label={t('common.tab.money')}
+          options={SEGMENTS.map(({ value, labelKey }) => ({ value, label: t(labelKey) }))}
+          value={segment}
+          onChange={value => navigation.setParams({ segment: value })}
+        />
+        {segment === 'transactions' && <SearchButton />}
+      </View>
+      {segment === 'transactions' && (
+        <TransactionsView
+          key={month}
+          month={month}
+          onAdd={startAdding}
+          onEdit={setEditedTransaction}
+        />
+      )}
+      {segment === 'budgets' && <BudgetsView key={month} month={month} {...addProps} />}
+      {segment === 'debts' && <DebtsView {...addProps} />}
+      {segment === 'splits' && <SplitsView {...addProps} />}
+      {segment === 'transactions' && (isAdding || editedTransaction) && (
         <TransactionEditor
-          transaction={editorTarget === 'new' ? undefined : editorTarget}
+          transaction={editedTransaction}
           month={month}
           onSaved={selectMonth}
-          onClose={() => setEditorTarget(null)}
+          onClose={() => {
+            setIsAdding(false);
+            setEditedTransaction(undefined);
+          }}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing[2], paddingHorizontal: size.screenPadding, paddingBottom: spacing[2] },
+});

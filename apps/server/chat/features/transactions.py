@@ -5,15 +5,14 @@ from uuid import UUID
 
 from accounts.models import User
 from chat.feature import ChatFeature, ConfirmedRecord, RecordKind, SkillRequest
+from chat.problems import build_problem_reply
 from messaging.drafts import ReplyDraft
 from money.categories import Category
 from money.transactions.models import Transaction
 from money.transactions.serializers import TransactionPayloadSerializer
 from money.transactions.services import create_transactions, learn_category, revert_transactions
 from routing.context import Problem
-from routing.money.follow_ups import complete_text
 from routing.records import TransactionRecord
-from routing.sentence import Sentence
 from routing.skills import Skill
 
 FINAL_PROBLEM_REPLY_KEYS = {
@@ -31,7 +30,13 @@ def handle_money_record(request: SkillRequest) -> list[ReplyDraft]:
     result = request.result
     records = [record for record in result.records if isinstance(record, TransactionRecord)]
     if not records:
-        return [_build_problem_reply(request)]
+        return [
+            build_problem_reply(
+                request,
+                reply_keys=FINAL_PROBLEM_REPLY_KEYS,
+                missing_amount_key="transactions.missing_amount",
+            )
+        ]
     if result.is_correction:
         _learn_corrected_categories(request, records)
     return [
@@ -67,17 +72,6 @@ def _learn_corrected_categories(
         is_same_item = (corrected.note, corrected.direction) == (previous.note, previous.direction)
         if is_same_item and corrected.category != previous.category:
             learn_category(user=request.user, note=corrected.note, category=corrected.category)
-
-
-def _build_problem_reply(request: SkillRequest) -> ReplyDraft:
-    problem = request.result.problem
-    if problem in FINAL_PROBLEM_REPLY_KEYS:
-        return ReplyDraft(FINAL_PROBLEM_REPLY_KEYS[problem])
-    # The message may itself answer a question, and then the item is in the earlier sentence.
-    text = complete_text(Sentence(request.text), request.context) or request.text
-    if problem is Problem.FOREIGN_CURRENCY:
-        return ReplyDraft("transactions.foreign_currency", incomplete_text=text)
-    return ReplyDraft("transactions.missing_amount", incomplete_text=text)
 
 
 def _select_card_reply_key(records: Sequence[TransactionRecord]) -> str:

@@ -14,7 +14,7 @@ export function SavedTransactionCard({ card }: RecordCardProps<'transaction'>) {
   function openTransactions(): void {
     const date = card.selectedRows[0]?.payload.occurredOn;
     navigation.navigate('tabs', {
-      params: { month: date && getLocalMonth(date) },
+      params: { month: date && getLocalMonth(date), segment: 'transactions' },
       screen: 'money',
     });
   }

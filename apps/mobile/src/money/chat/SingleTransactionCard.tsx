@@ -1,24 +1,11 @@
-import {
-  AmountText,
-  createThemedStyles,
-  FieldRow,
-  Icon,
-  PressableScale,
-  SegmentedControl,
-  Sheet,
-  useTheme,
-  type ToneName,
-} from '@xomnho/design';
-import Pencil from 'lucide-react-native/icons/pencil';
+import { createThemedStyles, FieldRow, SegmentedControl, Sheet } from '@xomnho/design';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Tag from 'lucide-react-native/icons/tag';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
-import { formatCurrency } from '../../format';
 import { DateFieldRow } from '../../forms';
 import {
   ConfirmCardFrame,
@@ -29,49 +16,7 @@ import {
 import { categoriesByDirection, type Direction } from '../categories';
 import { CategoryBadge } from '../components/CategoryBadge';
 import { CategoryGrid } from '../components/CategoryGrid';
-
-interface EditableAmountProps {
-  amount: number;
-  tone: ToneName;
-  onPress: () => void;
-}
-
-function EditableAmount({ amount, onPress, tone }: EditableAmountProps) {
-  const { t } = useTranslation();
-  const { tones } = useTheme();
-  const styles = useStyles();
-  const text = formatCurrency(amount);
-  return (
-    <PressableScale
-      role="button"
-      aria-label={t('records.transaction.editAmount', { amount: text })}
-      style={styles.amount}
-      testID="card-amount"
-      onPress={onPress}
-    >
-      <View style={styles.amountText}>
-        <AmountText variant="amountLarge" maxWidth={260}>
-          {text}
-        </AmountText>
-        <View style={styles.underline}>
-          <Svg width="100%" height={2}>
-            <Line
-              x1={1}
-              x2="100%"
-              y1={1}
-              y2={1}
-              stroke={tones[tone].fill}
-              strokeDasharray="5 5"
-              strokeLinecap="round"
-              strokeWidth={2}
-            />
-          </Svg>
-        </View>
-      </View>
-      <Icon icon={Pencil} size={20} tone={tone} />
-    </PressableScale>
-  );
-}
+import { EditableAmount } from './EditableAmount';
 
 interface SingleTransactionCardProps extends RecordCardProps<'transaction'> {
   errorAction?: ComponentProps<typeof ConfirmCardFrame>['errorAction'];
@@ -161,16 +106,6 @@ export function SingleTransactionCard({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  amount: {
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    gap: spacing[3],
-    marginBottom: 6,
-    marginTop: -spacing[2],
-    maxWidth: '100%',
-  },
-  amountText: { flexShrink: 1 },
   titleRow: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -178,5 +113,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     zIndex: 1,
   },
-  underline: { bottom: 0, height: 2, left: 0, position: 'absolute', right: 0 },
 }));

@@ -1,4 +1,9 @@
 import type { ChatExtension } from '../../records';
+import { budgetCard } from '../budgets/budgetCard';
+import { BudgetNote } from '../budgets/BudgetNote';
+import { debtCard } from '../debts/debtCard';
+import { repaymentCard } from '../debts/repaymentCard';
+import { splitCard } from '../splits/splitCard';
 import { summarizeTransaction } from './describeTransaction';
 import { ProposedTransactionCard } from './ProposedTransactionCard';
 import { SavedTransactionCard } from './SavedTransactionCard';
@@ -11,7 +16,12 @@ export const moneyChatExtension: ChatExtension = {
       summarizeRecord: summarizeTransaction,
       queryKeys: [['transactions']],
     },
+    budget: budgetCard,
+    debt: debtCard,
+    debt_repayment: repaymentCard,
+    split: splitCard,
   },
+  attachments: { budgetNote: { Component: BudgetNote } },
   suggestions: (['expense', 'severalItems', 'income'] as const).map(name => ({
     assistantKey: 'money',
     getText: t => t(`records.transaction.suggestions.${name}`),

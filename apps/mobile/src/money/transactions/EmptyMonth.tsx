@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { EmptyState, Text } from '@xomnho/design';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
+
+import { ChatInvitation } from '../components/ChatInvitation';
 
 interface EmptyMonthProps {
   isCurrentMonth: boolean;
@@ -10,25 +9,6 @@ interface EmptyMonthProps {
 
 export function EmptyMonth({ isCurrentMonth, onAdd }: EmptyMonthProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const draft = t('money.exampleMessage');
-  return (
-    <EmptyState
-      assistantKey="money"
-      title={t(isCurrentMonth ? 'money.emptyTitle' : 'money.emptyOtherMonthTitle')}
-      message={
-        <Trans
-          i18nKey="money.emptyMessage"
-          values={{ example: draft }}
-          components={{ strong: <Text variant="bodyStrong" /> }}
-        />
-      }
-      action={{
-        icon: MessageCircle,
-        label: t('money.openChat'),
-        onPress: () => navigation.navigate('tabs', { screen: 'chat', params: { draft } }),
-      }}
-      link={{ label: t('money.addManually'), onPress: onAdd }}
-    />
-  );
+  const title = t(isCurrentMonth ? 'money.emptyTitle' : 'money.emptyOtherMonthTitle');
+  return <ChatInvitation title={title} draft={t('money.exampleMessage')} onAdd={onAdd} />;
 }

@@ -1,0 +1,91 @@
+import { Banner, Chip, Divider, FieldRow, spacing } from '@xomnho/design';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Tag from 'lucide-react-native/icons/tag';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { constraints } from '../../api';
+import { formatMonth, formatNumber } from '../../format';
+import { AmountField, FormSheet, parseAmount, requireAmount, type FormDeletion } from '../../forms';
+import type { PayloadFormProps } from '../chat/createAmountCard';
+import { CategoryBadge } from '../components/CategoryBadge';
+import { CategoryGrid } from '../components/CategoryGrid';
+import type { BudgetValues } from './queries';
+
+const PRESET_AMOUNTS = [1_000_000, 2_000_000, 3_000_000, 5_000_000];
+const limits = constraints.BudgetPayloadRequest.monthlyLimit;
+
+interface BudgetFormSheetProps extends Omit<PayloadFormProps<BudgetValues>, 'initialValues'> {
+  initialValues: Omit<BudgetValues, 'monthlyLimit'> & { monthlyLimit?: number };
+  /** Given for a saved budget, whose category is fixed. */
+  deletion?: FormDeletion;
+}
+
+export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: BudgetFormSheetProps) {
+  const { t } = useTranslation();
+  const { month } = initialValues;
+  const form = useForm({
+    defaultValues: {
+      monthlyLimit: formatNumber(initialValues.monthlyLimit ?? ''),
+      category: initialValues.category,
+    },
+  });
+  const { control } = form;
+  const category = useController({ control, name: 'category' }).field;
+  const { amount } = parseAmount(useWatch({ control, name: 'monthlyLimit' }), limits);
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      onSubmit={values =>
+        onSubmit({ ...values, month, monthlyLimit: requireAmount(values.monthlyLimit, limits) })
+      }
+    >
+      <AmountField
+        control={control}
+        name="monthlyLimit"
+        label={t('budgets.monthlyLimit')}
+        limits={limits}
+        autoFocus={initialValues.monthlyLimit === undefined}
+      />
+      <View role="radiogroup" aria-label={t('budgets.monthlyLimit')} style={styles.presets}>
+        {PRESET_AMOUNTS.map(preset => (
+          <Chip
+            key={preset}
+            label={t('money.shortAmounts.million', { value: preset / 1_000_000 })}
+            selected={preset === amount}
+            style={styles.preset}
+            onPress={() =>
+              form.setValue('monthlyLimit', formatNumber(preset), {
+                shouldDirty: true,
+                shouldValidate: true,
+              })
+            }
+          />
+        ))}
+      </View>
+      {!sheetProps.deletion && (
+        <CategoryGrid direction="out" value={category.value} onChange={category.onChange} />
+      )}
+      <View>
+        {sheetProps.deletion && (
+          <FieldRow
+            icon={Tag}
+            label={t('money.category')}
+            value={<CategoryBadge category={category.value} />}
+          />
+        )}
+        <Divider />
+        <FieldRow icon={Calendar} label={t('budgets.startMonth')} value={formatMonth(month)} />
+      </View>
+      <Banner tone="money" character={{ assistantKey: 'money' }} message={t('budgets.noteHint')} />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2] },
+  preset: { flexGrow: 1, justifyContent: 'center' },
+});

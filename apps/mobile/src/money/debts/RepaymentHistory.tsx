@@ -1,0 +1,90 @@
+import { useMutation } from '@tanstack/react-query';
+import { Button, FieldError, IconButton, SectionHeader } from '@xomnho/design';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../api';
+import { formatCurrency, formatDate, formatDayWithName, getToday } from '../../format';
+import { DeleteDialog } from '../../forms';
+import { useServices } from '../../native';
+import { useSession } from '../../session';
+import { AmountRow } from '../components/AmountRow';
+import { createRepayment, deleteRepayment, type Debt } from './queries';
+import { RepaymentFormSheet } from './RepaymentFormSheet';
+
+interface RepaymentHistoryProps {
+  debt: Debt;
+}
+
+export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { generateId } = useServices();
+  const [newRepaymentId, setNewRepaymentId] = useState<string | null>(null);
+  const [deletedId, setDeletedId] = useState<string | null>(null);
+  const deletion = useMutation({ mutationFn: (id: string) => deleteRepayment(session, id) });
+
+  return (
+    <View>
+      {debt.repayments.length > 0 && (
+        <SectionHeader
+          title={t('debts.history')}
+          trailing={t('debts.remaining', { amount: formatCurrency(debt.remainingAmount) })}
+        />
+      )}
+      {debt.repayments.map(({ id, amount, paidOn }) => (
+        <AmountRow
+          key={id}
+          dense
+          testID="repayment-row"
+          title={formatDayWithName(paidOn)}
+          amount={amount}
+          trailingControl={
+            <IconButton
+              icon={Trash}
+              variant="plain"
+              label={t('debts.deleteRepayment', { date: formatDate(paidOn) })}
+              loading={deletion.isPending && deletion.variables === id}
+              onPress={() => setDeletedId(id)}
+            />
+          }
+        />
+      ))}
+      <FieldError message={deletion.error ? getErrorMessage(deletion.error, t) : undefined} />
+      {!debt.settled && (
+        <Button
+          variant="link"
+          icon={HandCoins}
+          label={t('debts.addRepayment')}
+          onPress={() => setNewRepaymentId(generateId())}
+        />
+      )}
+      {newRepaymentId && (
+        <RepaymentFormSheet
+          title={t('debts.addRepayment')}
+          initialValues={{
+            id: newRepaymentId,
+            debtId: debt.id,
+            amount: debt.remainingAmount,
+            paidOn: getToday(),
+          }}
+          onSubmit={values => createRepayment(session, values)}
+          onClose={() => setNewRepaymentId(null)}
+        />
+      )}
+      <DeleteDialog
+        visible={deletedId !== null}
+        title={t('debts.deleteRepaymentTitle')}
+        message={t('debts.deleteRepaymentMessage')}
+        onCancel={() => setDeletedId(null)}
+        onDelete={() => {
+          if (deletedId) deletion.mutate(deletedId);
+          setDeletedId(null);
+        }}
+      />
+    </View>
+  );
+}

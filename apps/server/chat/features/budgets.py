@@ -1,0 +1,53 @@
+"""The money.budget skill and the budget confirm card."""
+
+from collections.abc import Sequence
+from dataclasses import asdict
+from uuid import UUID
+
+from accounts.models import User
+from chat.feature import ChatFeature, ConfirmedRecord, RecordKind, SkillRequest
+from chat.problems import build_problem_reply
+from messaging.drafts import ReplyDraft
+from money.budgets.models import Budget
+from money.budgets.serializers import BudgetNoteAttachmentSerializer, BudgetPayloadSerializer
+from routing.context import Problem
+from routing.records import BudgetRecord
+from routing.skills import Skill
+
+PROBLEM_REPLY_KEYS = {Problem.MISSING_CATEGORY: "budgets.missing_category"}
+
+
+def handle_money_budget(request: SkillRequest) -> list[ReplyDraft]:
+    match request.result.records:
+        case [BudgetRecord() as record]:
+            payload = {**asdict(record), "month": request.local_time.date()}
+            return [ReplyDraft("budgets.proposed", records=[BUDGET_KIND.propose_record(payload)])]
+    return [
+        build_problem_reply(
+            request, reply_keys=PROBLEM_REPLY_KEYS, missing_amount_key="budgets.missing_amount"
+        )
+    ]
+
+
+def save_budgets(user: User, records: Sequence[ConfirmedRecord]) -> None:
+    Budget.objects.bulk_create(
+        Budget(id=record.id, user=user, **record.fields) for record in records
+    )
+
+
+def undo_budgets(user: User, record_ids: Sequence[UUID]) -> None:
+    user.budgets.filter(id__in=record_ids).delete()
+
+
+BUDGET_KIND = RecordKind(
+    name=BudgetRecord.kind,
+    payload_serializer=BudgetPayloadSerializer,
+    save=save_budgets,
+    undo=undo_budgets,
+)
+
+FEATURE = ChatFeature(
+    skill_handlers={Skill.MONEY_BUDGET: handle_money_budget},
+    record_kinds=[BUDGET_KIND],
+    attachment_types=[BudgetNoteAttachmentSerializer],
+)
