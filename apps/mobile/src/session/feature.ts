@@ -8,6 +8,8 @@ export interface Feature {
   outboxOperations?: OutboxOperation<unknown>[];
   /** Mounted inside the navigation container for as long as a user is signed in. */
   SessionEffects?: ComponentType;
-  /** Clears what the feature keeps outside SQLite. */
+  /** Deletes the files of a user whose rows were erased. An expired token keeps both. */
+  eraseUserFiles?: (services: Services, userId: string) => Promise<void>;
+  /** Clears what must not outlast the session, such as scheduled notifications. */
   eraseDeviceData?: (services: Services) => Promise<void>;
 }

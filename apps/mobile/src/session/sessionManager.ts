@@ -75,6 +75,8 @@ export class SessionManager extends Observable {
     await services.tokenStore.clear();
     this.setSession(null);
     for (const feature of features) await feature.eraseDeviceData?.(services);
+    if (!shouldEraseData) return;
+    for (const feature of features) await feature.eraseUserFiles?.(services, session.userId);
   }
 
   private setSession(session: Session | null): void {

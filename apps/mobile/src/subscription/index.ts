@@ -12,7 +12,7 @@ export { PlanNotice } from './plan/PlanNotice';
 export { RestoreRow } from './plan/RestoreRow';
 export { TierBadge } from './plan/TierBadge';
 export { useManagementPage } from './plan/useManagementPage';
-export { useSubscription, useUsage, type Usage } from './queries';
+export { USAGE_QUERY_KEY, useSubscription, useUsage, type Usage } from './queries';
 
 function PurchaseSync() {
   const session = useSession();
