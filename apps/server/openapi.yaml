@@ -242,6 +242,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /books:
+    get:
+      operationId: booksRetrieve
+      description: Searches by title or author. An empty `q`, or a genre's name, gives
+        suggestions.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - books
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogResult'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /budgets:
     get:
       operationId: budgetsList
@@ -581,6 +610,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DishTable'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /films:
+    get:
+      operationId: filmsRetrieve
+      description: Searches by title or author. An empty `q`, or a genre's name, gives
+        suggestions.
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - films
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogResult'
           description: ''
         default:
           description: Any 4xx or 5xx response.
@@ -1999,6 +2057,7 @@ components:
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
+      - $ref: '#/components/schemas/CatalogSearchAttachment'
       - $ref: '#/components/schemas/PhotoAttachment'
       - $ref: '#/components/schemas/ReceiptAttachment'
       - $ref: '#/components/schemas/DueReminderAttachment'
@@ -2010,6 +2069,7 @@ components:
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
+          catalogSearch: '#/components/schemas/CatalogSearchAttachment'
           photo: '#/components/schemas/PhotoAttachment'
           receipt: '#/components/schemas/ReceiptAttachment'
           dueReminder: '#/components/schemas/DueReminderAttachment'
@@ -2173,6 +2233,45 @@ components:
       required:
       - askedOn
       - text
+      - type
+    Catalog:
+      type: string
+      enum:
+      - films
+      - books
+    CatalogResult:
+      type: object
+      properties:
+        works:
+          type: array
+          items:
+            $ref: '#/components/schemas/Work'
+        fetchedAt:
+          type: string
+          format: date-time
+        hasFetchFailed:
+          type: boolean
+        isSuggestion:
+          type: boolean
+      required:
+      - fetchedAt
+      - hasFetchFailed
+      - isSuggestion
+      - works
+    CatalogSearchAttachment:
+      type: object
+      description: A search that the app runs, so that a slow source does not delay
+        the reply.
+      properties:
+        type:
+          type: string
+        catalog:
+          $ref: '#/components/schemas/Catalog'
+        query:
+          type: string
+      required:
+      - catalog
+      - query
       - type
     Category:
       type: string
@@ -4339,6 +4438,48 @@ components:
       required:
       - platform
       - receipt
+    Work:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        author:
+          type: string
+        year:
+          type: integer
+          nullable: true
+        synopsis:
+          type: string
+        rating:
+          allOf:
+          - $ref: '#/components/schemas/WorkRating'
+          nullable: true
+        url:
+          type: string
+        sourceName:
+          type: string
+      required:
+      - author
+      - id
+      - rating
+      - sourceName
+      - synopsis
+      - title
+      - url
+      - year
+    WorkRating:
+      type: object
+      properties:
+        value:
+          type: number
+          format: double
+        scale:
+          type: integer
+      required:
+      - scale
+      - value
     Error:
       type: object
       required:

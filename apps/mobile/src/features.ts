@@ -5,7 +5,6 @@ import { deviceSkillsFeature } from './deviceSkills';
 import { flowerShopFeature } from './flowerShop';
 import { infoFeature } from './info';
 import { journalFeature } from './journal';
-import { leisureFeature } from './leisure';
 import { liveFeature } from './live';
 import { moneyFeature } from './money';
 import { nutritionFeature } from './nutrition';
@@ -24,7 +23,6 @@ export const features: Feature[] = [
   flowerShopFeature,
   infoFeature,
   journalFeature,
-  leisureFeature,
   liveFeature,
   moneyFeature,
   nutritionFeature,

@@ -1,0 +1,1 @@
+"""Film and book look-up."""

@@ -18,6 +18,7 @@ MODELS_WITHOUT_ACCOUNT_DATA = {
     "accounts.SignInCode",
     "core.RateLimitCounter",
     "erasure.AccountDeletion",
+    "sources.SourceCacheEntry",
     "subscriptions.StoreNotification",
     "subscriptions.Subscription",
 }

@@ -1,3 +1,22 @@
 import type { leisure as vi } from '../vi/leisure';
 
-export const leisure: typeof vi = {};
+export const leisure: typeof vi = {
+  title: 'Leisure',
+  catalogs: { films: 'Films', books: 'Books' },
+  searchLabel: { films: 'Film title or genre', books: 'Book title, author or genre' },
+  clearSearch: 'Clear the search',
+  notice: 'Information only. No films are played and no book content is shown.',
+  suggestions: 'Bông’s picks today',
+  noRating: 'No rating',
+  noSynopsis: 'No synopsis yet.',
+  source: 'Source: {{names}}',
+  updatedAt: 'Updated {{date}}',
+  outdated: 'May be outdated',
+  openSource: 'Read more at the source',
+  noResultTitle: 'Bông found nothing',
+  noResultMessage: 'No results for “{{query}}”. Try another name, or the original title.',
+  showSuggestions: 'See suggestions',
+  loadFailed: 'Bông could not look that up',
+  showAll: 'See more',
+  suggestedSentences: { film: 'find the film Parasite', book: 'recommend a mystery book' },
+};

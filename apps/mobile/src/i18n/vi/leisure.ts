@@ -1,1 +1,20 @@
-export const leisure = {};
+export const leisure = {
+  title: 'Giải trí',
+  catalogs: { films: 'Phim', books: 'Sách' },
+  searchLabel: { films: 'Tên phim hoặc thể loại', books: 'Tên sách, tác giả, thể loại' },
+  clearSearch: 'Xóa từ khóa',
+  notice: 'Chỉ tra thông tin, không phát phim hay nội dung sách.',
+  suggestions: 'Bông gợi ý hôm nay',
+  noRating: 'Chưa có điểm',
+  noSynopsis: 'Chưa có tóm tắt.',
+  source: 'Nguồn: {{names}}',
+  updatedAt: 'Cập nhật {{date}}',
+  outdated: 'Có thể đã cũ',
+  openSource: 'Đọc thêm tại nguồn',
+  noResultTitle: 'Bông chưa tìm thấy',
+  noResultMessage: 'Không có kết quả cho “{{query}}”. Bạn thử tên khác hoặc tên gốc nhé.',
+  showSuggestions: 'Xem gợi ý',
+  loadFailed: 'Bông chưa tra được',
+  showAll: 'Xem thêm',
+  suggestedSentences: { film: 'tìm phim Mắt Biếc', book: 'gợi ý sách nhẹ nhàng' },
+};

@@ -1,0 +1,30 @@
+import { expect, goOffline, openTab, sendMessage, signIn, test } from './support';
+
+test('a film asked for in chat is shown with its source and the notice', async ({ page }) => {
+  await signIn(page, { assistantKeys: ['leisure'] });
+
+  await sendMessage(page, 'tìm phim Mắt Biếc');
+
+  await expect(page.getByRole('button', { name: 'Mắt biếc 7,1/10 2019' })).toBeVisible();
+  await expect(page.getByText('Nguồn: Dữ liệu mẫu')).toBeVisible();
+  await expect(page.getByText('Chỉ tra thông tin')).toBeVisible();
+});
+
+test('a book search can be repeated offline after a relaunch', async ({ page }) => {
+  async function searchBooks() {
+    await openTab(page, 'assistants');
+    await page.getByTestId('assistant-tile-leisure').click();
+    await page.getByRole('tab', { name: 'Sách' }).click();
+    await page.getByRole('searchbox').fill('to hoai');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('button', { name: 'Dế Mèn phiêu lưu ký 4/5' })).toBeVisible();
+  }
+  await signIn(page);
+  await searchBooks();
+
+  await goOffline(page);
+  await page.reload();
+  await searchBooks();
+
+  await expect(page.getByText('Có thể đã cũ')).toBeVisible();
+});
