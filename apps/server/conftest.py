@@ -5,6 +5,7 @@ from accounts.models import AssistantKey
 from accounts.services import set_active_assistants
 from accounts.tests.clients import SignedInClient
 from accounts.tests.factories import UserFactory
+from dev.components.sources import SAMPLE_DATA_SOURCES
 
 
 @pytest.fixture
@@ -31,3 +32,8 @@ def anonymous_client(db):
 @pytest.fixture(autouse=True)
 def isolate_media(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path
+
+
+@pytest.fixture(autouse=True)
+def use_sample_sources(settings):
+    settings.DATA_SOURCES = SAMPLE_DATA_SOURCES

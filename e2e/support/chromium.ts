@@ -5,7 +5,13 @@ import type { LaunchOptions } from '@playwright/test';
 
 import { exitWithError } from '../../scripts/lib/errors';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell, where it is installed, needs less CPU than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
@@ -29,6 +35,8 @@ export function buildLaunchOptions(): LaunchOptions {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      // Phones do not hint text, and hinting changes its width.
+      '--font-render-hinting=none',
     ],
   };
 }

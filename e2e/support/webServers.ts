@@ -27,7 +27,12 @@ export function buildWebServers(): PlaywrightTestConfig['webServer'] {
       command: `${python} -m routing.cli.train && ${python} "${apiScript}" ${TEST_API_PORT}`,
       cwd: SERVER_DIRECTORY,
       // Without REDIS_URL jobs run in this process, not in a worker on the development database.
-      env: { ...DEV_SETTINGS_ENVIRONMENT, PYTHONPATH: SERVER_DIRECTORY, REDIS_URL: '' },
+      env: {
+        ...DEV_SETTINGS_ENVIRONMENT,
+        PYTHONPATH: SERVER_DIRECTORY,
+        REDIS_URL: '',
+        USE_LIVE_SOURCES: 'false',
+      },
       port: TEST_API_PORT,
       gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
       timeout: START_TIMEOUT_MS,
