@@ -1,7 +1,7 @@
 """Decides which numerals of a sentence are amounts of money."""
 
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 
 from routing.money.categories import names_goods
@@ -14,6 +14,9 @@ _MAXIMUM_ORDINAL = 24
 _DESCRIPTION_DISTANCE = 5
 _YEARS = range(1950, 2100)
 _MINIMUM_IDENTIFIER_LENGTH = 8
+# The smallest plausible salary or rent, and the smallest plausible bill.
+_MINIMUM_MONTHLY_AMOUNT = 50_000
+_MINIMUM_BILL_AMOUNT = 10_000
 
 
 class Notation(Enum):
@@ -59,8 +62,29 @@ def find_amounts(sentence: Sentence, numerals: Sequence[Numeral]) -> list[Amount
             sentence, amount, previous, following
         ):
             continue
-        amounts.append(amount)
+        amounts.append(_apply_implied_scale(sentence, amount))
     return amounts
+
+
+def _apply_implied_scale(sentence: Sentence, amount: Amount) -> Amount:
+    """Multiply a plain number that is too small for its item: "lương 15" and "tiền nhà 3500"."""
+    if amount.end > amount.start + 1 or sentence.is_at("per_unit_suffix", amount.end):
+        return amount
+    item_end = sentence.skip_back("implied_scale_link", amount.start)
+    is_in_millions = sentence.is_before("priced_in_millions", item_end)
+    is_too_small = (is_in_millions and amount.value < _MINIMUM_MONTHLY_AMOUNT) or (
+        sentence.is_before("priced_in_thousands", item_end) and amount.value < _MINIMUM_BILL_AMOUNT
+    )
+    return replace(amount, value=amount.value * 1000) if is_too_small else amount
+
+
+def _is_dimension(sentence: Sentence, amount: Amount) -> bool:
+    """Return whether amount is one side of a size such as "1m6 x 2m"."""
+    is_length = sentence.is_at("times", amount.end) and sentence.is_at("metre", amount.end + 2)
+    is_width = sentence.is_before("times", amount.start) and sentence.contains(
+        "metre", range(amount.start - 3, amount.start - 1)
+    )
+    return sentence.is_at("metre", amount.start + 1) and (is_length or is_width)
 
 
 def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
@@ -159,6 +183,8 @@ def _precedes_noun(sentence: Sentence, amount: Amount) -> bool:
 
 def _measures_goods(sentence: Sentence, amount: Amount, following: Amount | None) -> bool:
     if sentence.is_at("measured_goods", amount.end) or _is_priced_by(sentence, amount, following):
+        return True
+    if _is_dimension(sentence, amount):
         return True
     if sentence.is_before("price_verb", amount.start):
         return False

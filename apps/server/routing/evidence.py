@@ -12,10 +12,12 @@ from routing.skills import Skill
 _NOTIFICATION_RATIO = 200.0
 _EXPLICIT_PRICE_RATIO = 30.0
 _BARE_PRICE_RATIO = 3.0
+_DOUBT_RATIO = 2.0
 _COMPETING_CUE_RATIO = 0.5
 _MISSING_AMOUNT_RATIO = 20.0
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
 _MINIMUM_PRIOR = 0.01
+_MINIMUM_UNNAMED_LOAN = 1_000_000
 
 _COMPETING_CUES = ("budget", "split", "reminder", "journal")
 _NON_REPORT_CUES = (*_COMPETING_CUES, "debt", "question", "command", "eating", "future")
@@ -43,6 +45,8 @@ def weigh_skills(
             weights[Skill.MONEY_RECORD] *= _MISSING_AMOUNT_RATIO
         elif _is_meal(sentence):
             _move_weight(weights, Skill.MONEY_RECORD, Skill.NUTRITION_RECORD)
+    elif _is_homonym_purchase(sentence, extraction):
+        _move_weight(weights, Skill.MONEY_DEBT, Skill.MONEY_RECORD)
     else:
         ratio = _compute_record_ratio(sentence, extraction)
         if ratio > 1:
@@ -65,6 +69,11 @@ def _reports_payment(sentence: Sentence) -> bool:
     verb_start = sentence.skip("report_opener", 0)
     if not sentence.is_at("payment_verb", verb_start) or not names_goods(sentence, sentence.span):
         return False
+    # "nạp" also means to take in: "nạp 2 quả chuối".
+    if sentence.is_at("intake_verb", verb_start) and (
+        _is_meal(sentence) or sentence.is_at("measure", verb_start + 2)
+    ):
+        return False
     is_question = (
         sentence.is_before("question_particle", len(sentence.tokens)) or "?" in sentence.text
     )
@@ -77,6 +86,15 @@ def _is_meal(sentence: Sentence) -> bool:
     return is_food and not sentence.contains("payment_word")
 
 
+def _is_homonym_purchase(sentence: Sentence, extraction: Extraction) -> bool:
+    """Return whether the sentence is "vay 560k": a dress's price, and no lender."""
+    return (
+        sentence.is_at("homonym_of_goods", 0)
+        and [record.note.lower() for record in extraction.records] == [sentence[0].folded]
+        and extraction.records[0].amount < _MINIMUM_UNNAMED_LOAN
+    )
+
+
 def _compute_record_ratio(sentence: Sentence, extraction: Extraction) -> float:
     if extraction.is_notification:
         return _NOTIFICATION_RATIO
@@ -85,4 +103,6 @@ def _compute_record_ratio(sentence: Sentence, extraction: Extraction) -> float:
         return _COMPETING_CUE_RATIO
     if not extraction.is_described or sentence.contains("other_topic"):
         return 1.0
+    if sentence.contains("doubt") and not sentence.contains("past_marker"):
+        return _DOUBT_RATIO
     return _BARE_PRICE_RATIO if extraction.has_only_bare_amounts else _EXPLICIT_PRICE_RATIO

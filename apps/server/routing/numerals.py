@@ -17,6 +17,7 @@ FIRST_WORD_CUES = frozenset(
         *_DIGIT_CUES,
         *_ENGLISH_CUES,
         "ten",
+        "twenty",
         "hundred",
         "half",
         "standalone_scale",
@@ -51,8 +52,10 @@ def parse_digits(text: str, *, prefers_decimal: bool = False) -> Fraction | None
 
 def match_value(sentence: Sentence, index: int, values_by_cue: dict[str, int]) -> int | None:
     """Return the lowest value among the cues of values_by_cue that match at index."""
-    cues = values_by_cue.keys() & sentence.list_cues(index)
-    return min(values_by_cue[cue] for cue in cues) if cues and sentence.is_word(index) else None
+    cues = sentence.list_cues(index)
+    if cues.isdisjoint(values_by_cue) or not sentence.is_word(index):
+        return None
+    return min(values_by_cue[cue] for cue in cues if cue in values_by_cue)
 
 
 def match_scale(sentence: Sentence, index: int) -> int | None:
@@ -260,6 +263,8 @@ def _parse_tens(sentence: Sentence, start: int) -> Numeral | None:
         tens = Numeral(Fraction(digit * 10), start, start + 2)
     elif sentence.is_at("ten", start) and not sentence.is_before("vague_count", start):
         tens = Numeral(Fraction(10), start, start + 1)
+    elif sentence.is_at("twenty", start):
+        return _parse_contracted_twenty(sentence, start)
     elif digit is not None and sentence.is_word(start):
         return _parse_digit_pair(sentence, start) or Numeral(Fraction(digit), start, start + 1)
     else:
@@ -272,6 +277,14 @@ def _parse_tens(sentence: Sentence, start: int) -> Numeral | None:
     return Numeral(tens.value + units.value, start, units.end)
 
 
+def _parse_contracted_twenty(sentence: Sentence, start: int) -> Numeral | None:
+    """Parse "hăm lăm" as 25."""
+    units = _parse_final_digit(sentence, start + 1)
+    if units is None or _is_multiplier(sentence, units.end):
+        return None
+    return Numeral(20 + units.value, start, units.end)
+
+
 def _is_multiplier(sentence: Sentence, index: int) -> bool:
     return sentence.is_at("hundred", index) or sentence.is_at("tens", index)
 
@@ -280,6 +293,10 @@ def _parse_digit_pair(sentence: Sentence, start: int) -> Numeral | None:
     """Parse "ba lăm" as 35, but not "cho ba hai triệu", in which "ba" is the father."""
     tens, units = _match_digit(sentence, start), _parse_final_digit(sentence, start + 1)
     if tens is None or tens < 2 or units is None or _is_multiplier(sentence, units.end):
+        return None
+    # The "một" of "triệu hai một tháng" means "per".
+    is_per_unit = sentence.is_at("one", start + 1) and sentence.is_at("measure", units.end)
+    if is_per_unit and match_scale(sentence, start - 1):
         return None
     if sentence.is_before("before_numeral_name", start) and _match_digit(sentence, start + 1):
         return None

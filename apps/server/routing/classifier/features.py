@@ -12,8 +12,8 @@ from routing.numerals import Numeral
 from routing.sentence import Sentence
 from routing.tokens import Token, TokenKind
 
-# Each group is scaled to unit length, so that the many words of a long sentence do not drown
-# out its one amount or cue.
+# Each group is normalized separately, so that the many words of a long sentence do not outweigh
+# its one amount or cue.
 FeatureGroups = tuple[set[str], ...]
 
 _TOPIC_FILE_NAME = "topics"
@@ -23,6 +23,7 @@ _GRAMMAR_CUES = (
     *("debt", "budget", "split", "reminder", "journal", "foreign_currency", "notification"),
     *("question", "hypothesis", "plan", "future", "negation", "abandonment", "hearsay"),
     *("outsider", "non_payment_notice", "record_request", "past_marker", "income", "expense"),
+    *("doubt", "statement", "loan_instalment", "command"),
 )
 _CHARACTER_NGRAM_SIZES = (3, 4)
 # A Vietnamese syllable without diacritics.

@@ -11,6 +11,10 @@ from routing.skills import Skill
 
 FloatArray = NDArray[np.float32]
 
+# About the squared weight of one rare feature. Without it, a group's only feature has length 1
+# and decides the skill alone.
+_LENGTH_SMOOTHING = 60.0
+
 
 @dataclass(frozen=True)
 class Vocabulary:
@@ -27,7 +31,7 @@ class Vocabulary:
             )
             weights = self.inverse_document_frequencies[group_indices]
             indices += group_indices
-            values.append(weights / (np.linalg.norm(weights) or 1.0))
+            values.append(weights / np.sqrt(weights @ weights + _LENGTH_SMOOTHING))
         return indices, np.concatenate(values)
 
 

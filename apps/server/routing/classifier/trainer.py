@@ -13,11 +13,12 @@ from sklearn.svm import LinearSVC
 
 from routing.classifier.features import FeatureGroups, extract_features
 from routing.classifier.model import SkillModel, Vocabulary
-from routing.skills import Skill
+from routing.skills import CONFIDENCE_THRESHOLD, Skill
 from routing.text import fold_text
 
 REGULARIZATION_C = 0.5
 CALIBRATION_FOLD_COUNT = 5
+CALIBRATION_RADIUS = 0.2
 CANDIDATE_TEMPERATURES = np.geomspace(0.05, 1.0, 60)
 
 
@@ -64,7 +65,7 @@ def train_model(examples: Sequence[TrainingExample]) -> SkillModel:
     written_scores, written_labels = held_out_scores[::2], labels[::2]
     temperature = min(
         CANDIDATE_TEMPERATURES,
-        key=lambda value: _compute_log_loss(written_scores / value, written_labels),
+        key=lambda value: _compute_calibration_error(written_scores / value, written_labels),
     )
     estimator.fit(matrix, labels)
     return SkillModel(
@@ -85,6 +86,14 @@ def _build_vocabulary(rows: Sequence[FeatureGroups]) -> Vocabulary:
     )
 
 
-def _compute_log_loss(logits: NDArray[np.float64], labels: NDArray[np.intp]) -> float:
-    label_logits = logits[np.arange(len(labels)), labels]
-    return float(np.mean(np.logaddexp.reduce(logits, axis=1) - label_logits))
+def _compute_calibration_error(logits: NDArray[np.float64], labels: NDArray[np.intp]) -> float:
+    """Return the gap between confidence and accuracy near CONFIDENCE_THRESHOLD.
+
+    Log loss is dominated by a few confident errors, and leaves this range underconfident.
+    """
+    confidences = np.exp(logits.max(axis=1) - np.logaddexp.reduce(logits, axis=1))
+    is_near_threshold = np.abs(confidences - CONFIDENCE_THRESHOLD) < CALIBRATION_RADIUS
+    if not is_near_threshold.any():
+        return 1.0
+    errors = confidences - (logits.argmax(axis=1) == labels)
+    return float(abs(errors[is_near_threshold].mean()))

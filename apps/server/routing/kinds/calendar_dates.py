@@ -77,10 +77,6 @@ def _parse_date_token(sentence: Sentence, start: int, index: int) -> DayAndMonth
 def _match_day(sentence: Sentence, start: int) -> tuple[int, int] | None:
     if named_day := match_longest_cue(sentence, start, _NAMED_DAY_CUES):
         return named_day
-    # "hăm hai" is 22.
-    twenty_end = sentence.match("twenty_prefix", start)
-    if twenty_end and (units := match_longest_cue(sentence, twenty_end, _MONTH_CUES)):
-        return 20 + units[0], units[1]
     number = parse_small_number(sentence, start)
     if number is None or match_scale(sentence, number.end):
         return None

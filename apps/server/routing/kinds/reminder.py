@@ -65,7 +65,7 @@ def extract_reminder(sentence: Sentence, now: datetime) -> ReminderRecord:
     clocks = find_mentions(
         sentence, lambda start: parse_clock(sentence, start), used_indexes | list_indexes(days)
     )[:1]
-    lunar_date = _find_marked_lunar_date(sentence)
+    lunar_date = _find_marked_lunar_date(sentence, repeat)
     days = [] if lunar_date else _select_days(sentence, days, clocks)
     schedule: list[Mention] = [*repeats, *days, *clocks, *filter(None, [lunar_date])]
     parts = _find_day_parts(sentence, [*clocks, *schedule], used_indexes)
@@ -104,13 +104,25 @@ def _parse_repeat(sentence: Sentence, start: int) -> _RepeatMention | None:
     end = sentence.match("each_suffix", start)
     if end and contains_weekday(sentence, range(start - 2, start)):
         return _RepeatMention(start, end, "weekly")
-    match = match_longest_cue(sentence, start, _REPEATS_BY_CUE)
-    return _RepeatMention(start, match[1], match[0]) if match else None
+    if match := match_longest_cue(sentence, start, _REPEATS_BY_CUE):
+        return _RepeatMention(start, match[1], match[0])
+    end = sentence.match("recurring_day", start)
+    if end and sentence.contains("recurrence_adverb", range(end, sentence.find_clause(end).stop)):
+        return _RepeatMention(start, end, "daily")
+    return None
 
 
-def _find_marked_lunar_date(sentence: Sentence) -> DayAndMonth | None:
+def _find_marked_lunar_date(sentence: Sentence, repeat: Repeat) -> DayAndMonth | None:
     dates = find_mentions(sentence, lambda start: parse_day_and_month(sentence, start))
-    if not any(is_marked_lunar(sentence, parsed) for parsed in dates):
+    # "mùng 1" is lunar in "đi chùa mùng 1", and solar in "mùng 1 đóng tiền nhà".
+    is_observance = repeat != "monthly" and sentence.contains("lunar_observance")
+    if not any(
+        is_marked_lunar(sentence, parsed)
+        or (
+            is_observance and sentence.contains("lunar_day_prefix", range(parsed.start, parsed.end))
+        )
+        for parsed in dates
+    ):
         return None
     return find_lunar_date(sentence, requires_month=False)
 
@@ -194,7 +206,8 @@ def _resolve_due_time(
 ) -> datetime:
     """Return the first candidate after now. An explicit past time is kept, for Save to refuse."""
     candidates: Sequence[date] = [now.date(), now.date() + timedelta(days=1)]
-    if days:
+    # "mỗi ngày 7h từ hôm nay" starts tomorrow when 7h has passed.
+    if days and not (repeat == "daily" and days[-1].candidates == (now.date(),)):
         candidates = days[-1].candidates
     elif repeat == "weekly":
         candidates = [now.date(), now.date() + timedelta(weeks=1)]
@@ -212,7 +225,13 @@ def _resolve_due_time(
 def _build_text(sentence: Sentence, removed: Sequence[Mention], commands: Sequence[Mention]) -> str:
     markers = find_cue_mentions(sentence, "lunar_marker")
     ends = {mention.end for mention in removed}
-    removed = [*removed, *(marker for marker in markers if marker.start in ends)]
+    starts = {mention.start for mention in removed}
+    prefixes = find_cue_mentions(sentence, "start_prefix")
+    removed = [
+        *removed,
+        *(marker for marker in markers if marker.start in ends),
+        *(prefix for prefix in prefixes if prefix.end in starts and prefix.start in ends),
+    ]
     phrases = list_phrases(sentence, list_indexes(removed), "reminder_filler")
     # A bare alarm has no other words than its command.
     return format_note(sentence, phrases or [range(c.start, c.end) for c in commands[:1]])

@@ -112,10 +112,13 @@ def _find_member_list(sentence: Sentence, excluded_indexes: Collection[int]) -> 
         else:
             enumerations.append([person])
     member_lists = [
-        _drop_ordinary_words(sentence, people)
-        for people in enumerations
-        if any(person.reference >= Reference.AMBIGUOUS for person in people)
-        or sentence.is_before("member_list_opener", people[0].start)
+        people
+        for enumeration in enumerations
+        if (people := _drop_ordinary_words(sentence, enumeration))
+        and (
+            any(person.reference >= Reference.AMBIGUOUS for person in people)
+            or sentence.is_before("member_list_opener", people[0].start)
+        )
     ]
     return max(member_lists, key=_count_names, default=[])
 

@@ -18,6 +18,7 @@ DEFAULT_CATEGORY = "other"
 # The precedence of a phrase, by the suffix of its lexicon key. The lowest wins.
 _RANKS = {"purpose": 0, "": 1, "fallback": 2, "guess": 2, "generic": 3}
 _FALLBACK_RANK = _RANKS["fallback"]
+_NEUTRAL_LABEL = "neutral"
 _FUNCTION_WORD_CUES = ("plain_word", "frequent_word", "classifier", "leading_filler")
 _MINIMUM_FUZZY_LENGTH = 5
 _MAXIMUM_FUZZY_WORD_COUNT = 12
@@ -45,7 +46,8 @@ def _get_category(match: PhraseMatch) -> str:
 def match_longest_phrase(
     words: Sequence[Word], start: int, direction: Direction = "out"
 ) -> PhraseMatch | None:
-    return _load_lexicon(direction).match_longest(words, start)
+    match = _load_lexicon(direction).match_longest(words, start)
+    return match if match and match.label != _NEUTRAL_LABEL else None
 
 
 def _choose_match(
@@ -53,16 +55,31 @@ def _choose_match(
 ) -> PhraseMatch | None:
     """Return the most informative phrase of span. Its positions are relative to span."""
     words = [BOUNDARY_TOKEN if index in excluded else sentence[index] for index in span]
+    phrases = (
+        _prefer_object(sentence, words, match, span.start, direction)
+        for match in _load_lexicon(direction).find_longest_phrases(words)
+    )
     matches = [
         weighed
-        for match in _load_lexicon(direction).find_longest_phrases(words)
-        if (weighed := _weigh_guess(sentence, match, span.start + match.start))
+        for match in phrases
+        if match.label != _NEUTRAL_LABEL
+        and (weighed := _weigh_guess(sentence, match, span.start + match.start))
     ]
 
     def rank_match(match: PhraseMatch) -> tuple[int, bool]:
         return _get_rank(match), match.end - match.start == 1 and not match.is_exact
 
     return min(matches, key=rank_match, default=None)
+
+
+def _prefer_object(
+    sentence: Sentence, words: Sequence[Word], match: PhraseMatch, offset: int, direction: Direction
+) -> PhraseMatch:
+    """Read "mua vàng mã" as "vàng mã", although "mua vàng" is a phrase and starts earlier."""
+    if match.end - match.start < 2 or not sentence.is_at("counting_verb", offset + match.start):
+        return match
+    following = match_longest_phrase(words, match.start + 1, direction)
+    return following if following and following.end > match.end else match
 
 
 def _weigh_guess(sentence: Sentence, match: PhraseMatch, index: int) -> PhraseMatch | None:

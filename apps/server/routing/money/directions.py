@@ -9,6 +9,7 @@ from routing.tokens import TokenKind
 
 # The longest subject, as in "anh trai Minh Tuấn".
 _SUBJECT_LENGTH = 4
+_SUBJECT_BOUNDARY_CUES = ("today", "yesterday", "record_request", "clause_connector")
 
 
 def find_direction(sentence: Sentence, item: Item) -> Direction | None:
@@ -130,7 +131,7 @@ def _find_subject(sentence: Sentence, verb_start: int, span: range) -> range:
     end = max(sentence.skip_back("adverb", verb_start), span.start)
     start = end
     while start > max(span.start, end - _SUBJECT_LENGTH) and sentence.is_word(start - 1):
-        if any(sentence.is_before(cue, start) for cue in ("today", "yesterday", "record_request")):
+        if any(sentence.is_before(cue, start) for cue in _SUBJECT_BOUNDARY_CUES):
             break
         start -= 1
     return range(start, end)

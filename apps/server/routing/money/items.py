@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from routing.dates import DateMention, list_date_indexes
+from routing.money.categories import match_longest_phrase
 from routing.money.pricing import Price
 from routing.sentence import Sentence
 
@@ -50,7 +51,7 @@ def split_items(
 def _has_description(sentence: Sentence, span: range, date_indexes: set[int]) -> bool:
     clause_start = max(span.start, sentence.find_clause(span.stop).start)
     return any(
-        sentence.is_word(index)
+        (sentence.is_word(index) or match_longest_phrase(sentence.tokens, index))
         and index not in date_indexes
         and not sentence.is_at("leading_filler", index)
         for index in range(clause_start, span.stop)

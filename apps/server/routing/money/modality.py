@@ -7,6 +7,7 @@ from routing.sentence import Sentence
 
 # The number of tokens that can separate a cue from what it governs: "sếp mình vừa mới mua".
 _CUE_DISTANCE = 4
+_USER_INVOLVEMENT_CUES = ("contrast", "give_verb", "invitation", "bargaining", "payment_to_user")
 
 
 def is_unpaid(sentence: Sentence, item: Item) -> bool:
@@ -38,8 +39,9 @@ def _is_question(sentence: Sentence, item: Item) -> bool:
 def _is_interrogative(sentence: Sentence, clause: range) -> bool:
     if sentence.contains("rhetorical", clause):
         return False
-    if sentence.contains("question", clause):
-        return True
+    # In "không muốn đi đâu nhưng đành mừng 1 triệu", the report follows the question word.
+    if (question_start := sentence.find("question", clause)) is not None:
+        return not sentence.contains("resignation", range(question_start, clause.stop))
     end = clause.stop
     while (
         end > clause.start
@@ -127,7 +129,7 @@ def _is_quotation(sentence: Sentence, item: Item) -> bool:
 
 def _is_third_party(sentence: Sentence, item: Item) -> bool:
     before = range(item.clauses[0].start, item.price.start)
-    if any(sentence.contains(cue, before) for cue in ("contrast", "give_verb", "invitation")):
+    if any(sentence.contains(cue, before) for cue in _USER_INVOLVEMENT_CUES):
         return False
     subject_starts = range(before.start, sentence.skip("sentence_opener", before.start) + 1)
     for start in subject_starts:

@@ -6,7 +6,13 @@ from dataclasses import dataclass
 from routing.amounts import MAXIMUM_AMOUNT, Amount, Notation, find_amounts, find_numerals
 from routing.context import Problem, RoutingContext
 from routing.dates import DateMention, find_dates, list_date_indexes
-from routing.money.categories import DEFAULT_CATEGORY, Direction, find_category, names_goods
+from routing.money.categories import (
+    DEFAULT_CATEGORY,
+    Direction,
+    find_category,
+    match_longest_phrase,
+    names_goods,
+)
 from routing.money.directions import find_direction
 from routing.money.items import Item, assign_dates, split_items
 from routing.money.modality import is_unpaid
@@ -92,12 +98,21 @@ def _is_described(sentence: Sentence, item: Item) -> bool:
 def _is_lone_amount(sentence: Sentence, item: Item) -> bool:
     has_only_names = all(
         not sentence.list_cues(index).isdisjoint(("given_name", "person", "trailing_filler"))
+        or _is_titled_name(sentence, index)
         for index in item.span
         if sentence.is_word(index) and index not in item.field_indexes
     )
     if not has_only_names or find_direction(sentence, item):
         return False
-    return _find_item_category(sentence, item) in (None, "family")
+    has_name = any(_is_titled_name(sentence, index) for index in item.span)
+    return has_name or _find_item_category(sentence, item) in (None, "family")
+
+
+def _is_titled_name(sentence: Sentence, index: int) -> bool:
+    """Return whether the word is a name as in "chị Hoa", although "hoa" also names goods."""
+    brand = match_longest_phrase(sentence.tokens, index - 1) if index else None
+    is_brand = brand is not None and brand.end > index
+    return sentence[index].text.istitle() and sentence.is_before("person", index) and not is_brand
 
 
 def _find_item_category(sentence: Sentence, item: Item, direction: Direction = "out") -> str | None:
