@@ -1,0 +1,107 @@
+import { useMutation } from '@tanstack/react-query';
+import { Badge, Banner, Button, CharacterMessage, Sheet } from '@xomnho/design';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoSource } from '../../native';
+import { useSession } from '../../session';
+import { addPhoto, type PhotoKind } from '../pendingPhotos';
+import { KindPicker } from './KindPicker';
+
+interface CaptureSheetProps {
+  initialKind: PhotoKind;
+  remainingCount: number | null;
+  visible: boolean;
+  onClose: () => void;
+  onQueued?: () => void;
+}
+
+/** Stays open below the picker, because iOS cannot present one while a modal is closing. */
+export function CaptureSheet(props: CaptureSheetProps) {
+  const { initialKind, onClose, onQueued, remainingCount, visible } = props;
+  const { t } = useTranslation();
+  const session = useSession();
+  const [kind, setKind] = useState(initialKind);
+  const [problem, setProblem] = useState<'cameraDenied' | 'cameraUnavailable' | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [wasVisible, setWasVisible] = useState(visible);
+
+  // Reset on opening, so that the content does not change during the exit animation.
+  if (visible !== wasVisible) {
+    setWasVisible(visible);
+    if (visible) {
+      setProblem(null);
+      setHasFailed(false);
+    }
+  }
+
+  const pick = useMutation({
+    mutationFn: (source: PhotoSource) => addPhoto(session, kind, source),
+    onMutate: () => setHasFailed(false),
+    onError: () => setHasFailed(true),
+    onSuccess(status) {
+      if (status === 'picked') {
+        onClose();
+        onQueued?.();
+      } else if (status !== 'cancelled') {
+        setProblem(status);
+      }
+    },
+  });
+
+  const getSourceProps = (source: PhotoSource) => ({
+    disabled: pick.isPending && pick.variables !== source,
+    label: t(`photos.sources.${source}`),
+    loading: pick.isPending && pick.variables === source,
+    onPress: () => pick.mutate(source),
+  });
+
+  function openSettings(): void {
+    onClose();
+    void session.services.photoDevice.openSettings();
+  }
+
+  const footer = (
+    <>
+      {hasFailed && <Banner tone="danger" icon={CircleAlert} message={t('photos.pickFailed')} />}
+      {!problem && <Button icon={Camera} {...getSourceProps('camera')} />}
+      <Button
+        variant={problem ? 'primary' : 'secondary'}
+        icon={ImageIcon}
+        {...getSourceProps('library')}
+      />
+      {problem === 'cameraDenied' && (
+        <Button variant="secondary" label={t('photos.openSettings')} onPress={openSettings} />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      aria-label={t(problem ? 'photos.cameraTitle' : 'photos.title')}
+      closeLabel={t('common.close')}
+      footer={footer}
+      headerActions={
+        remainingCount !== null && (
+          <Badge tone="accent" label={t('photos.remaining', { count: remainingCount })} />
+        )
+      }
+      title={problem ? undefined : t('photos.title')}
+      visible={visible}
+      onClose={onClose}
+    >
+      {problem ? (
+        <CharacterMessage
+          character={{ assistantKey: 'nutrition', expression: 'thinking' }}
+          title={t('photos.cameraTitle')}
+          message={t(`photos.${problem}`)}
+        />
+      ) : (
+        <KindPicker value={kind} onChange={setKind} />
+      )}
+    </Sheet>
+  );
+}
