@@ -55,7 +55,9 @@ export function updatePhoto(
 ): Promise<void> {
   return values.set(
     pendingPhotosValue,
-    values.get(pendingPhotosValue).map(photo => (photo.id === id ? { ...photo, ...changes } : photo))
+    values
+      .get(pendingPhotosValue)
+      .map(photo => (photo.id === id ? { ...photo, ...changes } : photo))
   );
 }
 

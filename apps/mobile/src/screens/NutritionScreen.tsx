@@ -8,6 +8,7 @@ import type { Schemas } from '../api';
 import { OfflineBanner } from '../feedback';
 import { useToday, type LocalDate } from '../format';
 import { MealDiary, MealEditor } from '../nutrition';
+import { MealPhotoButton } from '../photos';
 import { useIsOnline } from '../session';
 
 export function NutritionScreen() {
@@ -45,7 +46,9 @@ export function NutritionScreen() {
         onSelectDate={selectDate}
         onAddMeal={addMeal}
         onEditMeal={meal => setEditor({ meal })}
-      />
+      >
+        <MealPhotoButton />
+      </MealDiary>
       {editor && (
         <MealEditor {...editor} date={date} onSaved={selectDate} onClose={() => setEditor(null)} />
       )}

@@ -5,9 +5,8 @@ export class FakePhotoDevice implements PhotoDevice {
   private readonly fileNames = new Set<string>();
 
   /** Fails like a dropped connection until a test gives it a response. */
-  readonly uploadFile = jest.fn(
-    (_upload: FileUpload): Promise<{ status: number; body: string }> =>
-      Promise.reject(new TypeError('Network request failed'))
+  readonly uploadFile = jest.fn((_upload: FileUpload): Promise<{ status: number; body: string }> =>
+    Promise.reject(new TypeError('Network request failed'))
   );
   readonly clearImageCache = jest.fn(() => Promise.resolve());
   readonly openSettings = jest.fn(() => Promise.resolve());

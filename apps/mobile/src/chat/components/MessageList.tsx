@@ -2,6 +2,7 @@ import { Button, createThemedStyles, IconButton, useTheme } from '@xomnho/design
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -13,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
 
 import { LoadErrorState } from '../../feedback';
+import { usePendingPhotos } from '../../photos';
 import { useIsDeliveryDelayed, useMessagesQuery } from '../../records';
 import { useSession, useUser } from '../../session';
 import { rerouteOperation, sendMessageOperation } from '../operations';
@@ -48,6 +50,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
   const query = useMessagesQuery();
   const outboxItems = useSyncExternalStore(outbox.subscribe, outbox.getItems);
   const isDelayed = useIsDeliveryDelayed();
+  const newestPhotoId = usePendingPhotos().at(-1)?.id;
   const listRef = useRef<FlatList<TimelineEntry>>(null);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
 
@@ -68,6 +71,9 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
     listRef.current?.scrollToOffset({ offset: 0 });
   }
   useImperativeHandle(ref, () => ({ scrollToLatest }));
+  useEffect(() => {
+    if (newestPhotoId) scrollToLatest();
+  }, [newestPhotoId]);
 
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<TimelineEntry>) => <TimelineRow {...item} onEdit={onEdit} />,
@@ -78,18 +84,15 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
     <PendingMessages key={index} />
   ));
 
-  if (timeline.length === 0) {
+  if (timeline.length === 0 && !newestPhotoId) {
     return (
-      <>
-        <View style={styles.fill}>
-          {query.data && <EmptyChat onSend={onSend} />}
-          {query.isPending && <ChatSkeleton />}
-          {query.isLoadingError && (
-            <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />
-          )}
-        </View>
-        <View style={styles.horizontalPadding}>{pendingMessages}</View>
-      </>
+      <View style={styles.fill}>
+        {query.data && <EmptyChat onSend={onSend} />}
+        {query.isPending && <ChatSkeleton />}
+        {query.isLoadingError && (
+          <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />
+        )}
+      </View>
     );
   }
 
@@ -98,7 +101,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
       <FlatList
         ref={listRef}
         inverted
-        contentContainerStyle={[styles.content, styles.horizontalPadding]}
+        contentContainerStyle={styles.content}
         data={timeline}
         keyboardShouldPersistTaps="handled"
         keyExtractor={entry => entry.id}
@@ -145,8 +148,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
 }
 
 const useStyles = createThemedStyles(({ size, spacing }) => ({
-  content: { paddingVertical: spacing[3] },
+  content: { paddingHorizontal: size.screenPadding, paddingVertical: spacing[3] },
   fill: { flex: 1 },
-  horizontalPadding: { paddingHorizontal: size.screenPadding },
   jumpButton: { alignSelf: 'center', bottom: spacing[2], position: 'absolute' },
 }));

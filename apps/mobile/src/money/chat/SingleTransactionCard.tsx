@@ -1,11 +1,13 @@
-import { createThemedStyles, FieldRow, SegmentedControl, Sheet } from '@xomnho/design';
+import { Banner, createThemedStyles, FieldRow, SegmentedControl, Sheet } from '@xomnho/design';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Tag from 'lucide-react-native/icons/tag';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { LocalDate } from '../../format';
 import { DateFieldRow } from '../../forms';
 import {
   ConfirmCardFrame,
@@ -16,7 +18,9 @@ import {
 import { categoriesByDirection, type Direction } from '../categories';
 import { CategoryBadge } from '../components/CategoryBadge';
 import { CategoryGrid } from '../components/CategoryGrid';
+import { DateChip } from './DateChip';
 import { EditableAmount } from './EditableAmount';
+import { ReceiptItems } from './ReceiptItems';
 
 interface SingleTransactionCardProps extends RecordCardProps<'transaction'> {
   errorAction?: ComponentProps<typeof ConfirmCardFrame>['errorAction'];
@@ -34,6 +38,13 @@ export function SingleTransactionCard({
   const styles = useStyles();
   const [isCategorySheetVisible, setIsCategorySheetVisible] = useState(false);
   const { amount, category, direction, note, occurredOn } = row.payload;
+  const { attachment, pendingRecords } = card.message;
+  const receipt = attachment?.type === 'receipt' ? attachment : null;
+  // The warning ends when the user changes the amount.
+  const isTotalUncertain =
+    receipt?.isTotalUncertain &&
+    pendingRecords.some(({ kind, payload }) => kind === 'transaction' && payload.amount === amount);
+  const changeDate = (date: LocalDate) => card.editRow(row.id, { occurredOn: date });
 
   function changeDirection(value: Direction): void {
     if (value === direction) return;
@@ -41,7 +52,30 @@ export function SingleTransactionCard({
     card.editRow(row.id, { category: isCategoryOffered ? category : 'other', direction: value });
   }
 
-  const header = (
+  const editableAmount = (
+    <EditableAmount amount={amount} tone={card.tone} onPress={() => onOpenForm(row)} />
+  );
+  const header = receipt ? (
+    <>
+      <View style={styles.titleRow}>
+        <ConfirmCardTitle
+          card={card}
+          icon={ReceiptText}
+          title={note || t('photos.receipt.title')}
+        />
+        <DateChip value={occurredOn} onChange={changeDate} />
+      </View>
+      {editableAmount}
+      {isTotalUncertain && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={t('photos.receipt.uncertainTotal')}
+          style={styles.warning}
+        />
+      )}
+    </>
+  ) : (
     <>
       <View style={styles.titleRow}>
         <ConfirmCardTitle
@@ -60,13 +94,14 @@ export function SingleTransactionCard({
           onChange={changeDirection}
         />
       </View>
-      <EditableAmount amount={amount} tone={card.tone} onPress={() => onOpenForm(row)} />
+      {editableAmount}
     </>
   );
 
   return (
     <>
       <ConfirmCardFrame card={card} errorAction={errorAction} header={header}>
+        {receipt && receipt.items.length > 0 && <ReceiptItems items={receipt.items} />}
         <FieldRow
           icon={Tag}
           label={t('money.category')}
@@ -74,17 +109,17 @@ export function SingleTransactionCard({
           value={<CategoryBadge category={category} />}
           onPress={() => setIsCategorySheetVisible(true)}
         />
-        <DateFieldRow
-          label={t('money.date')}
-          value={occurredOn}
-          onChange={date => card.editRow(row.id, { occurredOn: date })}
-        />
-        <FieldRow
-          icon={TextAlignStart}
-          label={t('money.note')}
-          value={note || t('money.notePlaceholder')}
-          onPress={() => onOpenForm(row)}
-        />
+        {!receipt && (
+          <DateFieldRow label={t('money.date')} value={occurredOn} onChange={changeDate} />
+        )}
+        {!receipt && (
+          <FieldRow
+            icon={TextAlignStart}
+            label={t('money.note')}
+            value={note || t('money.notePlaceholder')}
+            onPress={() => onOpenForm(row)}
+          />
+        )}
       </ConfirmCardFrame>
       <Sheet
         visible={isCategorySheetVisible}
@@ -113,4 +148,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     zIndex: 1,
   },
+  warning: { marginBottom: spacing[2] },
 }));

@@ -77,9 +77,17 @@ function RetryButtons({ code, photo }: RefusalActionsProps) {
   const { tier } = useUser();
   return (
     <>
-      <Button variant="link" label={t('common.retry')} onPress={() => void retryPhoto(session, photo)} />
+      <Button
+        variant="link"
+        label={t('common.retry')}
+        onPress={() => void retryPhoto(session, photo)}
+      />
       {code === 'photo_limit_reached' && tier === 'free' && (
-        <Button variant="link" label={t('subscription.viewPremium')} onPress={() => navigation.navigate('paywall')} />
+        <Button
+          variant="link"
+          label={t('subscription.viewPremium')}
+          onPress={() => navigation.navigate('paywall')}
+        />
       )}
     </>
   );
@@ -88,7 +96,11 @@ function RetryButtons({ code, photo }: RefusalActionsProps) {
 export function RefusalActions({ code, photo }: RefusalActionsProps) {
   return (
     <>
-      {RETAKE_CODES.includes(code) ? <RetakeButton photo={photo} /> : <RetryButtons code={code} photo={photo} />}
+      {RETAKE_CODES.includes(code) ? (
+        <RetakeButton photo={photo} />
+      ) : (
+        <RetryButtons code={code} photo={photo} />
+      )}
       {photo.kind === 'meal' && <PickDishButton photo={photo} />}
     </>
   );
