@@ -49,9 +49,10 @@ test('a denied camera explains why and offers the library', async () => {
 
 test('a text message is sent while a photo is still uploading', async () => {
   const { device, server } = await openChat();
-  device.uploadFile.mockImplementation(({ onProgress }) => {
+  let abortUpload: () => void = () => undefined;
+  device.uploadFile.mockImplementationOnce(({ onProgress }) => {
     onProgress(0.4);
-    return new Promise(() => undefined);
+    return new Promise((_, reject) => (abortUpload = () => reject(new Error('Aborted'))));
   });
   await pickPhoto('Chọn từ thư viện');
   await screen.findByText('Đang gửi ảnh… 40%', { includeHiddenElements: true });
@@ -60,6 +61,8 @@ test('a text message is sent while a photo is still uploading', async () => {
   fireEvent.press(screen.getByTestId('composer-send'));
 
   await waitFor(() => expect(server.listRequests('POST /messages')).toHaveLength(1));
+  screen.unmount();
+  abortUpload();
 });
 
 test('an uncertain total is marked on the card', async () => {

@@ -1,4 +1,4 @@
-import { Button, FadeInView, ProgressBar, spacing, Text } from '@xomnho/design';
+import { Banner, Button, FadeInView, ProgressBar, spacing, Text } from '@xomnho/design';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -47,10 +47,19 @@ function PendingPhotoRow({ photo }: { photo: PendingPhoto }) {
         <UploadProgress photo={photo} progress={upload.progress} />
       ) : (
         <>
-          <StatusNote
-            status={photo.error ? 'failed' : 'waiting'}
-            text={photo.error?.message ?? t('records.waitingToSend')}
-          />
+          {photo.error ? (
+            <Banner
+              tone="danger"
+              character={{
+                assistantKey: ASSISTANT_KEYS_BY_KIND[photo.kind],
+                expression: 'concerned',
+              }}
+              message={photo.error.message}
+              style={styles.refusal}
+            />
+          ) : (
+            <StatusNote status="waiting" text={t('records.waitingToSend')} />
+          )}
           <View style={styles.actions}>
             <Button
               variant="link"
@@ -83,5 +92,6 @@ const styles = StyleSheet.create({
     marginRight: -spacing[2],
   },
   progress: { marginTop: spacing[1], width: 120 },
+  refusal: { alignSelf: 'stretch', marginTop: spacing[2] },
   row: { alignItems: 'flex-end', gap: spacing[1], paddingTop: spacing[3] },
 });

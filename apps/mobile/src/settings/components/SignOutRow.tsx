@@ -3,13 +3,15 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingPhotos } from '../../photos';
 import { useSession, useSessionManager } from '../../session';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const manager = useSessionManager();
   const { outbox } = useSession();
-  const unsentCount = useSyncExternalStore(outbox.subscribe, () => outbox.getItems().length);
+  const outboxCount = useSyncExternalStore(outbox.subscribe, () => outbox.getItems().length);
+  const unsentCount = outboxCount + usePendingPhotos().length;
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = () => setIsConfirming(false);
 
