@@ -111,18 +111,18 @@ class Lexicon:
         """Return the phrases that begin at words[start], shortest first."""
         matches = []
         key: tuple[str, ...] = ()
+        spellings: tuple[str, ...] = ()
+        is_literal = True
         for end in range(start + 1, len(words) + 1):
-            key += (words[end - 1].folded,)
+            word = words[end - 1]
+            key += (word.folded,)
             if key not in self._prefixes:
                 break
-            if key not in self._phrases:
-                continue
-            typed_words = words[start:end]
-            spellings = tuple(word.spelling for word in typed_words)
-            is_literal = all(word.is_literal for word in typed_words)
-            for phrase in self._phrases[key]:
+            spellings += (word.spelling,)
+            is_literal = is_literal and word.is_literal
+            for phrase in self._phrases.get(key, ()):
                 is_exact = phrase.spellings == spellings
-                if is_exact or (not is_literal and _matches_when_folded(phrase, typed_words)):
+                if is_exact or (not is_literal and _matches_when_folded(phrase, words[start:end])):
                     matches.append(
                         PhraseMatch(phrase.label, start, end, is_exact, phrase.spellings)
                     )
