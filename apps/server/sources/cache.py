@@ -50,6 +50,11 @@ def get_or_fetch(
     return entry
 
 
+def get_cached_value(*, key: str) -> Any:
+    """Returns the last good value of `key`, or None. It never fetches."""
+    return SourceCacheEntry.objects.filter(key=key).values_list("value", flat=True).first()
+
+
 def _acquire_lock(key: str) -> bool:
     now = timezone.now()
     expired_entries = SourceCacheEntry.objects.filter(key=key, expires_at__lte=now)
