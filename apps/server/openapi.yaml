@@ -596,6 +596,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /digest:
+    get:
+      operationId: digestRetrieve
+      parameters:
+      - in: query
+        name: topics
+        schema:
+          type: string
+          minLength: 1
+        description: Comma-separated NewsTopic values. The default is all of them.
+      tags:
+      - digest
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Digest'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dishes:
     get:
       operationId: dishesRetrieve
@@ -774,6 +801,33 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /market:
+    get:
+      operationId: marketRetrieve
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/MarketKind'
+      tags:
+      - market
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Market'
+          description: ''
         default:
           description: Any 4xx or 5xx response.
           content:
@@ -1869,6 +1923,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /weather:
+    get:
+      operationId: weatherRetrieve
+      parameters:
+      - in: query
+        name: city
+        schema:
+          type: string
+          minLength: 1
+          default: tp-ho-chi-minh
+        description: An id of /weather/cities.
+      tags:
+      - weather
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weather'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /weather/cities:
+    get:
+      operationId: weatherCitiesList
+      tags:
+      - weather
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/WeatherCity'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     ActiveAssistantsRequest:
@@ -2057,6 +2161,9 @@ components:
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
+      - $ref: '#/components/schemas/MarketAttachment'
+      - $ref: '#/components/schemas/WeatherAttachment'
+      - $ref: '#/components/schemas/DigestAttachment'
       - $ref: '#/components/schemas/CatalogSearchAttachment'
       - $ref: '#/components/schemas/PhotoAttachment'
       - $ref: '#/components/schemas/ReceiptAttachment'
@@ -2069,6 +2176,9 @@ components:
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
+          market: '#/components/schemas/MarketAttachment'
+          weather: '#/components/schemas/WeatherAttachment'
+          digest: '#/components/schemas/DigestAttachment'
           catalogSearch: '#/components/schemas/CatalogSearchAttachment'
           photo: '#/components/schemas/PhotoAttachment'
           receipt: '#/components/schemas/ReceiptAttachment'
@@ -2667,6 +2777,65 @@ components:
       - arithmetic
       - calendar.query
       - journal.append
+    Digest:
+      type: object
+      properties:
+        fetchedAt:
+          type: string
+          format: date-time
+        hasFetchFailed:
+          type: boolean
+          description: True when the latest fetch failed and this is the last good
+            value.
+        date:
+          type: string
+          format: date
+          description: The edition's date; yesterday until 18:00 in Vietnam.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/DigestItem'
+      required:
+      - date
+      - fetchedAt
+      - hasFetchFailed
+      - items
+    DigestAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsTopic'
+          description: Empty for the user's own.
+      required:
+      - topics
+      - type
+    DigestItem:
+      type: object
+      properties:
+        headline:
+          type: string
+        summary:
+          type: string
+          description: Plain text; empty when the feed has none.
+        url:
+          type: string
+          format: uri
+        topic:
+          $ref: '#/components/schemas/NewsTopic'
+        sources:
+          type: array
+          items:
+            type: string
+      required:
+      - headline
+      - sources
+      - summary
+      - topic
+      - url
     Dish:
       type: object
       properties:
@@ -2850,6 +3019,99 @@ components:
       enum:
       - vi
       - en
+    Market:
+      type: object
+      properties:
+        boards:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarketBoard'
+          description: Omits a kind that has no value yet.
+      required:
+      - boards
+    MarketAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        kind:
+          $ref: '#/components/schemas/MarketKind'
+        codes:
+          type: array
+          items:
+            type: string
+          description: The quotes asked for.
+        quantity:
+          type: number
+          format: double
+          nullable: true
+          description: Units of the first quote.
+        dongAmount:
+          type: integer
+          nullable: true
+          description: A sum to convert to units.
+      required:
+      - codes
+      - dongAmount
+      - kind
+      - quantity
+      - type
+    MarketBoard:
+      type: object
+      properties:
+        fetchedAt:
+          type: string
+          format: date-time
+        hasFetchFailed:
+          type: boolean
+          description: True when the latest fetch failed and this is the last good
+            value.
+        kind:
+          $ref: '#/components/schemas/MarketKind'
+        unit:
+          type: string
+          description: luong (37.5 g) or currency_unit.
+        source:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        quotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarketQuote'
+      required:
+      - fetchedAt
+      - hasFetchFailed
+      - kind
+      - publishedAt
+      - quotes
+      - source
+      - unit
+    MarketKind:
+      type: string
+      enum:
+      - gold
+      - fx
+    MarketQuote:
+      type: object
+      properties:
+        code:
+          type: string
+          description: An ISO 4217 code, or bar, ring, jewellery24k or jewellery18k.
+        buy:
+          type: number
+          format: double
+          description: What the dealer pays per unit, in đồng.
+        sell:
+          type: number
+          format: double
+          description: What the dealer asks per unit, in đồng.
+      required:
+      - buy
+      - code
+      - sell
     Meal:
       type: object
       properties:
@@ -3131,6 +3393,15 @@ components:
       enum:
       - user
       - assistant
+    NewsTopic:
+      type: string
+      enum:
+      - society
+      - world
+      - business
+      - health
+      - education
+      - sports
     PaginatedAnniversaryList:
       type: object
       required:
@@ -4438,6 +4709,136 @@ components:
       required:
       - platform
       - receipt
+    Weather:
+      type: object
+      properties:
+        fetchedAt:
+          type: string
+          format: date-time
+        hasFetchFailed:
+          type: boolean
+          description: True when the latest fetch failed and this is the last good
+            value.
+        city:
+          $ref: '#/components/schemas/WeatherCity'
+        source:
+          type: string
+        current:
+          $ref: '#/components/schemas/WeatherHour'
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherHour'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeatherDay'
+          description: The first covers only its remaining hours.
+      required:
+      - city
+      - current
+      - days
+      - fetchedAt
+      - hasFetchFailed
+      - hours
+      - source
+    WeatherAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        cityId:
+          type: string
+          nullable: true
+          description: Null for the user's own city.
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: The days asked for.
+      required:
+      - cityId
+      - dates
+      - type
+    WeatherCity:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        province:
+          type: string
+        aliases:
+          type: array
+          items:
+            type: string
+      required:
+      - aliases
+      - id
+      - name
+      - province
+    WeatherCondition:
+      type: string
+      enum:
+      - clear
+      - partly_cloudy
+      - cloudy
+      - fog
+      - light_rain
+      - rain
+      - heavy_rain
+      - snow
+      - thunderstorm
+    WeatherDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        condition:
+          $ref: '#/components/schemas/WeatherCondition'
+        minTemperature:
+          type: number
+          format: double
+        maxTemperature:
+          type: number
+          format: double
+        precipitation:
+          type: number
+          format: double
+          description: In millimetres.
+      required:
+      - condition
+      - date
+      - maxTemperature
+      - minTemperature
+      - precipitation
+    WeatherHour:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        condition:
+          $ref: '#/components/schemas/WeatherCondition'
+        isNight:
+          type: boolean
+        temperature:
+          type: number
+          format: double
+          description: In °C.
+        humidity:
+          type: number
+          format: double
+          description: In percent.
+      required:
+      - condition
+      - humidity
+      - isNight
+      - temperature
+      - time
     Work:
       type: object
       properties:
