@@ -1,5 +1,52 @@
-import { Screen } from '@xomnho/design';
+import { useNavigation } from '@react-navigation/native';
+import { Chip, Screen, ScreenHeader, Skeleton } from '@xomnho/design';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LoadErrorState, OfflineBanner } from '../feedback';
+import { useIsOnline } from '../session';
+import { LessonDeck, LevelSheet, useLesson, WordHistory } from '../vocabulary';
 
 export function VocabularyScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const query = useLesson();
+  const [isChoosingLevel, setIsChoosingLevel] = useState(false);
+  const lesson = query.data;
+  const openLevelSheet = () => setIsChoosingLevel(true);
+
+  const header = (
+    <ScreenHeader
+      title={t('vocabulary.title')}
+      back={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+      actions={
+        lesson && (
+          <Chip
+            icon={SlidersHorizontal}
+            label={t(`vocabulary.level.${lesson.summary.level}.name`)}
+            onPress={openLevelSheet}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen scroll tone="english" header={header} testID="vocabulary-screen">
+      {!lesson && query.isError && <LoadErrorState assistantKey="english" query={query} />}
+      {!lesson && !query.isError && <Skeleton height={320} />}
+      {lesson && (
+        <>
+          {!isOnline && <OfflineBanner message={t('vocabulary.offline')} />}
+          <LessonDeck lesson={lesson} onChooseLevel={openLevelSheet} />
+          <WordHistory knownCount={lesson.summary.knownCount} />
+          {isChoosingLevel && (
+            <LevelSheet level={lesson.summary.level} onClose={() => setIsChoosingLevel(false)} />
+          )}
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,10 +1,15 @@
 import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
+import { answerOperation } from './answers';
+import { VocabularyAttachment } from './components/VocabularyAttachment';
 
-export const vocabularyChatExtension: ChatExtension = {};
-export const vocabularyFeature: Feature = {};
+export { LessonDeck } from './components/LessonDeck';
+export { LevelSheet } from './components/LevelSheet';
+export { WordHistory } from './components/WordHistory';
+export { useLesson, useVocabularySummary } from './queries';
 
-/** The line under this assistant's tile on the Assistants tab. */
-export function useVocabularySummary(): string | undefined {
-  return undefined;
-}
+export const vocabularyChatExtension: ChatExtension = {
+  attachments: { vocabulary: { Component: VocabularyAttachment, placement: 'row' } },
+  suggestions: [{ assistantKey: 'english', getText: t => t('vocabulary.suggestion') }],
+};
+export const vocabularyFeature: Feature = { outboxOperations: [answerOperation] };

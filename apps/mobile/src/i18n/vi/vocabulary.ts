@@ -1,1 +1,52 @@
-export const vocabulary = {};
+export const vocabulary = {
+  title: 'Từ vựng',
+  suggestion: 'Hôm nay học từ gì?',
+  openLesson: 'Mở bài học',
+  offline: 'Bạn cứ học tiếp những từ đã tải. Két sẽ lưu khi có mạng.',
+  answerFailed: 'Két chưa lưu được một câu trả lời. Bạn chọn lại giúp Két nhé.',
+  progress: 'Xong {{done}}/{{total}} từ',
+  streak_one: '{{count}} ngày liền',
+  streak_other: '{{count}} ngày liền',
+  reveal: 'Chạm để xem nghĩa',
+  markKnown: 'Thuộc rồi',
+  markReview: 'Ôn lại',
+  status: { new: 'Từ mới', known: 'Đã thuộc', review: 'Ôn lại' },
+  partOfSpeech: {
+    noun: 'danh từ',
+    verb: 'động từ',
+    adjective: 'tính từ',
+    adverb: 'trạng từ',
+    conjunction: 'liên từ',
+    preposition: 'giới từ',
+  },
+  level: {
+    title: 'Chọn trình độ',
+    hint: 'Những từ chưa học hôm nay sẽ đổi theo trình độ mới. Từ đã học vẫn được giữ để ôn.',
+    beginner: { name: 'Cơ bản', description: 'Nhà cửa, ăn uống, đi lại' },
+    intermediate: { name: 'Trung cấp', description: 'Công việc, tiền bạc, cảm xúc' },
+    advanced: { name: 'Nâng cao', description: 'Đọc báo, thảo luận, diễn đạt tinh tế' },
+  },
+  done: {
+    title: 'Xong bài hôm nay rồi!',
+    message: 'Mai Két có từ mới. Từ nào chưa nhớ, Két sẽ nhắc lại.',
+  },
+  finished: {
+    title: 'Bạn đã học hết trình độ này!',
+    message: 'Két vẫn nhắc ôn từ cũ. Muốn thêm từ mới thì mình chọn trình độ khác nha.',
+  },
+  history: {
+    title: 'Lịch sử ôn tập',
+    empty: 'Học xong từ nào, Két ghi từ đó vào đây.',
+    knownCount_one: 'Đã thuộc {{count}} từ',
+    knownCount_other: 'Đã thuộc {{count}} từ',
+    loadMore: 'Xem thêm',
+    nextReview: 'Lần ôn tới: {{date}}',
+  },
+  summary: {
+    remaining_one: '{{count}} từ mới đang chờ',
+    remaining_other: '{{count}} từ mới đang chờ',
+    due_one: '{{count}} từ để ôn',
+    due_other: '{{count}} từ để ôn',
+    done: 'Xong bài hôm nay',
+  },
+};

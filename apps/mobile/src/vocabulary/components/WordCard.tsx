@@ -1,0 +1,105 @@
+import { Button, Card, Character, createThemedStyles, DecisionRow, Text } from '@xomnho/design';
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAnswerWord } from '../answers';
+import type { Word } from '../lesson';
+import { StatusBadge } from './StatusBadge';
+import { WordExample } from './WordExample';
+
+const CHARACTER_SIZE = 104;
+/** The width that one letter of the headword needs, and the width of everything beside the word. */
+const LETTER_WIDTH = 20;
+const RESERVED_WIDTH = CHARACTER_SIZE + 64;
+
+interface WordCardProps {
+  word: Word;
+}
+
+export function WordCard({ word }: WordCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const answerWord = useAnswerWord();
+  const isNew = word.status === 'new';
+  const [isRevealed, setIsRevealed] = useState(isNew);
+  const isWide = word.word.length * LETTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+
+  return (
+    <View testID="word-card">
+      <View style={styles.deckEdge} />
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <View style={styles.heading}>
+            <View style={styles.row}>
+              <StatusBadge status={isNew ? 'new' : 'review'} />
+              <Text variant="caption" color="textMuted">
+                {t(`vocabulary.partOfSpeech.${word.partOfSpeech}`)}
+              </Text>
+            </View>
+            <Text
+              variant={isWide ? 'display' : 'amount'}
+              role="heading"
+              accessibilityLanguage="en"
+              maxFontSizeMultiplier={1.3}
+            >
+              {word.word}
+            </Text>
+            {isRevealed && (
+              <Text variant="bodyStrong" tone="english" accessibilityLanguage="vi">
+                {word.meaning}
+              </Text>
+            )}
+          </View>
+          <Character
+            assistantKey="english"
+            expression={isRevealed ? 'celebrating' : 'thinking'}
+            size={isWide ? CHARACTER_SIZE / 2 : CHARACTER_SIZE}
+          />
+        </View>
+        {isRevealed ? (
+          <>
+            <WordExample entry={word} />
+            <DecisionRow>
+              <Button
+                variant="secondary"
+                label={t('vocabulary.markReview')}
+                onPress={() => answerWord(word, false)}
+              />
+              <Button
+                icon={Check}
+                label={t('vocabulary.markKnown')}
+                onPress={() => answerWord(word, true)}
+              />
+            </DecisionRow>
+          </>
+        ) : (
+          <Button
+            variant="secondary"
+            icon={Eye}
+            label={t('vocabulary.reveal')}
+            onPress={() => setIsRevealed(true)}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(theme => ({
+  card: { gap: theme.spacing[4], marginBottom: theme.spacing[2] },
+  deckEdge: {
+    position: 'absolute',
+    right: theme.spacing[5],
+    bottom: 0,
+    left: theme.spacing[5],
+    height: theme.radius.lg * 2,
+    borderRadius: theme.radius.lg,
+    backgroundColor: theme.tones.english.fill,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing[2] },
+  heading: { flex: 1, gap: theme.spacing[1] },
+}));

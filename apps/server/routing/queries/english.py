@@ -1,0 +1,77 @@
+"""Extracts the word or phrase that a lookup sentence asks about."""
+
+import re
+from dataclasses import dataclass
+
+from routing.text import fold_text, normalize_text
+
+_QUOTED_TERM = re.compile(r"""["“]([^"”]+)["”]|(?<!\w)['‘](.+?)['’](?!\w)""")
+_TO_ENGLISH = re.compile(r"\b(tieng anh|(in|into|to) english|english (word )?for|do you say)\b")
+_DICTIONARY_DETAIL = re.compile(
+    r"\b(phat am|phien am|doc (la )?(sao|the nao)|dong nghia|trai nghia|qua khu cua"
+    r"|pronounce|pronunciation of|synonyms? (for|of)|opposite of|past tense)\b"
+)
+_COMPARISON = re.compile(r"\b(phan biet|khac nhau|khac gi|difference|vs)\b")
+_CONJUNCTION = re.compile(r" (?:với|voi|và|va|and|or|vs) ")
+
+# These patterns match folded text. The term follows the last prefix and ends at the first suffix.
+_LANGUAGE = r"(?:(?:dich )?(?:sang|qua|ra|bang|trong) |dich |nghia )?tieng (?:anh|viet)"
+_NOUN_MARKER = r"(?:cum tu|thanh ngu|tu|chu|cum|cau)"
+_HELP = r"(?: (?:giup|gium|dum|ho)(?: (?:minh|em|toi|tui))?)?"
+_PREFIX = re.compile(
+    rf"^(?:(?:\w+ oi|cho (?:\w+ )?hoi|please|can you|ket,),? )*(?:"
+    rf"(?:tra tu dien|tra|dich|translate|giai thich){_HELP}(?: {_LANGUAGE}:?| nghia(?: cua)?)?"
+    r"|(?:y )?nghia cua|mean cua|phat am|phien am(?: cua)?|qua khu cua|phan biet|khi nao dung"
+    r"|(?:dat cau|cho vi du|vi du) (?:voi|cua)|(?:tu )?(?:dong|trai) nghia (?:voi|cua)"
+    r"|define|look up|how (?:do (?:you|i)|to) (?:say|pronounce|use)|use(?= .+ in a sentence)"
+    r"|(?:what(?:'s| is) )?(?:the )?(?:(?:meaning|definition|pronunciation|opposite|past tense) of"
+    r"|(?:english|vietnamese)(?: word)? for|synonyms? (?:for|of)|difference between)"
+    r"|what(?:'s| is| does)|noi(?= .+ bang tieng)"
+    r"):? (?:the word )?|^(?:(?:\w+ oi|cho (?:\w+ )?hoi),? )+"
+)
+_MARKED_TERM = re.compile(rf"^(?:{_NOUN_MARKER}|.* (?:thay|gap) (?:chu|tu)) ")
+_SUFFIX = re.compile(
+    rf",? (?:{_LANGUAGE}|(?:co |la )?nghia (?:la|gi|j|sao)|la (?:gi|j|sao|y gi|danh tu|dong tu)"
+    r"|khac nhau|(?:doc|phat am|dich|dung) (?:la |nhu )?(?:sao|the nao|gi)|the nao|tren bien"
+    r"|(?:giup|gium|dum) (?:minh|em|toi|tui)|(?:nhe|nha|please)\W*$"
+    r"|means?|meaning|in a sentence|(?:in|into|to) (?:english|vietnamese))(?!\w)"
+)
+_PUNCTUATION = re.compile(r"^\W+|\W+$")
+
+
+@dataclass(frozen=True)
+class LookupQuery:
+    # One term, or the terms that the sentence compares.
+    terms: tuple[str, ...]
+    # The single term with its leading "từ", "chữ" or "câu", which may be part of it: "từ chối".
+    marked_term: str
+    is_to_english: bool
+    # The sentence asks for a pronunciation, a synonym, an antonym or a verb form.
+    asks_for_detail: bool
+
+
+def parse_lookup(text: str) -> LookupQuery:
+    sentence = " ".join(normalize_text(text).lower().split()).replace("’s ", "'s ")
+    folded_sentence = fold_text(sentence)
+    terms = [double or single for double, single in _QUOTED_TERM.findall(sentence)]
+    marked_term = ""
+    if not terms:
+        marked_term = _remove_prefix(_PREFIX, sentence)
+        if suffix := _SUFFIX.search(fold_text(marked_term)):
+            marked_term = marked_term[: suffix.start()]
+        terms = [_remove_prefix(_MARKED_TERM, marked_term)]
+        if _COMPARISON.search(folded_sentence):
+            terms = _CONJUNCTION.split(terms[0])
+    trimmed_terms = (_PUNCTUATION.sub("", term) for term in terms)
+    return LookupQuery(
+        terms=tuple(term for term in trimmed_terms if term),
+        marked_term=_PUNCTUATION.sub("", marked_term),
+        is_to_english=bool(_TO_ENGLISH.search(folded_sentence)),
+        asks_for_detail=bool(_DICTIONARY_DETAIL.search(folded_sentence)),
+    )
+
+
+def _remove_prefix(pattern: re.Pattern[str], text: str) -> str:
+    # Folding keeps the length of NFC Vietnamese, so an index in one is an index in the other.
+    match = pattern.match(fold_text(text))
+    return text[match.end() :] if match else text
