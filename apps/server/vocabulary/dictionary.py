@@ -50,14 +50,17 @@ def list_entries() -> list[Entry]:
     return [entry for level in VocabularyLevel.values for entry in load_level(level)]
 
 
-def find_entries(term: str, *, is_to_english: bool) -> list[Entry]:
+def find_entries(term: str, *, is_to_english: bool, has_diacritics: bool) -> list[Entry]:
     """Return the entries for term, which is in lower case.
 
-    is_to_english decides a term that exists in both languages, such as "than" or "cam".
+    is_to_english decides a term that exists in both languages. has_diacritics describes the
+    sentence around term: with diacritics "mua" is "buy", and without them it is also "rain".
     """
     if is_to_english:
-        return _find_by_meaning(term) or _find_by_word(term)
-    return _find_by_word(term) or _find_by_meaning(term)
+        return _find_by_meaning(term, has_diacritics) or _find_by_word(term)
+    # An unknown English word such as "do" must not match the folded form of "đổ".
+    may_be_english = term.isascii() and " " not in term
+    return _find_by_word(term) or ([] if may_be_english else _find_by_meaning(term, has_diacritics))
 
 
 def _find_by_word(term: str) -> list[Entry]:
@@ -67,11 +70,14 @@ def _find_by_word(term: str) -> list[Entry]:
     return [entry for entry in entries if entry.word == word] or entries
 
 
-def _find_by_meaning(term: str) -> list[Entry]:
-    index = _build_index(_list_meaning_keys)
+def _find_by_meaning(term: str, has_diacritics: bool) -> list[Entry]:
     for sense in (term, _CLASSIFIER.sub("", term)):
-        if entries := index.get(_build_sense_key(sense)):
-            return entries
+        exact_entries = _build_index(_list_meaning_keys).get(_build_sense_key(sense), [])
+        if exact_entries and has_diacritics:
+            return exact_entries
+        entries = [*exact_entries, *_build_index(_list_folded_meaning_keys).get(sense, [])]
+        if entries:
+            return list(dict.fromkeys(entries))
     return []
 
 
@@ -82,8 +88,11 @@ def _list_word_keys(entry: Entry) -> list[str]:
 def _list_meaning_keys(entry: Entry) -> list[str]:
     senses = _USAGE_NOTE.sub("", entry.meaning).lower().split(", ")
     senses += [_CLASSIFIER.sub("", sense) for sense in senses if sense.startswith(("cái ", "sự "))]
-    # A term without diacritics matches the folded key; one with them matches only its spelling.
-    return [_build_sense_key(text) for sense in senses for text in (sense, fold_text(sense))]
+    return [_build_sense_key(sense) for sense in senses]
+
+
+def _list_folded_meaning_keys(entry: Entry) -> list[str]:
+    return [fold_text(key) for key in _list_meaning_keys(entry)]
 
 
 def _build_sense_key(sense: str) -> str:

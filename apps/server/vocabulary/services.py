@@ -55,7 +55,7 @@ def set_level(*, user: User, level: str) -> Lesson:
 def answer_word(
     *, user: User, word_id: UUID, is_known: bool, answered_at: datetime
 ) -> VocabularyWord:
-    """Record an answer and schedule the next review. An answer that is not the newest is ignored."""
+    """Record an answer and schedule the next review. An outdated answer is ignored."""
     lock_user(user=user)
     word = VocabularyWord.objects.filter(user=user, id=word_id).first()
     if word is None:

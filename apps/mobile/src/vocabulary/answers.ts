@@ -1,5 +1,3 @@
-import { v4 as generateUuid } from 'uuid';
-
 import { readResponse } from '../api';
 import { useSession } from '../session';
 import type { OutboxOperation } from '../storage';
@@ -20,10 +18,10 @@ export const answerOperation: OutboxOperation<Answer> = {
 };
 
 export function useAnswerWord(): (word: Word, isKnown: boolean) => Promise<string> {
-  const { outbox } = useSession();
+  const { outbox, services } = useSession();
   return (word, isKnown) =>
     outbox.enqueue(answerOperation, {
-      id: generateUuid(),
+      id: services.generateId(),
       wordId: word.id,
       isKnown,
       answeredAt: new Date().toISOString(),

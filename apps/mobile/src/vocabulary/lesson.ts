@@ -1,6 +1,6 @@
 import type { Schemas } from '../api';
 
-export type Answer = Schemas['VocabularyAnswer'];
+export type Answer = Schemas['VocabularyAnswerRequest'];
 export type Entry = Schemas['VocabularyEntry'];
 export type Lesson = Schemas['VocabularyLesson'];
 export type Level = Lesson['summary']['level'];

@@ -28,7 +28,11 @@ test('a review hides its meaning until it is tapped', async () => {
   });
   renderApp(services);
   fireEvent.press(await screen.findByText('Mở bài học', {}, { timeout: LAUNCH_TIMEOUT_MS }));
-  const revealButton = await screen.findByText('Chạm để xem nghĩa', {}, { timeout: LAUNCH_TIMEOUT_MS });
+  const revealButton = await screen.findByText(
+    'Chạm để xem nghĩa',
+    {},
+    { timeout: LAUNCH_TIMEOUT_MS }
+  );
   expect(screen.queryByText('chợ')).toBeNull();
 
   fireEvent.press(revealButton);

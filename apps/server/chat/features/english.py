@@ -1,6 +1,7 @@
 """The English assistant's skills: today's words and dictionary lookups."""
 
 from collections.abc import Sequence
+from functools import partial
 from textwrap import shorten
 
 from chat.feature import ChatFeature, SkillRequest
@@ -35,13 +36,11 @@ def handle_english_lookup(request: SkillRequest) -> list[ReplyDraft]:
     query = parse_lookup(request.text)
     if not query.terms:
         return [ReplyDraft("english.missing_word")]
-    if marked_entries := find_entries(query.marked_term, is_to_english=query.is_to_english):
-        entries_by_term = {query.marked_term: marked_entries}
-    else:
-        entries_by_term = {
-            term: find_entries(term, is_to_english=query.is_to_english)
-            for term in query.terms[:MAX_TERM_COUNT]
-        }
+    find_term = partial(
+        find_entries, is_to_english=query.is_to_english, has_diacritics=query.has_diacritics
+    )
+    query_terms = [query.marked_term] if find_term(query.marked_term) else query.terms
+    entries_by_term = {term: find_term(term) for term in query_terms[:MAX_TERM_COUNT]}
 
     replies = []
     if entries := [entry for matches in entries_by_term.values() for entry in matches]:

@@ -28,7 +28,9 @@ def test_daily_reply_has_the_words_of_the_lesson(api_client):
         ("Resilient nghĩa là gì?", ["resilient"]),
         ("what does borrowed mean", ["borrow"]),
         ("hang xom tieng anh la gi", ["neighbour"]),
-        ("từ chối tiếng Anh là gì", ["refuse"]),
+        ("từ chối tiếng Anh là gì", ["refuse", "turn down"]),
+        ("mua tiếng Anh là gì", ["buy"]),
+        ("mua tieng anh la gi", ["buy", "rain", "season", "dance"]),
         ("phân biệt borrow và lend", ["borrow", "lend"]),
     ],
 )

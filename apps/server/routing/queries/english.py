@@ -15,15 +15,15 @@ _COMPARISON = re.compile(r"\b(phan biet|khac nhau|khac gi|difference|vs)\b")
 _CONJUNCTION = re.compile(r" (?:với|voi|và|va|and|or|vs) ")
 
 # These patterns match folded text. The term follows the last prefix and ends at the first suffix.
-_LANGUAGE = r"(?:(?:dich )?(?:sang|qua|ra|bang|trong) |dich |nghia )?tieng (?:anh|viet)"
+_LANGUAGE = r"(?:(?:dich )?(?:sang|qua|ra|bang|trong) |(?:dich|nghia|noi|doc) )?tieng (?:anh|viet)"
 _NOUN_MARKER = r"(?:cum tu|thanh ngu|tu|chu|cum|cau)"
 _HELP = r"(?: (?:giup|gium|dum|ho)(?: (?:minh|em|toi|tui))?)?"
 _PREFIX = re.compile(
     rf"^(?:(?:\w+ oi|cho (?:\w+ )?hoi|please|can you|ket,),? )*(?:"
     rf"(?:tra tu dien|tra|dich|translate|giai thich){_HELP}(?: {_LANGUAGE}:?| nghia(?: cua)?)?"
-    r"|(?:y )?nghia cua|mean cua|phat am|phien am(?: cua)?|qua khu cua|phan biet|khi nao dung"
+    r"|.*nghia cua|dinh nghia|danh van|mean cua|phat am|phien am(?: cua)?|qua khu cua|phan biet|khi nao dung"
     r"|(?:dat cau|cho vi du|vi du) (?:voi|cua)|(?:tu )?(?:dong|trai) nghia (?:voi|cua)"
-    r"|define|look up|how (?:do (?:you|i)|to) (?:say|pronounce|use)|use(?= .+ in a sentence)"
+    r"|define|look up|how (?:do (?:you|i)|to) (?:say|spell|pronounce|use)|use(?= .+ in a sentence)"
     r"|(?:what(?:'s| is) )?(?:the )?(?:(?:meaning|definition|pronunciation|opposite|past tense) of"
     r"|(?:english|vietnamese)(?: word)? for|synonyms? (?:for|of)|difference between)"
     r"|what(?:'s| is| does)|noi(?= .+ bang tieng)"
@@ -31,8 +31,8 @@ _PREFIX = re.compile(
 )
 _MARKED_TERM = re.compile(rf"^(?:{_NOUN_MARKER}|.* (?:thay|gap) (?:chu|tu)) ")
 _SUFFIX = re.compile(
-    rf",? (?:{_LANGUAGE}|(?:co |la )?nghia (?:la|gi|j|sao)|la (?:gi|j|sao|y gi|danh tu|dong tu)"
-    r"|khac nhau|(?:doc|phat am|dich|dung) (?:la |nhu )?(?:sao|the nao|gi)|the nao|tren bien"
+    rf",? (?:{_LANGUAGE}|(?:co |la )?nghia (?:la|gi|j|sao)|la (?:(?:cai )?gi|j|sao|viet tat|y gi|danh tu|dong tu)"
+    r"|khac nhau|(?:doc|phat am|dich|dung) (?:la |nhu )?(?:sao|(?:the )?nao|gi)|the nao|tren bien"
     r"|(?:giup|gium|dum) (?:minh|em|toi|tui)|(?:nhe|nha|please)\W*$"
     r"|means?|meaning|in a sentence|(?:in|into|to) (?:english|vietnamese))(?!\w)"
 )
@@ -46,6 +46,7 @@ class LookupQuery:
     # The single term with its leading "từ", "chữ" or "câu", which may be part of it: "từ chối".
     marked_term: str
     is_to_english: bool
+    has_diacritics: bool
     # The sentence asks for a pronunciation, a synonym, an antonym or a verb form.
     asks_for_detail: bool
 
@@ -56,7 +57,7 @@ def parse_lookup(text: str) -> LookupQuery:
     terms = [double or single for double, single in _QUOTED_TERM.findall(sentence)]
     marked_term = ""
     if not terms:
-        marked_term = _remove_prefix(_PREFIX, sentence)
+        marked_term = _remove_prefix(_PREFIX, sentence.rpartition(": ")[2])
         if suffix := _SUFFIX.search(fold_text(marked_term)):
             marked_term = marked_term[: suffix.start()]
         terms = [_remove_prefix(_MARKED_TERM, marked_term)]
@@ -67,6 +68,7 @@ def parse_lookup(text: str) -> LookupQuery:
         terms=tuple(term for term in trimmed_terms if term),
         marked_term=_PUNCTUATION.sub("", marked_term),
         is_to_english=bool(_TO_ENGLISH.search(folded_sentence)),
+        has_diacritics=sentence != folded_sentence,
         asks_for_detail=bool(_DICTIONARY_DETAIL.search(folded_sentence)),
     )
 

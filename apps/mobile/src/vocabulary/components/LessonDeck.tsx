@@ -78,7 +78,12 @@ export function LessonDeck({ lesson: savedLesson, onChooseLevel }: LessonDeckPro
       {(streakDays > 0 || dueCount > 0) && (
         <View style={[styles.row, styles.badges]}>
           {streakDays > 0 && (
-            <Badge large tone="english" icon={Flame} label={t('vocabulary.streak', { count: streakDays })} />
+            <Badge
+              large
+              tone="english"
+              icon={Flame}
+              label={t('vocabulary.streak', { count: streakDays })}
+            />
           )}
           {dueCount > 0 && (
             <Badge large tone="info" label={t('vocabulary.summary.due', { count: dueCount })} />

@@ -17,7 +17,12 @@ export function LevelSheet({ level, onClose }: LevelSheetProps) {
   const { t } = useTranslation();
   const { mutate, error, isPending, variables } = useSetLevel();
   return (
-    <Sheet visible title={t('vocabulary.level.title')} closeLabel={t('common.close')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('vocabulary.level.title')}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+    >
       {LEVELS.map(option => (
         <ListRow
           key={option}

@@ -20,7 +20,11 @@ export function VocabularyAttachment({ attachment }: AttachmentProps<'vocabulary
         </Fragment>
       ))}
       {attachment.isLesson && (
-        <Button compact label={t('vocabulary.openLesson')} onPress={() => openScreen({ screen: 'vocabulary' })} />
+        <Button
+          compact
+          label={t('vocabulary.openLesson')}
+          onPress={() => openScreen({ screen: 'vocabulary' })}
+        />
       )}
     </Card>
   );

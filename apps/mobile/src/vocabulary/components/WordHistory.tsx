@@ -1,4 +1,13 @@
-import { Banner, Button, Card, ListRow, SectionHeader, Sheet, Skeleton, Text } from '@xomnho/design';
+import {
+  Banner,
+  Button,
+  Card,
+  ListRow,
+  SectionHeader,
+  Sheet,
+  Skeleton,
+  Text,
+} from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -70,7 +79,12 @@ export function WordHistory({ knownCount }: WordHistoryProps) {
         />
       )}
       {openWord && (
-        <Sheet visible title={t('vocabulary.title')} closeLabel={t('common.close')} onClose={closeSheet}>
+        <Sheet
+          visible
+          title={t('vocabulary.title')}
+          closeLabel={t('common.close')}
+          onClose={closeSheet}
+        >
           <EntryHeading entry={openWord} />
           <WordExample entry={openWord} />
           <Text variant="footnote" color="textMuted">
