@@ -30,7 +30,7 @@ def test_daily_reply_has_the_words_of_the_lesson(api_client):
         ("hang xom tieng anh la gi", ["neighbour"]),
         ("từ chối tiếng Anh là gì", ["refuse", "turn down"]),
         ("mua tiếng Anh là gì", ["buy"]),
-        ("mua tieng anh la gi", ["buy", "rain", "season", "dance"]),
+        ("mua tieng anh la gi", ["buy", "rain", "dance", "season"]),
         ("phân biệt borrow và lend", ["borrow", "lend"]),
     ],
 )

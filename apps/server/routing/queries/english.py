@@ -15,13 +15,14 @@ _COMPARISON = re.compile(r"\b(phan biet|khac nhau|khac gi|difference|vs)\b")
 _CONJUNCTION = re.compile(r" (?:với|voi|và|va|and|or|vs) ")
 
 # These patterns match folded text. The term follows the last prefix and ends at the first suffix.
-_LANGUAGE = r"(?:(?:dich )?(?:sang|qua|ra|bang|trong) |(?:dich|nghia|noi|doc) )?tieng (?:anh|viet)"
+_LANGUAGE = r"(?:(?:dich|nghia|noi|doc) )?(?:(?:sang|qua|ra|bang|trong) )?tieng (?:anh|viet)"
 _NOUN_MARKER = r"(?:cum tu|thanh ngu|tu|chu|cum|cau)"
 _HELP = r"(?: (?:giup|gium|dum|ho)(?: (?:minh|em|toi|tui))?)?"
 _PREFIX = re.compile(
     rf"^(?:(?:\w+ oi|cho (?:\w+ )?hoi|please|can you|ket,),? )*(?:"
     rf"(?:tra tu dien|tra|dich|translate|giai thich){_HELP}(?: {_LANGUAGE}:?| nghia(?: cua)?)?"
-    r"|.*nghia cua|dinh nghia|danh van|mean cua|phat am|phien am(?: cua)?|qua khu cua|phan biet|khi nao dung"
+    r"|.*nghia cua|dinh nghia|danh van|mean cua|phat am|phien am(?: cua)?|qua khu cua"
+    r"|phan biet|khi nao dung"
     r"|(?:dat cau|cho vi du|vi du) (?:voi|cua)|(?:tu )?(?:dong|trai) nghia (?:voi|cua)"
     r"|define|look up|how (?:do (?:you|i)|to) (?:say|spell|pronounce|use)|use(?= .+ in a sentence)"
     r"|(?:what(?:'s| is) )?(?:the )?(?:(?:meaning|definition|pronunciation|opposite|past tense) of"
@@ -31,7 +32,8 @@ _PREFIX = re.compile(
 )
 _MARKED_TERM = re.compile(rf"^(?:{_NOUN_MARKER}|.* (?:thay|gap) (?:chu|tu)) ")
 _SUFFIX = re.compile(
-    rf",? (?:{_LANGUAGE}|(?:co |la )?nghia (?:la|gi|j|sao)|la (?:(?:cai )?gi|j|sao|viet tat|y gi|danh tu|dong tu)"
+    rf",? (?:{_LANGUAGE}|(?:co |la )?nghia (?:la|gi|j|sao)|la (?:(?:cai )?gi|j|sao"
+    r"|viet tat|y gi|danh tu|dong tu)"
     r"|khac nhau|(?:doc|phat am|dich|dung) (?:la |nhu )?(?:sao|(?:the )?nao|gi)|the nao|tren bien"
     r"|(?:giup|gium|dum) (?:minh|em|toi|tui)|(?:nhe|nha|please)\W*$"
     r"|means?|meaning|in a sentence|(?:in|into|to) (?:english|vietnamese))(?!\w)"
