@@ -1923,6 +1923,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /vocabulary/answers:
+    post:
+      operationId: vocabularyAnswersCreate
+      tags:
+      - vocabulary
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VocabularyAnswerRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VocabularyWord'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vocabulary/history:
+    get:
+      operationId: vocabularyHistoryList
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - vocabulary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVocabularyWordList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vocabulary/lesson:
+    get:
+      operationId: vocabularyLessonRetrieve
+      description: Today's words and due reviews. The first request of a local day
+        assigns the words.
+      tags:
+      - vocabulary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VocabularyLesson'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vocabulary/settings:
+    put:
+      operationId: vocabularySettingsUpdate
+      tags:
+      - vocabulary
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VocabularySettingsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VocabularyLesson'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vocabulary/summary:
+    get:
+      operationId: vocabularySummaryRetrieve
+      description: The user's progress. It assigns no words.
+      tags:
+      - vocabulary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VocabularySummary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /weather:
     get:
       operationId: weatherRetrieve
@@ -2161,6 +2289,7 @@ components:
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
+      - $ref: '#/components/schemas/VocabularyAttachment'
       - $ref: '#/components/schemas/MarketAttachment'
       - $ref: '#/components/schemas/WeatherAttachment'
       - $ref: '#/components/schemas/DigestAttachment'
@@ -2176,6 +2305,7 @@ components:
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
+          vocabulary: '#/components/schemas/VocabularyAttachment'
           market: '#/components/schemas/MarketAttachment'
           weather: '#/components/schemas/WeatherAttachment'
           digest: '#/components/schemas/DigestAttachment'
@@ -3506,6 +3636,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedVocabularyWordList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyWord'
+        next:
+          type: string
+          nullable: true
     ParsedPhoto:
       oneOf:
       - $ref: '#/components/schemas/ParsedReceipt'
@@ -3535,6 +3678,15 @@ components:
       - items
       - merchant
       - total
+    PartOfSpeech:
+      type: string
+      enum:
+      - noun
+      - verb
+      - adjective
+      - adverb
+      - conjunction
+      - preposition
     PatchedAnniversaryRequest:
       type: object
       description: The fields that the user edits, on a confirm card or in the form.
@@ -4709,6 +4861,156 @@ components:
       required:
       - platform
       - receipt
+    VocabularyAnswerRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        wordId:
+          type: string
+          format: uuid
+        isKnown:
+          type: boolean
+        answeredAt:
+          type: string
+          format: date-time
+      required:
+      - answeredAt
+      - id
+      - isKnown
+      - wordId
+    VocabularyAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyEntry'
+        isLesson:
+          type: boolean
+      required:
+      - entries
+      - isLesson
+      - type
+    VocabularyEntry:
+      type: object
+      properties:
+        word:
+          type: string
+        partOfSpeech:
+          $ref: '#/components/schemas/PartOfSpeech'
+        meaning:
+          type: string
+        example:
+          type: string
+        exampleForm:
+          type: string
+          readOnly: true
+          description: The word as `example` spells it.
+        translation:
+          type: string
+      required:
+      - example
+      - exampleForm
+      - meaning
+      - partOfSpeech
+      - translation
+      - word
+    VocabularyLesson:
+      type: object
+      properties:
+        summary:
+          $ref: '#/components/schemas/VocabularySummary'
+        words:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyWord'
+        reviews:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyWord'
+      required:
+      - reviews
+      - summary
+      - words
+    VocabularyLevel:
+      type: string
+      enum:
+      - beginner
+      - intermediate
+      - advanced
+    VocabularySettingsRequest:
+      type: object
+      properties:
+        level:
+          $ref: '#/components/schemas/VocabularyLevel'
+      required:
+      - level
+    VocabularySummary:
+      type: object
+      properties:
+        level:
+          $ref: '#/components/schemas/VocabularyLevel'
+        remainingCount:
+          type: integer
+        dueCount:
+          type: integer
+        knownCount:
+          type: integer
+        streakDays:
+          type: integer
+        isLevelFinished:
+          type: boolean
+      required:
+      - dueCount
+      - isLevelFinished
+      - knownCount
+      - level
+      - remainingCount
+      - streakDays
+    VocabularyWord:
+      type: object
+      properties:
+        word:
+          type: string
+        partOfSpeech:
+          $ref: '#/components/schemas/PartOfSpeech'
+        meaning:
+          type: string
+        example:
+          type: string
+        exampleForm:
+          type: string
+          readOnly: true
+          description: The word as `example` spells it.
+        translation:
+          type: string
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/WordStatus'
+        dueOn:
+          type: string
+          format: date
+        answeredAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - answeredAt
+      - dueOn
+      - example
+      - exampleForm
+      - id
+      - meaning
+      - partOfSpeech
+      - status
+      - translation
+      - word
     Weather:
       type: object
       properties:
@@ -4839,6 +5141,12 @@ components:
       - isNight
       - temperature
       - time
+    WordStatus:
+      type: string
+      enum:
+      - new
+      - known
+      - review
     Work:
       type: object
       properties:

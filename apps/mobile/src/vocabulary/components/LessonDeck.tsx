@@ -43,7 +43,7 @@ export function LessonDeck({ lesson: savedLesson, onChooseLevel }: LessonDeckPro
         <Banner
           tone="warning"
           message={t('vocabulary.answerFailed')}
-          action={{ label: t('common.close'), onPress: () => outbox.discard(failedItem.id) }}
+          action={{ label: t('common.close'), onPress: () => void outbox.discard(failedItem.id) }}
         />
       )}
       {total > 0 && (

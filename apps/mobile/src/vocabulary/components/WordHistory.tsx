@@ -67,7 +67,7 @@ export function WordHistory({ knownCount }: WordHistoryProps) {
         <Banner
           tone="warning"
           message={getErrorMessage(query.error, t)}
-          action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       )}
       {query.hasNextPage && (
