@@ -6,6 +6,7 @@ export { Character, type CharacterAppearance } from './artwork/Character';
 export type { Expression } from './artwork/characterSources';
 export { Illustration, Logo } from './artwork/Illustration';
 export type { IllustrationName } from './artwork/illustrationSources';
+export { CARD_FACE_ASPECT_RATIO, CardFace } from './cardFace/CardFace';
 export { BarChart, type BarDatum } from './charts/BarChart';
 export { DonutChart, ProgressRing, type DonutSegment } from './charts/DonutChart';
 export { ProgressBar } from './charts/ProgressBar';

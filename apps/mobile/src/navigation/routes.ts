@@ -1,11 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { CardsScreenParams } from '../screens/CardsScreen';
+
 export type AssistantRoutes = {
   hub: undefined;
   vocabulary: undefined;
   nutrition: undefined;
   info: undefined;
-  cards: undefined;
+  cards: CardsScreenParams;
   leisure: { catalog?: 'films' | 'books'; query?: string } | undefined;
 };
 

@@ -1,1 +1,40 @@
-export const cards = {};
+export const cards = {
+  title: 'Bói bài',
+  disclaimer:
+    'Chỉ để giải trí và ngẫm nghĩ. Bài không đoán tương lai, đừng dựa vào bài cho quyết định quan trọng.',
+  spread: { tarot_one: 'Tarot 1 lá', tarot_three: 'Tarot 3 lá', lenormand_three: 'Lenormand' },
+  position: {
+    today: 'Lá hôm nay',
+    past: 'Đã qua',
+    present: 'Lúc này',
+    invitation: 'Gợi mở',
+    left: 'Lá 1',
+    middle: 'Lá 2',
+    right: 'Lá 3',
+  },
+  reversed: 'Lá ngược',
+  reversedName: '{{name}} (ngược)',
+  prompt: 'Hít một hơi thật chậm, nghĩ về hôm nay, rồi mình cùng lật nhé.',
+  otherSpreadPrompt: 'Hôm nay bạn đã rút {{spread}}. Rút ở đây là thay cho bài đó nhé.',
+  drawOne: 'Rút 1 lá hôm nay',
+  drawThree: 'Rút 3 lá hôm nay',
+  readingTitle: 'Mun đọc bài',
+  cardHint: 'Chạm vào lá bài để đọc riêng từng lá.',
+  offline: 'Bài đã rút vẫn xem được. Có mạng lại là rút tiếp được nhé.',
+  redraw: {
+    action: 'Rút lại',
+    title: 'Rút lại bài hôm nay?',
+    message: 'Bài mới sẽ thay cho bài bạn đang có: {{names}}.',
+    keep: 'Giữ lại',
+  },
+  history: {
+    title: 'Những lần rút trước',
+    open: 'Lịch sử rút bài',
+    emptyTitle: 'Chưa có lần rút nào',
+    emptyMessage: 'Mỗi ngày bạn rút, Mun cất bài vào đây để xem lại.',
+    loadMore: 'Xem thêm',
+  },
+  open: 'Mở Bói bài',
+  suggestion: 'rút cho mình một lá bài',
+  summary: { drawn: 'Hôm nay: {{name}}', undrawn: 'Hôm nay chưa rút bài' },
+};

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+
+import { sceneColors } from '../theme/colors';
+import { customGlyphs } from './customGlyphs';
+import { lucideGlyphs } from './lucideGlyphs';
+
+export type CardGlyphName = keyof typeof customGlyphs | keyof typeof lucideGlyphs;
+
+const GRID_SIZE = 24;
+const OUTLINE_WIDTH = 1.9;
+
+interface CardGlyphProps {
+  name: CardGlyphName;
+  /** `x`, `y` and `size` are in the units of the card; `scale` converts them to points. */
+  x: number;
+  y: number;
+  size: number;
+  scale: number;
+}
+
+function isCustomGlyph(name: CardGlyphName): name is keyof typeof customGlyphs {
+  return name in customGlyphs;
+}
+
+/** A gold glyph centred on `x`, `y`, with the same outline width at any size. */
+export function CardGlyph({ name, x, y, size, scale }: CardGlyphProps) {
+  const { cardInk, gold } = sceneColors;
+  const length = size * scale;
+  const strokeWidth = (OUTLINE_WIDTH * GRID_SIZE) / size;
+
+  function renderGlyph() {
+    if (!isCustomGlyph(name)) {
+      const LucideGlyph = lucideGlyphs[name];
+      return <LucideGlyph size={length} color={cardInk} fill={gold} strokeWidth={strokeWidth} />;
+    }
+    return (
+      <Svg width={length} height={length} viewBox={`0 0 ${GRID_SIZE} ${GRID_SIZE}`}>
+        <G
+          fill={gold}
+          stroke={cardInk}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          {customGlyphs[name]}
+        </G>
+      </Svg>
+    );
+  }
+
+  return (
+    <View
+      style={{ position: 'absolute', left: x * scale - length / 2, top: y * scale - length / 2 }}
+    >
+      {renderGlyph()}
+    </View>
+  );
+}
