@@ -357,6 +357,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /card-draws:
+    get:
+      operationId: cardDrawsList
+      description: Every draw, newest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - name: limit
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 200
+      tags:
+      - card-draws
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCardDrawList'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: cardDrawsCreate
+      description: Returns today's draw of the spread's deck, and draws it first if
+        there is none.
+      tags:
+      - card-draws
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCardDrawRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardDraw'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /card-draws/today:
+    get:
+      operationId: cardDrawsTodayRetrieve
+      description: The draws of the user's local day, at most one per deck.
+      tags:
+      - card-draws
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyCardDraws'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /debt-repayments:
     post:
       operationId: debtRepaymentsCreate
@@ -2287,6 +2369,7 @@ components:
       - $ref: '#/components/schemas/ArithmeticAttachment'
       - $ref: '#/components/schemas/BudgetNoteAttachment'
       - $ref: '#/components/schemas/CalendarQuestionAttachment'
+      - $ref: '#/components/schemas/CardDrawAttachment'
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
       - $ref: '#/components/schemas/VocabularyAttachment'
@@ -2303,6 +2386,7 @@ components:
           arithmetic: '#/components/schemas/ArithmeticAttachment'
           budgetNote: '#/components/schemas/BudgetNoteAttachment'
           calendarQuestion: '#/components/schemas/CalendarQuestionAttachment'
+          cardDraw: '#/components/schemas/CardDrawAttachment'
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
           vocabulary: '#/components/schemas/VocabularyAttachment'
@@ -2474,6 +2558,138 @@ components:
       - askedOn
       - text
       - type
+    CardDeck:
+      type: string
+      enum:
+      - tarot
+      - lenormand
+    CardDraw:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deck:
+          $ref: '#/components/schemas/CardDeck'
+        spread:
+          $ref: '#/components/schemas/CardSpread'
+        drawnOn:
+          type: string
+          format: date
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrawnCard'
+        reading:
+          type: string
+      required:
+      - cards
+      - deck
+      - drawnOn
+      - id
+      - reading
+      - spread
+    CardDrawAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        draw:
+          allOf:
+          - $ref: '#/components/schemas/CardDraw'
+          nullable: true
+          description: Null for a link to the Cards screen.
+      required:
+      - draw
+      - type
+    CardFace:
+      type: object
+      properties:
+        glyph:
+          enum:
+          - anchor
+          - baby
+          - bird
+          - book
+          - chess-king
+          - chess-knight
+          - chess-pawn
+          - chess-queen
+          - chess-rook
+          - church
+          - cloud
+          - clover
+          - coffin
+          - cross
+          - crown
+          - cups
+          - dog
+          - droplets
+          - earth
+          - fence
+          - fish
+          - flame-kindling
+          - flower
+          - flower-2
+          - footprints
+          - fox
+          - heart
+          - heart-handshake
+          - hourglass
+          - house
+          - infinity
+          - key-round
+          - lasso
+          - leaf
+          - link
+          - mail
+          - mars
+          - megaphone
+          - moon
+          - moon-star
+          - mountain
+          - origami
+          - paw-print
+          - pentacles
+          - rat
+          - ring
+          - sailboat
+          - scale
+          - scroll
+          - scythe
+          - ship-wheel
+          - signpost
+          - snake
+          - star
+          - sun-face
+          - swords
+          - tree-deciduous
+          - venus
+          - wand-sparkles
+          - wands
+          type: string
+        tint:
+          $ref: '#/components/schemas/AssistantKey'
+        numeral:
+          type: string
+        pipCount:
+          type: integer
+        suitGlyph:
+          enum:
+          - wands
+          - cups
+          - swords
+          - pentacles
+          type: string
+      required:
+      - glyph
+      - tint
+    CardSpread:
+      type: string
+      enum:
+      - tarot_one
+      - tarot_three
+      - lenormand_three
     Catalog:
       type: string
       enum:
@@ -2559,6 +2775,15 @@ components:
       - debtCount
       - direction
       - remainingAmount
+    DailyCardDraws:
+      type: object
+      properties:
+        draws:
+          type: array
+          items:
+            $ref: '#/components/schemas/CardDraw'
+      required:
+      - draws
     DayTotal:
       type: object
       properties:
@@ -2990,6 +3215,28 @@ components:
             $ref: '#/components/schemas/Dish'
       required:
       - dishes
+    DrawnCard:
+      type: object
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        reversed:
+          type: boolean
+        theme:
+          type: string
+        reflection:
+          type: string
+        face:
+          $ref: '#/components/schemas/CardFace'
+      required:
+      - face
+      - key
+      - name
+      - reflection
+      - reversed
+      - theme
     DueReminderAttachment:
       type: object
       properties:
@@ -3523,6 +3770,17 @@ components:
       enum:
       - user
       - assistant
+    NewCardDrawRequest:
+      type: object
+      properties:
+        spread:
+          $ref: '#/components/schemas/CardSpread'
+        replacedDrawId:
+          type: string
+          format: uuid
+          description: Today's draw of the same deck, which the user agreed to replace.
+      required:
+      - spread
     NewsTopic:
       type: string
       enum:
@@ -3542,6 +3800,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Anniversary'
+        next:
+          type: string
+          nullable: true
+    PaginatedCardDrawList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CardDraw'
         next:
           type: string
           nullable: true

@@ -133,7 +133,7 @@ function CardArtwork({
 function CardName({ name }: { name: string }) {
   if (name.length <= MAX_LINE_LENGTH) {
     return (
-      <CardLabel text={name} y={161} fontSize={name.length > MAX_LARGE_NAME_LENGTH ? 12 : 14} />
+      <CardLabel text={name} y={161} fontSize={name.length > MAX_LARGE_NAME_LENGTH ? 11 : 14} />
     );
   }
   const breakIndex = name.lastIndexOf(' ');

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import { sceneColors } from '../theme/colors';
@@ -32,7 +32,15 @@ export function CardGlyph({ name, x, y, size, scale }: CardGlyphProps) {
   function renderGlyph() {
     if (!isCustomGlyph(name)) {
       const LucideGlyph = lucideGlyphs[name];
-      return <LucideGlyph size={length} color={cardInk} fill={gold} strokeWidth={strokeWidth} />;
+      // In one pass, the fill of a later shape would cover the lines of an earlier one.
+      return (
+        <>
+          <LucideGlyph size={length} color={gold} fill={gold} strokeWidth={0} />
+          <View style={StyleSheet.absoluteFill}>
+            <LucideGlyph size={length} color={cardInk} strokeWidth={strokeWidth} />
+          </View>
+        </>
+      );
     }
     return (
       <Svg width={length} height={length} viewBox={`0 0 ${GRID_SIZE} ${GRID_SIZE}`}>

@@ -44,7 +44,7 @@ interface SpreadViewProps {
 
 export function SpreadView({ spread, draw, isFlipAnimated }: SpreadViewProps) {
   const { t } = useTranslation();
-  const { scene } = useTheme();
+  const { gradients, scene } = useTheme();
   const windowWidth = useWindowDimensions().width;
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const [selectedCard, setSelectedCard] = useState<DrawnCard>();
@@ -61,7 +61,7 @@ export function SpreadView({ spread, draw, isFlipAnimated }: SpreadViewProps) {
 
   return (
     <Card variant="flush" onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}>
-      <GradientFill colors={[scene.nightSurface, scene.nightBottom]} />
+      <GradientFill colors={gradients.cardTable} />
       {STAR_POSITIONS.map(([left, top], index) => (
         <View key={index} style={[styles.star, { left, top, backgroundColor: scene.gold }]} />
       ))}

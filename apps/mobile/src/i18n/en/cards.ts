@@ -6,7 +6,7 @@ export const cards: typeof vi = {
     "For fun and reflection only. Cards don't tell the future, so don't rely on them for important decisions.",
   spread: { tarot_one: 'Tarot ×1', tarot_three: 'Tarot ×3', lenormand_three: 'Lenormand' },
   position: {
-    today: "Today's card",
+    today: 'Card of the day',
     past: 'Past',
     present: 'Present',
     invitation: 'To ponder',

@@ -4,7 +4,7 @@ export const cards = {
     'Chỉ để giải trí và ngẫm nghĩ. Bài không đoán tương lai, đừng dựa vào bài cho quyết định quan trọng.',
   spread: { tarot_one: 'Tarot 1 lá', tarot_three: 'Tarot 3 lá', lenormand_three: 'Lenormand' },
   position: {
-    today: 'Lá hôm nay',
+    today: 'Lá của ngày',
     past: 'Đã qua',
     present: 'Lúc này',
     invitation: 'Gợi mở',
