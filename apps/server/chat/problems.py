@@ -14,7 +14,7 @@ def build_problem_reply(
 ) -> ReplyDraft:
     """Return the reply that reply_keys has for the problem, or else ask for the amount in đồng."""
     problem = request.result.problem
-    if problem in reply_keys:
+    if problem and problem in reply_keys:
         return ReplyDraft(reply_keys[problem])
     # The message may itself answer a question, and then the item is in the earlier sentence.
     text = complete_text(Sentence(request.text), request.context) or request.text

@@ -20,7 +20,7 @@ import {
 const SEGMENTS = [
   {
     value: 'transactions',
-    labelKey: 'budgets.transactionsSegment',
+    labelKey: 'money.transactionsSegment',
     addKey: 'money.addTransaction',
   },
   { value: 'budgets', labelKey: 'budgets.title', addKey: 'budgets.add' },
@@ -80,7 +80,9 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
           onEdit={setEditedTransaction}
         />
       )}
-      {segment === 'budgets' && <BudgetsView key={month} month={month} {...addProps} />}
+      {segment === 'budgets' && (
+        <BudgetsView key={month} month={month} onSaved={selectMonth} {...addProps} />
+      )}
       {segment === 'debts' && <DebtsView {...addProps} />}
       {segment === 'splits' && <SplitsView {...addProps} />}
       {segment === 'transactions' && (isAdding || editedTransaction) && (

@@ -28,6 +28,7 @@ class SplitViewSet(UserScopedViewSet[Split]):
     @atomic
     def partial_update(self, request: Request, *args: Any, **kwargs: Any) -> Response:
         split = self.get_object()
+        assert isinstance(request.data, dict)
         # The fields constrain one another, so the changed split is validated as a whole.
         data = {**SplitSerializer(split).data, **request.data, "id": split.id}
         serializer = SplitSerializer(split, data=data)

@@ -26,7 +26,4 @@ export const budgets: typeof vi = {
   deleteMessage: 'It stops from {{month}}. Earlier months stay as they are.',
   emptyTitle: 'No budgets yet',
   exampleMessage: 'ngân sách ăn uống 3 triệu',
-  transactionsSegment: 'Activity',
-  searchTransactions: 'Search transactions',
-  offlineMessage: 'You can still browse. Changes need a connection.',
 };

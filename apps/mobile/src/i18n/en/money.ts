@@ -23,6 +23,9 @@ export const money: typeof vi = {
   connectionRequired:
     'This needs a connection. Your input is still here, so try again once you are online.',
   loadMore: 'Show more',
+  transactionsSegment: 'Activity',
+  openSearch: 'Search transactions',
+  offlineReadOnly: 'You can still browse. Changes need a connection.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   addTransaction: 'Add transaction',

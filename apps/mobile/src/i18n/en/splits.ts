@@ -26,6 +26,7 @@ export const splits: typeof vi = {
   shareOf: 'Share of {{name}}',
   eachShare: 'Each',
   shareRange: '{{minimum}} to {{maximum}}',
+  sharesMatchTotal: 'The shares add up to the total.',
   sharesBelowTotal: 'The shares are {{amount}} short of the total.',
   sharesAboveTotal: 'The shares are {{amount}} over the total.',
   payer: 'Paid by',

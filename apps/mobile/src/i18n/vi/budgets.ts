@@ -24,7 +24,4 @@ export const budgets = {
   deleteMessage: 'Ngân sách dừng từ {{month}}. Các tháng trước vẫn giữ nguyên.',
   emptyTitle: 'Chưa có ngân sách nào',
   exampleMessage: 'ngân sách ăn uống 3 triệu',
-  transactionsSegment: 'Giao dịch',
-  searchTransactions: 'Tìm giao dịch',
-  offlineMessage: 'Bạn vẫn xem được sổ. Thêm, sửa và xóa thì cần mạng.',
 };

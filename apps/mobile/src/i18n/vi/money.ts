@@ -21,6 +21,9 @@ export const money = {
   connectionRequired:
     'Việc này cần có mạng. Phần bạn nhập vẫn còn đây, có mạng rồi bạn thử lại nhé.',
   loadMore: 'Xem thêm',
+  transactionsSegment: 'Giao dịch',
+  openSearch: 'Tìm giao dịch',
+  offlineReadOnly: 'Bạn vẫn xem được sổ. Thêm, sửa và xóa thì cần mạng.',
   previousMonth: 'Tháng trước',
   nextMonth: 'Tháng sau',
   addTransaction: 'Thêm giao dịch',

@@ -24,6 +24,7 @@ export const splits = {
   shareOf: 'Phần của {{name}}',
   eachShare: 'Mỗi người',
   shareRange: '{{minimum}} đến {{maximum}}',
+  sharesMatchTotal: 'Các phần cộng lại vừa đủ.',
   sharesBelowTotal: 'Các phần cộng lại còn thiếu {{amount}}.',
   sharesAboveTotal: 'Các phần cộng lại đang dư {{amount}}.',
   payer: 'Người ứng tiền',

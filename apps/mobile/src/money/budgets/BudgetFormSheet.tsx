@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { constraints } from '../../api';
-import { formatMonth, formatNumber } from '../../format';
+import { formatNumber } from '../../format';
 import { AmountField, FormSheet, parseAmount, requireAmount, type FormDeletion } from '../../forms';
 import type { PayloadFormProps } from '../chat/createAmountCard';
 import { CategoryBadge } from '../components/CategoryBadge';
 import { CategoryGrid } from '../components/CategoryGrid';
+import { MonthSwitcher } from '../components/MonthSwitcher';
 import type { BudgetValues } from './queries';
 
 const PRESET_AMOUNTS = [1_000_000, 2_000_000, 3_000_000, 5_000_000];
@@ -24,15 +25,16 @@ interface BudgetFormSheetProps extends Omit<PayloadFormProps<BudgetValues>, 'ini
 
 export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: BudgetFormSheetProps) {
   const { t } = useTranslation();
-  const { month } = initialValues;
   const form = useForm({
     defaultValues: {
       monthlyLimit: formatNumber(initialValues.monthlyLimit ?? ''),
       category: initialValues.category,
+      month: initialValues.month,
     },
   });
   const { control } = form;
   const category = useController({ control, name: 'category' }).field;
+  const month = useController({ control, name: 'month' }).field;
   const { amount } = parseAmount(useWatch({ control, name: 'monthlyLimit' }), limits);
 
   return (
@@ -40,7 +42,7 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
       {...sheetProps}
       form={form}
       onSubmit={values =>
-        onSubmit({ ...values, month, monthlyLimit: requireAmount(values.monthlyLimit, limits) })
+        onSubmit({ ...values, monthlyLimit: requireAmount(values.monthlyLimit, limits) })
       }
     >
       <AmountField
@@ -78,7 +80,11 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
           />
         )}
         <Divider />
-        <FieldRow icon={Calendar} label={t('budgets.startMonth')} value={formatMonth(month)} />
+        <FieldRow
+          icon={Calendar}
+          label={t('budgets.startMonth')}
+          value={<MonthSwitcher month={month.value} onChange={month.onChange} />}
+        />
       </View>
       <Banner tone="money" character={{ assistantKey: 'money' }} message={t('budgets.noteHint')} />
     </FormSheet>

@@ -36,6 +36,7 @@ export function BudgetNote({ attachment: { budget } }: AttachmentProps<'budgetNo
 
 const useStyles = createThemedStyles(({ radius, spacing, tones }) => ({
   panel: {
+    marginVertical: 6,
     gap: spacing[1],
     padding: spacing[3],
     borderRadius: radius.md,

@@ -16,9 +16,11 @@ import { budgetsKey, deleteBudget, saveBudget, useBudgets, type BudgetStatus } f
 
 interface BudgetsViewProps extends SegmentProps {
   month: LocalMonth;
+  /** Receives the month from which the saved limit applies. */
+  onSaved: (month: LocalMonth) => void;
 }
 
-export function BudgetsView({ month, isAdding, onAddingChange }: BudgetsViewProps) {
+export function BudgetsView({ month, isAdding, onAddingChange, onSaved }: BudgetsViewProps) {
   const { t } = useTranslation();
   const session = useSession();
   const { generateId } = useServices();
@@ -65,7 +67,10 @@ export function BudgetsView({ month, isAdding, onAddingChange }: BudgetsViewProp
             }
           }
           // A new id for each attempt is safe, because a category's newest limit replaces the others.
-          onSubmit={values => saveBudget(session, { id: generateId(), ...values })}
+          onSubmit={async values => {
+            await saveBudget(session, { id: generateId(), ...values });
+            onSaved(values.month);
+          }}
           onClose={() => {
             onAddingChange(false);
             setEditedBudget(undefined);

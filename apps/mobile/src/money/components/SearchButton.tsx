@@ -16,7 +16,7 @@ export function SearchButton() {
     >
       <Icon icon={Search} size={18} color="textSubtle" />
       <Text variant="footnote" color="textSubtle" maxFontSizeMultiplier={1.5}>
-        {t('budgets.searchTransactions')}
+        {t('money.openSearch')}
       </Text>
     </PressableScale>
   );

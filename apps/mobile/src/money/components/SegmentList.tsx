@@ -101,7 +101,7 @@ export function SegmentList<Item extends { id: string }>({
       }
       ListHeaderComponent={
         <View style={styles.column}>
-          {!isOnline && <OfflineBanner message={t('budgets.offlineMessage')} />}
+          {!isOnline && <OfflineBanner message={t('money.offlineReadOnly')} />}
           {isOnline && items && hasError && (
             <Banner
               tone="warning"

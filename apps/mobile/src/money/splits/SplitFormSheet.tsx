@@ -7,9 +7,10 @@ import { useController, useFieldArray, useForm, useWatch } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCurrency, formatNumber } from '../../format';
+import { formatNumber } from '../../format';
 import { AmountField, FormSheet, TextFieldRow, type FormDeletion } from '../../forms';
 import type { PayloadFormProps } from '../chat/createAmountCard';
+import { describeUnassignedAmount } from './describeSplit';
 import {
   buildFormValues,
   buildSplitValues,
@@ -41,6 +42,7 @@ export function SplitFormSheet({ initialValues, onSubmit, ...sheetProps }: Split
   const values = useWatch({ control, compute: (formValues: SplitFormValues) => formValues });
   const shares = listShares(values);
   const unassignedAmount = getUnassignedAmount(values);
+  const mismatchTone = mode.fieldState.error ? 'danger' : 'warning';
 
   const changeMode = (value: SplitValues['mode']) => {
     if (values.mode === 'equal') {
@@ -87,13 +89,11 @@ export function SplitFormSheet({ initialValues, onSubmit, ...sheetProps }: Split
         value={values.mode}
         onChange={changeMode}
       />
-      {unassignedAmount !== 0 && (
+      {values.mode === 'custom' && (
         <Banner
-          tone={mode.fieldState.error ? 'danger' : 'warning'}
+          tone={unassignedAmount === 0 ? 'accent' : mismatchTone}
           icon={Scale}
-          message={t(unassignedAmount > 0 ? 'splits.sharesBelowTotal' : 'splits.sharesAboveTotal', {
-            amount: formatCurrency(Math.abs(unassignedAmount)),
-          })}
+          message={describeUnassignedAmount(unassignedAmount, t)}
         />
       )}
       <View>

@@ -24,6 +24,12 @@ export function describeMember(split: SplitValues, index: number, t: TFunction):
   return t(split.members[index]?.paid ? 'splits.paid' : 'splits.unpaid');
 }
 
+export function describeUnassignedAmount(amount: number, t: TFunction): string {
+  if (amount === 0) return t('splits.sharesMatchTotal');
+  const key = amount > 0 ? 'splits.sharesBelowTotal' : 'splits.sharesAboveTotal';
+  return t(key, { amount: formatCurrency(Math.abs(amount)) });
+}
+
 /** The text for the share sheet. */
 export function buildSplitSummary(split: SplitValues, t: TFunction): string {
   const memberLines = split.members.map(
