@@ -755,6 +755,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /game-save:
+    get:
+      operationId: gameSaveRetrieve
+      description: gameSave is null until the first upload.
+      tags:
+      - game-save
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoredGame'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: gameSaveUpdate
+      description: Keeps the save with the higher moveCount, and returns it.
+      tags:
+      - game-save
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GameSaveRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GameSave'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -2373,6 +2420,7 @@ components:
       - $ref: '#/components/schemas/SkillChoiceAttachment'
       - $ref: '#/components/schemas/AssistantOfferAttachment'
       - $ref: '#/components/schemas/VocabularyAttachment'
+      - $ref: '#/components/schemas/GameLinkAttachment'
       - $ref: '#/components/schemas/MarketAttachment'
       - $ref: '#/components/schemas/WeatherAttachment'
       - $ref: '#/components/schemas/DigestAttachment'
@@ -2390,6 +2438,7 @@ components:
           skillChoice: '#/components/schemas/SkillChoiceAttachment'
           assistantOffer: '#/components/schemas/AssistantOfferAttachment'
           vocabulary: '#/components/schemas/VocabularyAttachment'
+          gameLink: '#/components/schemas/GameLinkAttachment'
           market: '#/components/schemas/MarketAttachment'
           weather: '#/components/schemas/WeatherAttachment'
           digest: '#/components/schemas/DigestAttachment'
@@ -3314,6 +3363,128 @@ components:
       - thinking
       - concerned
       - celebrating
+    GameInventory:
+      type: object
+      properties:
+        daisy:
+          type: integer
+          minimum: 0
+        rose:
+          type: integer
+          minimum: 0
+        tulip:
+          type: integer
+          minimum: 0
+        lotus:
+          type: integer
+          minimum: 0
+        apricot:
+          type: integer
+          minimum: 0
+        orchid:
+          type: integer
+          minimum: 0
+      required:
+      - apricot
+      - daisy
+      - lotus
+      - orchid
+      - rose
+      - tulip
+    GameInventoryRequest:
+      type: object
+      properties:
+        daisy:
+          type: integer
+          minimum: 0
+        rose:
+          type: integer
+          minimum: 0
+        tulip:
+          type: integer
+          minimum: 0
+        lotus:
+          type: integer
+          minimum: 0
+        apricot:
+          type: integer
+          minimum: 0
+        orchid:
+          type: integer
+          minimum: 0
+      required:
+      - apricot
+      - daisy
+      - lotus
+      - orchid
+      - rose
+      - tulip
+    GameLinkAttachment:
+      type: object
+      description: A button that opens the flower shop.
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    GameSave:
+      type: object
+      properties:
+        moveCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        coins:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        level:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        inventory:
+          $ref: '#/components/schemas/GameInventory'
+        progress:
+          type: string
+          maxLength: 8000
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - coins
+      - inventory
+      - level
+      - moveCount
+      - progress
+      - updatedAt
+    GameSaveRequest:
+      type: object
+      properties:
+        moveCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        coins:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        level:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        inventory:
+          $ref: '#/components/schemas/GameInventoryRequest'
+        progress:
+          type: string
+          minLength: 1
+          maxLength: 8000
+      required:
+      - coins
+      - inventory
+      - level
+      - moveCount
+      - progress
     JournalAppendRequest:
       type: object
       properties:
@@ -4820,6 +4991,15 @@ components:
       enum:
       - ios
       - android
+    StoredGame:
+      type: object
+      properties:
+        gameSave:
+          allOf:
+          - $ref: '#/components/schemas/GameSave'
+          nullable: true
+      required:
+      - gameSave
     SubscriptionPlan:
       type: string
       enum:

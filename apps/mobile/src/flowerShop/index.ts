@@ -1,10 +1,19 @@
 import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
+import { OpenGameButton } from './components/FlowerShopTile';
+import { GameUploadEffects } from './GameUploadEffects';
+import { uploadOperation } from './saves';
 
-export const flowerShopChatExtension: ChatExtension = {};
-export const flowerShopFeature: Feature = {};
+export { FlowerShopGame } from './components/FlowerShopGame';
+export { FlowerShopTile } from './components/FlowerShopTile';
+export { useFlowerShopSummary } from './useGame';
 
-/** The line under the leisure assistant's tile on the Assistants tab. */
-export function useFlowerShopSummary(): string | undefined {
-  return undefined;
-}
+export const flowerShopChatExtension: ChatExtension = {
+  attachments: { gameLink: { Component: OpenGameButton } },
+  suggestions: [{ assistantKey: 'leisure', getText: t => t('flowerShop.suggestedSentence') }],
+};
+
+export const flowerShopFeature: Feature = {
+  outboxOperations: [uploadOperation],
+  SessionEffects: GameUploadEffects,
+};

@@ -1,9 +1,21 @@
 import bouquet from '../../assets/illustrations/bouquet.svg';
+import bouquetWrap from '../../assets/illustrations/bouquet-wrap.svg';
 import cardBack from '../../assets/illustrations/card-back.svg';
 import coin from '../../assets/illustrations/coin.svg';
+import customerBaker from '../../assets/illustrations/customer-baker.svg';
+import customerCourier from '../../assets/illustrations/customer-courier.svg';
+import customerGrandmother from '../../assets/illustrations/customer-grandmother.svg';
+import customerNeighbor from '../../assets/illustrations/customer-neighbor.svg';
+import customerPainter from '../../assets/illustrations/customer-painter.svg';
+import customerStudent from '../../assets/illustrations/customer-student.svg';
+import decorationCat from '../../assets/illustrations/decoration-cat.svg';
+import decorationChime from '../../assets/illustrations/decoration-chime.svg';
+import decorationJar from '../../assets/illustrations/decoration-jar.svg';
+import decorationStar from '../../assets/illustrations/decoration-star.svg';
 import flowerApricot from '../../assets/illustrations/flower-apricot.svg';
 import flowerDaisy from '../../assets/illustrations/flower-daisy.svg';
 import flowerLotus from '../../assets/illustrations/flower-lotus.svg';
+import flowerOrchid from '../../assets/illustrations/flower-orchid.svg';
 import flowerRose from '../../assets/illustrations/flower-rose.svg';
 import flowerTulip from '../../assets/illustrations/flower-tulip.svg';
 import gameBanner from '../../assets/illustrations/game-banner.svg';
@@ -23,11 +35,23 @@ import tet from '../../assets/illustrations/tet.svg';
 
 export const illustrationSources = {
   bouquet: { source: bouquet, width: 96, height: 104 },
+  'bouquet-wrap': { source: bouquetWrap, width: 96, height: 104 },
   'card-back': { source: cardBack, width: 108, height: 176 },
   coin: { source: coin, width: 24, height: 24 },
+  'customer-baker': { source: customerBaker, width: 120, height: 168 },
+  'customer-courier': { source: customerCourier, width: 120, height: 168 },
+  'customer-grandmother': { source: customerGrandmother, width: 120, height: 168 },
+  'customer-neighbor': { source: customerNeighbor, width: 120, height: 168 },
+  'customer-painter': { source: customerPainter, width: 120, height: 168 },
+  'customer-student': { source: customerStudent, width: 120, height: 168 },
+  'decoration-cat': { source: decorationCat, width: 48, height: 56 },
+  'decoration-chime': { source: decorationChime, width: 48, height: 56 },
+  'decoration-jar': { source: decorationJar, width: 48, height: 56 },
+  'decoration-star': { source: decorationStar, width: 48, height: 56 },
   'flower-apricot': { source: flowerApricot, width: 40, height: 40 },
   'flower-daisy': { source: flowerDaisy, width: 40, height: 40 },
   'flower-lotus': { source: flowerLotus, width: 40, height: 40 },
+  'flower-orchid': { source: flowerOrchid, width: 40, height: 40 },
   'flower-rose': { source: flowerRose, width: 40, height: 40 },
   'flower-tulip': { source: flowerTulip, width: 40, height: 40 },
   'game-banner': { source: gameBanner, width: 358, height: 168 },

@@ -1,0 +1,75 @@
+import { Badge, createThemedStyles, Illustration, PressableScale, Text } from '@xomnho/design';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { countFlower, type Flower } from '../rules/catalog';
+import { canAddStem, getAvailableCount } from '../rules/reducer';
+import type { GameProps } from '../useGame';
+import { SCENE_FONT_SCALE } from './layoutStyles';
+
+const DRAG_ACTIVATION_DISTANCE = 10;
+
+/** Adds a stem on a tap, or on a drag that ends above the button. */
+export function FlowerButton({ dispatch, flower, game }: GameProps & { flower: Flower }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [dragOffset] = useState(() => new Animated.ValueXY());
+  const name = t(`flowerShop.flowers.${flower}`);
+  const stock = getAvailableCount(game, flower);
+  const selectedCount = countFlower(game.bouquet, flower);
+  const isEnabled = canAddStem(game, flower);
+  const addStem = () => dispatch({ type: 'addStem', flower });
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(isEnabled)
+    .activeOffsetY(-DRAG_ACTIVATION_DISTANCE)
+    .onUpdate(event => dragOffset.setValue({ x: event.translationX, y: event.translationY }))
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && event.y < 0) addStem();
+    })
+    .onFinalize(() => dragOffset.setValue({ x: 0, y: 0 }));
+
+  return (
+    <GestureDetector gesture={dragGesture} touchAction="pan-x">
+      <View collapsable={false} style={styles.container}>
+        <PressableScale
+          aria-label={t('flowerShop.order.addStem', { flower: name, stock })}
+          disabled={!isEnabled}
+          style={[styles.button, selectedCount > 0 && styles.selected]}
+          onPress={addStem}
+        >
+          <Animated.View style={[styles.flower, { transform: dragOffset.getTranslateTransform() }]}>
+            <Illustration name={`flower-${flower}`} style={!isEnabled && styles.unavailable} />
+          </Animated.View>
+          <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} numberOfLines={1} variant="caption">
+            {name}
+          </Text>
+          <Text color="textSubtle" maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="micro">
+            {t('flowerShop.stock', { stock })}
+          </Text>
+          {selectedCount > 0 && (
+            <Badge label={`${selectedCount}`} style={styles.count} tone="accent" variant="filled" />
+          )}
+        </PressableScale>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  container: { flex: 1 },
+  button: {
+    alignItems: 'center',
+    paddingVertical: spacing[1],
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selected: { borderColor: colors.focus, backgroundColor: colors.accentSurface },
+  flower: { pointerEvents: 'none' },
+  unavailable: { opacity: 0.4 },
+  count: { position: 'absolute', right: -4, top: -8 },
+}));

@@ -1,0 +1,27 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { sendMessage, t } from '.';
+
+type Flower = 'daisy' | 'rose' | 'tulip';
+
+export async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function openFlowerShop(page: Page): Promise<void> {
+  await sendMessage(page, t('flowerShop.suggestedSentence'));
+  await pressButton(page, t('flowerShop.open'));
+}
+
+export function getFlowerButton(page: Page, flower: Flower): Locator {
+  return page.getByRole('button', { name: `${t(`flowerShop.flowers.${flower}`)}, ` });
+}
+
+export async function addStems(page: Page, stems: Flower[]): Promise<void> {
+  for (const flower of stems) await getFlowerButton(page, flower).click();
+}
+
+export async function sellStems(page: Page, stems: Flower[]): Promise<void> {
+  await addStems(page, stems);
+  await page.getByRole('button', { name: /^(Bán lấy|Sell for)/ }).click();
+}
