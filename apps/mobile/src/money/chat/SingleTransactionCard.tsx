@@ -57,7 +57,7 @@ export function SingleTransactionCard({
   );
   const header = receipt ? (
     <>
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, styles.receiptTitleRow]}>
         <ConfirmCardTitle
           card={card}
           icon={ReceiptText}
@@ -141,6 +141,7 @@ export function SingleTransactionCard({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  receiptTitleRow: { flexWrap: 'wrap' },
   titleRow: {
     alignItems: 'center',
     flexDirection: 'row',
