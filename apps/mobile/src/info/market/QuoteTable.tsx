@@ -1,9 +1,13 @@
-import { spacing, Text } from '@xomnho/design';
+import { spacing, Text, type TextProps } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '../../api';
 import { formatPrice, getQuoteName } from './quotes';
+
+const COLUMN_WIDTH = 102;
+// The largest scale at which two gold prices fit side by side on a 360 pt screen.
+const MAX_FONT_SCALE = 1.35;
 
 interface QuoteTableProps {
   kind: Schemas['MarketKind'];
@@ -12,20 +16,18 @@ interface QuoteTableProps {
 
 export function QuoteTable({ kind, quotes }: QuoteTableProps) {
   const { t } = useTranslation();
-  const headings = [t(`info.market.${kind}.unit`), t('info.market.buy'), t('info.market.sell')];
   return (
     <View>
       <View style={styles.row}>
-        {headings.map((heading, index) => (
-          <Text
-            key={heading}
-            variant="caption"
-            color="textSubtle"
-            style={index === 0 ? styles.name : styles.price}
-          >
-            {heading}
-          </Text>
-        ))}
+        <Text variant="caption" color="textSubtle" style={styles.name}>
+          {t(`info.market.${kind}.unit`)}
+        </Text>
+        <PriceColumns
+          variant="caption"
+          color="textSubtle"
+          buy={t('info.market.buy')}
+          sell={t('info.market.sell')}
+        />
       </View>
       {quotes.map(quote => {
         const name = getQuoteName(quote.code, t);
@@ -37,14 +39,7 @@ export function QuoteTable({ kind, quotes }: QuoteTableProps) {
             <Text variant="label" style={styles.name}>
               {name}
             </Text>
-            <View style={styles.prices}>
-              <Text variant="button" style={styles.price}>
-                {buy}
-              </Text>
-              <Text variant="button" style={styles.price}>
-                {sell}
-              </Text>
-            </View>
+            <PriceColumns variant="button" buy={buy} sell={sell} />
           </View>
         );
       })}
@@ -52,19 +47,41 @@ export function QuoteTable({ kind, quotes }: QuoteTableProps) {
   );
 }
 
-// With large text the prices wrap below the name instead of being cut.
-const wrappingRow = {
-  flexDirection: 'row',
-  flexWrap: 'wrap',
-  alignItems: 'center',
-  alignContent: 'center',
-  justifyContent: 'flex-end',
-  columnGap: spacing[1],
-} as const;
+interface PriceColumnsProps extends Pick<TextProps, 'variant' | 'color'> {
+  buy: string;
+  sell: string;
+}
+
+function PriceColumns({ buy, sell, ...textProps }: PriceColumnsProps) {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return (
+    <View style={styles.prices}>
+      {[buy, sell].map((text, index) => (
+        <Text
+          key={index}
+          {...textProps}
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ minWidth }}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  row: { ...wrappingRow, minHeight: 28 },
+  // With large text the prices wrap below the name instead of being cut.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 28,
+  },
   name: { flexGrow: 1 },
-  prices: { ...wrappingRow, flexShrink: 1 },
-  price: { minWidth: 104, textAlign: 'right' },
+  prices: { flexDirection: 'row', gap: spacing[2] },
 });
