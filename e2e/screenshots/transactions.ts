@@ -1,30 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import type { Schemas } from '../../apps/mobile/src/api/types';
-import { getToday } from '../../apps/mobile/src/format/localDate';
-import {
-  captureScreen,
-  createAccount,
-  expect,
-  goOffline,
-  openApp,
-  openTab,
-  requireData,
-  t,
-  test,
-} from '../support';
+import { captureScreen, expect, goOffline, openApp, openTab, t, test } from '../support';
+import { createAccountWithTransactions, type TransactionRow } from '../support/transactions';
 
-type Row = [Schemas['TransactionDirection'], Schemas['Category'], number, string];
-
-async function openTransactions(page: Page, rows: Row[]) {
-  const account = await createAccount();
-  for (const [direction, category, amount, note] of rows) {
-    const body = { id: randomUUID(), direction, category, amount, note, occurredOn: getToday() };
-    await requireData(account.api.POST('/transactions', { body }));
-  }
-  await openApp(page, account);
+async function openTransactions(page: Page, rows: TransactionRow[]) {
+  await openApp(page, await createAccountWithTransactions(rows));
   await openTab(page, 'money');
 }
 

@@ -3,13 +3,14 @@
 from money.budgets.models import Budget, BudgetNote
 from money.debts.models import Debt, DebtRepayment
 from money.splits.models import Split
-from money.transactions.models import LearnedCategory, Transaction
+from money.transactions.models import DeletedTransaction, LearnedCategory, Transaction
 
 __all__ = [
     "Budget",
     "BudgetNote",
     "Debt",
     "DebtRepayment",
+    "DeletedTransaction",
     "LearnedCategory",
     "Split",
     "Transaction",

@@ -1,1 +1,10 @@
-export type FileSharer = object;
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: Uint8Array<ArrayBuffer>;
+}
+
+export interface FileSharer {
+  /** Opens the share sheet. A dismissed sheet is not an error. */
+  shareFile(file: SharedFile): Promise<void>;
+}

@@ -1,1 +1,10 @@
-export class FakeFileSharer {}
+import type { FileSharer, SharedFile } from '../../src/native';
+
+export class FakeFileSharer implements FileSharer {
+  readonly sharedFiles: SharedFile[] = [];
+
+  shareFile(file: SharedFile) {
+    this.sharedFiles.push(file);
+    return Promise.resolve();
+  }
+}

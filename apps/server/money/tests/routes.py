@@ -13,4 +13,5 @@ ROW_FACTORIES = {
     "/splits/{id}": SplitFactory,
     "/splits/{id}/payment": SplitFactory,
     "/transactions/{id}": TransactionFactory,
+    "/transactions/{id}/restore": TransactionFactory,
 }

@@ -6,6 +6,7 @@ from django.utils import timezone
 from accounts.models import User
 from money.categories import Category
 from money.fields import MAX_AMOUNT
+from money.transactions.search import SearchText
 
 MAX_NOTE_LENGTH = 500
 
@@ -21,11 +22,8 @@ class TransactionSource(models.TextChoices):
     MANUAL = "manual"
 
 
-class Transaction(models.Model):
+class BaseTransaction(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
-    user = models.ForeignKey(
-        User, on_delete=models.CASCADE, related_name="transactions", db_index=False
-    )
     amount = models.BigIntegerField()
     direction = models.CharField(max_length=3, choices=TransactionDirection)
     category = models.CharField(max_length=16, choices=Category)
@@ -33,6 +31,18 @@ class Transaction(models.Model):
     occurred_on = models.DateField()
     source = models.CharField(max_length=8, choices=TransactionSource)
     created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+
+class Transaction(BaseTransaction):
+    user = models.ForeignKey(
+        User, on_delete=models.CASCADE, related_name="transactions", db_index=False
+    )
+    search_text = models.GeneratedField(
+        expression=SearchText("note"), output_field=models.TextField(), db_persist=True
+    )
 
     class Meta:
         indexes = [
@@ -49,6 +59,18 @@ class Transaction(models.Model):
 
     def __str__(self) -> str:
         return f"transaction {self.id}"
+
+
+class DeletedTransaction(BaseTransaction):
+    """The copy from which undo restores a transaction."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    deleted_at = models.DateTimeField(default=timezone.now)
+    # True until the user adds a transaction, which may take the capacity that this row freed.
+    is_limit_exempt = models.BooleanField(default=True)
+
+    def __str__(self) -> str:
+        return f"deleted transaction {self.id}"
 
 
 class LearnedCategory(models.Model):

@@ -2,10 +2,12 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.serializers import NfcModelSerializer
+from core.serializers import NfcCharField, NfcModelSerializer
 from money.categories import Category
 from money.fields import AmountField, BoundedDateField, MonthField
 from money.transactions.models import Transaction, TransactionDirection
+
+MAX_SEARCH_LENGTH = 100
 
 
 class TransactionPayloadSerializer(NfcModelSerializer[Transaction]):
@@ -30,6 +32,14 @@ class TransactionSerializer(TransactionPayloadSerializer):
 
 class TransactionFilterSerializer(serializers.Serializer[Any]):
     month = MonthField(required=False, help_text="Without it, every month is included.")
+    search = NfcCharField(
+        required=False,
+        allow_blank=True,
+        max_length=MAX_SEARCH_LENGTH,
+        help_text="Word prefixes of the note, ignoring case and diacritics, or an amount.",
+    )
+    category = serializers.ChoiceField(Category.choices, required=False)
+    direction = serializers.ChoiceField(TransactionDirection.choices, required=False)
 
 
 class CategoryTotalSerializer(serializers.Serializer[Any]):
@@ -43,9 +53,12 @@ class DayTotalSerializer(serializers.Serializer[Any]):
     net_amount = serializers.IntegerField(help_text="Income minus expense.")
 
 
-class TransactionSummarySerializer(serializers.Serializer[Any]):
+class TransactionTotalsSerializer(serializers.Serializer[Any]):
     income = serializers.IntegerField()
     expense = serializers.IntegerField()
     transaction_count = serializers.IntegerField()
+
+
+class TransactionSummarySerializer(TransactionTotalsSerializer):
     category_totals = CategoryTotalSerializer(many=True, help_text="Largest amount first.")
     day_totals = DayTotalSerializer(many=True, help_text="Newest day first.")

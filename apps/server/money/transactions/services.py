@@ -1,20 +1,30 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from django.db.transaction import atomic
+from django.utils import timezone
 
 from accounts.models import User
 from accounts.services import lock_user
+from core.errors import NotFoundError
 from money.budgets.services import append_budget_notes
-from money.transactions.models import LearnedCategory, Transaction
+from money.transactions.models import (
+    BaseTransaction,
+    DeletedTransaction,
+    LearnedCategory,
+    Transaction,
+)
 from routing.text import build_item_key
 from subscriptions.limits import check_transaction_limit, get_transaction_limit
+
+DELETED_TRANSACTION_RETENTION = timedelta(days=1)
 
 
 @atomic(savepoint=False)
 def create_transactions(*, user: User, transactions: Sequence[Transaction]) -> None:
-    """Insert transactions, all or none. Every path that adds a transaction calls this function."""
+    """Insert transactions, all or none. Every new transaction is inserted by this function."""
     # The lock serializes one user's inserts, so that concurrent saves cannot exceed the limit.
     user = lock_user(user=user)
     limit = get_transaction_limit(user=user)
@@ -23,6 +33,8 @@ def create_transactions(*, user: User, transactions: Sequence[Transaction]) -> N
         stored_count = user.transactions.all()[:limit].count()
         check_transaction_limit(user=user, stored_count=stored_count, added_count=len(transactions))
     Transaction.objects.bulk_create(transactions)
+    # Otherwise delete, add and restore would raise the count past the limit, one row at a time.
+    DeletedTransaction.objects.filter(user=user, is_limit_exempt=True).update(is_limit_exempt=False)
     append_budget_notes(user=user, transactions=transactions)
 
 
@@ -38,9 +50,47 @@ def update_transaction(*, user: User, transaction: Transaction, **changes: Any) 
         learn_category(user=user, note=transaction.note, category=transaction.category)
 
 
+@atomic
+def delete_transaction(*, user: User, transaction: Transaction) -> None:
+    """Delete transaction, and keep a copy for restore_transaction."""
+    lock_user(user=user)
+    deleted_count, _ = Transaction.objects.filter(id=transaction.id).delete()
+    if deleted_count:
+        DeletedTransaction(user=user, **_get_field_values(transaction)).save()
+
+
+@atomic
+def restore_transaction(*, user: User, transaction_id: UUID) -> Transaction:
+    """Undo a deletion. The limit applies only if a transaction has been added since."""
+    lock_user(user=user)
+    if restored := user.transactions.filter(id=transaction_id).first():
+        return restored
+    deleted = DeletedTransaction.objects.filter(user=user, id=transaction_id).first()
+    if deleted is None:
+        raise NotFoundError
+    transaction = Transaction(user=user, **_get_field_values(deleted))
+    if deleted.is_limit_exempt:
+        transaction.save(force_insert=True)
+        append_budget_notes(user=user, transactions=[transaction])
+    else:
+        create_transactions(user=user, transactions=[transaction])
+    deleted.delete()
+    return transaction
+
+
+def purge_deleted_transactions() -> None:
+    expiry_time = timezone.now() - DELETED_TRANSACTION_RETENTION
+    DeletedTransaction.objects.filter(deleted_at__lt=expiry_time).delete()
+
+
+def _get_field_values(row: BaseTransaction) -> dict[str, Any]:
+    return {field.name: getattr(row, field.name) for field in BaseTransaction._meta.fields}
+
+
 def revert_transactions(*, user: User, transaction_ids: Sequence[UUID]) -> None:
     """Remove the rows of an undone confirm card. The same ids can then be created again."""
     Transaction.objects.filter(user=user, id__in=transaction_ids).delete()
+    DeletedTransaction.objects.filter(user=user, id__in=transaction_ids).delete()
 
 
 def learn_category(*, user: User, note: str, category: str) -> None:

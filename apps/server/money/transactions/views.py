@@ -1,4 +1,8 @@
+from uuid import UUID
+
 from django.db.models import QuerySet
+from django.http import StreamingHttpResponse
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -6,16 +10,24 @@ from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
 
 from accounts.authentication import get_request_user
+from core.errors import NotFoundError
 from core.serializers import validate_query
 from core.viewsets import UserScopedViewSet
+from money.transactions.export import stream_csv
 from money.transactions.models import Transaction, TransactionSource
-from money.transactions.selectors import list_transactions, summarize_transactions
+from money.transactions.selectors import compute_totals, list_transactions, summarize_transactions
 from money.transactions.serializers import (
     TransactionFilterSerializer,
     TransactionSerializer,
     TransactionSummarySerializer,
+    TransactionTotalsSerializer,
 )
-from money.transactions.services import create_transactions, update_transaction
+from money.transactions.services import (
+    create_transactions,
+    delete_transaction,
+    restore_transaction,
+    update_transaction,
+)
 
 
 @extend_schema_view(list=extend_schema(parameters=[TransactionFilterSerializer]))
@@ -43,6 +55,38 @@ class TransactionViewSet(UserScopedViewSet[Transaction]):
             transaction=serializer.instance,
             **serializer.validated_data,
         )
+
+    def perform_destroy(self, instance: Transaction) -> None:
+        delete_transaction(user=get_request_user(self.request), transaction=instance)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"])
+    def restore(self, request: Request, pk: str) -> Response:
+        """Undoes a deletion of the last 24 hours. A repeat returns the same transaction."""
+        try:
+            transaction_id = UUID(pk)
+        except ValueError as error:
+            raise NotFoundError from error
+        user = get_request_user(request)
+        transaction = restore_transaction(user=user, transaction_id=transaction_id)
+        return Response(TransactionSerializer(transaction).data)
+
+    @extend_schema(
+        parameters=[TransactionFilterSerializer],
+        responses={(200, "text/csv"): OpenApiTypes.BINARY},
+    )
+    @action(detail=False)
+    def export(self, request: Request) -> StreamingHttpResponse:
+        return StreamingHttpResponse(
+            stream_csv(self.get_queryset(), locale=get_request_user(request).locale),
+            content_type="text/csv; charset=utf-8",
+            headers={"Content-Disposition": 'attachment; filename="transactions.csv"'},
+        )
+
+    @extend_schema(parameters=[TransactionFilterSerializer], responses=TransactionTotalsSerializer)
+    @action(detail=False)
+    def totals(self, request: Request) -> Response:
+        return Response(TransactionTotalsSerializer(compute_totals(self.get_queryset())).data)
 
     @extend_schema(parameters=[TransactionFilterSerializer], responses=TransactionSummarySerializer)
     @action(detail=False)

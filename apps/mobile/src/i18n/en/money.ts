@@ -60,4 +60,28 @@ export const money: typeof vi = {
   exampleMessage: 'coffee 25k',
   openChat: 'Tell Ủn',
   addManually: 'Add it yourself',
+  deleted: 'Transaction deleted',
+  restored: 'Back in the book',
+  restoreFailed: 'Could not undo',
+  search: {
+    title: 'Search',
+    field: 'Note or amount',
+    clear: 'Clear search',
+    allDirections: 'All',
+    allCategories: 'All categories',
+    resultCount_other: '{{formattedCount}} transactions',
+    resultCount_one: '{{formattedCount}} transaction',
+    emptyTitle: 'Ủn found nothing',
+    emptyMessage: 'Try another word, with or without accents, or remove a filter.',
+    reset: 'Show everything',
+    emptyBookMessage: 'Record your first entry in Chat, then find it here.',
+  },
+  export: {
+    all: 'Export as CSV',
+    results: 'Export results as CSV',
+    failed: 'Could not export the file',
+  },
+  answers: {
+    omitted: 'and {{formattedCount}} more',
+  },
 };

@@ -58,4 +58,28 @@ export const money = {
   exampleMessage: 'cà phê 25k',
   openChat: 'Nói với Ủn',
   addManually: 'Tự nhập tay',
+  deleted: 'Đã xóa giao dịch',
+  restored: 'Đã đưa lại vào sổ',
+  restoreFailed: 'Chưa hoàn tác được',
+  search: {
+    title: 'Tìm giao dịch',
+    field: 'Ghi chú hoặc số tiền',
+    clear: 'Xóa từ khóa',
+    allDirections: 'Tất cả',
+    allCategories: 'Mọi danh mục',
+    resultCount_other: '{{formattedCount}} giao dịch',
+    resultCount_one: '{{formattedCount}} giao dịch',
+    emptyTitle: 'Ủn chưa tìm thấy',
+    emptyMessage: 'Bạn thử một từ khác, gõ không dấu cũng được, hoặc bỏ bớt bộ lọc nha.',
+    reset: 'Xem tất cả',
+    emptyBookMessage: 'Bạn ghi khoản đầu tiên trong Trò chuyện, rồi tìm lại ở đây nha.',
+  },
+  export: {
+    all: 'Xuất tệp CSV',
+    results: 'Xuất kết quả ra tệp CSV',
+    failed: 'Chưa xuất được tệp',
+  },
+  answers: {
+    omitted: 'và {{formattedCount}} khoản nữa',
+  },
 };

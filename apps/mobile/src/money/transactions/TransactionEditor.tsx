@@ -9,14 +9,15 @@ import { useSession } from '../../session';
 import { LimitSheet, TRANSACTION_LIMIT_CODE } from '../../subscription';
 import { TransactionFormSheet, type TransactionValues } from '../components/TransactionFormSheet';
 import type { Transaction } from './queries';
-import { createTransactionOperation, deleteTransaction, updateTransaction } from './writes';
+import { useDeleteTransaction } from './useDeleteTransaction';
+import { createTransactionOperation, updateTransaction } from './writes';
 
 interface TransactionEditorProps {
   /** Without it, the editor adds a transaction to `month`. */
   transaction?: Transaction;
   month: LocalMonth;
   /** Receives the month that holds the transaction after the save. */
-  onSaved: (month: LocalMonth) => void;
+  onSaved?: (month: LocalMonth) => void;
   onClose: () => void;
 }
 
@@ -37,6 +38,7 @@ export function TransactionEditor({
   const { generateId } = useServices();
   // One id for every attempt, so that a repeated save cannot add a second transaction.
   const [newId] = useState(generateId);
+  const deleteTransaction = useDeleteTransaction();
   const isFocused = useIsFocused();
   const [isLimitVisible, setIsLimitVisible] = useState(false);
 
@@ -52,7 +54,7 @@ export function TransactionEditor({
   const saveTransaction = async (values: TransactionValues) => {
     if (transaction) await updateTransaction(session, transaction.id, values);
     else await createTransaction(values);
-    onSaved(getLocalMonth(values.occurredOn));
+    onSaved?.(getLocalMonth(values.occurredOn));
   };
 
   return (
@@ -64,7 +66,7 @@ export function TransactionEditor({
         transaction && {
           title: t('money.deleteTitle'),
           message: t('money.deleteMessage', { amount: formatCurrency(transaction.amount) }),
-          onDelete: () => deleteTransaction(session, transaction.id),
+          onDelete: () => deleteTransaction(transaction),
         }
       }
       visible={isFocused}

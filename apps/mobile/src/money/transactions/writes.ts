@@ -22,6 +22,11 @@ export async function updateTransaction(
   await invalidateTransactions(queryClient);
 }
 
+export async function restoreTransaction({ api, queryClient }: Session, id: string): Promise<void> {
+  await readResponse(api.POST('/transactions/{id}/restore', { params: { path: { id } } }));
+  await invalidateTransactions(queryClient);
+}
+
 export async function deleteTransaction({ api, queryClient }: Session, id: string): Promise<void> {
   try {
     await readResponse(api.DELETE('/transactions/{id}', { params: { path: { id } } }));

@@ -1,5 +1,20 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
 import type { FileSharer } from '../fileSharer';
 
 export function createPhoneFileSharer(): FileSharer {
-  return {};
+  return {
+    async shareFile({ name, mimeType, content }) {
+      // On Android the receiving app reads the file after the sheet closes, so it is deleted
+      // only by the next share.
+      const directory = new Directory(Paths.cache, 'shared-files');
+      if (directory.exists) directory.delete();
+      directory.create();
+      const file = new File(directory, name);
+      file.create();
+      file.write(content);
+      await shareAsync(file.uri, { mimeType });
+    },
+  };
 }
