@@ -3,6 +3,7 @@
 from collections import Counter
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 
 from django.db.models import QuerySet
 
@@ -15,7 +16,12 @@ from money.questions.serializers import (
     MoneyTransactionsAttachmentSerializer,
 )
 from money.transactions.models import Transaction, TransactionDirection
-from money.transactions.selectors import TransactionSummary, compute_totals, summarize_transactions
+from money.transactions.selectors import (
+    TransactionSummary,
+    TransactionTotals,
+    compute_totals,
+    summarize_transactions,
+)
 from routing.queries.money import Topic
 from routing.queries.money_periods import Period, Unit, build_period
 
@@ -35,12 +41,16 @@ class Matches:
     """The transactions of a question's period. There is at least one."""
 
     transactions: QuerySet[Transaction]
-    summary: TransactionSummary
+    totals: TransactionTotals
+
+    @cached_property
+    def summary(self) -> TransactionSummary:
+        return summarize_transactions(self.transactions)
 
     @property
     def amount(self) -> int:
         """The total of a question that has one direction."""
-        return self.summary.income + self.summary.expense
+        return self.totals.income + self.totals.expense
 
 
 def answer_total(scope: QuestionScope, matches: Matches) -> ReplyDraft:
@@ -57,7 +67,7 @@ def answer_total(scope: QuestionScope, matches: Matches) -> ReplyDraft:
 
 
 def answer_balance(scope: QuestionScope, matches: Matches) -> ReplyDraft:
-    income, expense = matches.summary.income, matches.summary.expense
+    income, expense = matches.totals.income, matches.totals.expense
     return scope.build_reply(
         "surplus" if income >= expense else "deficit",
         _build_categories(
@@ -71,8 +81,8 @@ def answer_balance(scope: QuestionScope, matches: Matches) -> ReplyDraft:
 
 def answer_list(scope: QuestionScope, matches: Matches) -> ReplyDraft:
     attachment = _build_rows(scope, matches, matches.transactions)
-    count = format_integer(matches.summary.transaction_count, scope.user.locale)
-    if matches.summary.income and matches.summary.expense:
+    count = format_integer(matches.totals.transaction_count, scope.user.locale)
+    if matches.totals.income and matches.totals.expense:
         return scope.build_reply("mixed_list", attachment, count=count)
     return scope.build_reply(
         "list", attachment, count=count, amount=scope.format_amount(matches.amount)
@@ -157,8 +167,8 @@ def answer_comparison(scope: QuestionScope, period: Period, baseline_period: Per
 
 def find_matches(scope: QuestionScope) -> Matches | None:
     transactions = scope.list_transactions(scope.question.period)
-    summary = summarize_transactions(transactions)
-    return Matches(transactions, summary) if summary.transaction_count else None
+    totals = compute_totals(transactions)
+    return Matches(transactions, totals) if totals.transaction_count else None
 
 
 def _sum_by_unit(matches: Matches, unit: Unit) -> Counter[Period]:
@@ -196,5 +206,5 @@ def _build_rows(
 ) -> JsonObject:
     rows = list(ordered[: scope.question.row_count])
     return MoneyTransactionsAttachmentSerializer.build_attachment(
-        transactions=rows, omitted_count=matches.summary.transaction_count - len(rows)
+        transactions=rows, omitted_count=matches.totals.transaction_count - len(rows)
     )

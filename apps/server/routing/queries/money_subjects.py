@@ -94,7 +94,7 @@ def _is_extended(sentence: Sentence, cue: str, start: int) -> bool:
     """Return whether the category's name runs into a longer item, as in "tiền ăn sáng"."""
     end = sentence.match(cue, start) or start
     item = load_lexicon("expenses").match_longest(sentence.tokens, end - 1)
-    return item is not None and item.end > end
+    return item is not None and item.end > (sentence.match(cue, end - 1) or end)
 
 
 def _find_keyword_end(sentence: Sentence, start: int, skipped_indexes: Collection[int]) -> int:

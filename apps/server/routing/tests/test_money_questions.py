@@ -45,6 +45,8 @@ def test_nonexistent_period_raises(words):
     ("text", "category", "keyword"),
     [
         ("tháng này ăn uống hết mấy", "food", ""),
+        ("tiền ăn uống tuần trước", "food", ""),
+        ("cho hỏi hôm qua hết bao nhiêu", None, ""),
         ("tiền ăn sáng tuần này", "food", "ăn sáng"),
         ("uống mấy ly trà sữa rồi", "food", "trà sữa"),
         ("how much did I spend on Zorblax", None, "Zorblax"),

@@ -1,4 +1,4 @@
-import { Card, CardListItem, EmptyState, spacing, Text } from '@xomnho/design';
+import { AmountText, Card, CardListItem, EmptyState, spacing, Text } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ function TotalsCard({ filters }: { filters: SearchFilters }) {
   const { t } = useTranslation();
   const totals = useSearchTotals(filters).data;
   return (
-    <Card tone="money" style={styles.totals}>
+    <Card style={styles.totals}>
       {totals && (
         <View accessible aria-live="polite" testID="search-totals" style={styles.amounts}>
           <Text variant="heading" style={styles.count}>
@@ -27,14 +27,14 @@ function TotalsCard({ filters }: { filters: SearchFilters }) {
           </Text>
           <View>
             {totals.income > 0 && (
-              <Text variant="bodyStrong" color="accentText" align="right">
+              <AmountText color="accentText" align="right" maxWidth={280}>
                 {formatSignedCurrency(totals.income)}
-              </Text>
+              </AmountText>
             )}
             {totals.expense > 0 && (
-              <Text variant="bodyStrong" align="right">
+              <AmountText align="right" maxWidth={280}>
                 {formatSignedCurrency(-totals.expense)}
-              </Text>
+              </AmountText>
             )}
           </View>
         </View>

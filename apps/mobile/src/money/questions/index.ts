@@ -1,0 +1,1 @@
+export { answerAttachments } from './attachments';

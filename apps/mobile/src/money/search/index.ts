@@ -1,0 +1,3 @@
+export { SearchControls } from './SearchControls';
+export { SearchResults } from './SearchResults';
+export { useSearchFilters } from './useSearchFilters';
