@@ -1882,11 +1882,23 @@ paths:
     get:
       operationId: transactionsList
       parameters:
+      - in: query
+        name: category
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/Category'
       - name: cursor
         in: query
         required: false
         schema:
           type: string
+      - in: query
+        name: direction
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/TransactionDirection'
       - name: limit
         in: query
         required: false
@@ -1900,6 +1912,13 @@ paths:
           type: string
           pattern: ^\d{4}-\d{2}$
         description: Without it, every month is included.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Word prefixes of the note, ignoring case and diacritics, or an
+          amount.
       tags:
       - transactions
       security:
@@ -2025,16 +2044,112 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /transactions/summary:
-    get:
-      operationId: transactionsSummaryRetrieve
+  /transactions/{id}/restore:
+    post:
+      operationId: transactionsRestoreCreate
+      description: Undoes a deletion of the last 24 hours. A repeat returns the same
+        transaction.
       parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this transaction.
+        required: true
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transaction'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/export:
+    get:
+      operationId: transactionsExportRetrieve
+      parameters:
+      - in: query
+        name: category
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/Category'
+      - in: query
+        name: direction
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/TransactionDirection'
       - in: query
         name: month
         schema:
           type: string
           pattern: ^\d{4}-\d{2}$
         description: Without it, every month is included.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Word prefixes of the note, ignoring case and diacritics, or an
+          amount.
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/summary:
+    get:
+      operationId: transactionsSummaryRetrieve
+      parameters:
+      - in: query
+        name: category
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/Category'
+      - in: query
+        name: direction
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/TransactionDirection'
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        description: Without it, every month is included.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Word prefixes of the note, ignoring case and diacritics, or an
+          amount.
       tags:
       - transactions
       security:
@@ -2045,6 +2160,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TransactionSummary'
+          description: ''
+        default:
+          description: Any 4xx or 5xx response.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transactions/totals:
+    get:
+      operationId: transactionsTotalsRetrieve
+      parameters:
+      - in: query
+        name: category
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/Category'
+      - in: query
+        name: direction
+        schema:
+          minLength: 1
+          allOf:
+          - $ref: '#/components/schemas/TransactionDirection'
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^\d{4}-\d{2}$
+        description: Without it, every month is included.
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Word prefixes of the note, ignoring case and diacritics, or an
+          amount.
+      tags:
+      - transactions
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransactionTotals'
           description: ''
         default:
           description: Any 4xx or 5xx response.
@@ -2425,6 +2586,13 @@ components:
       - $ref: '#/components/schemas/WeatherAttachment'
       - $ref: '#/components/schemas/DigestAttachment'
       - $ref: '#/components/schemas/CatalogSearchAttachment'
+      - $ref: '#/components/schemas/MoneyBudgetsAttachment'
+      - $ref: '#/components/schemas/MoneyCategoriesAttachment'
+      - $ref: '#/components/schemas/MoneyDebtsAttachment'
+      - $ref: '#/components/schemas/MoneyExportAttachment'
+      - $ref: '#/components/schemas/MoneyPeriodsAttachment'
+      - $ref: '#/components/schemas/MoneySharesAttachment'
+      - $ref: '#/components/schemas/MoneyTransactionsAttachment'
       - $ref: '#/components/schemas/PhotoAttachment'
       - $ref: '#/components/schemas/ReceiptAttachment'
       - $ref: '#/components/schemas/DueReminderAttachment'
@@ -2443,6 +2611,13 @@ components:
           weather: '#/components/schemas/WeatherAttachment'
           digest: '#/components/schemas/DigestAttachment'
           catalogSearch: '#/components/schemas/CatalogSearchAttachment'
+          moneyBudgets: '#/components/schemas/MoneyBudgetsAttachment'
+          moneyCategories: '#/components/schemas/MoneyCategoriesAttachment'
+          moneyDebts: '#/components/schemas/MoneyDebtsAttachment'
+          moneyExport: '#/components/schemas/MoneyExportAttachment'
+          moneyPeriods: '#/components/schemas/MoneyPeriodsAttachment'
+          moneyShares: '#/components/schemas/MoneySharesAttachment'
+          moneyTransactions: '#/components/schemas/MoneyTransactionsAttachment'
           photo: '#/components/schemas/PhotoAttachment'
           receipt: '#/components/schemas/ReceiptAttachment'
           dueReminder: '#/components/schemas/DueReminderAttachment'
@@ -3941,6 +4116,95 @@ components:
       enum:
       - user
       - assistant
+    MoneyBudgetsAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        budgets:
+          type: array
+          items:
+            $ref: '#/components/schemas/BudgetStatus'
+      required:
+      - budgets
+      - type
+    MoneyCategoriesAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        categoryTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryTotal'
+      required:
+      - categoryTotals
+      - type
+    MoneyDebtsAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        counterpartyTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/CounterpartyTotal'
+        omittedCount:
+          type: integer
+      required:
+      - counterpartyTotals
+      - omittedCount
+      - type
+    MoneyExportAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+      required:
+      - type
+    MoneyPeriodsAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        periodTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/PeriodTotal'
+          description: Oldest first.
+      required:
+      - periodTotals
+      - type
+    MoneySharesAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        shares:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnpaidShare'
+        omittedCount:
+          type: integer
+      required:
+      - omittedCount
+      - shares
+      - type
+    MoneyTransactionsAttachment:
+      type: object
+      properties:
+        type:
+          type: string
+        transactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transaction'
+        omittedCount:
+          type: integer
+      required:
+      - omittedCount
+      - transactions
+      - type
     NewCardDrawRequest:
       type: object
       properties:
@@ -4336,6 +4600,21 @@ components:
       - proposed
       - saved
       - cancelled
+    PeriodTotal:
+      type: object
+      properties:
+        firstDay:
+          type: string
+          format: date
+        lastDay:
+          type: string
+          format: date
+        amount:
+          type: integer
+      required:
+      - amount
+      - firstDay
+      - lastDay
     PhotoAttachment:
       type: object
       properties:
@@ -5200,6 +5479,32 @@ components:
       - expense
       - income
       - transactionCount
+    TransactionTotals:
+      type: object
+      properties:
+        income:
+          type: integer
+        expense:
+          type: integer
+        transactionCount:
+          type: integer
+      required:
+      - expense
+      - income
+      - transactionCount
+    UnpaidShare:
+      type: object
+      properties:
+        title:
+          type: string
+        name:
+          type: string
+        share:
+          type: integer
+      required:
+      - name
+      - share
+      - title
     Usage:
       type: object
       properties:

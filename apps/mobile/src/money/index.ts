@@ -6,6 +6,7 @@ export { moneyChatExtension } from './chat';
 export { MonthSwitcher } from './components/MonthSwitcher';
 export { SearchButton } from './components/SearchButton';
 export { DebtsView } from './debts/DebtsView';
+export { SearchControls, SearchResults, useSearchFilters } from './search';
 export { SplitsView } from './splits/SplitsView';
 export type { Transaction } from './transactions/queries';
 export { TransactionEditor } from './transactions/TransactionEditor';

@@ -3,6 +3,7 @@ import { budgetCard } from '../budgets/budgetCard';
 import { BudgetNote } from '../budgets/BudgetNote';
 import { debtCard } from '../debts/debtCard';
 import { repaymentCard } from '../debts/repaymentCard';
+import { answerAttachments } from '../questions';
 import { splitCard } from '../splits/splitCard';
 import { summarizeTransaction } from './describeTransaction';
 import { ProposedTransactionCard } from './ProposedTransactionCard';
@@ -21,7 +22,7 @@ export const moneyChatExtension: ChatExtension = {
     debt_repayment: repaymentCard,
     split: splitCard,
   },
-  attachments: { budgetNote: { Component: BudgetNote } },
+  attachments: { budgetNote: { Component: BudgetNote }, ...answerAttachments },
   suggestions: (['expense', 'severalItems', 'income'] as const).map(name => ({
     assistantKey: 'money',
     getText: t => t(`records.transaction.suggestions.${name}`),
