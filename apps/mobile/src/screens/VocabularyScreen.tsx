@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Chip, Screen, ScreenHeader, Skeleton } from '@xomnho/design';
+import { Chip, IconButton, Screen, ScreenHeader, Skeleton } from '@xomnho/design';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { LoadErrorState, OfflineBanner } from '../feedback';
 import { useIsOnline } from '../session';
@@ -16,6 +17,8 @@ export function VocabularyScreen() {
   const [isChoosingLevel, setIsChoosingLevel] = useState(false);
   const lesson = query.data;
   const openLevelSheet = () => setIsChoosingLevel(true);
+  // With large text, the level's name leaves no room for the title.
+  const LevelButton = useWindowDimensions().fontScale > 1.2 ? IconButton : Chip;
 
   const header = (
     <ScreenHeader
@@ -23,7 +26,7 @@ export function VocabularyScreen() {
       back={{ label: t('common.back'), onPress: () => navigation.goBack() }}
       actions={
         lesson && (
-          <Chip
+          <LevelButton
             icon={SlidersHorizontal}
             label={t(`vocabulary.level.${lesson.summary.level}.name`)}
             onPress={openLevelSheet}
