@@ -2,6 +2,7 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { Screen, ScreenHeader } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 
+import { FlowerShopTile } from '../flowerShop';
 import { CatalogSearch, type Catalog } from '../leisure';
 
 type LeisureRoute = RouteProp<{ leisure?: { catalog?: Catalog; query?: string } }, 'leisure'>;
@@ -13,6 +14,7 @@ export function LeisureScreen() {
   const back = { label: t('common.back'), onPress: () => navigation.goBack() };
   return (
     <Screen scroll tone="leisure" header={<ScreenHeader back={back} title={t('leisure.title')} />}>
+      <FlowerShopTile />
       <CatalogSearch key={`${catalog}:${query}`} initialCatalog={catalog} initialQuery={query} />
     </Screen>
   );
