@@ -3,5 +3,6 @@ export * from './constraints';
 export * from './credentials';
 export * from './errorMessage';
 export * from './errors';
+export * from './ignoreNotFound';
 export * from './readResponse';
 export type * from './types';

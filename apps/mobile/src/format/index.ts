@@ -1,4 +1,5 @@
 export * from './dates';
 export * from './localDate';
 export * from './numbers';
+export * from './text';
 export * from './useToday';
