@@ -16,6 +16,7 @@ export function FlowerButton({ dispatch, flower, game }: GameProps & { flower: F
   const { t } = useTranslation();
   const styles = useStyles();
   const [dragOffset] = useState(() => new Animated.ValueXY());
+  const [isDragging, setIsDragging] = useState(false);
   const name = t(`flowerShop.flowers.${flower}`);
   const stock = getAvailableCount(game, flower);
   const selectedCount = countFlower(game.bouquet, flower);
@@ -25,11 +26,16 @@ export function FlowerButton({ dispatch, flower, game }: GameProps & { flower: F
     .runOnJS(true)
     .enabled(isEnabled)
     .activeOffsetY(-DRAG_ACTIVATION_DISTANCE)
+    .onStart(() => setIsDragging(true))
     .onUpdate(event => dragOffset.setValue({ x: event.translationX, y: event.translationY }))
     .onEnd((event, isCompleted) => {
       if (isCompleted && event.y < 0) addStem();
     })
-    .onFinalize(() => dragOffset.setValue({ x: 0, y: 0 }));
+    .onFinalize(() => {
+      dragOffset.setValue({ x: 0, y: 0 });
+      // A browser sends a click after the release, which must not add a second stem.
+      setTimeout(() => setIsDragging(false), 0);
+    });
 
   return (
     <GestureDetector gesture={dragGesture} touchAction="pan-x">
@@ -38,7 +44,7 @@ export function FlowerButton({ dispatch, flower, game }: GameProps & { flower: F
           aria-label={t('flowerShop.order.addStem', { flower: name, stock })}
           disabled={!isEnabled}
           style={[styles.button, selectedCount > 0 && styles.selected]}
-          onPress={addStem}
+          onPress={isDragging ? undefined : addStem}
         >
           <Animated.View style={[styles.flower, { transform: dragOffset.getTranslateTransform() }]}>
             <Illustration name={`flower-${flower}`} style={!isEnabled && styles.unavailable} />

@@ -1,4 +1,4 @@
-import { createThemedStyles, Skeleton, spacing } from '@xomnho/design';
+import { createThemedStyles, GradientFill, Skeleton, spacing, useTheme } from '@xomnho/design';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,7 @@ const SALE_FEEDBACK_DURATION_MS = 3_000;
 
 export function FlowerShopGame({ onBack }: { onBack: () => void }) {
   const styles = useStyles();
+  const { scene } = useTheme();
   const insets = useSafeAreaInsets();
   const { dispatch, game, isRestoring } = useGame();
   const [overlay, setOverlay] = useState<SheetName | 'levelUp' | null>(null);
@@ -43,7 +44,10 @@ export function FlowerShopGame({ onBack }: { onBack: () => void }) {
     <View style={styles.screen}>
       <View style={styles.stage}>
         <MarketScene game={game} />
-        <View style={[styles.header, { paddingTop: insets.top }]}>
+        <View style={{ paddingTop: insets.top }}>
+          <GradientFill
+            colors={[scene.nightTop, scene.nightTop, scene.nightTop, `${scene.nightTop}00`]}
+          />
           <GameHeader game={game} onBack={onBack} onOpenStall={() => setOverlay('stall')} />
         </View>
         {game.night.phase === 'open' && <QueueBar {...gameProps} />}
@@ -73,8 +77,6 @@ export function FlowerShopGame({ onBack }: { onBack: () => void }) {
 const useStyles = createThemedStyles(({ colors, radius, scene }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: scene.nightTop },
   stage: { flex: 1 },
-  // On a short screen, the lanterns of the scene would be behind the title.
-  header: { backgroundColor: scene.nightTop },
   panel: {
     maxHeight: '54%',
     borderTopLeftRadius: radius.lg,

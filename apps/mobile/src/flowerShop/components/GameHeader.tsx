@@ -34,7 +34,7 @@ export function GameHeader({ game, onBack, onOpenStall }: GameHeaderProps) {
       </PressableScale>
       <View style={layoutStyles.fill}>
         <Text {...textProps} role="heading" variant="button">
-          {t('flowerShop.title')}
+          {t('flowerShop.shortTitle')}
         </Text>
         <View style={layoutStyles.row}>
           <Text {...textProps} variant="micro">

@@ -45,9 +45,9 @@ export function GamePanel({ dispatch, game, onOpenSheet, onSell }: GamePanelProp
         onPress: () => dispatch({ type: 'openShop' }),
       };
     }
+    if (game.bouquet.length === 0) return { disabled: true, label: t('flowerShop.order.empty') };
     const sale = evaluateSale(game, order);
     return {
-      disabled: game.bouquet.length === 0,
       label: t('flowerShop.order.sell', { coins: sale.payment }),
       onPress: () => onSell(sale),
     };

@@ -9,7 +9,7 @@ import { layoutStyles, SCENE_FONT_SCALE } from './layoutStyles';
 const DECORATION_POSITIONS: Record<Decoration, ViewStyle> = {
   chime: { left: '8%', top: '50%' },
   jar: { left: '0%', top: '85%' },
-  star: { left: '53%', top: '31%' },
+  star: { left: '47%', top: '51%' },
   cat: { left: '10%', top: '29%' },
 };
 

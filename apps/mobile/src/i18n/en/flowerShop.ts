@@ -2,6 +2,7 @@ import type { flowerShop as vi } from '../vi/flowerShop';
 
 export const flowerShop: typeof vi = {
   title: 'Night-market flower shop',
+  shortTitle: 'Flower shop',
   summary: 'Level {{level}} · {{coins}} coins',
   level: 'Level {{level}}',
   coins: '{{coins}} coins',
@@ -70,6 +71,7 @@ export const flowerShop: typeof vi = {
     bouquet: 'Bouquet: {{size}} of {{maximum}} stems',
     addStem: 'Add {{flower}}, {{stock}} left',
     removeStem: 'Remove the last stem',
+    empty: 'Pick some flowers',
     sell: 'Sell for {{coins}}',
     skip: 'Skip customer',
   },

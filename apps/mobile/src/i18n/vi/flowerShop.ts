@@ -1,5 +1,6 @@
 export const flowerShop = {
   title: 'Tiệm hoa chợ đêm',
+  shortTitle: 'Tiệm hoa',
   summary: 'Cấp {{level}} · {{coins}} xu',
   level: 'Cấp {{level}}',
   coins: '{{coins}} xu',
@@ -68,6 +69,7 @@ export const flowerShop = {
     bouquet: 'Bó hoa đang gói: {{size}}/{{maximum}} cành',
     addStem: 'Thêm {{flower}}, còn {{stock}}',
     removeStem: 'Bỏ cành vừa thêm',
+    empty: 'Chọn hoa để gói',
     sell: 'Bán lấy {{coins}} xu',
     skip: 'Hẹn bữa khác',
   },
