@@ -2496,6 +2496,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - anniversary
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -2542,6 +2544,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - arithmetic
         expression:
           type: string
           description: 'Decimals and + - * / ^ % √ ( ), separated by spaces: "1200.5
@@ -2564,6 +2568,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - assistantOffer
         assistantKey:
           $ref: '#/components/schemas/AssistantKey'
         isUsed:
@@ -2654,6 +2660,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - budgetNote
         budget:
           $ref: '#/components/schemas/BudgetStatus'
       required:
@@ -2703,6 +2711,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - budget
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -2772,6 +2782,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - calendarQuestion
         text:
           type: string
         askedOn:
@@ -2818,6 +2830,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - cardDraw
         draw:
           allOf:
           - $ref: '#/components/schemas/CardDraw'
@@ -2945,6 +2959,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - catalogSearch
         catalog:
           $ref: '#/components/schemas/Catalog'
         query:
@@ -3117,6 +3133,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - debt
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -3203,6 +3221,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - debt_repayment
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -3384,6 +3404,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - digest
         topics:
           type: array
           items:
@@ -3466,6 +3488,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - dueReminder
         reminderId:
           type: string
           format: uuid
@@ -3600,6 +3624,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - gameLink
       required:
       - type
     GameSave:
@@ -3757,6 +3783,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - market
         kind:
           $ref: '#/components/schemas/MarketKind'
         codes:
@@ -4013,6 +4041,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - meal
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -4121,6 +4151,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyBudgets
         budgets:
           type: array
           items:
@@ -4133,6 +4165,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyCategories
         categoryTotals:
           type: array
           items:
@@ -4145,6 +4179,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyDebts
         counterpartyTotals:
           type: array
           items:
@@ -4160,6 +4196,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyExport
       required:
       - type
     MoneyPeriodsAttachment:
@@ -4167,6 +4205,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyPeriods
         periodTotals:
           type: array
           items:
@@ -4180,6 +4220,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyShares
         shares:
           type: array
           items:
@@ -4195,6 +4237,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - moneyTransactions
         transactions:
           type: array
           items:
@@ -4620,6 +4664,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - photo
         photoId:
           type: string
           format: uuid
@@ -4683,6 +4729,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - receipt
         merchant:
           type: string
           nullable: true
@@ -4878,6 +4926,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - reminder
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -5047,6 +5097,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - skillChoice
         options:
           type: array
           items:
@@ -5222,6 +5274,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - split
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -5411,6 +5465,8 @@ components:
           format: uuid
         kind:
           type: string
+          enum:
+          - transaction
         state:
           $ref: '#/components/schemas/PendingRecordState'
         payload:
@@ -5641,6 +5697,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - vocabulary
         entries:
           type: array
           items:
@@ -5805,6 +5863,8 @@ components:
       properties:
         type:
           type: string
+          enum:
+          - weather
         cityId:
           type: string
           nullable: true

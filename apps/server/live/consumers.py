@@ -1,17 +1,24 @@
 import asyncio
+import logging
 import time
+from contextlib import suppress
 from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError
+from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.authentication import SessionTokenAuthentication
 from accounts.sessions import SESSION_ID_CLAIM
 from live.publishing import build_group_name
 
+logger = logging.getLogger(__name__)
+
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
+TRY_AGAIN_LATER_CLOSE_CODE = 1013
 READY_MESSAGE = "ready"
 
 
@@ -23,6 +30,18 @@ class ChangeConsumer(AsyncWebsocketConsumer):
 
     session_id: str | None = None
     close_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except (RedisError, OperationalError) as error:
+            # Every open app reconnects during an outage, so a traceback each would flood the log.
+            logger.warning("Closing a live socket after %s", type(error).__name__)
+            # The client may have closed first.
+            with suppress(OSError, RuntimeError):
+                await self.close(TRY_AGAIN_LATER_CLOSE_CODE)
+        finally:
+            self._cancel_close()
 
     async def connect(self) -> None:
         await self.accept()
@@ -44,9 +63,6 @@ class ChangeConsumer(AsyncWebsocketConsumer):
         await self.channel_layer.group_add(self.groups[0], self.channel_name)
         self._schedule_close(token["exp"] - time.time())
         await self.send(READY_MESSAGE)
-
-    async def disconnect(self, code: int) -> None:
-        self._cancel_close()
 
     async def send_change(self, event: dict[str, Any]) -> None:
         if event["origin_session_id"] != self.session_id:
