@@ -27,8 +27,8 @@ def delete_account(*, user: User) -> None:
     user.subscriptions.update(user=None)
     AccountDeletion.objects.get_or_create(user_id=user.id)
 
+    # The log is the record of deletions that survives the loss of the database.
+    transaction.on_commit(lambda: logger.warning("Deleted account user_id=%s", user.id))
     # An open app refetches, gets 401, and erases its copy.
     publish_change(user_id=user.id, resource="me")
     enqueue_task(erase_account, str(user.id))
-    # The log is the record of deletions that survives the loss of the database.
-    transaction.on_commit(lambda: logger.warning("Deleted account user_id=%s", user.id))

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from accounts.authentication import get_request_user
 from accounts.errors import InvalidCodeError
+from accounts.models import User
 from accounts.serializers import SendCodeSerializer, VerifyCodeSerializer
 from accounts.sign_in import send_sign_in_code, verify_sign_in_code
 from accounts.views import CurrentUserView
@@ -56,9 +57,11 @@ class DeletionPageView(PublicApiView):
         if step == "email":
             send_sign_in_code(**validate_body(SendCodeSerializer, request), **client)
             return "code"
-        user = verify_sign_in_code(**validate_body(VerifyCodeSerializer, request), **client)
-        delete_account(user=user)
-        return "done"
+        credentials = validate_body(VerifyCodeSerializer, request)
+        # A correct code creates a missing account, whose deletion must not be reported as success.
+        had_account = User.objects.filter(email=credentials["email"]).exists()
+        delete_account(user=verify_sign_in_code(**credentials, **client))
+        return "done" if had_account else "no_account"
 
     def _describe_error(self, error: ApiError | ValidationError, step: str, locale: str) -> str:
         if isinstance(error, ValidationError):

@@ -125,8 +125,7 @@ def test_refresh_on_another_device_reports_the_deletion(anonymous_client, user, 
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
 
 
-def test_command_deletes_an_account_that_a_backup_restored(user, run_jobs):
-    with run_jobs():
-        call_command("delete_accounts", str(user.id))
+def test_command_deletes_an_account_that_a_backup_restored(user):
+    call_command("delete_accounts", str(user.id))
 
     assert not User.objects.exists()

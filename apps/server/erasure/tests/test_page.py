@@ -35,6 +35,14 @@ def test_mailed_code_deletes_the_account(submit_form):
     assert not user.is_active
 
 
+def test_address_without_an_account_is_not_reported_as_deleted(submit_form):
+    submit_form(email=EMAIL)
+
+    response = submit_form(email=EMAIL, code="000000")
+
+    assert "No account uses this email" in response.text
+
+
 def test_wrong_code_deletes_nothing(submit_form):
     user = UserFactory(email=EMAIL)
     submit_form(email=EMAIL)

@@ -32,3 +32,11 @@ def test_page_names_the_configured_operator(client, settings):
 
     assert "Lan &amp; Minh" in response.text
     assert 'href="mailto:privacy@example.com"' in response.text
+
+
+@pytest.mark.parametrize("path", ["/terms", "/privacy"])
+@pytest.mark.parametrize("locale", ["vi", "en"])
+def test_page_text_links_to_account_deletion(client, path, locale):
+    page_text = client.get(path, {"locale": locale}).text.partition("<footer>")[0]
+
+    assert f'href="delete-account?locale={locale}"' in page_text

@@ -6,6 +6,7 @@ from django.core.management.base import BaseCommand
 
 from accounts.models import User
 from erasure.services import delete_account
+from erasure.tasks import erase_account
 
 
 class Command(BaseCommand):
@@ -18,4 +19,6 @@ class Command(BaseCommand):
         users = list(User.objects.filter(id__in=options["user_ids"]))
         for user in users:
             delete_account(user=user)
+            # No worker runs during a restore.
+            erase_account(str(user.id))
         self.stdout.write(f"Deleted {len(users)} of {len(options['user_ids'])} accounts.")

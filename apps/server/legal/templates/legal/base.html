@@ -41,6 +41,7 @@
     section { margin-top: 12px; padding: 20px; border-radius: 24px; background: var(--surface); }
     section.summary { background: var(--tint); }
     p, ul { margin: 8px 0 0; }
+    p:first-child { margin-top: 0; }
     ul { padding-left: 20px; }
     li + li { margin-top: 6px; }
     li::marker, a { color: var(--link); }

@@ -12,11 +12,14 @@
   <p>Các dữ liệu sau gắn với tài khoản của bạn:</p>
   <ul>
     <li>Địa chỉ email, tên hiển thị, ngôn ngữ, múi giờ và các trợ lý bạn chọn.</li>
-    <li>Tin nhắn và ghi chép: thu chi, bữa ăn, từ vựng, lời nhắc, ngày giỗ, nhật ký, lượt rút bài và tiến trình trò chơi.</li>
-    <li>Ảnh hoá đơn và món ăn bạn tải lên.</li>
-    <li>Trạng thái gói đăng ký và mã giao dịch của cửa hàng. Chúng tôi không nhận thông tin thẻ của bạn.</li>
+    <li>Tin nhắn của bạn và câu trả lời của các trợ lý.</li>
+    <li>Thu chi, ngân sách, khoản nợ và các lần chia tiền, kể cả tên người khác mà bạn nhập.</li>
+    <li>Bữa ăn và số liệu ước tính, nhật ký và tâm trạng, lời nhắc và ngày giỗ.</li>
+    <li>Tiến độ học từ vựng, lượt rút bài và trò chơi tiệm hoa.</li>
+    <li>Ảnh hóa đơn và món ăn bạn tải lên, không kèm vị trí hay thông tin máy ảnh. Chỉ tài khoản của bạn mở được ảnh; ảnh không đọc được sẽ bị xóa ngay.</li>
+    <li>Loại gói, trạng thái, thời hạn đăng ký và mã giao dịch của cửa hàng. Chúng tôi không nhận thông tin thẻ của bạn.</li>
   </ul>
-  <p>Địa chỉ IP của bạn được dùng để giới hạn số lần thử đăng nhập và có thể có trong nhật ký máy chủ. Nhật ký máy chủ không chứa tin nhắn hay mã đăng nhập.</p>
+  <p>Địa chỉ IP của bạn được dùng để giới hạn số lần thử đăng nhập và có thể có trong nhật ký máy chủ. Nhật ký máy chủ không chứa tin nhắn, từ khóa tìm kiếm hay mã đăng nhập. Ứng dụng không đọc vị trí hay danh bạ của bạn.</p>
 </section>
 <section>
   <h2>Mục đích sử dụng</h2>
@@ -26,22 +29,23 @@
   <h2>Các bên liên quan</h2>
   <ul>
     <li>Nhà cung cấp máy chủ và email lưu dữ liệu và gửi mã đăng nhập thay chúng tôi.</li>
-    <li>Apple hoặc Google xử lý thanh toán và nhận một mã ngẫu nhiên để gắn giao dịch với tài khoản của bạn.</li>
+    <li>Apple hoặc Google xử lý thanh toán và nhận một mã ngẫu nhiên để gắn giao dịch với tài khoản của bạn. Chúng tôi không gửi email của bạn cho họ.</li>
     <li>Nhập bằng giọng nói dùng tính năng nhận dạng của điện thoại, có thể gửi âm thanh đến Apple hoặc Google. Chúng tôi chỉ nhận phần chữ.</li>
-    <li>Máy chủ gửi từ khoá tìm phim, sách và địa điểm xem thời tiết đến nguồn bên ngoài, không kèm danh tính của bạn. Ảnh bìa và bài báo được tải từ nơi phát hành, nên họ thấy địa chỉ IP của bạn.</li>
+    <li>Máy chủ gửi từ khóa tìm phim, sách đến Wikidata, Wikipedia và Open Library, và tọa độ của địa phương bạn chọn đến MET Norway, không kèm danh tính của bạn. Ảnh bìa và bài báo được tải từ nơi phát hành, nên họ thấy địa chỉ IP của bạn.</li>
   </ul>
 </section>
 <section>
   <h2>Trên điện thoại của bạn</h2>
-  <p>Ứng dụng giữ một bản dữ liệu để dùng khi không có mạng và xoá bản này khi bạn đăng xuất. Máy ảnh, thư viện ảnh, micro và thông báo chỉ được dùng khi bạn cho phép; bạn có thể thu hồi trong cài đặt hệ thống.</p>
+  <p>Ứng dụng giữ một bản dữ liệu để dùng khi không có mạng và xóa bản này khi bạn đăng xuất. Ảnh chờ tải lên nằm trên máy đến khi gửi xong và có thể có trong bản sao lưu của điện thoại. Tệp CSV xuất gần nhất nằm trong bộ nhớ đệm của ứng dụng đến lần xuất sau. Máy ảnh, thư viện ảnh, micro và thông báo chỉ được dùng khi bạn cho phép; bạn có thể thu hồi trong cài đặt hệ thống.</p>
 </section>
 <section>
-  <h2>Lưu giữ và xoá</h2>
-  <p>Dữ liệu được giữ trong thời gian tài khoản tồn tại. Mục bạn xoá sẽ rời khỏi danh sách ngay; tin nhắn về mục đó và một bản sao kỹ thuật dùng để tránh lưu trùng có thể còn đến khi bạn xoá tài khoản.</p>
-  <p>Khi bạn xoá tài khoản trong Cài đặt, mọi ghi chép và ảnh sẽ được xoá trong vòng 30 ngày.</p>
+  <h2>Lưu giữ và xóa</h2>
+  <p>Dữ liệu được giữ trong thời gian tài khoản tồn tại. Mục bạn xóa sẽ rời khỏi danh sách ngay. Giao dịch đã xóa được giữ khoảng một ngày để bạn hoàn tác. Tin nhắn, câu trả lời có nhắc đến một mục và một bản sao kỹ thuật dùng để tránh lưu trùng có thể còn đến khi bạn xóa tài khoản.</p>
+  <p>Bạn có thể xóa tài khoản trong Cài đặt hoặc tại <a href="delete-account?locale=vi">trang xóa tài khoản</a>. Tài khoản ngừng hoạt động ngay; mọi ghi chép và ảnh, kể cả trong bản sao lưu, được xóa trong vòng 30 ngày. Việc này không hủy gói đăng ký ở cửa hàng.</p>
+  <p>Sau đó chúng tôi giữ một mã tài khoản ngẫu nhiên, để tài khoản không xuất hiện lại khi khôi phục bản sao lưu, và thông tin giao dịch mua không còn gắn với bạn, để bạn khôi phục được gói. Thông báo từ cửa hàng được giữ 60 ngày.</p>
 </section>
 <section>
   <h2>Quyền của bạn</h2>
-  <p>Bạn có thể xem, sửa và xoá ghi chép ngay trong ứng dụng. Để yêu cầu bản sao dữ liệu, rút lại sự đồng ý hoặc khiếu nại, hãy viết cho chúng tôi. Khi chính sách thay đổi, chúng tôi cập nhật trang này và ngày ở trên.</p>
+  <p>Bạn có thể xem, sửa và xóa ghi chép và xuất sổ thu chi ngay trong ứng dụng. Để yêu cầu bản sao dữ liệu, rút lại sự đồng ý hoặc khiếu nại, hãy viết cho chúng tôi. Khi chính sách thay đổi, chúng tôi cập nhật trang này và ngày ở trên.</p>
 </section>
 {% endblock %}

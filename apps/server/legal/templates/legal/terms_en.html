@@ -9,7 +9,7 @@
 </section>
 <section>
   <h2>Your account</h2>
-  <p>Xóm Nhỏ is for adults. You sign in with a one-time code sent to your email, so keep your mailbox secure and don’t share the code.</p>
+  <p>Xóm Nhỏ is for adults. You sign in with a one-time code sent to your email, so keep your mailbox secure and don’t share the code. You can <a href="delete-account?locale=en">delete your account</a> at any time.</p>
 </section>
 <section>
   <h2>What the assistants can and can’t do</h2>

@@ -9,7 +9,7 @@
 </section>
 <section>
   <h2>Tài khoản của bạn</h2>
-  <p>Xóm Nhỏ dành cho người trưởng thành. Bạn đăng nhập bằng mã dùng một lần gửi qua email, vì vậy hãy giữ hộp thư an toàn và không đưa mã cho người khác.</p>
+  <p>Xóm Nhỏ dành cho người trưởng thành. Bạn đăng nhập bằng mã dùng một lần gửi qua email, vì vậy hãy giữ hộp thư an toàn và không đưa mã cho người khác. Bạn có thể <a href="delete-account?locale=vi">xóa tài khoản</a> bất cứ lúc nào.</p>
 </section>
 <section>
   <h2>Giới hạn của các trợ lý</h2>
@@ -28,14 +28,14 @@
   <ul>
     <li>Gói miễn phí có đủ mọi trợ lý, lưu tối đa 1.000 giao dịch và 1 ảnh mỗi ngày.</li>
     <li>Premium bỏ giới hạn giao dịch và cho phép 15 ảnh mỗi ngày. Đây là gói theo tháng hoặc theo năm, thanh toán qua App Store hoặc Google Play với giá hiển thị trước khi mua.</li>
-    <li>Gói tự động gia hạn, trừ khi bạn huỷ trong tài khoản cửa hàng ít nhất 24 giờ trước khi hết kỳ. Việc hoàn tiền theo chính sách của cửa hàng.</li>
+    <li>Gói tự động gia hạn, trừ khi bạn hủy trong tài khoản cửa hàng ít nhất 24 giờ trước khi hết kỳ. Việc hoàn tiền theo chính sách của cửa hàng.</li>
     <li>Khi Premium hết hạn, bạn vẫn xem được mọi dữ liệu, và thêm được giao dịch khi đang lưu dưới 1.000 giao dịch.</li>
-    <li>Xoá ứng dụng hay xoá tài khoản không huỷ gói đăng ký.</li>
+    <li>Xóa ứng dụng hay xóa tài khoản không hủy gói đăng ký.</li>
   </ul>
 </section>
 <section>
   <h2>Nội dung và cách sử dụng</h2>
-  <p>Bạn cho phép chúng tôi lưu và xử lý nội dung bạn nhập chỉ để cung cấp ứng dụng cho bạn. Không tải lên nội dung trái pháp luật, truy cập tài khoản của người khác hay gây gián đoạn dịch vụ. Tài khoản vi phạm có thể bị tạm khoá.</p>
+  <p>Bạn cho phép chúng tôi lưu và xử lý nội dung bạn nhập chỉ để cung cấp ứng dụng cho bạn. Không tải lên nội dung trái pháp luật, truy cập tài khoản của người khác hay gây gián đoạn dịch vụ. Tài khoản vi phạm có thể bị tạm khóa.</p>
 </section>
 <section>
   <h2>Dịch vụ và thay đổi</h2>
