@@ -69,20 +69,25 @@ class Operation:
     def list_parameters(self, location):
         return [item for item in self.definition.get("parameters", []) if item["in"] == location]
 
+    def create_row_parameters(self, *, owner):
+        """Creates a row of `owner`, and returns the path parameter that names it, if any."""
+        match = ID_PARAMETER_PATTERN.search(self.path)
+        if not match:
+            return {}
+        assert self.row_path in ROW_FACTORIES, (
+            f"ROW_FACTORIES in <app>/tests/routes.py has no entry for {self.row_path}"
+        )
+        return {match[1]: str(ROW_FACTORIES[self.row_path](user=owner).pk)}
+
     def build_url(self, *, owner=None):
         """Fills the path parameters; with `owner`, the id is that of a new row of that user."""
-        path = self.path
-        if owner and self.row_path:
-            assert self.row_path in ROW_FACTORIES, (
-                f"ROW_FACTORIES in <app>/tests/routes.py has no entry for {self.row_path}"
-            )
-            row = ROW_FACTORIES[self.row_path](user=owner)
-            path = ID_PARAMETER_PATTERN.sub(str(row.pk), path, count=1)
         values = {
             parameter["name"]: build_example_value(parameter["schema"])
             for parameter in self.list_parameters("path")
         }
-        return path.format(**values)
+        if owner:
+            values |= self.create_row_parameters(owner=owner)
+        return self.path.format(**values)
 
     def send_request(self, client, url, body="{}"):
         return client.generic(self.method, url, body, content_type="application/json")

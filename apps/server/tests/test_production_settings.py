@@ -1,19 +1,6 @@
-import os
-import secrets
-
 from dev.meals.backbone import get_or_build_backbone
-from tests.processes import run_manage
+from tests.processes import PRODUCTION_ENVIRONMENT, run_manage
 
-PRODUCTION_ENVIRONMENT = {
-    "SECRET_KEY": secrets.token_urlsafe(50),
-    "ALLOWED_HOSTS": "api.example.com",
-    "DATABASE_URL": os.environ["DATABASE_URL"],
-    "REDIS_URL": "redis://127.0.0.1:6379/0",
-    "EMAIL_HOST": "smtp.example.com",
-    "DEFAULT_FROM_EMAIL": "hello@example.com",
-    "OPERATOR_NAME": "Example",
-    "OPERATOR_EMAIL": "hello@example.com",
-}
 INSPECT_SIGN_IN_SCRIPT = """
 import sys
 from django.conf import settings
