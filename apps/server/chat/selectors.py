@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -25,6 +25,9 @@ class Exchange:
 
 def find_exchange(*, user: User, message_id: UUID) -> Exchange | None:
     """Return the stored exchange of a user message, in its current state."""
+    # Nearly every id is new, and this query costs half as much to build as the next.
+    if not Message.objects.filter(id=message_id).exists():
+        return None
     messages = list_messages(user=user)
     message = messages.filter(id=message_id, role=MessageRole.USER).first()
     if message is None:
@@ -45,12 +48,9 @@ def list_previous_replies(*, user: User, previous_message_id: UUID) -> QuerySet[
     )
 
 
-def find_open_reply(replies: Iterable[Message]) -> Message | None:
-    """Return the last of replies that has an open card or asks for a missing field."""
-    open_replies = [
-        reply for reply in replies if reply.incomplete_text or _list_open_records(reply)
-    ]
-    return open_replies[-1] if open_replies else None
+def find_open_card(cards: Sequence[Message]) -> Message | None:
+    """Return the last of cards that has an open transaction row."""
+    return next((card for card in reversed(cards) if _list_open_records(card)), None)
 
 
 def build_routing_context(

@@ -31,6 +31,9 @@ from messaging.selectors import list_messages
 MESSAGE_RATE_LIMIT = RateLimit(
     "messages", limit=120, window=timedelta(minutes=1), error_class=MessageRateLimitedError
 )
+# Shared between requests: each new instance deep-copies its fields, a tenth of a request's time.
+EXCHANGE_SERIALIZER = ExchangeSerializer()
+DECISION_SERIALIZER = DecisionSerializer()
 
 
 class MessagesView(ListAPIView[Message]):
@@ -49,7 +52,7 @@ class MessagesView(ListAPIView[Message]):
         if exchange is None:
             MESSAGE_RATE_LIMIT.consume(user.id)
             exchange = send_message(user=user, **validate_body(SendMessageSerializer, request))
-        return Response(ExchangeSerializer(exchange).data)
+        return Response(EXCHANGE_SERIALIZER.to_representation(exchange))
 
 
 class RerouteView(APIView):
@@ -58,7 +61,7 @@ class RerouteView(APIView):
         """Answers the buttons of the message in the path, a skillChoice or an assistantOffer."""
         body = validate_body(RerouteSerializer, request)
         exchange = reroute_message(user=get_request_user(request), message_id=id, **body)
-        return Response(ExchangeSerializer(exchange).data)
+        return Response(EXCHANGE_SERIALIZER.to_representation(exchange))
 
 
 class SaveRecordsView(APIView):
@@ -68,7 +71,7 @@ class SaveRecordsView(APIView):
         records = validate_body(SaveRecordsSerializer, request)["records"]
         edits = {record["id"]: record.get("payload", {}) for record in records}
         decision = save_records(user=get_request_user(request), edits_by_record_id=edits)
-        return Response(DecisionSerializer(decision).data)
+        return Response(DECISION_SERIALIZER.to_representation(decision))
 
 
 class CancelRecordsView(APIView):
@@ -76,7 +79,7 @@ class CancelRecordsView(APIView):
     def post(self, request: Request) -> Response:
         record_ids = validate_body(RecordIdsSerializer, request)["ids"]
         decision = cancel_records(user=get_request_user(request), record_ids=record_ids)
-        return Response(DecisionSerializer(decision).data)
+        return Response(DECISION_SERIALIZER.to_representation(decision))
 
 
 class UndoRecordsView(APIView):
@@ -85,4 +88,4 @@ class UndoRecordsView(APIView):
         """Removes what the cards of these records saved, and reopens all their rows."""
         record_ids = validate_body(RecordIdsSerializer, request)["ids"]
         decision = undo_records(user=get_request_user(request), record_ids=record_ids)
-        return Response(DecisionSerializer(decision).data)
+        return Response(DECISION_SERIALIZER.to_representation(decision))

@@ -88,4 +88,6 @@ def _build_keyset_filter(ordering: list[str], sort_values: list[str]) -> Q:
         lookup = "lt" if term.startswith("-") else "gt"
         is_after_cursor |= has_equal_prefix & Q((f"{column}__{lookup}", value))
         has_equal_prefix &= Q((column, value))
-    return is_after_cursor
+    # PostgreSQL cannot start an index scan at an OR, and would read every row before the cursor.
+    bound_lookup = "lte" if ordering[0].startswith("-") else "gte"
+    return Q((f"{ordering[0].lstrip('-')}__{bound_lookup}", sort_values[0])) & is_after_cursor

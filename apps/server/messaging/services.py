@@ -1,4 +1,7 @@
 from collections.abc import Sequence
+from itertools import groupby
+from operator import attrgetter
+from typing import Any
 from uuid import UUID, uuid4
 
 from django.db import IntegrityError, transaction
@@ -58,14 +61,20 @@ def create_messages(*, messages: Sequence[Message]) -> None:
     PendingRecord.objects.bulk_create(record for message in messages for record in message.records)
 
 
-def lock_pending_records(*, messages: QuerySet[Message]) -> list[PendingRecord]:
-    """Lock and return the pending records of messages. The fixed order prevents deadlocks."""
-    return list(
-        PendingRecord.objects.filter(message__in=messages)
+def lock_cards(*, user: User, message_ids: QuerySet[Any, Any]) -> list[Message]:
+    """Return the cards among message_ids, oldest first, with their rows locked and loaded."""
+    records = (
+        PendingRecord.objects.filter(message_id__in=message_ids, message__user=user)
         .select_related("message")
         .select_for_update(of=["self"])
+        # The fixed order prevents deadlocks.
         .order_by("message__sequence", "row_index")
     )
+    cards = []
+    for card, card_records in groupby(records, key=attrgetter("message")):
+        card.records = list(card_records)
+        cards.append(card)
+    return cards
 
 
 def append_assistant_message(

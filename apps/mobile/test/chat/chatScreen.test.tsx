@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as assistantMessage from '../../src/chat/components/AssistantMessage';
+import * as userMessage from '../../src/chat/components/UserMessage';
 import * as formattedText from '../../src/records/components/FormattedText';
 import type { Message } from '../../src/records';
-import { buildErrorResponse } from '../support/FakeServer';
+import { buildErrorResponse, buildJsonResponse } from '../support/FakeServer';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
 import { buildMessage, buildRecord } from './messages';
@@ -30,15 +32,39 @@ function sendText(text: string) {
 }
 
 test('typing renders no message row', async () => {
-  const renderText = jest.spyOn(formattedText, 'FormattedText');
-  await openChat([buildMessage()]);
-  expect(renderText).toHaveBeenCalled();
-  renderText.mockClear();
+  const renderSpies = [
+    jest.spyOn(assistantMessage, 'AssistantMessage'),
+    jest.spyOn(userMessage, 'UserMessage'),
+    jest.spyOn(formattedText, 'FormattedText'),
+  ];
+  const listRenderCounts = () => renderSpies.map(spy => spy.mock.calls.length);
+  await openChat([openCard, buildMessage({ id: 'message-1', role: 'user', sequence: 1 })]);
+  expect(listRenderCounts()).not.toContain(0);
+  jest.clearAllMocks();
 
   fireEvent.changeText(screen.getByTestId('composer-input'), 'phở');
 
   expect(screen.getByTestId('composer-input')).toHaveDisplayValue('phở');
-  expect(renderText).not.toHaveBeenCalled();
+  expect(listRenderCounts()).toEqual([0, 0, 0]);
+});
+
+test('a 10,000-message chat opens by reading one page', async () => {
+  const { server, services } = createTestServices();
+  const history = Array.from({ length: 10_000 }, (_, index) =>
+    buildMessage({ id: `reply-${index}`, sequence: 10_000 - index, text: `Tin ${10_000 - index}` })
+  );
+  server.setHandler('GET /messages', ({ query }) => {
+    const startIndex = Number(query.get('cursor'));
+    const endIndex = startIndex + Number(query.get('limit') ?? 50);
+    const next = endIndex < history.length ? String(endIndex) : null;
+    return buildJsonResponse({ next, results: history.slice(startIndex, endIndex) });
+  });
+
+  renderApp(services);
+
+  await screen.findByText('Tin 10000', {}, { timeout: LAUNCH_TIMEOUT_MS });
+  expect(server.listRequests('GET /messages')).toHaveLength(1);
+  expect(screen.getByTestId('message-list').props.data).toHaveLength(50);
 });
 
 test('the draft survives a relaunch', async () => {

@@ -1,6 +1,5 @@
 """Save, cancel and undo. Each locks the rows of its cards, so that the first decision wins."""
 
-from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -20,7 +19,7 @@ from core.idempotency import reject_duplicate_id
 from messaging.drafts import JsonObject
 from messaging.models import Message, MessageRole, PendingRecord, PendingRecordState
 from messaging.selectors import list_messages
-from messaging.services import build_reply, create_messages, lock_pending_records
+from messaging.services import build_reply, create_messages, lock_cards
 
 MAX_DECISION_REPLY_COUNT = 20
 
@@ -34,7 +33,7 @@ class Decision:
 @transaction.atomic
 def save_records(*, user: User, edits_by_record_id: Mapping[UUID, JsonObject]) -> Decision:
     """Save the listed records with their edits, and cancel the other rows of their cards."""
-    cards = _lock_cards(user, edits_by_record_id)
+    cards = _lock_cards_of_records(user, edits_by_record_id)
     records = [record for record in _list_records(cards) if record.id in edits_by_record_id]
     _reject_state(records, PendingRecordState.CANCELLED, cards)
     now = timezone.now()
@@ -46,7 +45,7 @@ def save_records(*, user: User, edits_by_record_id: Mapping[UUID, JsonObject]) -
 
 @transaction.atomic
 def cancel_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
-    cards = _lock_cards(user, record_ids)
+    cards = _lock_cards_of_records(user, record_ids)
     records = [record for record in _list_records(cards) if record.id in record_ids]
     _reject_state(records, PendingRecordState.SAVED, cards)
     for record in _filter_by_state(records, PendingRecordState.PROPOSED):
@@ -57,7 +56,7 @@ def cancel_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
 @transaction.atomic
 def undo_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
     """Remove the rows that the cards of record_ids saved, and reopen those cards whole."""
-    cards = _lock_cards(user, record_ids)
+    cards = _lock_cards_of_records(user, record_ids)
     for card in cards:
         saved_records = _filter_by_state(card.records, PendingRecordState.SAVED)
         if not saved_records:
@@ -72,18 +71,13 @@ def undo_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
     return Decision(cards, [])
 
 
-def _lock_cards(user: User, record_ids: Collection[UUID]) -> list[Message]:
+def _lock_cards_of_records(user: User, record_ids: Collection[UUID]) -> list[Message]:
     """Return the messages that hold record_ids, with all their rows locked and loaded."""
     card_ids = PendingRecord.objects.filter(id__in=record_ids).values("message_id")
-    records = lock_pending_records(messages=list_messages(user=user).filter(id__in=card_ids))
-    if not set(record_ids) <= {record.id for record in records}:
+    cards = lock_cards(user=user, message_ids=card_ids)
+    if not set(record_ids) <= {record.id for record in _list_records(cards)}:
         raise NotFoundError
-    records_by_card: dict[Message, list[PendingRecord]] = defaultdict(list)
-    for record in records:
-        records_by_card[record.message].append(record)
-    for card, card_records in records_by_card.items():
-        card.records = card_records
-    return list(records_by_card)
+    return cards
 
 
 def _save_card(

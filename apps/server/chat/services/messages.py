@@ -12,14 +12,14 @@ from chat.selectors import (
     Exchange,
     build_routing_context,
     find_exchange,
-    find_open_reply,
+    find_open_card,
     list_previous_replies,
 )
 from core.errors import NotFoundError
 from core.idempotency import reject_duplicate_id
 from messaging.models import Message, MessageRole, PendingRecordState
 from messaging.selectors import list_messages
-from messaging.services import build_reply, create_messages, lock_pending_records
+from messaging.services import build_reply, create_messages, lock_cards
 from routing.skills import Skill
 
 # An earlier sent_at comes from a device whose clock was reset.
@@ -126,13 +126,13 @@ def _build_replies(
 
 
 def _lock_previous_reply(user: User, previous_message_id: UUID | None) -> Message | None:
-    """Return the reply that a new message may continue, with its pending records locked."""
+    """Return the open card, locked, or the question that a new message may continue."""
     if previous_message_id is None:
         return None
     replies = list_previous_replies(user=user, previous_message_id=previous_message_id)
     # Without the lock, a correction could propose a copy of a card that is being saved.
-    lock_pending_records(messages=replies)
-    return find_open_reply(replies)
+    cards = lock_cards(user=user, message_ids=replies.values("id"))
+    return find_open_card(cards) or replies.exclude(incomplete_text="").last()
 
 
 def _lock_prompt(user: User, message_id: UUID) -> Message:
