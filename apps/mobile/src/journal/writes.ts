@@ -1,4 +1,4 @@
-import { ApiError, readResponse, type Schemas } from '../api';
+import { ignoreNotFound, readResponse, type Schemas } from '../api';
 import { getToday, type LocalDate } from '../format';
 import type { Session } from '../session';
 import type { OutboxOperation } from '../storage';
@@ -14,10 +14,6 @@ export const appendOperation: OutboxOperation<JournalAppend> = {
     await updateCachedEntries(queryClient, entries => applyAppend(entries, body));
   },
 };
-
-function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
 
 export async function queueAppend(
   { outbox, services }: Session,
@@ -42,19 +38,18 @@ export async function editEntry(
   content: JournalContent
 ): Promise<void> {
   const body: Schemas['JournalEditRequest'] = { ...content, baseVersion: version };
-  try {
-    const editedEntry = await readResponse(
-      session.api.POST('/journal-entries/{id}/edit', { params: { path: { id } }, body })
-    );
+  const editedEntry = await ignoreNotFound(
+    readResponse(session.api.POST('/journal-entries/{id}/edit', { params: { path: { id } }, body }))
+  );
+  if (editedEntry) {
     await updateCachedEntries(session.queryClient, entries =>
       entries.map(entry => (entry.id === id ? editedEntry : entry))
     );
-  } catch (error) {
-    if (!isNotFoundError(error)) throw error;
-    // Another device deleted the entry, so the edited text starts a new one.
-    await removeCachedEntry(session, id);
-    await queueAppend(session, date, content);
+    return;
   }
+  // Another device deleted the entry, so the edited text starts a new one.
+  await removeCachedEntry(session, id);
+  await queueAppend(session, date, content);
 }
 
 function removeCachedEntry({ queryClient }: Session, id: string): Promise<void> {
@@ -62,10 +57,8 @@ function removeCachedEntry({ queryClient }: Session, id: string): Promise<void> 
 }
 
 export async function deleteEntry(session: Session, id: string): Promise<void> {
-  try {
-    await readResponse(session.api.DELETE('/journal-entries/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    if (!isNotFoundError(error)) throw error;
-  }
+  await ignoreNotFound(
+    readResponse(session.api.DELETE('/journal-entries/{id}', { params: { path: { id } } }))
+  );
   await removeCachedEntry(session, id);
 }

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { ApiError, isRetryableError, readResponse, type Schemas } from '../api';
+import { ignoreNotFound, isRetryableError, readResponse, type Schemas } from '../api';
 import type { LocalDate } from '../format';
 import {
   decideRecordsOperation,
@@ -43,10 +43,6 @@ function cacheReminder(queryClient: QueryClient, reminder: Reminder): void {
   ]);
 }
 
-function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
-
 export async function updateReminder(
   { api, queryClient }: Pick<Session, 'api' | 'queryClient'>,
   id: string,
@@ -57,11 +53,7 @@ export async function updateReminder(
 }
 
 export async function deleteReminder({ api, queryClient }: Session, id: string): Promise<void> {
-  try {
-    await readResponse(api.DELETE('/reminders/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    if (!isNotFoundError(error)) throw error;
-  }
+  await ignoreNotFound(readResponse(api.DELETE('/reminders/{id}', { params: { path: { id } } })));
   updateCachedReminders(queryClient, reminders => omitReminder(reminders, id));
 }
 
@@ -75,12 +67,8 @@ export const createReminderOperation: OutboxOperation<NewReminder> = {
 export const completeReminderOperation: OutboxOperation<Completion> = {
   type: 'reminder.complete',
   async send({ id, completedOn }, context) {
-    try {
-      await updateReminder(context, id, { completedOn });
-    } catch (error) {
-      // 404 follows a delete on another device.
-      if (!isNotFoundError(error)) throw error;
-    }
+    // 404 follows a delete on another device.
+    await ignoreNotFound(updateReminder(context, id, { completedOn }));
   },
 };
 

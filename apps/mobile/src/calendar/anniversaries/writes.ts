@@ -1,4 +1,4 @@
-import { ApiError, readResponse, type Schemas } from '../../api';
+import { ignoreNotFound, readResponse, type Schemas } from '../../api';
 import type { Session } from '../../session';
 import type { OutboxOperation } from '../../storage';
 
@@ -23,10 +23,7 @@ async function sendWrite({ action, anniversary: body }: AnniversaryWrite, api: S
   const params = { path: { id: body.id } };
   if (action === 'create') return readResponse(api.POST('/anniversaries', { body }));
   if (action === 'update') return readResponse(api.PATCH('/anniversaries/{id}', { params, body }));
-  return readResponse(api.DELETE('/anniversaries/{id}', { params })).catch((error: unknown) => {
-    // 404 follows a delete on another device, or an earlier attempt whose response was lost.
-    if (!(error instanceof ApiError && error.status === 404)) throw error;
-  });
+  return ignoreNotFound(readResponse(api.DELETE('/anniversaries/{id}', { params })));
 }
 
 export const writeAnniversaryOperation: OutboxOperation<AnniversaryWrite> = {

@@ -1,19 +1,14 @@
+import { foldText } from '../../format';
+
 /** Lower case, without diacritics or punctuation, with single spaces. */
-function foldText(text: string): string {
-  return (
-    text
-      .normalize('NFC')
-      .toLowerCase()
-      // Without its accent, "tháng sáu" (month 6) would read as "tháng sau" (next month).
-      .replace(/tháng sáu/g, 'tháng 6')
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]|['’]s\b/g, '')
-      .replace(/đ/g, 'd')
-      .replace(/(\d) ?[/.-] ?(?=\d)/g, '$1/')
-      .replace(/(\d)(?=(?:al|am|dl)\b)/g, '$1 ')
-      .replace(/[\s?!.,;"“”'’~…-]+/g, ' ')
-      .trim()
-  );
+function normalizeQuestion(text: string): string {
+  // Without its accent, "tháng sáu" (month 6) would read as "tháng sau" (next month).
+  return foldText(text.normalize('NFC').replace(/tháng sáu/gi, 'tháng 6'))
+    .replace(/['’]s\b/g, '')
+    .replace(/(\d) ?[/.-] ?(?=\d)/g, '$1/')
+    .replace(/(\d)(?=(?:al|am|dl)\b)/g, '$1 ')
+    .replace(/[\s?!.,;"“”'’~…-]+/g, ' ')
+    .trim();
 }
 
 function matchWords(text: string, pattern: string): RegExpExecArray | null {
@@ -26,7 +21,7 @@ export class QuestionScanner {
   private remainingText: string;
 
   constructor(readonly originalText: string) {
-    this.text = foldText(originalText);
+    this.text = normalizeQuestion(originalText);
     this.remainingText = this.text;
   }
 

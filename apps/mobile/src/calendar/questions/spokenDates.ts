@@ -17,7 +17,7 @@ const ENGLISH_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split('
 
 const UNIT = 'mot|hai|ba|bon|tu|nam|lam|sau|bay|tam|chin';
 const DAY = `(\\d{1,2}|ram|(?:hai muoi|ba muoi|muoi|ham)(?: (?:${UNIT}))?|${UNIT})`;
-// "tháng sau" is next month; foldText has already turned "tháng sáu" into "tháng 6".
+// "tháng sau" is next month; normalizeQuestion has already turned "tháng sáu" into "tháng 6".
 const MONTH = `(\\d{1,2}|gieng|chap|muoi(?: mot| hai)?|(?!sau)(?:${UNIT}))`;
 const ORDINAL = '(\\d{1,2})(?:st|nd|rd|th)?';
 const ENGLISH_MONTH = `((?:${ENGLISH_MONTHS.join('|')})[a-z]*)`;

@@ -1,4 +1,4 @@
-// Regular expression sources and words, all folded by foldText.
+// Regular expression sources and words, all folded by normalizeQuestion.
 import type { HolidayKey } from '../holidays';
 
 export const LUNAR_MARKER = 'am lich|lich am|lich ta|am|al|lunar';
