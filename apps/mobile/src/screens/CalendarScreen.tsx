@@ -7,6 +7,7 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '@xomnho/design';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,7 @@ export function CalendarScreen({ navigation, route }: CalendarScreenProps) {
         <Chip label={t('date.today')} style={styles.today} onPress={() => selectDate(today)} />
       )}
       <IconButton
-        icon={Plus}
+        icon={segment === 'journal' ? PenLine : Plus}
         variant="primary"
         label={t(`calendar.add.${segment}`)}
         testID="calendar-add"

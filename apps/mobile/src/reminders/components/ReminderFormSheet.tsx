@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { constraints } from '../../api';
-import { formatTime, toLocalDate } from '../../format';
+import { formatTime, getToday, toLocalDate } from '../../format';
 import { buildTextValidator, FormSheet, type FormDeletion } from '../../forms';
 import { formatDay, formatLunarNote } from '../formatting';
 import { toInstant } from '../occurrences';
@@ -68,6 +68,8 @@ export function ReminderFormSheet({
     dueDate.field.value === initialValues.dueDate ? initialValues : {};
   const lunarNote = formatLunarNote({ lunarDay, repeat: repeat.value }, dueDate.field.value);
 
+  const isPastDate = dueTime.fieldState.invalid && dueDate.field.value < getToday();
+
   return (
     <FormSheet
       {...sheetProps}
@@ -91,7 +93,7 @@ export function ReminderFormSheet({
             label={t('reminders.date')}
             value={dueAt}
             valueText={formatDay(dueDate.field.value)}
-            isInvalid={dueDate.fieldState.invalid}
+            isInvalid={dueDate.fieldState.invalid || isPastDate}
             onChange={date => dueDate.field.onChange(toLocalDate(date))}
           />
           <PickerField
@@ -99,7 +101,7 @@ export function ReminderFormSheet({
             label={t('reminders.time')}
             value={dueAt}
             valueText={dueTime.field.value}
-            isInvalid={dueTime.fieldState.invalid}
+            isInvalid={dueTime.fieldState.invalid && !isPastDate}
             onChange={date => dueTime.field.onChange(formatTime(date))}
           />
         </View>
