@@ -49,6 +49,15 @@ test.each([true, false])(
   }
 );
 
+test('a list that failed to load cancels no trigger, and a queued reminder is added', async () => {
+  await reconcile([buildReminder({ id: 'stored' })]);
+  const reminders = [buildReminder({ id: 'queued', dueTime: '21:00' })];
+
+  await reconcileNotifications(notifier, { reminders, anniversaries: [], isIncomplete: true });
+
+  expect(listDeliveryTimes('2027-01-29T00:00')).toEqual(['2027-01-28 20:00', '2027-01-28 21:00']);
+});
+
 test('a repeat that starts later uses single triggers where the start date is ignored', async () => {
   notifier.supportsRepeatStartDate = false;
 

@@ -26,6 +26,8 @@ export interface PlannedNotification extends NotificationOptions {
 export interface NotificationSources {
   reminders: Reminder[];
   anniversaries: Anniversary[];
+  /** True when a list failed to load, so that a trigger without a source may still be valid. */
+  isIncomplete?: boolean;
 }
 
 function listDates(

@@ -15,6 +15,10 @@ function runSequentially(task: () => Promise<void>): Promise<void> {
   return result;
 }
 
+function hasSource(triggerId: string, { anniversaries, reminders }: NotificationSources): boolean {
+  return [...reminders, ...anniversaries].some(({ id }) => triggerId.startsWith(`${id}:`));
+}
+
 async function replaceScheduled(notifier: Notifier, sources: NotificationSources): Promise<void> {
   if ((await notifier.permissionState()) !== 'granted') return;
   const scheduled = await notifier.listScheduled();
@@ -27,7 +31,11 @@ async function replaceScheduled(notifier: Notifier, sources: NotificationSources
     supportsRepeatStartDate,
   }).filter(({ dueAt }) => dueAt <= now);
   const retainedIds = scheduled
-    .filter(({ id, text }) => recentlyDue.some(due => due.id === id && due.text === text))
+    .filter(
+      ({ id, text }) =>
+        (sources.isIncomplete && !hasSource(id, sources)) ||
+        recentlyDue.some(due => due.id === id && due.text === text)
+    )
     .map(({ id }) => id);
   const planned = planNotifications(sources, { now, supportsRepeatStartDate })
     .filter(({ id }) => !retainedIds.includes(id))

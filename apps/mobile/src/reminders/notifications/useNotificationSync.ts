@@ -41,11 +41,12 @@ export function useNotificationSync(): void {
   const { reminders, query: remindersQuery } = useReminders();
   const { anniversaries, query: anniversariesQuery } = useAnniversaries();
   const isLoading = remindersQuery.isPending || anniversariesQuery.isPending;
+  const isIncomplete = !remindersQuery.data || !anniversariesQuery.data;
 
   usePermissionRequest(reminders.length + anniversaries.length > 0);
 
   const reconcile = useEffectEvent(() => {
-    reconcileNotifications(notifier, { reminders, anniversaries }).catch(() =>
+    reconcileNotifications(notifier, { reminders, anniversaries, isIncomplete }).catch(() =>
       showToast({ title: t('reminders.scheduleFailed') })
     );
   });
@@ -55,5 +56,5 @@ export function useNotificationSync(): void {
     if (isLoading) return;
     reconcile();
     return focusManager.subscribe(isFocused => isFocused && reconcile());
-  }, [access, i18n.language, isLoading, sourcesKey]);
+  }, [access, i18n.language, isIncomplete, isLoading, sourcesKey]);
 }
