@@ -1,4 +1,3 @@
-import bouquet from '../../assets/illustrations/bouquet.svg';
 import bouquetWrap from '../../assets/illustrations/bouquet-wrap.svg';
 import cardBack from '../../assets/illustrations/card-back.svg';
 import coin from '../../assets/illustrations/coin.svg';
@@ -34,7 +33,6 @@ import streetCelebrating from '../../assets/illustrations/street-celebrating.svg
 import tet from '../../assets/illustrations/tet.svg';
 
 export const illustrationSources = {
-  bouquet: { source: bouquet, width: 96, height: 104 },
   'bouquet-wrap': { source: bouquetWrap, width: 96, height: 104 },
   'card-back': { source: cardBack, width: 108, height: 176 },
   coin: { source: coin, width: 24, height: 24 },

@@ -20,8 +20,6 @@ const HIGHLIGHT_COLOR = '#FFFFFF';
 const ARCH_PATH = 'M11 140V70a43 43 0 0 1 86 0v70Z';
 const SPARKLE_PATH = 'M0-10Q1.8-1.8 10 0Q1.8 1.8 0 10Q-1.8 1.8-10 0Q-1.8-1.8 0-10Z';
 
-export const CARD_FACE_ASPECT_RATIO = WIDTH / HEIGHT;
-
 interface CardArtworkProps {
   glyph: CardGlyphName;
   tint: AssistantKey;

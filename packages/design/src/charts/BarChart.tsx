@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { FadeInView } from '../motion/FadeInView';
+import { GrowInView } from '../motion/GrowInView';
 import { PressableScale } from '../motion/PressableScale';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
@@ -12,7 +13,7 @@ import { getFraction } from './getFraction';
 const BAR_RADIUS = 10;
 const MINIMUM_BAR_HEIGHT = 4;
 
-export interface BarDatum {
+interface BarDatum {
   label: string;
   value: number;
   /** Formatted value, shown above the bar. */
@@ -55,7 +56,7 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
             <Text variant="micro" style={styles.valueLabel} {...textProps}>
               {bar.valueLabel}
             </Text>
-            <View style={styles.bar}>
+            <GrowInView origin="bottom" style={styles.bar}>
               <Svg width="100%" height={barHeight}>
                 <Rect
                   width="100%"
@@ -65,7 +66,7 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
                   opacity={bar.highlighted ? 0.8 : 0.5}
                 />
               </Svg>
-            </View>
+            </GrowInView>
             <Text
               variant={bar.highlighted ? 'label' : 'caption'}
               style={styles.label}

@@ -12,7 +12,7 @@ import type { ProgressProps } from './ProgressBar';
 const SEGMENT_GAP = 3;
 const MINIMUM_DASH_LENGTH = 0.1;
 
-export interface DonutSegment {
+interface DonutSegment {
   value: number;
   tone: ToneName;
 }

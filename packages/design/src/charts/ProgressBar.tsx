@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { GrowInView } from '../motion/GrowInView';
 import type { ColorRole } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
@@ -44,7 +45,10 @@ export function ProgressBar({
       style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
     >
       {percent > 0 && (
-        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].fill }]} />
+        <GrowInView
+          origin="left"
+          style={[styles.fill, { width: `${percent}%`, backgroundColor: tones[tone].fill }]}
+        />
       )}
       {marker !== undefined && (
         <View style={[styles.marker, { left: `${getFraction(marker, maximum) * 100}%` }]} />

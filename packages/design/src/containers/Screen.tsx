@@ -58,6 +58,7 @@ export function Screen({
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+    // The padding is this view's overlap with the keyboard, so a tab bar below it needs no offset.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}

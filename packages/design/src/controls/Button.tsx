@@ -10,7 +10,7 @@ import { getForegroundColor } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ToneName } from '../theme/tones';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'premium' | 'danger' | 'link';
+type ButtonVariant = 'primary' | 'secondary' | 'premium' | 'danger' | 'link';
 
 export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
