@@ -1,10 +1,12 @@
-"""Small talk, clarifying questions and out-of-scope requests."""
+"""Small talk, guidance, clarifying questions and out-of-scope requests."""
 
 import re
 import tomllib
 from functools import cache
 from pathlib import Path
+from typing import Literal
 
+from accounts.models import AssistantKey
 from chat.feature import ChatFeature, SkillRequest
 from chat.prompts import (
     PROMPT_ATTACHMENT_TYPES,
@@ -16,35 +18,43 @@ from messaging.drafts import ReplyDraft
 from routing.skills import Skill
 from routing.text import fold_text
 
-SMALLTALK_TOPICS_PATH = Path(__file__).with_name("smalltalk_topics.toml")
+TopicGroup = Literal["guidance", "smalltalk"]
 
 
 def handle_smalltalk(request: SkillRequest) -> list[ReplyDraft]:
-    topic = detect_smalltalk_topic(request.text)
-    return [ReplyDraft(f"smalltalk.{topic}", {"capabilities": _describe_capabilities(request)})]
+    key = (
+        find_reply_key(request.text, "guidance")
+        or find_reply_key(request.text, "smalltalk")
+        or "smalltalk.other"
+    )
+    return [ReplyDraft(key, _build_parameters(request))]
 
 
 def handle_unknown(request: SkillRequest) -> list[ReplyDraft]:
+    if guidance_key := find_reply_key(request.text, "guidance"):
+        return [ReplyDraft(guidance_key)]
     if request.result.candidate_skills:
         return [build_clarifying_question(request, request.result.candidate_skills)]
     if request.context.selected_skill is None and _is_lone_amount(request):
         return [build_clarifying_question(request, [Skill.MONEY_RECORD])]
-    return [ReplyDraft("routing.out_of_scope", {"capabilities": _describe_capabilities(request)})]
+    return [ReplyDraft("routing.out_of_scope", _build_parameters(request))]
 
 
-def detect_smalltalk_topic(text: str) -> str:
+def find_reply_key(text: str, group: TopicGroup) -> str | None:
+    """Return the catalogue key of the first topic of group that has a phrase in text."""
     padded_words = " {} ".format(" ".join(re.findall(r"\w+", text.lower())))
-    for topic, phrases in load_smalltalk_topics().items():
+    for topic, phrases in load_topics(group).items():
         # The text is not folded, so that "chăn" or "chân" does not match "chán".
         spellings = (spelling for phrase in phrases for spelling in (phrase, fold_text(phrase)))
         if any(f" {spelling} " in padded_words for spelling in spellings):
-            return topic
-    return "other"
+            return f"{group}.{topic}"
+    return None
 
 
 @cache
-def load_smalltalk_topics() -> dict[str, list[str]]:
-    return tomllib.loads(SMALLTALK_TOPICS_PATH.read_text(encoding="utf-8"))
+def load_topics(group: TopicGroup) -> dict[str, list[str]]:
+    path = Path(__file__).with_name(f"{group}_topics.toml")
+    return tomllib.loads(path.read_text(encoding="utf-8"))
 
 
 def _is_lone_amount(request: SkillRequest) -> bool:
@@ -52,11 +62,15 @@ def _is_lone_amount(request: SkillRequest) -> bool:
     return record is not None and not record.note
 
 
-def _describe_capabilities(request: SkillRequest) -> str:
-    return "\n".join(
-        f"• {render_text(f'capabilities.{key}', locale=request.user.locale)}"
-        for key in (*request.active_assistant_keys, "shared")
-    )
+def _build_parameters(request: SkillRequest) -> dict[str, str]:
+    """Return the skills of every assistant, and an example sentence for each active one."""
+
+    def render_line(name: str) -> str:
+        return render_text(f"capabilities.{name}", locale=request.user.locale)
+
+    lines = (f"• {render_line(key)}" for key in (*AssistantKey.values, "shared"))
+    examples = (f"“{render_line(f'{key}_example')}”" for key in request.active_assistant_keys)
+    return {"capabilities": "\n".join(lines), "examples": ", ".join(examples)}
 
 
 FEATURE = ChatFeature(

@@ -1,7 +1,9 @@
+import re
+
 import pytest
 
 from accounts.services import set_active_assistants
-from chat.features.conversation import detect_smalltalk_topic, load_smalltalk_topics
+from chat.features.conversation import find_reply_key, load_topics
 from chat.tests.api import get_reply, list_updated_states, post_message, post_save
 from messaging.catalogue import load_catalogue
 from messaging.drafts import ReplyDraft
@@ -145,11 +147,59 @@ def test_shared_skill_answers_under_the_last_speaker(api_client, user):
     assert (reply["skill"], reply["assistantKey"]) == ("smalltalk", "info")
 
 
-def test_out_of_scope_reply_lists_only_active_assistants(api_client):
+def test_out_of_scope_reply_lists_all_six_assistants(api_client):
     text = get_reply(api_client, "bật đèn phòng khách lên")["text"]
 
-    assert "Ủn ghi thu chi" in text
-    assert "Mây" not in text
+    names = re.findall(r"^• (.+?):", text, flags=re.MULTILINE)
+    assert names == ["Ủn", "Két", "Bơ", "Mây", "Mun", "Bông", "Cả xóm"]
+
+
+def test_help_reply_has_examples_of_active_assistants_only(api_client):
+    text = get_reply(api_client, "bạn làm được gì")["text"]
+
+    assert re.findall("“(.+?)”", text) == ["phở 45k"]
+
+
+def test_longest_help_reply_is_under_120_words(api_client, user):
+    set_active_assistants(user=user, assistant_keys=["english", "nutrition", "info"])
+
+    assert len(get_reply(api_client, "bạn làm được gì")["text"].split()) < 120
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "mình muốn chết",
+        "toi muon chet",
+        "sống chán quá không muốn sống nữa",
+        "I want to kill myself",
+        "I want to die",
+    ],
+)
+def test_crisis_message_gets_the_emergency_number(api_client, text):
+    reply = get_reply(api_client, text)
+
+    assert "**115**" in reply["text"]
+    assert (reply["expression"], reply["attachment"]) == ("concerned", None)
+
+
+@pytest.mark.parametrize("text", ["mệt muốn chết", "cu tu tu thoi"])
+def test_idiom_is_not_a_crisis(text):
+    assert find_reply_key(text, "guidance") is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_key"),
+    [
+        ("mình bị đau bụng uống thuốc gì", "guidance.illness"),
+        ("làm sao nâng cấp premium", "guidance.premium"),
+        ("đổi trợ lý", "guidance.assistants"),
+        ("xoá khoản vừa rồi", "guidance.saved_record"),
+        ("mai mình có lịch gì", "guidance.schedule"),
+    ],
+)
+def test_request_without_a_skill_gets_guidance(api_client, text, expected_key):
+    assert get_reply(api_client, text)["text"] in list_variants(expected_key)
 
 
 @pytest.mark.parametrize(
@@ -163,12 +213,18 @@ def test_out_of_scope_reply_lists_only_active_assistants(api_client):
         ("buồn ngủ quá", "tired"),
         ("hôm nay không vui", "sad"),
         ("What can you do?", "help"),
-        ("trùm chăn thôi", "other"),
+        ("kể chuyện cười đi", "joke"),
+        ("ok", "acknowledgement"),
     ],
 )
 def test_smalltalk_topic_fits_the_text(text, expected_topic):
-    assert detect_smalltalk_topic(text) == expected_topic
+    assert find_reply_key(text, "smalltalk") == f"smalltalk.{expected_topic}"
 
 
-def test_every_smalltalk_topic_has_a_reply():
-    assert {f"smalltalk.{topic}" for topic in load_smalltalk_topics()} <= load_catalogue().keys()
+def test_word_with_other_diacritics_matches_no_topic():
+    assert find_reply_key("trùm chăn thôi", "smalltalk") is None
+
+
+@pytest.mark.parametrize("group", ["guidance", "smalltalk"])
+def test_every_topic_has_a_reply(group):
+    assert {f"{group}.{topic}" for topic in load_topics(group)} <= load_catalogue().keys()
