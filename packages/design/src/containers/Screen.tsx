@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -20,6 +20,8 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl' | 'testID'>
   footer?: ReactNode;
   /** Wraps the children in a padded scroll view. Leave it off when they contain their own list. */
   scroll?: boolean;
+  /** Receives the scroll view that `scroll` adds. */
+  scrollRef?: Ref<ScrollView>;
   /** Safe-area edges to pad. Add `bottom` on a screen without the tab bar. */
   edges?: readonly ('top' | 'bottom')[];
   /** Fades from the tone's `surface` into the background. */
@@ -35,6 +37,7 @@ export function Screen({
   header,
   footer,
   scroll,
+  scrollRef,
   edges = ['top'],
   tone,
   gradient,
@@ -74,6 +77,7 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
