@@ -27,6 +27,19 @@ test('a request that exceeds the timeout throws NetworkError', async () => {
   await expect(readResponse(api.GET('/me'))).rejects.toBeInstanceOf(NetworkError);
 });
 
+test('a response whose body never completes throws NetworkError', async () => {
+  const response = buildJsonResponse(buildUser());
+  jest.spyOn(response, 'text').mockReturnValue(new Promise(() => undefined));
+  const api = createApiClient({
+    apiUrl: 'http://api.example.test',
+    fetch: () => Promise.resolve(response),
+    getLocale: () => 'vi',
+    timeoutMs: 1,
+  });
+
+  await expect(readResponse(api.GET('/me'))).rejects.toBeInstanceOf(NetworkError);
+});
+
 test.each([200, 403, 502])('an HTML page with status %i throws NetworkError', async status => {
   const { server, services } = createTestServices();
   server.setHandler('GET /me', () => new Response('<html>Wi-Fi login</html>', { status }));
