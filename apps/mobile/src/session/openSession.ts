@@ -43,7 +43,8 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   });
   const api = createApiClient({ ...services, credentials, getLocale });
   const queryClient = createQueryClient();
-  await restoreQueries(database, userId, queryClient);
+  // The server holds the same data, so a full disk or an unreadable row must not stop the launch.
+  await restoreQueries(database, userId, queryClient).catch(() => undefined);
   const values = await ValueStore.open(database, userId);
   const context = { api, credentials, queryClient, services, values };
   const outbox = await Outbox.open({

@@ -71,12 +71,17 @@ export class SessionManager extends Observable {
     const { features, services, session } = this;
     if (!session) return;
     session.close();
-    if (shouldEraseData) await eraseUserData(services.database, session.userId);
-    await services.tokenStore.clear();
+    // A failed step must not leave the closed session on screen, or skip another step.
+    await Promise.allSettled([
+      services.tokenStore.clear(),
+      shouldEraseData ? eraseUserData(services.database, session.userId) : Promise.resolve(),
+    ]);
     this.setSession(null);
-    for (const feature of features) await feature.eraseDeviceData?.(services);
+    await Promise.allSettled(features.map(async feature => feature.eraseDeviceData?.(services)));
     if (!shouldEraseData) return;
-    for (const feature of features) await feature.eraseUserFiles?.(services, session.userId);
+    await Promise.allSettled(
+      features.map(async feature => feature.eraseUserFiles?.(services, session.userId))
+    );
   }
 
   private setSession(session: Session | null): void {

@@ -77,7 +77,7 @@ export class Outbox extends Observable {
 
   async discard(id: string): Promise<void> {
     await this.options.table.deleteItem(id);
-    this.setItems(this.items.filter(item => item.id !== id));
+    this.removeItem(id);
   }
 
   /** Sends the queued items now. Called at launch, on reconnect and on foreground. */
@@ -112,7 +112,8 @@ export class Outbox extends Observable {
       return this.recordFailure(item, error);
     }
     this.consecutiveFailureCount = 0;
-    await this.discard(item.id);
+    // A row that cannot be deleted is sent again after a relaunch, and `send` is idempotent.
+    await this.discard(item.id).catch(() => this.removeItem(item.id));
     return true;
   }
 
@@ -154,8 +155,14 @@ export class Outbox extends Observable {
 
   private async updateItem(id: string, changes: Partial<OutboxItem>): Promise<void> {
     const current = this.items.find(item => item.id === id);
-    if (current) await this.options.table.updateItem({ ...current, ...changes });
+    // If the update fails, the row keeps its payload and its previous status.
+    if (current)
+      await this.options.table.updateItem({ ...current, ...changes }).catch(() => undefined);
     this.setItems(this.items.map(item => (item.id === id ? { ...item, ...changes } : item)));
+  }
+
+  private removeItem(id: string): void {
+    this.setItems(this.items.filter(item => item.id !== id));
   }
 
   private setItems(items: OutboxItem[]): void {

@@ -58,3 +58,37 @@ test('sign-out clears the token store', async () => {
 
   expect(services.tokenStore.tokens).toBeNull();
 });
+
+test('sign-out completes when the database fails', async () => {
+  const { services } = createTestServices();
+  const { manager } = await launchSession(services);
+  jest.spyOn(services.database, 'executeTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await manager.signOut();
+
+  expect([manager.getSession(), services.tokenStore.tokens]).toEqual([null, null]);
+});
+
+test("sign-out erases one feature's files when another feature fails", async () => {
+  const { services } = createTestServices();
+  const eraseUserFiles = jest.fn().mockResolvedValue(undefined);
+  const { manager } = await launchSession(services, [
+    { eraseDeviceData: () => Promise.reject(new Error('Cancellation failed')) },
+    { eraseUserFiles },
+  ]);
+
+  await manager.signOut();
+
+  expect(eraseUserFiles).toHaveBeenCalledWith(services, 'user-1');
+});
+
+test('an unreadable query cache does not prevent the launch', async () => {
+  const { services } = createTestServices();
+  const first = await launchSession(services);
+  await first.session.values.set(draft, 'cà phê');
+  await services.database.execute("INSERT INTO cached_queries VALUES ('user-1', 'hash', '{', 1)");
+
+  const { session } = await launchSession(services);
+
+  expect(session.values.get(draft)).toBe('cà phê');
+});

@@ -140,3 +140,16 @@ describe('after the refresh token expires with an item queued', () => {
     await waitFor(() => expect(listSentNames()).toEqual(['Lan', 'Lan']));
   });
 });
+
+test.each([
+  ['sent', () => buildJsonResponse({})],
+  ['queued', () => buildErrorResponse(503, 'unavailable')],
+])('submit resolves as %s when the database fails after the insert', async (expected, respond) => {
+  const { outbox, server, services } = await setUp();
+  server.setHandler(ROUTE, () => {
+    jest.spyOn(services.database, 'execute').mockRejectedValue(new Error('SQLITE_FULL'));
+    return respond();
+  });
+
+  expect(await outbox.submit(renameOperation, 'Lan')).toBe(expected);
+});

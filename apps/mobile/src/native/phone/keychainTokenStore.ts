@@ -1,9 +1,19 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 
 import type { StoredTokens, TokenStore } from '../tokenStore';
 
 const service = 'app.xomnho.tokens';
+
+/**
+ * Android's Keystore can lose its key, after which every read fails until the next sign-in writes
+ * new tokens. On iOS a read fails only temporarily, such as before the first unlock.
+ */
+function handleReadError(error: unknown): false {
+  if (Platform.OS === 'android') return false;
+  throw error;
+}
 
 export function createKeychainTokenStore(): TokenStore {
   // iOS keeps Keychain items after an uninstall and deletes files, so tokens without this file
@@ -16,7 +26,7 @@ export function createKeychainTokenStore(): TokenStore {
         await Keychain.resetGenericPassword({ service });
         installationMarker.create();
       }
-      const item = await Keychain.getGenericPassword({ service });
+      const item = await Keychain.getGenericPassword({ service }).catch(handleReadError);
       return item ? (JSON.parse(item.password) as StoredTokens) : null;
     },
     async save(tokens) {
