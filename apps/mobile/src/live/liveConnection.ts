@@ -15,7 +15,6 @@ export function openLiveConnection({
 }: Session): () => void {
   let socket: WebSocket;
   let failureCount = 0;
-  let hasBeenReady = false;
   let isClosed = false;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let refetchTimer: ReturnType<typeof setTimeout> | undefined;
@@ -27,10 +26,14 @@ export function openLiveConnection({
     refetchTimer = setTimeout(() => void queryClient.invalidateQueries(), REFETCH_DELAY_MS);
   }
 
+  function handleOpen(): void {
+    // Android ignores close() on a socket that is still connecting.
+    if (!isClosed) socket.send(credentials.getTokens().accessToken);
+  }
+
   function handleMessage(event: { data?: unknown }): void {
-    // A second "ready" follows a gap, in which changes may have been missed.
-    if (event.data !== READY_MESSAGE || hasBeenReady) scheduleRefetch();
-    hasBeenReady = true;
+    // A "ready" after a closed socket follows a gap, in which changes may have been missed.
+    if (event.data !== READY_MESSAGE || failureCount > 0) scheduleRefetch();
     failureCount = 0;
   }
 
@@ -45,7 +48,7 @@ export function openLiveConnection({
 
   function connect(): void {
     socket = services.openSocket(`${services.apiUrl.replace(/^http/, 'ws')}/live`);
-    socket.onopen = () => socket.send(credentials.getTokens().accessToken);
+    socket.onopen = handleOpen;
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
   }

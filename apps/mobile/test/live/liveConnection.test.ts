@@ -52,3 +52,23 @@ test('disconnecting opens no further socket', async () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+test('a first connection that needed a retry marks cached data as stale', async () => {
+  const { isStale, socket, sockets } = await setUp();
+  socket.onclose?.({ code: 1006 });
+  jest.runAllTimers();
+
+  sockets[1]?.onmessage?.({ data: 'ready' });
+  jest.runAllTimers();
+
+  expect(isStale()).toBe(true);
+});
+
+test('a socket that opens after disconnecting receives no token', async () => {
+  const { disconnect, socket } = await setUp();
+  disconnect();
+
+  socket.onopen?.();
+
+  expect(socket.sentFrames).toEqual([]);
+});
