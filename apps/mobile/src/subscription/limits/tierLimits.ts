@@ -1,5 +1,9 @@
-/** The advertised limits. The server enforces them, and `useUsage` reports the user's own. */
+import { constraints } from '../../api';
+
+const { photoLimit, transactionLimit } = constraints.Usage;
+
+/** The advertised limits, generated from the server's. `useUsage` reports the user's own. */
 export const TIER_LIMITS = {
-  free: { dailyPhotoCount: 1, transactionCount: 1000 },
-  premium: { dailyPhotoCount: 15 },
+  free: { dailyPhotoCount: photoLimit.minimum, transactionCount: transactionLimit.maximum },
+  premium: { dailyPhotoCount: photoLimit.maximum },
 };
