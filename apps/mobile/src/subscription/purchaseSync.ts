@@ -11,9 +11,15 @@ const RETRY_INTERVAL_MS = 30_000;
  */
 export function startPurchaseSync(session: Session): () => void {
   const verifier = getPurchaseVerifier(session);
+  let isStopped = false;
+
+  async function verifyPurchases(): Promise<void> {
+    const verifications = await verifier.verifyOutstandingPurchases();
+    if (verifications.length === 0 && !isStopped) await verifier.recoverEntitlement();
+  }
 
   function verifyPurchasesIf(condition: boolean): void {
-    if (condition) void verifier.verifyOutstandingPurchases();
+    if (condition) void verifyPurchases();
   }
 
   const retryTimer = setInterval(
@@ -27,9 +33,10 @@ export function startPurchaseSync(session: Session): () => void {
     onlineManager.subscribe(verifyPurchasesIf),
     focusManager.subscribe(verifyPurchasesIf),
   ];
-  void verifier.verifyOutstandingPurchases();
+  void verifyPurchases();
 
   return () => {
+    isStopped = true;
     clearInterval(retryTimer);
     for (const unsubscribe of subscriptions) unsubscribe();
   };

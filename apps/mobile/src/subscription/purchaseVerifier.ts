@@ -1,4 +1,4 @@
-import { ApiError, readResponse } from '../api';
+import { ApiError, readResponse, type User } from '../api';
 import type { Purchase } from '../native';
 import { USER_QUERY_KEY, type Session } from '../session';
 import type { ValueDefinition } from '../storage';
@@ -46,6 +46,19 @@ class PurchaseVerifier {
     const unfinishedPurchases = await services.billing.getUnfinishedPurchases().catch(() => []);
     const purchases = [...unfinishedPurchases, ...values.get(unverifiedPurchasesValue)];
     return Promise.all(purchases.map(this.verifyPurchase));
+  }
+
+  /**
+   * Sends the store account's active purchase if the user has no Premium. It recovers a finished
+   * purchase that the server refused while misconfigured, and a renewal that it has not read yet.
+   * The receipt is not stored, because it may belong to another user of the store account.
+   */
+  async recoverEntitlement(): Promise<void> {
+    const { queryClient, services } = this.session;
+    const premiumUntil = queryClient.getQueryData<User>(USER_QUERY_KEY)?.premiumUntil;
+    if (premiumUntil && new Date(premiumUntil) > new Date()) return;
+    const purchase = await services.billing.currentEntitlement().catch(() => null);
+    if (purchase) await this.sendReceipt(purchase);
   }
 
   private async deliverPurchase(purchase: Purchase): Promise<Verification> {

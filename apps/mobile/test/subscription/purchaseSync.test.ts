@@ -10,6 +10,7 @@ import {
 } from '../../src/subscription/purchaseVerifier';
 import { PURCHASE } from '../support/billing';
 import { buildErrorResponse } from '../support/FakeServer';
+import { buildUser } from '../support/services';
 import { launchSession } from '../support/session';
 import { buildVerifyResponse, launchBillingSession, VERIFY_ROUTE } from './support';
 
@@ -101,4 +102,36 @@ test('a purchase that arrives outside a checkout is sent', async () => {
   billing.emitPurchase(PURCHASE);
 
   await waitForPremium(session);
+});
+
+test("a free user's active purchase is sent at launch, although it is finished", async () => {
+  const { billing, session } = await launchBillingSession();
+  billing.currentEntitlement.mockResolvedValue(PURCHASE);
+
+  stopSync = startPurchaseSync(session);
+
+  await waitForPremium(session);
+});
+
+test.each([
+  ['2020-01-01T00:00:00Z', 1],
+  ['2120-01-01T00:00:00Z', 0],
+])('recovery with premiumUntil %s sends %i receipts', async (premiumUntil, expectedCount) => {
+  const { billing, server, session } = await launchBillingSession();
+  session.queryClient.setQueryData(['me'], buildUser({ premiumUntil, tier: 'premium' }));
+  billing.currentEntitlement.mockResolvedValue(PURCHASE);
+
+  await getPurchaseVerifier(session).recoverEntitlement();
+
+  expect(server.listRequests(VERIFY_ROUTE)).toHaveLength(expectedCount);
+});
+
+test('a failed recovery stores no receipt', async () => {
+  const { billing, server, session } = await launchBillingSession();
+  server.setHandler(VERIFY_ROUTE, () => buildErrorResponse(503, 'store_unavailable'));
+  billing.currentEntitlement.mockResolvedValue(PURCHASE);
+
+  await getPurchaseVerifier(session).recoverEntitlement();
+
+  expect(session.values.get(unverifiedPurchasesValue)).toEqual([]);
 });
