@@ -5568,12 +5568,15 @@ components:
           type: integer
         transactionLimit:
           type: integer
+          maximum: 1000
           nullable: true
           description: Null for Premium.
         photosToday:
           type: integer
         photoLimit:
           type: integer
+          maximum: 15
+          minimum: 1
       required:
       - photoLimit
       - photosToday

@@ -15,8 +15,13 @@ export function computeYearlySavingPercent(offers: Offer[]): number | null {
 }
 
 /** The approximate monthly cost of a yearly offer: "24.900 ₫" or "2.50 USD". */
-export function formatMonthlyEquivalent({ currency, priceMicros }: Offer): string {
+export function formatMonthlyEquivalent({ currency, priceMicros, priceText }: Offer): string {
   const amount = priceMicros / MONTHS_PER_YEAR / MICROS_PER_UNIT;
-  if (currency === 'VND') return formatCurrency(Math.round(amount / 100) * 100);
+  if (currency === 'VND') {
+    const text = formatCurrency(Math.round(amount / 100) * 100);
+    // The store formats priceText in the device's locale, which can differ from the app's.
+    const groupSeparator = /\d([.,])\d{3}/.exec(priceText)?.[1];
+    return groupSeparator ? text.replace(/[.,]/g, groupSeparator) : text;
+  }
   return `${formatNumber(amount.toFixed(amount < 100 ? 2 : 0))} ${currency}`;
 }

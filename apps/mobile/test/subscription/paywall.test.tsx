@@ -1,13 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { i18n } from '../../src/i18n';
+import { createTransactionOperation } from '../../src/money/transactions/writes';
 import { BillingError } from '../../src/native';
 import { buildErrorResponse } from '../support/FakeServer';
 import { renderApp } from '../support/renderApp';
 import { buildUser, createTestServices } from '../support/services';
-import { buildSubscription, premiumUser, VERIFY_ROUTE } from './support';
+import { launchSession } from '../support/session';
+import { buildSubscription, buildVerifyResponse, premiumUser, VERIFY_ROUTE } from './support';
 
 // The first launch also transforms the modules that React Native loads lazily.
 const LAUNCH_TIMEOUT_MS = 45_000;
+
+const UNSENT_TRANSACTION = {
+  id: 'transaction-1',
+  amount: 45_000,
+  direction: 'out',
+  category: 'food',
+  note: 'phở',
+  occurredOn: '2027-01-10',
+} as const;
 
 async function pressPlanCard({ services }: ReturnType<typeof createTestServices>) {
   renderApp(services);
@@ -61,4 +73,35 @@ test('a subscription from the other store offers no plan change', async () => {
 
   await screen.findByText('Quản lý trong Google Play');
   expect(screen.queryByText('Đổi sang gói tháng')).toBeNull();
+});
+
+test('an unsent transaction that the limit refused is saved with one tap after an upgrade', async () => {
+  const { server, services } = createTestServices();
+  const usage = { transactionCount: 1000, transactionLimit: 1000, photosToday: 0, photoLimit: 1 };
+  server.setResponse('GET /me/usage', usage);
+  server.setHandler('POST /transactions', () =>
+    buildErrorResponse(402, 'transaction_limit_reached')
+  );
+  server.setHandler(VERIFY_ROUTE, () => {
+    server.setResponse('GET /me/usage', { ...usage, transactionLimit: null });
+    server.setResponse('POST /transactions', UNSENT_TRANSACTION, 201);
+    return buildVerifyResponse();
+  });
+  const { session } = await launchSession(services);
+  session.close();
+  await session.outbox.enqueue(createTransactionOperation, UNSENT_TRANSACTION);
+  renderApp(services);
+  fireEvent.press(await screen.findByTestId('tab-money', {}, { timeout: LAUNCH_TIMEOUT_MS }));
+
+  fireEvent.press(await screen.findByRole('button', { name: i18n.t('subscription.viewPremium') }));
+  fireEvent.press(await screen.findByTestId('purchase-button'));
+  fireEvent.press(await screen.findByText(i18n.t('subscription.activated.continue')));
+  const message = await screen.findByText(i18n.t('subscription.limit.readyToSave'));
+  fireEvent.press(screen.getAllByRole('button', { name: i18n.t('common.retry') })[0]!);
+
+  await waitFor(() => expect(message).not.toBeOnTheScreen());
+  expect(server.listRequests('POST /transactions').map(({ body }) => body)).toEqual([
+    UNSENT_TRANSACTION,
+    UNSENT_TRANSACTION,
+  ]);
 });

@@ -52,3 +52,9 @@ test.each([
 ] as const)('status %s with hasPaymentProblem %s is %s', (status, hasPaymentProblem, expected) => {
   expect(findPaymentProblem(buildSubscription({ hasPaymentProblem, status }))).toBe(expected);
 });
+
+test("the monthly equivalent groups digits as the store's price does", () => {
+  const offer = { planId: 'yearly', priceMicros: 299_000_000_000, currency: 'VND' } as const;
+
+  expect(formatMonthlyEquivalent({ ...offer, priceText: '₫299,000' })).toBe('24,900\u00a0₫');
+});

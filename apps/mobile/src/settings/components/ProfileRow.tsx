@@ -2,13 +2,14 @@ import { InitialAvatar, ListRow, TextField } from '@xomnho/design';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { constraints } from '../../api';
 import { FormSheet } from '../../forms';
 import { useUpdateUser, useUser } from '../../session';
 
-const MAX_INLINE_FONT_SCALE = 1.3;
+// A wider element, as with large text, would truncate the name beside it.
+const MAX_INLINE_WIDTH = 110;
 
 interface ProfileRowProps {
   trailing?: ReactNode;
@@ -18,7 +19,15 @@ export function ProfileRow({ trailing }: ProfileRowProps) {
   const { t } = useTranslation();
   const { displayName, email } = useUser();
   const [isEditing, setIsEditing] = useState(false);
-  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
+  const [isInline, setIsInline] = useState(true);
+  const measuredTrailing = (
+    <View
+      style={styles.trailing}
+      onLayout={({ nativeEvent }) => setIsInline(nativeEvent.layout.width <= MAX_INLINE_WIDTH)}
+    >
+      {trailing}
+    </View>
+  );
   return (
     <>
       <ListRow
@@ -26,10 +35,10 @@ export function ProfileRow({ trailing }: ProfileRowProps) {
         subtitle={email}
         testID="profile-row"
         title={displayName || t('settings.noDisplayName')}
-        trailing={isInline && trailing}
+        trailing={isInline && measuredTrailing}
         onPress={() => setIsEditing(true)}
       >
-        {!isInline && <View style={styles.stacked}>{trailing}</View>}
+        {!isInline && measuredTrailing}
       </ListRow>
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
     </>
@@ -62,4 +71,4 @@ function DisplayNameSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ stacked: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ trailing: { alignSelf: 'flex-start' } });

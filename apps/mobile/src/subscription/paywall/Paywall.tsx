@@ -1,5 +1,4 @@
-import { Button, IconButton, Screen, size, spacing, useTheme, useToast } from '@xomnho/design';
-import X from 'lucide-react-native/icons/x';
+import { Button, Screen, spacing, useTheme, useToast } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,8 @@ import { PaymentProblemBanner } from '../plan/PlanNotice';
 import { getRenewalPlanId, useSubscription } from '../queries';
 import { useCheckout } from '../useCheckout';
 import { BenefitTable } from './BenefitTable';
-import { PaywallHero } from './PaywallHero';
+import { PaywallHeader, usePaywallLayout } from './PaywallHeader';
+import { PaywallTitle } from './PaywallTitle';
 import { PremiumActivated } from './PremiumActivated';
 import { PurchaseForm } from './PurchaseForm';
 
@@ -27,6 +27,9 @@ export function Paywall({ onClose }: { onClose: () => void }) {
     showToast(t('subscription.outcomes.planChanged', { returnObjects: true }));
     onClose();
   });
+  const { hasTagline, headerHeight } = usePaywallLayout(
+    checkout.outcome !== null && checkout.outcome !== 'unverified'
+  );
 
   // The tier also changes without a checkout, when a pending payment is approved.
   if (isPremium && (!wasPremium || checkout.outcome === 'entitled')) {
@@ -39,14 +42,10 @@ export function Paywall({ onClose }: { onClose: () => void }) {
       edges={['top', 'bottom']}
       gradient={gradients.premium}
       gradientHeight={340}
-      header={
-        <View style={styles.closeButton}>
-          <IconButton icon={X} label={t('common.close')} variant="surface" onPress={onClose} />
-        </View>
-      }
+      header={<PaywallHeader height={headerHeight} onClose={onClose} />}
       testID="paywall"
     >
-      <PaywallHero hasBanner={checkout.outcome !== null && checkout.outcome !== 'unverified'} />
+      <PaywallTitle hasTagline={hasTagline} />
       <PaymentProblemBanner />
       <BenefitTable />
       <PurchaseForm
@@ -76,14 +75,6 @@ export function Paywall({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  // Overlaps the illustration, and stays in view while the content scrolls.
-  closeButton: {
-    alignSelf: 'flex-start',
-    marginBottom: -size.touchTarget - spacing[1],
-    marginLeft: size.screenPadding,
-    marginTop: spacing[1],
-    zIndex: 1,
-  },
   content: { paddingBottom: 0, paddingTop: 0 },
   links: {
     flexDirection: 'row',
