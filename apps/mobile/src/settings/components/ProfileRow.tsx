@@ -1,4 +1,4 @@
-import { InitialAvatar, ListRow, TextField } from '@xomnho/design';
+import { InitialAvatar, ListRow, Text, TextField } from '@xomnho/design';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,12 +32,15 @@ export function ProfileRow({ trailing }: ProfileRowProps) {
     <>
       <ListRow
         leading={<InitialAvatar name={displayName || email} size={48} />}
-        subtitle={email}
         testID="profile-row"
         title={displayName || t('settings.noDisplayName')}
         trailing={isInline && measuredTrailing}
         onPress={() => setIsEditing(true)}
       >
+        {/* An address has no spaces, so ListRow's two-line subtitle would break it mid-word. */}
+        <Text variant="caption" color="textSubtle" numberOfLines={1}>
+          {email}
+        </Text>
         {!isInline && measuredTrailing}
       </ListRow>
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
