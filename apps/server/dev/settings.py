@@ -27,6 +27,7 @@ for variable_name, default_value in ENVIRONMENT_DEFAULTS.items():
 from config.settings import *  # noqa: E402, F403
 from config.settings import (  # noqa: E402
     INSTALLED_APPS,
+    LOGGING,
     MIDDLEWARE,
     PROJECT_APPS,
     SPECTACULAR_SETTINGS,
@@ -46,6 +47,9 @@ SPECTACULAR_SETTINGS = {
 
 SECURE_SSL_REDIRECT = False
 SECURE_HSTS_SECONDS = 0
+
+# Production omits exception messages and query strings, which a developer needs.
+LOGGING["formatters"]["default"]["class"] = "logging.Formatter"
 
 # The preview is served by Metro, on another port of the same machine.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]
