@@ -1,3 +1,4 @@
+import gc
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -18,6 +19,9 @@ from live.consumers import ChangeConsumer  # noqa: E402
 # Views, lexicons and the classifier load on first use, which must not be a user's first message.
 get_resolver().resolve("/health")
 route_message("phở 45k", RoutingContext(now=timezone.now()))
+# A full collection would otherwise traverse everything loaded so far, and stall a request.
+gc.collect()
+gc.freeze()
 
 application = ProtocolTypeRouter(
     {
