@@ -1,5 +1,6 @@
 """The calendar.query and calendar.anniversary skills, and the anniversary confirm card."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import asdict
 from uuid import UUID
@@ -15,8 +16,14 @@ from messaging.drafts import AttachmentSerializer, ReplyDraft
 from routing.context import Problem
 from routing.records import AnniversaryRecord
 from routing.skills import Skill
+from routing.text import fold_text
 
 DEFAULT_NAMES = {"vi": "Ngày giỗ", "en": "Anniversary"}
+# Matches the whole folded text, so that "mấy giờ giao thừa" stays a calendar question.
+_CLOCK_QUESTION_PATTERN = re.compile(
+    r"(?:(?:(?:bay )?gio (?:la )?)?may gio(?: (?:roi|r|vay|the|nhi|a|ban))*"
+    r"|what time is it(?: now)?)\W*"
+)
 
 
 class CalendarQuestionAttachmentSerializer(AttachmentSerializer):
@@ -29,6 +36,8 @@ class CalendarQuestionAttachmentSerializer(AttachmentSerializer):
 
 
 def handle_calendar_query(request: SkillRequest) -> list[ReplyDraft]:
+    if _CLOCK_QUESTION_PATTERN.fullmatch(fold_text(request.text)):
+        return [ReplyDraft("calendar.current_time", {"time": f"{request.local_time:%H:%M}"})]
     attachment = CalendarQuestionAttachmentSerializer.build_attachment(
         text=request.text, asked_on=request.local_time.date()
     )

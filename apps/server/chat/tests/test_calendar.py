@@ -59,3 +59,11 @@ def test_question_is_returned_with_the_local_date_of_the_sender(api_client, time
         "text": "bao giờ đến Tết",
         "askedOn": "2027-01-28",
     }
+
+
+def test_clock_question_gets_the_local_time_of_the_sender(api_client, time_machine):
+    time_machine.move_to("2027-01-27T18:05:00Z")
+
+    reply = get_reply(api_client, "mấy giờ rồi?", timeZone="Asia/Ho_Chi_Minh")
+
+    assert reply["text"] == "Lúc bạn nhắn là **01:05** nè."
