@@ -28,7 +28,8 @@ def find_foods(sentence: Sentence, time_indexes: Collection[int]) -> list[Food]:
     for is_separator, clause in groupby(segments, lambda segment: segment.role is Role.SEPARATOR):
         if not is_separator:
             main_part = takewhile(lambda segment: segment.role is not Role.ASIDE, clause)
-            _append_foods(foods, sentence, _drop_remarks(list(_join_unknown_names(main_part))))
+            eaten_part = list(_drop_negated_names(_join_unknown_names(main_part)))
+            _append_foods(foods, sentence, _drop_remarks(eaten_part))
     return foods
 
 
@@ -41,6 +42,18 @@ def _join_unknown_names(segments: Iterator[Segment]) -> Iterator[Segment]:
             yield Segment(Role.UNKNOWN, run[0].start, run[-1].end, label=label)
         else:
             yield from run
+
+
+def _drop_negated_names(segments: Iterator[Segment]) -> Iterator[Segment]:
+    """Remove each negation, and the name that follows it directly or after a verb."""
+    is_negated = False
+    for segment in segments:
+        if segment.role is Role.NEGATION:
+            is_negated = True
+            continue
+        if not (is_negated and segment.role in _NAME_ROLES):
+            yield segment
+        is_negated &= segment.role is Role.VERB
 
 
 def _drop_remarks(clause: Sequence[Segment]) -> list[Segment]:

@@ -32,6 +32,7 @@ class Role(Enum):
     ENERGY = auto()
     VERB = auto()
     ASIDE = auto()
+    NEGATION = auto()
     SEPARATOR = auto()
     FILLER = auto()
 
@@ -59,6 +60,7 @@ _CUES: dict[str, tuple[Role, float, str]] = {
     "large_size": (Role.SIZE, 1.3, ""),
     "small_size": (Role.SIZE, 0.75, ""),
     "meal_aside": (Role.ASIDE, 1, ""),
+    "meal_negation": (Role.NEGATION, 1, ""),
     "meal_filler": (Role.FILLER, 1, ""),
     "nutrient": (Role.FILLER, 1, ""),
 }

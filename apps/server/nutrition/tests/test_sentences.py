@@ -67,6 +67,13 @@ def test_people_and_locations_are_not_dishes(text):
     assert list_portions(text) == [("bun_cha", 1)]
 
 
+@pytest.mark.parametrize(
+    "text", ["ăn phở không quẩy", "an pho khong an quay", "không ăn cơm mà ăn phở"]
+)
+def test_negated_dish_is_left_out(text):
+    assert list_portions(text) == [("pho", 1)]
+
+
 @pytest.mark.parametrize("name", ["Bún sứa", "Tiết canh", "Lasagna"])
 def test_unknown_dish_has_no_estimate(name):
     assert [(item["name"], item["kcal"]) for item in list_items(f"ăn {name}")] == [(name, None)]
