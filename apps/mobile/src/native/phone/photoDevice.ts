@@ -9,7 +9,7 @@ import type { FileUpload, PhotoDevice, PhotoOptions, PickResult } from '../photo
 
 const DIRECTORY_NAME = 'pending-photos';
 
-// The system can empty the cache directory, where the picker and the resizer write.
+// The system can empty the cache directory, where the resizer writes.
 function getDirectory(): Directory {
   return new Directory(Paths.document, DIRECTORY_NAME);
 }
@@ -40,8 +40,6 @@ async function storeResizedPhoto(uri: string, options: PhotoOptions): Promise<Pi
   );
   getDirectory().create({ idempotent: true });
   await new File(resized.uri).move(getFile(fileName));
-  // The picker's temporary copy still has its metadata. Any other URI is the user's original.
-  if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
   return { status: 'picked', width: resized.width, height: resized.height };
 }
 
@@ -59,7 +57,13 @@ async function pickPhoto(options: PhotoOptions): Promise<PickResult> {
   if (response.errorCode === 'camera_unavailable') return { status: 'cameraUnavailable' };
   const uri = response.assets?.[0]?.uri;
   if (!uri) throw new Error(`The image picker returned no asset: errorCode=${response.errorCode}`);
-  return storeResizedPhoto(uri, options);
+  try {
+    return await storeResizedPhoto(uri, options);
+  } finally {
+    // The picker's copy still has its metadata. It is in tmp/ on iOS and in the cache on Android,
+    // where any other URI is the user's original.
+    if (Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  }
 }
 
 function uploadFile({ fields, fileName, headers, onProgress, signal, url }: FileUpload) {
