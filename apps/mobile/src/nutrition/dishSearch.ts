@@ -1,4 +1,5 @@
 import type { Schemas } from '../api';
+import { foldText } from '../format';
 import type { MealItem } from './meals';
 
 const MAXIMUM_RESULT_COUNT = 30;
@@ -19,12 +20,7 @@ const COMMON_DISH_KEYS = new Set([
 ]);
 
 function splitWords(text: string): string[] {
-  const foldedText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/đ/g, 'd');
-  return foldedText.match(/[a-z0-9]+/g) ?? [];
+  return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
 /** Zero without a shared word. Whole words, a shared first word and a short name rank higher. */

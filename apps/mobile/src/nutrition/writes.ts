@@ -1,4 +1,4 @@
-import { ApiError, readResponse } from '../api';
+import { ignoreNotFound, readResponse } from '../api';
 import type { Session } from '../session';
 import type { OutboxOperation } from '../storage';
 import type { IdentifiedMeal } from './meals';
@@ -21,11 +21,6 @@ export async function updateMeal(
 }
 
 export async function deleteMeal({ api, queryClient }: Session, id: string): Promise<void> {
-  try {
-    await readResponse(api.DELETE('/meals/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    const isAlreadyDeleted = error instanceof ApiError && error.status === 404;
-    if (!isAlreadyDeleted) throw error;
-  }
+  await ignoreNotFound(readResponse(api.DELETE('/meals/{id}', { params: { path: { id } } })));
   await queryClient.invalidateQueries({ queryKey: MEALS_QUERY_KEY });
 }

@@ -1,13 +1,10 @@
 import type { Schemas } from '../../api';
+import { foldText } from '../../format';
 
 type City = Schemas['WeatherCity'];
 
 function buildSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/đ/g, 'd')
-    .replace(/[^a-z]/g, '');
+  return foldText(text).replace(/[^a-z]/g, '');
 }
 
 /** Matches names, provinces and aliases without diacritics or spaces: "dalat" finds Đà Lạt. */
