@@ -6,6 +6,7 @@ const MAX_AGES_MS = {
   market: 6 * HOUR_MS,
   weather: HOUR_MS,
   digest: 24 * HOUR_MS,
+  catalog: 7 * 24 * HOUR_MS,
 };
 
 export interface Freshness {

@@ -4,6 +4,7 @@ import { DigestAnswer } from './chat/DigestAnswer';
 import { MarketAnswer } from './chat/MarketAnswer';
 import { WeatherAnswer } from './chat/WeatherAnswer';
 
+export * from './components/FreshnessLabel';
 export * from './digest/DigestSection';
 export * from './market/MarketCard';
 export * from './useInfoOverview';

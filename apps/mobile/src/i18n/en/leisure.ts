@@ -10,8 +10,6 @@ export const leisure: typeof vi = {
   noRating: 'No rating',
   noSynopsis: 'No synopsis yet.',
   source: 'Source: {{names}}',
-  updatedAt: 'Updated {{date}}',
-  outdated: 'May be outdated',
   openSource: 'Read more at the source',
   noResultTitle: 'Bông found nothing',
   noResultMessage: 'No results for “{{query}}”. Try another name, or the original title.',

@@ -8,8 +8,6 @@ export const leisure = {
   noRating: 'Chưa có điểm',
   noSynopsis: 'Chưa có tóm tắt.',
   source: 'Nguồn: {{names}}',
-  updatedAt: 'Cập nhật {{date}}',
-  outdated: 'Có thể đã cũ',
   openSource: 'Đọc thêm tại nguồn',
   noResultTitle: 'Bông chưa tìm thấy',
   noResultMessage: 'Không có kết quả cho “{{query}}”. Bạn thử tên khác hoặc tên gốc nhé.',

@@ -1,8 +1,8 @@
 import { spacing, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { formatDate, toLocalDate } from '../../format';
+import { FreshnessLabel } from '../../info';
 import type { CatalogResult } from '../queries';
 
 interface AttributionProps {
@@ -14,16 +14,24 @@ export function Attribution({ hasRefetchFailed, result }: AttributionProps) {
   const { t } = useTranslation();
   if (result.isSuggestion) return null;
   const names = [...new Set(result.works.map(work => work.sourceName))].join(', ');
-  const parts = [
-    t('leisure.source', { names }),
-    t('leisure.updatedAt', { date: formatDate(toLocalDate(new Date(result.fetchedAt))) }),
-    ...(hasRefetchFailed || result.hasFetchFailed ? [t('leisure.outdated')] : []),
-  ];
   return (
-    <Text variant="caption" color="textSubtle" style={styles.text}>
-      {parts.join(' · ')}
-    </Text>
+    <View style={styles.row}>
+      <Text variant="caption" color="textSubtle" style={styles.source}>
+        {t('leisure.source', { names })}
+      </Text>
+      <FreshnessLabel resource="catalog" value={result} hasRequestFailed={hasRefetchFailed} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ text: { paddingHorizontal: spacing[1] } });
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: spacing[2],
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing[1],
+  },
+  source: { flexShrink: 1 },
+});
