@@ -1419,8 +1419,7 @@ paths:
   /photos:
     post:
       operationId: photosCreate
-      description: Analyzes a photo. After a 202, repeat the request; a known id needs
-        no other field.
+      description: Analyzes a photo. After a 202, send the id alone to get the result.
       tags:
       - photos
       requestBody:
@@ -1428,6 +1427,9 @@ paths:
           multipart/form-data:
             schema:
               $ref: '#/components/schemas/PhotoUploadRequest'
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdempotencyKeyRequest'
         required: true
       security:
       - jwtAuth: []
@@ -3686,6 +3688,14 @@ components:
       - level
       - moveCount
       - progress
+    IdempotencyKeyRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     JournalAppendRequest:
       type: object
       properties:
@@ -4717,6 +4727,10 @@ components:
           format: uuid
         kind:
           $ref: '#/components/schemas/PhotoKind'
+        sentAt:
+          type: string
+          format: date-time
+          description: When the photo was queued. The default is now.
         image:
           type: string
           format: binary

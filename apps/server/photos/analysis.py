@@ -7,8 +7,9 @@ from PIL import Image
 from accounts.selectors import get_local_time
 from accounts.services import lock_user
 from chat.features.photos import PhotoAttachmentSerializer
+from chat.services.messages import build_user_message
 from live.publishing import publish_change
-from messaging.models import Message, MessageRole
+from messaging.models import Message
 from messaging.services import build_reply, create_messages
 from photos.errors import AnalysisError
 from photos.models import PhotoKind, PhotoState, PhotoUpload
@@ -27,8 +28,9 @@ def analyze_photo(*, photo_id: str) -> None:
     try:
         with default_storage.open(photo.storage_key) as file:
             image = Image.open(file).convert("RGB")
-        local_time = get_local_time(user=photo.user, instant=photo.uploaded_at)
-        _store_proposal(photo, image, propose(image, photo.user, local_time))
+        message = _build_photo_message(photo, image)
+        local_time = get_local_time(user=photo.user, instant=message.sent_at)
+        _store_proposal(photo, message, propose(image, photo.user, local_time))
     except AnalysisError as error:
         fail_photos(photos=reservation, error_code=error.code)
     except Exception:
@@ -37,24 +39,23 @@ def analyze_photo(*, photo_id: str) -> None:
         raise
 
 
+def _build_photo_message(photo: PhotoUpload, image: Image.Image) -> Message:
+    message = build_user_message(
+        user=photo.user, message_id=photo.id, text="", sent_at=photo.sent_at, time_zone=None
+    )
+    message.attachment = PhotoAttachmentSerializer.build_attachment(
+        photo_id=photo.id, width=image.width, height=image.height
+    )
+    return message
+
+
 @transaction.atomic
-def _store_proposal(photo: PhotoUpload, image: Image.Image, proposal: Proposal) -> None:
+def _store_proposal(photo: PhotoUpload, message: Message, proposal: Proposal) -> None:
     # Under the lock, no new upload can take the quota of a reservation that is about to expire.
     user = lock_user(user=photo.user)
     reservation = list_reservations().filter(id=photo.id)
     if not reservation.update(state=PhotoState.ANALYZED, parsed=proposal.parsed):
         return
-    message = Message(
-        id=photo.id,
-        user=user,
-        role=MessageRole.USER,
-        attachment=PhotoAttachmentSerializer.build_attachment(
-            photo_id=photo.id, width=image.width, height=image.height
-        ),
-        sent_at=photo.uploaded_at,
-        time_zone=user.time_zone,
-    )
-    message.records = []
     reply = build_reply(
         user=user,
         draft=proposal.draft,

@@ -32,6 +32,8 @@ class PhotoUpload(models.Model):
     state = models.CharField(max_length=8, choices=PhotoState, default=PhotoState.PENDING)
     parsed = models.JSONField(null=True, blank=True)
     error_code = models.CharField(max_length=32, blank=True)
+    # By the device's clock. It precedes uploaded_at when the photo was queued offline.
+    sent_at = models.DateTimeField(default=timezone.now)
     uploaded_at = models.DateTimeField(default=timezone.now)
     # Shared by the uploads of one quota day, so that a later change of time zone resets nothing.
     quota_resets_at = models.DateTimeField()

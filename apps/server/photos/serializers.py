@@ -1,11 +1,12 @@
 from typing import Any
 
 from django.core.files.uploadedfile import UploadedFile
+from django.utils import timezone
 from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_field
 from rest_framework import serializers
 
 from chat.features.photos import ReceiptDetailsSerializer
-from chat.serializers import ExchangeSerializer
+from chat.serializers import ExchangeSerializer, OffsetDateTimeField
 from nutrition.serializers import MealPayloadSerializer
 from photos.images import MAX_FILE_SIZE, build_size_error
 from photos.models import PhotoKind, PhotoUpload
@@ -14,6 +15,9 @@ from photos.models import PhotoKind, PhotoUpload
 class PhotoUploadSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="photo_id")
     kind = serializers.ChoiceField(PhotoKind.choices)
+    sent_at = OffsetDateTimeField(
+        default=timezone.now, help_text="When the photo was queued. The default is now."
+    )
     # An empty file gets the same error as any other file that is not an image.
     image = serializers.FileField(source="file", allow_empty_file=True)
 

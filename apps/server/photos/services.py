@@ -1,4 +1,5 @@
 import time
+from datetime import datetime
 from typing import IO
 from uuid import UUID
 
@@ -29,7 +30,9 @@ MAX_UNRECOGNIZED_PHOTOS_PER_DAY = 10
 POLL_INTERVAL_SECONDS = 0.05
 
 
-def create_photo(*, user: User, photo_id: UUID, kind: str, file: IO[bytes]) -> PhotoUpload:
+def create_photo(
+    *, user: User, photo_id: UUID, kind: str, sent_at: datetime, file: IO[bytes]
+) -> PhotoUpload:
     """Store the image and reserve one unit of quota for its analysis."""
     jpeg_data = normalize_image(file)
     with reject_duplicate_id(), transaction.atomic():
@@ -42,7 +45,11 @@ def create_photo(*, user: User, photo_id: UUID, kind: str, file: IO[bytes]) -> P
         if Message.objects.filter(id=photo_id).exists():
             raise NotFoundError
         photo = PhotoUpload.objects.create(
-            id=photo_id, user=user, kind=kind, quota_resets_at=get_quota_reset_time(user=user)
+            id=photo_id,
+            user=user,
+            kind=kind,
+            sent_at=sent_at,
+            quota_resets_at=get_quota_reset_time(user=user),
         )
         storage_key = f"photos/{user.id}/{photo_id}.jpg"
         photo.storage_key = default_storage.save(storage_key, ContentFile(jpeg_data))

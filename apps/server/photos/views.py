@@ -3,10 +3,10 @@ from uuid import UUID
 
 from django.core.files.storage import default_storage
 from django.http import HttpResponse
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -17,6 +17,7 @@ from chat.selectors import find_exchange
 from core.errors import NotFoundError
 from core.idempotency import IdempotencyKeySerializer
 from core.jobs import enqueue_task
+from core.parsers import JsonObjectParser
 from core.rate_limits import RateLimit
 from core.serializers import validate_body
 from photos.errors import build_analysis_error
@@ -33,14 +34,17 @@ MAX_BODY_SIZE = MAX_FILE_SIZE + 4096
 
 
 class PhotosView(APIView):
-    parser_classes = [MultiPartParser]
+    parser_classes = [CamelCaseMultiPartParser, JsonObjectParser]
 
     @extend_schema(
-        request=PhotoUploadSerializer,
+        request={
+            "multipart/form-data": PhotoUploadSerializer,
+            "application/json": IdempotencyKeySerializer,
+        },
         responses={200: PhotoResultSerializer, 202: PendingPhotoSerializer},
     )
     def post(self, request: Request) -> Response:
-        """Analyzes a photo. After a 202, repeat the request; a known id needs no other field."""
+        """Analyzes a photo. After a 202, send the id alone to get the result."""
         user = get_request_user(request)
         UPLOAD_RATE_LIMIT.consume(user.id)
         if int(request.headers.get("Content-Length") or 0) > MAX_BODY_SIZE:

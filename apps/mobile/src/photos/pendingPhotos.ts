@@ -18,6 +18,8 @@ export interface PendingPhoto {
   kind: PhotoKind;
   width: number;
   height: number;
+  /** When the photo was chosen, which becomes the time of a meal. */
+  sentAt: string;
   /** Null while the photo is queued. */
   error: { status: number; code: string; message: string } | null;
 }
@@ -42,7 +44,9 @@ export async function addPhoto(
   const fileName = `${userId}_${id}.jpg`;
   const result = await services.photoDevice.pickPhoto({ ...JPEG_OPTIONS, fileName, source });
   if (result.status === 'picked') {
-    const photo = { error: null, fileName, height: result.height, id, kind, width: result.width };
+    const { height, width } = result;
+    const sentAt = new Date().toISOString();
+    const photo = { error: null, fileName, height, id, kind, sentAt, width };
     await values.set(pendingPhotosValue, [...values.get(pendingPhotosValue), photo]);
   }
   return result.status;

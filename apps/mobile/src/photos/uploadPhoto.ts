@@ -3,6 +3,8 @@ import { getLocale } from '../i18n';
 import type { Session } from '../session';
 import type { PendingPhoto } from './pendingPhotos';
 
+/** It has no `replies` while the analysis is running. */
+type UploadResponse = Schemas['PhotoResult'] | Schemas['PendingPhoto'];
 type ProgressListener = (fraction: number) => void;
 
 async function sendRequest(
@@ -16,7 +18,7 @@ async function sendRequest(
   let timeout = startTimeout();
   try {
     return await services.photoDevice.uploadFile({
-      fields: { id: photo.id, kind: photo.kind },
+      fields: { id: photo.id, kind: photo.kind, sentAt: photo.sentAt },
       fileName: photo.fileName,
       headers: { 'Accept-Language': getLocale(), Authorization: `Bearer ${accessToken}` },
       // The timeout counts from the last progress, so that a slow connection can finish.
@@ -36,19 +38,18 @@ async function sendRequest(
 function parseResponse({ body, status }: { body: string; status: number }) {
   const json: unknown = JSON.parse(body);
   const response = { headers: new Headers(), ok: status === 200 || status === 202, status };
-  return { data: json as Schemas['PhotoResult'] | Schemas['PendingPhoto'], error: json, response };
+  return { data: json as UploadResponse, error: json, response };
 }
 
-/** Resolves with null while the analysis is still running. Throws ApiError or NetworkError. */
-export async function uploadPhoto(
+/** Throws ApiError or NetworkError. */
+export function uploadPhoto(
   session: Session,
   photo: PendingPhoto,
   onProgress: ProgressListener
-): Promise<Schemas['PhotoResult'] | null> {
-  const result = await readResponse(
+): Promise<UploadResponse> {
+  return readResponse(
     session.credentials
       .authorize(accessToken => sendRequest(session, photo, accessToken, onProgress))
       .then(parseResponse)
   );
-  return 'replies' in result ? result : null;
 }

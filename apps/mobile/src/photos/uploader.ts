@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { ApiError, hasErrorCode, isRetryableError } from '../api';
+import { ApiError, isRetryableError, readResponse } from '../api';
 import { mergeMessages } from '../records';
 import type { Session } from '../session';
 import { Observable } from '../storage';
@@ -10,6 +10,7 @@ import { uploadPhoto } from './uploadPhoto';
 
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000];
 const MAX_RETRY_DELAY_MS = 60_000;
+const MAX_INTERNAL_ERROR_COUNT = 5;
 
 export interface ActiveUpload {
   photoId: string;
@@ -17,17 +18,12 @@ export interface ActiveUpload {
   progress: number;
 }
 
-/** The attempt limit is a 429 that lasts until the next day, so the user has to see it. */
-function isRefusal(error: unknown): error is ApiError {
-  if (hasErrorCode(error, 'photo_attempt_limit_reached')) return true;
-  return error instanceof ApiError && !isRetryableError(error);
-}
-
 /** Uploads the pending photos in order. It is apart from the outbox, so text never waits for it. */
 export class PhotoUploader extends Observable {
   private activeUpload: ActiveUpload | null = null;
   private isStarted = false;
   private failureCount = 0;
+  private internalErrorCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly session: Session) {
@@ -71,6 +67,7 @@ export class PhotoUploader extends Observable {
       for (let photo = this.findNextPhoto(); photo; photo = this.findNextPhoto()) {
         await this.sendPhoto(photo);
         this.failureCount = 0;
+        this.internalErrorCount = 0;
       }
     } catch {
       const delayMs = RETRY_DELAYS_MS[this.failureCount] ?? MAX_RETRY_DELAY_MS;
@@ -84,23 +81,32 @@ export class PhotoUploader extends Observable {
   /** Throws when the photo has to wait for a retry. */
   private async sendPhoto(photo: PendingPhoto): Promise<void> {
     const { session } = this;
-    if (this.activeUpload?.photoId !== photo.id) {
-      this.setActiveUpload({ photoId: photo.id, progress: 0 });
-    }
+    this.setActiveUpload({ photoId: photo.id, progress: 0 });
     try {
-      const result = await uploadPhoto(session, photo, progress => this.advanceProgress(progress));
-      if (!result || !this.isStarted) return;
+      let result = await uploadPhoto(session, photo, progress => this.advanceProgress(progress));
+      // The server holds each request until the analysis ends or its own timeout passes.
+      while (this.isStarted && !('replies' in result)) {
+        result = await readResponse(session.api.POST('/photos', { body: { id: photo.id } }));
+      }
+      if (!this.isStarted || !('replies' in result)) return;
       await mergeMessages(session, result);
       await removePhoto(session, photo);
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (error instanceof ApiError && error.status === 500) this.internalErrorCount += 1;
+      if (!(error instanceof ApiError) || this.shouldRetry(error)) throw error;
       const { code, message, status } = error;
       await updatePhoto(session, photo.id, { error: { code, message, status } });
     }
     void session.queryClient.invalidateQueries({ queryKey: USAGE_QUERY_KEY });
   }
 
-  /** Progress never decreases, although a request is repeated after a 202 or a token refresh. */
+  private shouldRetry(error: ApiError): boolean {
+    // The attempt limit is a 429 that lasts until the next day, so the user has to see it.
+    if (error.code === 'photo_attempt_limit_reached') return false;
+    return isRetryableError(error) && this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT;
+  }
+
+  /** Progress never decreases, although a request is repeated after a token refresh. */
   private advanceProgress(progress: number): void {
     const upload = this.activeUpload;
     if (upload && progress > upload.progress) this.setActiveUpload({ ...upload, progress });

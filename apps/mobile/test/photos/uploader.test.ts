@@ -58,14 +58,37 @@ test('an uploaded photo joins the history and its file is deleted', async () => 
   expect([listPhotos(session), device.listFileNames()]).toEqual([[], []]);
 });
 
-test('a 202 is repeated with the same id', async () => {
-  const { device, listUploadedIds, photoId, session } = await launchWithPhoto();
+test('after a 202 the result is requested without the file', async () => {
+  const { device, photoId, server, session } = await launchWithPhoto();
   device.addUploadResponse(202, { photoId });
-  device.addUploadResponse(200, RESULT);
+  server.setResponse('POST /photos', RESULT);
 
   await runUploader(session);
 
-  expect(listUploadedIds()).toEqual([photoId, photoId]);
+  await waitFor(() => expect(listPhotos(session)).toEqual([]));
+  expect(server.listRequests('POST /photos').map(({ body }) => body)).toEqual([{ id: photoId }]);
+  expect(device.uploadFile).toHaveBeenCalledTimes(1);
+});
+
+test('a delayed upload carries the time when the photo was chosen', async () => {
+  jest.setSystemTime(new Date('2027-01-12T12:30:00Z'));
+  const { device, session } = await launchWithPhoto();
+  jest.setSystemTime(new Date('2027-01-13T01:00:00Z'));
+
+  await runUploader(session);
+
+  expect(device.uploadFile.mock.calls[0]?.[0].fields.sentAt).toBe('2027-01-12T12:30:00.000Z');
+});
+
+test('the fifth 500 fails the photo', async () => {
+  const { device, session } = await launchWithPhoto();
+  const body = JSON.stringify({ code: 'internal_error', message: 'Failed' });
+  device.uploadFile.mockResolvedValue({ body, status: 500 });
+
+  await runUploader(session, 300_000);
+
+  expect(listPhotos(session)[0]?.error?.code).toBe('internal_error');
+  expect(device.uploadFile).toHaveBeenCalledTimes(5);
 });
 
 test('a request without progress for 15 s is aborted and repeated with the same id', async () => {

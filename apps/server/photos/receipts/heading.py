@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from datetime import date
 
+from photos.receipts.diacritics import restore_merchant_name
 from photos.receipts.rows import Row
 from photos.receipts.vocabulary import build_match_key
 from routing.text import fold_text
@@ -39,7 +40,7 @@ def find_merchant(rows: Sequence[Row]) -> str | None:
             if box.score >= MIN_MERCHANT_SCORE and not _CONTACT_DETAIL.search(fold_text(box.text))
         ]
         if len(build_match_key("".join(texts))) >= 3:
-            return " ".join(texts).strip(" -:.*")[:MAX_MERCHANT_LENGTH]
+            return restore_merchant_name(" ".join(texts).strip(" -:.*"))[:MAX_MERCHANT_LENGTH]
     return None
 
 

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from photos.receipts.diacritics import restore_diacritics
+from photos.receipts.diacritics import restore_item_name
 from photos.receipts.rows import Role, Row
 from photos.receipts.vocabulary import build_match_key
 from routing.text import fold_text
@@ -40,7 +40,7 @@ def read_items(rows: Sequence[Row]) -> list[ReceiptItem]:
         elif name or name_above:
             # A name that begins in lower case has wrapped from the row above.
             full_name = name if name[:1].isupper() else f"{name_above} {name}".strip()
-            items.append(ReceiptItem(restore_diacritics(full_name)[:MAX_NAME_LENGTH], row.amount))
+            items.append(ReceiptItem(restore_item_name(full_name)[:MAX_NAME_LENGTH], row.amount))
             name_above = ""
     return items
 

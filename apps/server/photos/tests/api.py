@@ -6,9 +6,9 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from photos.tests.images import encode_image
 
 
-def upload_photo(client, *, photo_id=None, kind="receipt", content=None):
+def upload_photo(client, *, photo_id=None, kind="receipt", content=None, **fields):
     image = SimpleUploadedFile("photo.jpg", encode_image() if content is None else content)
-    body = {"id": str(photo_id or uuid4()), "kind": kind, "image": image}
+    body = {"id": str(photo_id or uuid4()), "kind": kind, "image": image, **fields}
     return client.post("/photos", body, format="multipart")
 
 

@@ -1,3 +1,7 @@
+import pytest
+import time_machine
+
+from accounts.tests.clients import SignedInClient
 from nutrition.models import Meal
 from photos.meals import DishPrediction
 from photos.meals.tests.images import draw_noodle_soup
@@ -12,9 +16,9 @@ PREDICTIONS = [
 ]
 
 
-def upload_meal(client, monkeypatch, predictions):
+def upload_meal(client, monkeypatch, predictions, **fields):
     monkeypatch.setattr("photos.proposals.recognize_meal", lambda _: predictions)
-    return upload_photo(client, kind="meal")
+    return upload_photo(client, kind="meal", **fields)
 
 
 def test_likeliest_dish_is_proposed_with_two_alternatives(api_client, monkeypatch):
@@ -32,6 +36,22 @@ def test_saving_the_card_creates_a_meal_with_source_photo(api_client, monkeypatc
     )
 
     assert (reply["assistantKey"], Meal.objects.get().source) == ("nutrition", "photo")
+
+
+@pytest.mark.parametrize(
+    ("sent_at", "expected_time"),
+    [
+        ("2027-01-12T19:30:00+07:00", "2027-01-12T12:30:00Z"),
+        ("2027-02-01T19:30:00+07:00", "2027-01-13T01:00:00Z"),
+    ],
+)
+@time_machine.travel("2027-01-13T01:00Z", tick=False)
+def test_meal_time_is_sent_at_unless_that_is_in_the_future(
+    user, monkeypatch, sent_at, expected_time
+):
+    response = upload_meal(SignedInClient(user), monkeypatch, PREDICTIONS, sentAt=sent_at)
+
+    assert response.json()["parsed"]["eatenAt"] == expected_time
 
 
 def test_unrecognized_meal_returns_422_and_uses_no_quota(api_client, user, monkeypatch):

@@ -5,7 +5,7 @@ from datetime import date
 import pytest
 import responses
 
-from photos.receipts.diacritics import restore_diacritics
+from photos.receipts.diacritics import restore_item_name
 from photos.receipts.layout import group_rows
 from photos.receipts.ocr import recognize_text
 from photos.receipts.parser import parse_receipt
@@ -54,6 +54,8 @@ def test_date(text, expected_date):
     ("text", "expected_merchant"),
     [
         ("www.example.test\nQuan Co Tu\nHOA DON", "Quan Co Tu"),
+        ("SIEUTHIDIENMAYLONGAN\nHOA DON", "SIÊU THỊ ĐIỆN MÁY LONGAN"),
+        ("FamilyMart\nHOA DON", "FamilyMart"),
         ("25 Le Loi, P.1, Da Lat\nPHIEU TINH TIEN\nBan 4", None),
     ],
 )
@@ -68,12 +70,15 @@ def test_merchant(text, expected_merchant):
         ("NUOCNGOT COKE", "NƯỚC NGỌT COKE"),
         ("Sura tuoi c6 dudng 180ml", "Sữa tươi có đường 180ml"),
         ("TrasuaVietquat", "Trà sữa Việt quất"),
+        ("NUOCNGOT7UP", "NƯỚC NGỌT 7UP"),
+        ("KHANUOTMAMAMY", "KHĂN ƯỚT MAMAMY"),
+        ("BANHBOT", "BANHBOT"),
         ("Tao Envy", "Táo Envy"),
         ("Cafe sang tao", "Cafe sang tao"),
     ],
 )
-def test_diacritics(name, expected_name):
-    assert restore_diacritics(name) == expected_name
+def test_item_name_is_restored(name, expected_name):
+    assert restore_item_name(name) == expected_name
 
 
 def test_rows_of_a_tilted_receipt_keep_their_amounts():
