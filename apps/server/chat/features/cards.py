@@ -1,4 +1,4 @@
-from cards.content import CardDeck, DrawnCard
+from cards.content import CardDeck, CardDefinition, DrawnCard
 from cards.models import CardSpread
 from cards.readings import format_card_name
 from cards.selectors import find_named_card
@@ -23,7 +23,10 @@ def handle_cards_draw(request: SkillRequest) -> list[ReplyDraft]:
         attachment = CardDrawAttachmentSerializer.build_attachment(draw=None)
         return [ReplyDraft("cards.history", attachment=attachment)]
     if query.is_meaning:
-        return [_build_meaning_reply(request, query)]
+        if definition := _find_card(request.text, query):
+            return [_build_meaning_reply(definition, query, locale=request.user.locale)]
+        if not query.mentions_own_draw:
+            return [ReplyDraft("cards.unknown_card")]
     notices = [ReplyDraft("cards.no_advice")] if query.is_advice else []
     return [*notices, _build_draw_reply(request, query)]
 
@@ -51,14 +54,15 @@ def _select_spread(query: CardsQuery) -> CardSpread:
     return CardSpread.TAROT_THREE if query.card_count == 3 else CardSpread.TAROT_ONE
 
 
-def _build_meaning_reply(request: SkillRequest, query: CardsQuery) -> ReplyDraft:
-    lenormand_card = find_named_card(text=request.text, deck=CardDeck.LENORMAND)
-    tarot_card = find_named_card(text=request.text, deck=CardDeck.TAROT)
-    definition = lenormand_card if query.is_lenormand else tarot_card or lenormand_card
-    if definition is None:
-        return ReplyDraft("cards.unknown_card")
+def _find_card(text: str, query: CardsQuery) -> CardDefinition | None:
+    tarot_card = None if query.is_lenormand else find_named_card(text=text, deck=CardDeck.TAROT)
+    return tarot_card or find_named_card(text=text, deck=CardDeck.LENORMAND)
+
+
+def _build_meaning_reply(
+    definition: CardDefinition, query: CardsQuery, *, locale: str
+) -> ReplyDraft:
     card = DrawnCard(definition, query.is_reversed and definition.reversed_meaning is not None)
-    locale = request.user.locale
     parameters = {
         "name": format_card_name(card, locale=locale),
         "theme": card.meaning.theme[locale],

@@ -40,6 +40,14 @@ def test_redraw_request_keeps_the_draw_and_names_the_redraw_button(api_client, t
     assert "**Rút lại**" in reply["text"]
 
 
+def test_question_about_the_meaning_of_todays_draw_shows_the_draw(api_client):
+    first_reply = get_reply(api_client, "rút bài tarot")
+
+    reply = get_reply(api_client, "lá bài tarot hôm nay của mình có ý nghĩa gì")
+
+    assert reply["attachment"] == first_reply["attachment"]
+
+
 def test_money_question_gets_the_no_advice_notice(api_client):
     replies = post_message(api_client, "hỏi lá bài có nên đầu tư 50 triệu").json()["replies"]
 
@@ -52,6 +60,8 @@ def test_money_question_gets_the_no_advice_notice(api_client):
         ("ý nghĩa lá The Fool", "**Kẻ Khờ** nói về một khởi đầu hồn nhiên"),
         ("lá The Tower ngược nghĩa là gì", "**Tòa Tháp (ngược)**"),
         ("ý nghĩa lá bài lenormand toa thap", "khoảng riêng để nhìn xa"),
+        ("ý nghĩa lá bài tarot 3 cốc", "**Ba Cốc**"),
+        ("ý nghĩa lá 10 of Swords", "**Mười Kiếm**"),
         ("ý nghĩa lá bài tarot con rồng", "chưa nhận ra lá bạn hỏi"),
         ("lịch sử trải bài", "Những lần rút trước"),
     ],

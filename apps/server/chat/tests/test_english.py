@@ -58,6 +58,14 @@ def test_pronunciation_question_states_the_limit(api_client):
         ("how to say xin lỗi in English", "xin lỗi"),
         ("“take off” là sao", "take off"),
         ("dịch sang tiếng Việt: break a leg", "break a leg"),
+        ("sếp nhắn noted nghĩa là sao", "noted"),
+        ("khach bao la out of stock la sao", "out of stock"),
+        ("tin nhan thoai tieng anh la gi", "tin nhan thoai"),
+        ("tờ ghi chú nghĩa là gì", "tờ ghi chú"),
+        ("tiếng Anh của từ hàng xóm", "hàng xóm"),
+        ("charge có mấy nghĩa", "charge"),
+        ("explain the phrase give up", "give up"),
+        ("what is the word for cái gối", "cái gối"),
     ],
 )
 def test_parse_lookup_extracts_the_term(text, expected_term):

@@ -12,6 +12,7 @@ _SPREAD = re.compile(r"\b(?:trai bai|spread)\b")
 _REDRAW = re.compile(r"\b(?:(?:rut|boc|trai|boi) (?:bai )?lai|la khac|redraw|again|another)\b")
 _HISTORY = re.compile(r"\b(?:lich su|hom qua|lan truoc|history|yesterday|previous)\b")
 _MEANING = re.compile(r"\b(?:nghia|means?|meaning)\b")
+_OWN_DRAW = re.compile(r"\b(?:hom nay|vua (?:rut|boc)|today|my cards?)\b")
 _REVERSED = re.compile(r"\b(?:nguoc|reversed|upside down)\b")
 _ADVICE = re.compile(
     r"\b(?:co nen|bao gio|khi nao|suc khoe|benh|mang thai|tien bac|tai loc|tai chinh|dau tu"
@@ -29,6 +30,7 @@ class CardsQuery:
     is_redraw: bool
     is_history: bool
     is_meaning: bool
+    mentions_own_draw: bool
     is_reversed: bool
     # Asks for a prediction, a decision, or advice on health, money or law.
     is_advice: bool
@@ -42,6 +44,7 @@ def parse_cards_query(text: str) -> CardsQuery:
         is_redraw=bool(_REDRAW.search(words)),
         is_history=bool(_HISTORY.search(words)),
         is_meaning=bool(_MEANING.search(words)),
+        mentions_own_draw=bool(_OWN_DRAW.search(words)),
         is_reversed=bool(_REVERSED.search(words)),
         is_advice=bool(_ADVICE.search(words)),
     )
