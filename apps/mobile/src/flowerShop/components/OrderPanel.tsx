@@ -11,7 +11,7 @@ import type { Game, Order } from '../rules/state';
 import type { GameProps } from '../useGame';
 import { BouquetPreview } from './BouquetPreview';
 import { FlowerButton } from './FlowerButton';
-import { layoutStyles } from './layoutStyles';
+import { layoutStyles, SCENE_FONT_SCALE } from './layoutStyles';
 
 function OrderBadges({ game, order }: { game: Game; order: Order }) {
   const { t } = useTranslation();
@@ -52,7 +52,9 @@ export function OrderPanel({ dispatch, game, order }: GameProps & { order: Order
       <View style={layoutStyles.row}>
         <BouquetPreview bouquet={game.bouquet} />
         <View style={layoutStyles.fill}>
-          <Text variant="label">“{t(`flowerShop.preferences.${order.preference}`)}”</Text>
+          <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="label">
+            “{t(`flowerShop.preferences.${order.preference}`)}”
+          </Text>
           <OrderBadges game={game} order={order} />
         </View>
         <IconButton

@@ -1,5 +1,6 @@
 export const flowerShop = {
-  title: 'Tiệm hoa chợ đêm',
+  // The no-break space keeps the first line clear of the tile's lanterns.
+  title: 'Tiệm hoa chợ\u00a0đêm',
   shortTitle: 'Tiệm hoa',
   summary: 'Cấp {{level}} · {{coins}} xu',
   level: 'Cấp {{level}}',
