@@ -1,4 +1,17 @@
-import { captureScreen, expect, sendMessage, signIn, t, test } from '../support';
+import type { Page } from '@playwright/test';
+
+import {
+  API_URL,
+  captureScreen,
+  expect,
+  goOffline,
+  goOnline,
+  openTab,
+  sendMessage,
+  signIn,
+  t,
+  test,
+} from '../support';
 
 test('vocabulary', async ({ page }) => {
   await signIn(page, { assistantKeys: ['english'] });
@@ -20,4 +33,45 @@ test('vocabulary', async ({ page }) => {
     await expect(page.getByTestId('word-history')).toContainText(word);
   }
   await captureScreen(page, 'vocabulary-done');
+});
+
+// These states take days of study to reach, so the scene rewrites the server's lesson.
+async function replaceLessonWithLastReview(page: Page): Promise<void> {
+  await page.route(`${API_URL}/vocabulary/lesson`, async route => {
+    const response = await route.fetch();
+    const { summary, words } = (await response.json()) as {
+      summary: object;
+      words: { status: string }[];
+    };
+    const reviews = words
+      .slice(0, 1)
+      .filter(word => word.status === 'new')
+      .map(word => ({ ...word, status: 'review' }));
+    const json = {
+      summary: { ...summary, isLevelFinished: true, dueCount: reviews.length },
+      words: [],
+      reviews,
+    };
+    await route.fulfill({ response, json });
+  });
+}
+
+test('vocabulary load error, review and finished level', async ({ page }) => {
+  await signIn(page, { assistantKeys: ['english'] });
+  await openTab(page, 'assistants');
+  await goOffline(page);
+  await page.getByTestId('assistant-tile-english').click();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'vocabulary-error');
+
+  await replaceLessonWithLastReview(page);
+  await goOnline(page);
+  const revealButton = page.getByRole('button', { name: t('vocabulary.reveal') });
+  await expect(revealButton).toBeVisible();
+  await captureScreen(page, 'vocabulary-review');
+
+  await revealButton.click();
+  await page.getByRole('button', { name: t('vocabulary.markKnown') }).click();
+  await expect(page.getByText(t('vocabulary.finished.title'))).toBeVisible();
+  await captureScreen(page, 'vocabulary-finished');
 });
