@@ -39,3 +39,17 @@ test("today's words in chat open the lesson, where the level can change", async 
 
   await expect(page.getByTestId('word-card').getByRole('heading')).toHaveText('blossom');
 });
+
+test('an answer scrolls back to the next word when the card exceeds the screen', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 300 });
+  await signIn(page, { assistantKeys: ['english'] });
+  await openTab(page, 'assistants');
+  await page.getByTestId('assistant-tile-english').click();
+  const card = page.getByTestId('word-card');
+
+  await card.getByRole('button', { name: t('vocabulary.markKnown') }).click();
+
+  await expect(card.getByRole('heading', { name: 'breakfast' })).toBeInViewport();
+});

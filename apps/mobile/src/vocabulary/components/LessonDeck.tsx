@@ -12,19 +12,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOutboxItems, useSession } from '../../session';
-import { answerOperation } from '../answers';
+import { answerOperation, useAnswerWord } from '../answers';
 import { applyAnswer, findNextWord, type Lesson } from '../lesson';
 import { WordCard } from './WordCard';
 
 interface LessonDeckProps {
   lesson: Lesson;
+  onAnswered: () => void;
   onChooseLevel: () => void;
 }
 
-export function LessonDeck({ lesson: savedLesson, onChooseLevel }: LessonDeckProps) {
+export function LessonDeck({ lesson: savedLesson, onAnswered, onChooseLevel }: LessonDeckProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { outbox } = useSession();
+  const answerWord = useAnswerWord();
   const items = useOutboxItems(answerOperation);
   const failedItem = items.find(item => item.status === 'failed');
   const lesson = items
@@ -58,7 +60,10 @@ export function LessonDeck({ lesson: savedLesson, onChooseLevel }: LessonDeckPro
       )}
       {nextWord ? (
         <FadeInView key={nextWord.id}>
-          <WordCard word={nextWord} />
+          <WordCard
+            word={nextWord}
+            onAnswer={isKnown => answerWord(nextWord, isKnown).then(onAnswered)}
+          />
         </FadeInView>
       ) : (
         <Card>

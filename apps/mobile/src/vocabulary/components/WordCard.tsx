@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useAnswerWord } from '../answers';
 import type { Word } from '../lesson';
 import { StatusBadge } from './StatusBadge';
 import { WordExample } from './WordExample';
@@ -17,13 +16,13 @@ const RESERVED_WIDTH = CHARACTER_SIZE + 64;
 
 interface WordCardProps {
   word: Word;
+  onAnswer: (isKnown: boolean) => Promise<void>;
 }
 
-export function WordCard({ word }: WordCardProps) {
+export function WordCard({ word, onAnswer }: WordCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const answerWord = useAnswerWord();
   const isNew = word.status === 'new';
   const [isRevealed, setIsRevealed] = useState(isNew);
   const isWide = word.word.length * LETTER_WIDTH * fontScale > width - RESERVED_WIDTH;
@@ -67,12 +66,12 @@ export function WordCard({ word }: WordCardProps) {
               <Button
                 variant="secondary"
                 label={t('vocabulary.markReview')}
-                onPress={() => answerWord(word, false)}
+                onPress={() => onAnswer(false)}
               />
               <Button
                 icon={Check}
                 label={t('vocabulary.markKnown')}
-                onPress={() => answerWord(word, true)}
+                onPress={() => onAnswer(true)}
               />
             </DecisionRow>
           </>
