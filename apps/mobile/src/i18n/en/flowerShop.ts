@@ -1,7 +1,7 @@
 import type { flowerShop as vi } from '../vi/flowerShop';
 
 export const flowerShop: typeof vi = {
-  title: 'Night-market flower shop',
+  title: 'Flower shop',
   shortTitle: 'Flower shop',
   summary: 'Level {{level}} · {{coins}} coins',
   level: 'Level {{level}}',
