@@ -1,20 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  captureScreen,
-  createAccount,
-  expect,
-  openApp,
-  openTab,
-  requireData,
-  t,
-  test,
-} from '../support';
+import { captureScreen, expect, openApp, openTab, requireData, t, test } from '../support';
+import { createAccountWithTransactions } from '../support/transactions';
 
 test('assistants tab', async ({ page }) => {
-  const account = await createAccount({ assistantKeys: ['money', 'nutrition', 'info'] });
-  const body = { id: randomUUID(), text: 'lương 15 triệu', sentAt: new Date().toISOString() };
-  await requireData(account.api.POST('/messages', { body }));
+  const account = await createAccountWithTransactions([['in', 'salary', 15_000_000, 'Lương']]);
   await requireData(account.api.POST('/card-draws', { body: { spread: 'tarot_one' } }));
   await openApp(page, account);
   await openTab(page, 'assistants');
