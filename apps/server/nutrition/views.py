@@ -1,3 +1,5 @@
+from functools import cache
+
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
@@ -8,6 +10,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from core.serializers import validate_query
 from core.viewsets import UserScopedViewSet
+from messaging.drafts import JsonObject
 from nutrition.dishes import load_dishes
 from nutrition.items import build_dish_item
 from nutrition.models import Meal
@@ -39,9 +42,13 @@ class DishTableView(APIView):
     @extend_schema(responses=DishTableSerializer)
     def get(self, request: Request) -> Response:
         """The whole table, which the app stores and searches offline."""
-        locale = get_request_user(request).locale
-        dishes = [
-            {"item": build_dish_item(dish, locale=locale), "names": dish.names}
-            for dish in load_dishes().values()
-        ]
-        return Response(DishTableSerializer({"dishes": dishes}).data)
+        return Response(_serialize_dish_table(get_request_user(request).locale))
+
+
+@cache
+def _serialize_dish_table(locale: str) -> JsonObject:
+    dishes = [
+        {"item": build_dish_item(dish, locale=locale), "names": dish.names}
+        for dish in load_dishes().values()
+    ]
+    return dict(DishTableSerializer({"dishes": dishes}).data)
