@@ -18,7 +18,7 @@ export const nutrition: typeof vi = {
     changeTime: 'Change the time, {{time}}',
     alternatives: 'Or is it',
     saved: 'Meal saved',
-    openDiary: 'View diary',
+    openDiary: 'View meals',
   },
   form: {
     addTitle: 'Add a meal',
@@ -28,7 +28,7 @@ export const nutrition: typeof vi = {
     total: 'Whole meal',
     missingDish: 'Pick at least one dish.',
     deleteTitle: 'Delete this meal?',
-    deleteMessage: '{{name}} will be removed from your diary.',
+    deleteMessage: '{{name}} will be removed from your meals.',
   },
   dish: {
     add: 'Add a dish',

@@ -16,7 +16,7 @@ export const nutrition = {
     changeTime: 'Đổi giờ ăn, {{time}}',
     alternatives: 'Hay là',
     saved: 'Đã lưu bữa ăn',
-    openDiary: 'Xem nhật ký',
+    openDiary: 'Xem bữa ăn',
   },
   form: {
     addTitle: 'Thêm bữa ăn',
@@ -26,7 +26,7 @@ export const nutrition = {
     total: 'Cả bữa',
     missingDish: 'Bạn chọn ít nhất một món nhé.',
     deleteTitle: 'Xóa bữa ăn này?',
-    deleteMessage: '{{name}} sẽ không còn trong nhật ký.',
+    deleteMessage: '{{name}} sẽ không còn trong các bữa đã ghi.',
   },
   dish: {
     add: 'Thêm món',
