@@ -170,7 +170,7 @@ test('an offline edit asks for a connection and keeps the input', async ({ page 
 
   await editAmount(page, '120000');
 
-  await expect(page.getByText(t('money.connectionRequired'))).toBeVisible();
+  await expect(page.getByText(t('common.connectionRequired'))).toBeVisible();
   await expect(getAmountInput(page)).toHaveValue('120.000');
 });
 
@@ -194,6 +194,20 @@ test('a refused transaction can be retried', async ({ page }) => {
   await pressButton(page, t('common.retry'));
 
   await expect(page.getByTestId('total-out')).toContainText('45.000 ₫');
+});
+
+test('a refused transaction can be edited', async ({ page }) => {
+  const listTransactions = await openTransactions(page);
+  await addRefusedTransaction(page);
+
+  await pressButton(page, t('common.edit'));
+  await getAmountInput(page).fill('50k');
+  await pressButton(page, t('common.save'));
+
+  await expect(page.getByTestId('total-out')).toContainText('50.000 ₫');
+  expect(await listTransactions()).toMatchObject([{ amount: 50_000 }]);
+  await pressButton(page, t('money.previousMonth'));
+  await expect(page.getByText(t('money.emptyOtherMonthTitle'))).toBeVisible();
 });
 
 test('a refused transaction can be discarded', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { addLocalDays, getLocalMonth, getToday } from '../../apps/mobile/src/format/localDate';
 import {
@@ -153,3 +153,24 @@ test('money cards', async ({ page }) => {
   await openTab(page, 'money');
   await captureScreen(page, 'money-segments');
 });
+
+for (const segment of ['budgets', 'debts', 'splits'] as const) {
+  test(`${segment} loading, failed and empty`, async ({ page }) => {
+    const isListUrl = (url: URL) => url.pathname.endsWith(`/${segment}`);
+    const pendingRoute = new Promise<Route>(resolve => void page.route(isListUrl, resolve));
+    await signIn(page);
+    await openTab(page, 'money');
+    await page.getByRole('tab', { name: t(`${segment}.title`) }).click();
+    await captureScreen(page, `${segment}-loading`);
+
+    await page.route(isListUrl, route => route.abort());
+    await (await pendingRoute).abort();
+    await expect(page.getByText(t('money.loadFailed'))).toBeVisible();
+    await captureScreen(page, `${segment}-error`);
+
+    await page.unroute(isListUrl);
+    await page.getByRole('button', { name: t('common.retry') }).click();
+    await expect(page.getByText(t(`${segment}.emptyTitle`))).toBeVisible();
+    await captureScreen(page, `${segment}-empty`);
+  });
+}

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, goOffline, openApp, openTab, t, test } from '../support';
+import { captureScreen, expect, goOffline, goOnline, openApp, openTab, t, test } from '../support';
 import { createAccountWithTransactions, type TransactionRow } from '../support/transactions';
 
 async function openTransactions(page: Page, rows: TransactionRow[]) {
@@ -49,6 +49,10 @@ test('transactions empty and offline', async ({ page }) => {
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'transactions-offline');
+  await page.route('**/transactions', route => route.fulfill({ status: 400, json: {} }));
+  await goOnline(page);
+  await expect(page.getByText(t('money.failed'))).toBeVisible();
+  await captureScreen(page, 'transactions-failed-save');
 });
 
 test('transactions loading and failed', async ({ page }) => {

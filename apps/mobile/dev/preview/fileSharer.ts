@@ -11,5 +11,6 @@ export function createPreviewFileSharer(): FileSharer {
       URL.revokeObjectURL(link.href);
       return Promise.resolve();
     },
+    deleteSharedFiles: () => Promise.resolve(),
   };
 }

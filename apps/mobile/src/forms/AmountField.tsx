@@ -8,8 +8,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatCurrency, formatNumber } from '../format';
-import { parseAmount, type AmountLimits } from './parseAmount';
+import { amountKeyboardProps, buildAmountValidator, formatAmountInput } from './amountInput';
+import type { AmountLimits } from './parseAmount';
 
 const LARGE_FONT_MAX_LENGTH = 11;
 
@@ -20,63 +20,45 @@ interface AmountFieldProps<Values extends FieldValues> {
   /** An entry of `constraints`. */
   limits: AmountLimits;
   label?: string;
-  /** The size of an ordinary text field, with a visible label. */
-  compact?: boolean;
-  autoFocus?: boolean;
 }
 
+/** Takes the focus when it mounts empty. */
 export function AmountField<Values extends FieldValues>({
   control,
   name,
   limits,
   label,
-  compact,
-  autoFocus,
 }: AmountFieldProps<Values>) {
   const { t } = useTranslation();
-  const validateAmount = (input: string) => {
-    const { error } = parseAmount(input, limits);
-    if (!error) return true;
-    return t(`money.amountErrors.${error}`, {
-      minimum: formatCurrency(limits.minimum),
-      maximum: formatCurrency(limits.maximum),
-    });
-  };
+  const validateAmount = buildAmountValidator(limits, t);
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules: { validate: validateAmount } });
   const text: string = value;
-  const { amount } = parseAmount(text, limits);
   // Separators are added on blur, because rewriting the text during typing moves the caret.
-  const formattedText = amount === undefined ? text : formatNumber(amount);
-  const largeVariant = text.length > LARGE_FONT_MAX_LENGTH ? 'title' : 'amount';
+  const formattedText = formatAmountInput(text, limits);
 
   return (
     <TextField
+      {...amountKeyboardProps}
       ref={ref}
       label={label ?? t('money.amount')}
-      hideLabel={!compact}
-      placeholder={compact ? '0' : (label ?? t('money.amount'))}
+      hideLabel
+      placeholder={label ?? t('money.amount')}
       value={text}
       error={fieldState.error?.message}
-      variant={compact ? 'heading' : largeVariant}
-      inputMode="numeric"
-      autoFocus={autoFocus}
+      variant={text.length > LARGE_FONT_MAX_LENGTH ? 'title' : 'amount'}
+      autoFocus={text === ''}
       maxFontSizeMultiplier={1.2}
-      frameStyle={!compact && styles.largeFrame}
-      style={!compact && styles.largeInput}
+      frameStyle={styles.frame}
+      style={styles.input}
       trailing={
         <>
-          <Text
-            aria-hidden
-            variant={compact ? 'heading' : 'title'}
-            color="textSubtle"
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text aria-hidden variant="title" color="textSubtle" maxFontSizeMultiplier={1.2}>
             ₫
           </Text>
-          {!compact && formattedText !== text && (
+          {formattedText !== text && (
             <Text
               variant="micro"
               color="textSubtle"
@@ -98,9 +80,9 @@ export function AmountField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  largeFrame: { minHeight: 72 },
+  frame: { minHeight: 72 },
   // The padding balances the currency symbol, so that the digits are centred in the frame.
-  largeInput: { paddingLeft: spacing[5], textAlign: 'center' },
+  input: { paddingLeft: spacing[5], textAlign: 'center' },
   preview: {
     position: 'absolute',
     left: 0,

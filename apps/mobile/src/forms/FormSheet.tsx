@@ -101,7 +101,7 @@ export function FormSheet<Values extends FieldValues>({
               icon={CircleAlert}
               message={
                 write.error instanceof NetworkError
-                  ? t('money.connectionRequired')
+                  ? t('common.connectionRequired')
                   : getErrorMessage(write.error, t)
               }
             />

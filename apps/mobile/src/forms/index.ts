@@ -1,4 +1,5 @@
 export * from './AmountField';
+export * from './amountInput';
 export * from './DateFieldRow';
 export * from './DeleteDialog';
 export * from './DiscardDialog';

@@ -15,6 +15,6 @@ export function buildTextValidator(
   return text => {
     const characterCount = [...text.trim().normalize('NFC')].length;
     if (characterCount === 0) return requiredMessage ?? true;
-    return characterCount <= maxLength || t('money.textTooLong', { maxLength });
+    return characterCount <= maxLength || t('common.textTooLong', { maxLength });
   };
 }

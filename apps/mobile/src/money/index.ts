@@ -11,6 +11,10 @@ export { SplitsView } from './splits/SplitsView';
 export type { Transaction } from './transactions/queries';
 export { TransactionEditor } from './transactions/TransactionEditor';
 export { TransactionsView } from './transactions/TransactionsView';
+export type { UnsentTransaction } from './transactions/writes';
 export { useMoneySummary } from './useMoneySummary';
 
-export const moneyFeature: Feature = { outboxOperations: [createTransactionOperation] };
+export const moneyFeature: Feature = {
+  outboxOperations: [createTransactionOperation],
+  eraseDeviceData: ({ fileSharer }) => fileSharer.deleteSharedFiles(),
+};

@@ -15,6 +15,7 @@ import {
   TransactionEditor,
   TransactionsView,
   type Transaction,
+  type UnsentTransaction,
 } from '../money';
 
 const SEGMENTS = [
@@ -41,6 +42,7 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
     SEGMENTS.find(({ value }) => value === route.params?.segment) ?? SEGMENTS[0];
   const [isAdding, setIsAdding] = useState(false);
   const [editedTransaction, setEditedTransaction] = useState<Transaction>();
+  const [failedItem, setFailedItem] = useState<UnsentTransaction>();
   // The current month is stored as undefined, so that the screen follows a change of month.
   const selectMonth = (value: LocalMonth) =>
     navigation.setParams({ month: value === currentMonth ? undefined : value });
@@ -78,6 +80,7 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
           month={month}
           onAdd={startAdding}
           onEdit={setEditedTransaction}
+          onEditFailed={setFailedItem}
         />
       )}
       {segment === 'budgets' && (
@@ -85,14 +88,16 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
       )}
       {segment === 'debts' && <DebtsView {...addProps} />}
       {segment === 'splits' && <SplitsView {...addProps} />}
-      {segment === 'transactions' && (isAdding || editedTransaction) && (
+      {segment === 'transactions' && (isAdding || editedTransaction || failedItem) && (
         <TransactionEditor
           transaction={editedTransaction}
+          failedItem={failedItem}
           month={month}
           onSaved={selectMonth}
           onClose={() => {
             setIsAdding(false);
             setEditedTransaction(undefined);
+            setFailedItem(undefined);
           }}
         />
       )}

@@ -1,3 +1,4 @@
+import { moneyFeature } from '../../src/money';
 import { exportTransactions } from '../../src/money/search/exportTransactions';
 import { selectDirection } from '../../src/money/search/filters';
 import { FakeFileSharer } from '../support/FakeFileSharer';
@@ -9,8 +10,8 @@ async function launchWithExportResponse(response: Response) {
   const { server, services } = createTestServices();
   const fileSharer = new FakeFileSharer();
   server.setHandler('GET /transactions/export', () => response);
-  const { session } = await launchSession({ ...services, fileSharer });
-  return { fileSharer, server, session };
+  const { manager, session } = await launchSession({ ...services, fileSharer }, [moneyFeature]);
+  return { fileSharer, manager, server, session };
 }
 
 test('a direction keeps a category that it offers', () => {
@@ -36,6 +37,16 @@ test('a failed export shares no file', async () => {
   );
 
   await expect(exportTransactions(session, {})).rejects.toMatchObject({ status: 500 });
+
+  expect(fileSharer.sharedFiles).toEqual([]);
+});
+
+test('sign-out deletes the exported file', async () => {
+  const { fileSharer, manager, session } = await launchWithExportResponse(new Response('a'));
+  await exportTransactions(session, {});
+  expect(fileSharer.sharedFiles).toHaveLength(1);
+
+  await manager.signOut();
 
   expect(fileSharer.sharedFiles).toEqual([]);
 });

@@ -7,4 +7,9 @@ export class FakeFileSharer implements FileSharer {
     this.sharedFiles.push(file);
     return Promise.resolve();
   }
+
+  deleteSharedFiles() {
+    this.sharedFiles.length = 0;
+    return Promise.resolve();
+  }
 }

@@ -25,6 +25,18 @@ export const common: typeof vi = {
   discardMessage: 'These changes have not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  amountErrors: {
+    empty: 'Enter an amount.',
+    invalid: 'That is not an amount. Write it like 95,000, 95k or 1.25tr.',
+    ambiguous: 'This can be read in two ways. Write out all the digits.',
+    negative: 'Leave out the minus sign.',
+    fractional: 'Đồng has no decimals. Check the separators.',
+    tooSmall: 'The smallest amount is {{minimum}}.',
+    tooLarge: 'The largest amount is {{maximum}}.',
+  },
+  textTooLong: 'Use at most {{maxLength}} characters.',
+  connectionRequired:
+    'This needs a connection. Your input is still here, so try again once you are online.',
   tab: {
     chat: 'Chat',
     money: 'Money',

@@ -10,18 +10,6 @@ export const money: typeof vi = {
     out: 'Expense',
     in: 'Income',
   },
-  amountErrors: {
-    empty: 'Enter an amount.',
-    invalid: 'That is not an amount. Write it like 95,000, 95k or 1.25tr.',
-    ambiguous: 'This can be read in two ways. Write out all the digits.',
-    negative: 'Leave out the minus sign.',
-    fractional: 'Đồng has no decimals. Check the separators.',
-    tooSmall: 'The smallest amount is {{minimum}}.',
-    tooLarge: 'The largest amount is {{maximum}}.',
-  },
-  textTooLong: 'Use at most {{maxLength}} characters.',
-  connectionRequired:
-    'This needs a connection. Your input is still here, so try again once you are online.',
   loadMore: 'Show more',
   transactionsSegment: 'Activity',
   openSearch: 'Search transactions',

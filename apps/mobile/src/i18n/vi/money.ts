@@ -8,18 +8,6 @@ export const money = {
     out: 'Khoản chi',
     in: 'Khoản thu',
   },
-  amountErrors: {
-    empty: 'Bạn nhập số tiền nhé.',
-    invalid: 'Chưa đọc được số tiền này. Bạn nhập như 95.000, 95k hoặc 1,25tr nhé.',
-    ambiguous: 'Số này hiểu được theo hai cách. Bạn nhập đủ các chữ số nhé.',
-    negative: 'Số tiền không có dấu trừ.',
-    fractional: 'Tiền đồng không có phần lẻ. Bạn xem lại dấu chấm, dấu phẩy nhé.',
-    tooSmall: 'Số tiền ít nhất là {{minimum}}.',
-    tooLarge: 'Số tiền nhiều nhất là {{maximum}}.',
-  },
-  textTooLong: 'Bạn viết tối đa {{maxLength}} ký tự nhé.',
-  connectionRequired:
-    'Việc này cần có mạng. Phần bạn nhập vẫn còn đây, có mạng rồi bạn thử lại nhé.',
   loadMore: 'Xem thêm',
   transactionsSegment: 'Giao dịch',
   openSearch: 'Tìm giao dịch',

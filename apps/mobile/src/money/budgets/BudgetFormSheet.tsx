@@ -50,7 +50,6 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
         name="monthlyLimit"
         label={t('budgets.monthlyLimit')}
         limits={limits}
-        autoFocus={initialValues.monthlyLimit === undefined}
       />
       <View role="radiogroup" aria-label={t('budgets.monthlyLimit')} style={styles.presets}>
         {PRESET_AMOUNTS.map(preset => (

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { readResponse, type Schemas } from '../../api';
+import { ignoreNotFound, readResponse, type Schemas } from '../../api';
 import type { LocalMonth } from '../../format';
 import { useSession, type Session } from '../../session';
 
@@ -30,6 +30,8 @@ export async function deleteBudget(
   { api, queryClient }: Session,
   { id, month }: BudgetStatus
 ): Promise<void> {
-  await readResponse(api.DELETE('/budgets/{id}', { params: { path: { id }, query: { month } } }));
+  await ignoreNotFound(
+    readResponse(api.DELETE('/budgets/{id}', { params: { path: { id }, query: { month } } }))
+  );
   await queryClient.invalidateQueries({ queryKey: budgetsKey });
 }

@@ -1,11 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { Banner, Button, Card, radius, size, Skeleton, spacing, useTheme } from '@xomnho/design';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Button, Card, radius, size, Skeleton, spacing } from '@xomnho/design';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
-import { LoadErrorState, OfflineBanner } from '../../feedback';
-import { useIsOnline, useSession } from '../../session';
+import { useListStatus } from './useListStatus';
 
 const SKELETON_ROW_WIDTHS = ['70%', '55%', '80%'] as const;
 
@@ -63,56 +62,29 @@ export function SegmentList<Item extends { id: string }>({
   ...listProps
 }: SegmentListProps<Item>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { queryClient } = useSession();
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshControl, banner, errorState } = useListStatus({
+    queryKey,
+    isLoaded: items !== undefined,
+    error: query.error,
+    offlineMessage: t('money.offlineReadOnly'),
+  });
   const hasItems = Boolean(items?.length);
-  const hasError = Boolean(query.error);
-
-  const refreshItems = async () => {
-    setIsRefreshing(true);
-    await queryClient.invalidateQueries({ queryKey });
-    setIsRefreshing(false);
-  };
-  const unloadedState = hasError ? (
-    <LoadErrorState
-      assistantKey="money"
-      title={t('money.loadFailed')}
-      query={{ error: query.error, isFetching: isRefreshing, refetch: refreshItems }}
-    />
-  ) : (
-    <SegmentSkeleton />
-  );
 
   return (
     <FlatList
       {...listProps}
       data={items}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          colors={[colors.focus]}
-          tintColor={colors.focus}
-          progressBackgroundColor={colors.surface}
-          onRefresh={() => void refreshItems()}
-        />
-      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <View style={styles.column}>
-          {!isOnline && <OfflineBanner message={t('money.offlineReadOnly')} />}
-          {isOnline && items && hasError && (
-            <Banner
-              tone="warning"
-              message={t('money.refreshFailed')}
-              action={{ label: t('common.retry'), onPress: () => void refreshItems() }}
-            />
-          )}
+          {banner}
           {hasItems && header}
         </View>
       }
-      ListEmptyComponent={items ? emptyState : unloadedState}
+      ListEmptyComponent={items ? emptyState : (errorState ?? <SegmentSkeleton />)}
       ListFooterComponent={
         <View style={[styles.column, styles.footer]}>
           {query.hasNextPage && (

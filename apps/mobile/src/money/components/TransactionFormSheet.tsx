@@ -84,12 +84,7 @@ export function TransactionFormSheet({
         value={direction.value}
         onChange={changeDirection}
       />
-      <AmountField
-        control={control}
-        name="amount"
-        limits={limits.amount}
-        autoFocus={initialValues.amount === undefined}
-      />
+      <AmountField control={control} name="amount" limits={limits.amount} />
       <View style={styles.categories}>
         <Text variant="label">{t('money.category')}</Text>
         <CategoryGrid

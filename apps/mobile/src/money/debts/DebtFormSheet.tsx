@@ -93,12 +93,7 @@ export function DebtFormSheet({
         value={direction.value}
         onChange={direction.onChange}
       />
-      <AmountField
-        control={control}
-        name="amount"
-        limits={limits.amount}
-        autoFocus={initialValues.amount === undefined}
-      />
+      <AmountField control={control} name="amount" limits={limits.amount} />
       <View>
         <TextFieldRow
           control={control}

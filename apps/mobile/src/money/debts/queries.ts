@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { readResponse, type Schemas } from '../../api';
+import { ignoreNotFound, readResponse, type Schemas } from '../../api';
 import { useSession, type Session } from '../../session';
 
 export type Debt = Schemas['Debt'];
@@ -54,7 +54,9 @@ export async function updateDebt(
 }
 
 export async function deleteDebt(session: Session, id: string): Promise<void> {
-  await readResponse(session.api.DELETE('/debts/{id}', { params: { path: { id } } }));
+  await ignoreNotFound(
+    readResponse(session.api.DELETE('/debts/{id}', { params: { path: { id } } }))
+  );
   await invalidateDebts(session);
 }
 
@@ -67,6 +69,8 @@ export async function createRepayment(
 }
 
 export async function deleteRepayment(session: Session, id: string): Promise<void> {
-  await readResponse(session.api.DELETE('/debt-repayments/{id}', { params: { path: { id } } }));
+  await ignoreNotFound(
+    readResponse(session.api.DELETE('/debt-repayments/{id}', { params: { path: { id } } }))
+  );
   await invalidateDebts(session);
 }

@@ -13,12 +13,18 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCurrency, formatNumber } from '../../format';
-import { buildTextValidator, parseAmount } from '../../forms';
+import { formatCurrency } from '../../format';
+import {
+  amountKeyboardProps,
+  buildAmountValidator,
+  buildTextValidator,
+  formatAmountInput,
+} from '../../forms';
+import { useIsLargeText } from '../components/useIsLargeText';
 import { memberLimits, type SplitFormValues } from './formValues';
 
 // From this amount up, the share needs a line of its own at 360 pt.
-const MIN_WRAPPED_SHARE = 100_000_000;
+const MIN_STACKED_SHARE = 100_000_000;
 
 interface MemberFieldsProps {
   control: Control<SplitFormValues>;
@@ -37,15 +43,10 @@ export function MemberFields({
   onRemove,
 }: MemberFieldsProps) {
   const { t } = useTranslation();
-  const validateShare = (input: string, { mode }: SplitFormValues) => {
-    const { error } = parseAmount(input, memberLimits.share);
-    const maximum = formatCurrency(memberLimits.share.maximum);
-    return (
-      mode === 'equal' ||
-      !error ||
-      t(`money.amountErrors.${error}`, { minimum: formatCurrency(0), maximum })
-    );
-  };
+  const isStacked = useIsLargeText() || share >= MIN_STACKED_SHARE;
+  const validateAmount = buildAmountValidator(memberLimits.share, t);
+  const validateShare = (input: string, { mode }: SplitFormValues) =>
+    mode === 'equal' || validateAmount(input);
   const validateName = buildTextValidator(
     { maxLength: memberLimits.name.maxLength, requiredMessage: t('splits.nameRequired') },
     t
@@ -69,7 +70,7 @@ export function MemberFields({
     <View style={styles.member}>
       <View style={styles.row}>
         <InitialAvatar name={name} size={36} />
-        <View style={[styles.fields, share >= MIN_WRAPPED_SHARE && styles.wrappedFields]}>
+        <View style={[styles.fields, isStacked && styles.stackedFields]}>
           <TextField
             ref={nameRef}
             hideLabel
@@ -85,11 +86,11 @@ export function MemberFields({
           />
           {isShareEditable ? (
             <TextField
+              {...amountKeyboardProps}
               ref={shareRef}
               hideLabel
               label={t('splits.shareOf', { name })}
               variant="bodyStrong"
-              inputMode="numeric"
               selectTextOnFocus
               maxFontSizeMultiplier={1.1}
               value={shareField.value}
@@ -103,14 +104,13 @@ export function MemberFields({
                   ₫
                 </Text>
               }
-              containerStyle={share >= MIN_WRAPPED_SHARE ? styles.wrappedShare : styles.share}
+              containerStyle={isStacked ? styles.stackedShare : styles.share}
               frameStyle={styles.shareFrame}
               style={styles.shareInput}
               onChangeText={shareField.onChange}
-              onBlur={() => {
-                const { amount } = parseAmount(shareField.value, memberLimits.share);
-                if (amount !== undefined) shareField.onChange(formatNumber(amount));
-              }}
+              onBlur={() =>
+                shareField.onChange(formatAmountInput(shareField.value, memberLimits.share))
+              }
             />
           ) : (
             <AmountText>{formatCurrency(share)}</AmountText>
@@ -135,11 +135,11 @@ const styles = StyleSheet.create({
   member: { paddingVertical: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing[2] },
   fields: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing[2] },
-  wrappedFields: { flexDirection: 'column', alignItems: 'stretch' },
+  stackedFields: { flexDirection: 'column', alignItems: 'stretch' },
   name: { flexGrow: 1, flexShrink: 1 },
   nameFrame: { minHeight: size.touchTarget, paddingHorizontal: 0, borderWidth: 0 },
   share: { width: 136 },
-  wrappedShare: { width: '100%' },
+  stackedShare: { width: '100%' },
   shareFrame: { minHeight: size.touchTarget, paddingHorizontal: spacing[2], gap: spacing[1] },
   shareInput: { textAlign: 'right' },
   remove: { marginLeft: -spacing[2], marginRight: -spacing[2] },

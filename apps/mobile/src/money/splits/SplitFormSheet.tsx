@@ -69,7 +69,6 @@ export function SplitFormSheet({ initialValues, onSubmit, ...sheetProps }: Split
         name="total"
         label={t('splits.total')}
         limits={splitLimits.total}
-        autoFocus={initialValues.total === undefined}
       />
       <TextFieldRow
         control={control}

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { readResponse, type Schemas } from '../../api';
+import { ignoreNotFound, readResponse, type Schemas } from '../../api';
 import { useSession, type Session } from '../../session';
 
 export type Split = Schemas['Split'];
@@ -35,7 +35,9 @@ export async function updateSplit(session: Session, id: string, body: SplitValue
 }
 
 export async function deleteSplit(session: Session, id: string): Promise<void> {
-  await readResponse(session.api.DELETE('/splits/{id}', { params: { path: { id } } }));
+  await ignoreNotFound(
+    readResponse(session.api.DELETE('/splits/{id}', { params: { path: { id } } }))
+  );
   await invalidateSplits(session);
 }
 

@@ -10,11 +10,13 @@ import { LimitSheet, TRANSACTION_LIMIT_CODE } from '../../subscription';
 import { TransactionFormSheet, type TransactionValues } from '../components/TransactionFormSheet';
 import type { Transaction } from './queries';
 import { useDeleteTransaction } from './useDeleteTransaction';
-import { createTransactionOperation, updateTransaction } from './writes';
+import { createTransactionOperation, updateTransaction, type UnsentTransaction } from './writes';
 
 interface TransactionEditorProps {
   /** Without it, the editor adds a transaction to `month`. */
   transaction?: Transaction;
+  /** A failed outbox item, which the added transaction replaces. */
+  failedItem?: UnsentTransaction;
   month: LocalMonth;
   /** Receives the month that holds the transaction after the save. */
   onSaved?: (month: LocalMonth) => void;
@@ -29,6 +31,7 @@ function buildDefaultValues(month: LocalMonth): Omit<TransactionValues, 'amount'
 
 export function TransactionEditor({
   transaction,
+  failedItem,
   month,
   onSaved,
   onClose,
@@ -37,7 +40,7 @@ export function TransactionEditor({
   const session = useSession();
   const { generateId } = useServices();
   // One id for every attempt, so that a repeated save cannot add a second transaction.
-  const [newId] = useState(generateId);
+  const [newId] = useState(() => failedItem?.payload.id ?? generateId());
   const deleteTransaction = useDeleteTransaction();
   const isFocused = useIsFocused();
   const [isLimitVisible, setIsLimitVisible] = useState(false);
@@ -49,6 +52,7 @@ export function TransactionEditor({
       setIsLimitVisible(hasErrorCode(error, TRANSACTION_LIMIT_CODE));
       throw error;
     }
+    if (failedItem) await session.outbox.discard(failedItem.id);
   };
 
   const saveTransaction = async (values: TransactionValues) => {
@@ -59,9 +63,9 @@ export function TransactionEditor({
 
   return (
     <TransactionFormSheet
-      title={t(transaction ? 'money.editTransaction' : 'money.addTransaction')}
+      title={t(transaction || failedItem ? 'money.editTransaction' : 'money.addTransaction')}
       submitLabel={t(transaction ? 'common.saveChanges' : 'common.save')}
-      initialValues={transaction ?? buildDefaultValues(month)}
+      initialValues={transaction ?? failedItem?.payload ?? buildDefaultValues(month)}
       deletion={
         transaction && {
           title: t('money.deleteTitle'),

@@ -1,13 +1,11 @@
 import { AmountText, ListRow } from '@xomnho/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { formatSignedCurrency } from '../../format';
 import { CategoryTile } from '../components/CategoryTile';
 import type { TransactionValues } from '../components/TransactionFormSheet';
-
-const MAX_INLINE_AMOUNT_FONT_SCALE = 1.3;
+import { useIsLargeText } from '../components/useIsLargeText';
 
 interface TransactionRowProps {
   transaction: TransactionValues;
@@ -19,7 +17,7 @@ interface TransactionRowProps {
 
 export function TransactionRow({ transaction, detail, onPress, children }: TransactionRowProps) {
   const { t } = useTranslation();
-  const isAmountInline = useWindowDimensions().fontScale <= MAX_INLINE_AMOUNT_FONT_SCALE;
+  const isAmountInline = !useIsLargeText();
   const { amount, category, direction, note } = transaction;
   const categoryName = t(`category.${category}`);
   const amountText = (

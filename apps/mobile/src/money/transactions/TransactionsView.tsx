@@ -1,16 +1,16 @@
-import { Banner, Button, size, spacing, useTheme } from '@xomnho/design';
-import { useMemo, useState } from 'react';
+import { Button, size, spacing } from '@xomnho/design';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { LoadErrorState, OfflineBanner } from '../../feedback';
 import { getLocalMonth, useToday, type LocalMonth } from '../../format';
-import { useIsOnline, useOutboxItems, useSession } from '../../session';
+import { useOutboxItems } from '../../session';
+import { useListStatus } from '../components/useListStatus';
 import { EmptyMonth } from './EmptyMonth';
 import { ExpenseChartCard } from './ExpenseChartCard';
 import { buildListItems } from './listItems';
 import {
-  invalidateTransactions,
+  transactionsKey,
   useTransactionPages,
   useTransactionSummary,
   type Transaction,
@@ -19,23 +19,20 @@ import { SummaryCard } from './SummaryCard';
 import { TransactionListItem } from './TransactionListItem';
 import { TransactionsSkeleton } from './TransactionsSkeleton';
 import { UnsentTransactions } from './UnsentTransactions';
-import { createTransactionOperation } from './writes';
+import { createTransactionOperation, type UnsentTransaction } from './writes';
 
 interface TransactionsViewProps {
   month: LocalMonth;
   onAdd: () => void;
   onEdit: (transaction: Transaction) => void;
+  onEditFailed: (item: UnsentTransaction) => void;
 }
 
-export function TransactionsView({ month, onAdd, onEdit }: TransactionsViewProps) {
+export function TransactionsView({ month, onAdd, onEdit, onEditFailed }: TransactionsViewProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { queryClient } = useSession();
-  const isOnline = useIsOnline();
   const isCurrentMonth = getLocalMonth(useToday()) === month;
   const pagesQuery = useTransactionPages(month);
   const summaryQuery = useTransactionSummary(month);
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   const summary = summaryQuery.data;
   const pages = pagesQuery.data?.pages;
@@ -54,31 +51,21 @@ export function TransactionsView({ month, onAdd, onEdit }: TransactionsViewProps
     ({ payload }) => !items.some(item => item.key === payload.id)
   );
   const isLoaded = pages !== undefined && summary !== undefined;
-  const error = pagesQuery.error ?? summaryQuery.error;
+  const { refreshControl, banner, errorState } = useListStatus({
+    queryKey: transactionsKey,
+    isLoaded,
+    error: pagesQuery.error ?? summaryQuery.error,
+    offlineMessage: t('money.offlineMessage'),
+  });
 
-  const refreshTransactions = async () => {
-    setIsRefreshing(true);
-    await invalidateTransactions(queryClient);
-    setIsRefreshing(false);
-  };
   const fetchNextPage = () => {
     if (pagesQuery.hasNextPage && !pagesQuery.isFetching) void pagesQuery.fetchNextPage();
   };
 
   const renderEmptyContent = () => {
-    if (isLoaded) {
-      return unsentItems.length > 0 ? null : (
-        <EmptyMonth isCurrentMonth={isCurrentMonth} onAdd={onAdd} />
-      );
-    }
-    if (!error) return <TransactionsSkeleton />;
-    return (
-      <LoadErrorState
-        assistantKey="money"
-        title={t('money.loadFailed')}
-        query={{ error, isFetching: isRefreshing, refetch: refreshTransactions }}
-      />
-    );
+    if (!isLoaded) return errorState ?? <TransactionsSkeleton />;
+    if (unsentItems.length > 0) return null;
+    return <EmptyMonth isCurrentMonth={isCurrentMonth} onAdd={onAdd} />;
   };
 
   return (
@@ -87,32 +74,19 @@ export function TransactionsView({ month, onAdd, onEdit }: TransactionsViewProps
       data={items}
       renderItem={({ item }) => <TransactionListItem item={item} onEdit={onEdit} />}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          colors={[colors.focus]}
-          tintColor={colors.focus}
-          progressBackgroundColor={colors.surface}
-          onRefresh={() => void refreshTransactions()}
-        />
-      }
+      refreshControl={refreshControl}
       ListHeaderComponent={
         <View style={styles.header}>
-          {!isOnline && <OfflineBanner message={t('money.offlineMessage')} />}
-          {isOnline && isLoaded && error && (
-            <Banner
-              tone="warning"
-              message={t('money.refreshFailed')}
-              action={{ label: t('common.retry'), onPress: () => void refreshTransactions() }}
-            />
-          )}
+          {banner}
           {summary && items.length > 0 && (
             <>
               <SummaryCard summary={summary} isCurrentMonth={isCurrentMonth} />
               {summary.expense > 0 && <ExpenseChartCard summary={summary} />}
             </>
           )}
-          {unsentItems.length > 0 && <UnsentTransactions items={unsentItems} />}
+          {unsentItems.length > 0 && (
+            <UnsentTransactions items={unsentItems} onEdit={onEditFailed} />
+          )}
         </View>
       }
       ListEmptyComponent={renderEmptyContent()}

@@ -10,16 +10,16 @@ import { StyleSheet, View } from 'react-native';
 import { formatCurrency, formatDate } from '../../format';
 import { DeleteDialog } from '../../forms';
 import { useSession } from '../../session';
-import type { OutboxItem } from '../../storage';
 import { useTransactionLimit } from '../../subscription';
 import { TransactionRow } from './TransactionRow';
-import type { NewTransaction } from './writes';
+import type { UnsentTransaction } from './writes';
 
 interface UnsentItemProps {
-  item: OutboxItem<NewTransaction>;
+  item: UnsentTransaction;
+  onEdit: (item: UnsentTransaction) => void;
 }
 
-function FailureActions({ item }: UnsentItemProps) {
+function FailureActions({ item, onEdit }: UnsentItemProps) {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -40,8 +40,9 @@ function FailureActions({ item }: UnsentItemProps) {
           label={t('common.delete')}
           onPress={() => setIsDialogOpen(true)}
         />
-        <Button compact label={t('common.retry')} onPress={() => void outbox.retry(item.id)} />
+        <Button compact variant="secondary" label={t('common.edit')} onPress={() => onEdit(item)} />
       </DecisionRow>
+      <Button compact label={t('common.retry')} onPress={() => void outbox.retry(item.id)} />
       {isBlocked && (
         <Button
           compact
@@ -62,7 +63,7 @@ function FailureActions({ item }: UnsentItemProps) {
   );
 }
 
-function UnsentItem({ item }: UnsentItemProps) {
+function UnsentItem({ item, onEdit }: UnsentItemProps) {
   const { t } = useTranslation();
   const hasFailed = item.status === 'failed';
   return (
@@ -75,24 +76,24 @@ function UnsentItem({ item }: UnsentItemProps) {
           style={styles.badge}
         />
       </TransactionRow>
-      {hasFailed && <FailureActions item={item} />}
+      {hasFailed && <FailureActions item={item} onEdit={onEdit} />}
     </View>
   );
 }
 
-interface UnsentTransactionsProps {
-  items: OutboxItem<NewTransaction>[];
+interface UnsentTransactionsProps extends Pick<UnsentItemProps, 'onEdit'> {
+  items: UnsentTransaction[];
 }
 
 /** Shown in every month, so that a failed save cannot go unnoticed. The totals exclude them. */
-export function UnsentTransactions({ items }: UnsentTransactionsProps) {
+export function UnsentTransactions({ items, onEdit }: UnsentTransactionsProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.section}>
       <SectionHeader title={t('money.unsentTitle')} />
       <Card variant="list">
         {items.map(item => (
-          <UnsentItem key={item.id} item={item} />
+          <UnsentItem key={item.id} item={item} onEdit={onEdit} />
         ))}
       </Card>
     </View>

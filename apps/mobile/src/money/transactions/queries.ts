@@ -14,12 +14,14 @@ import { useSession } from '../../session';
 export type Transaction = Schemas['Transaction'];
 export type TransactionSummary = Schemas['TransactionSummary'];
 
+export const transactionsKey = ['transactions'];
+
 export function useTransactionPages(
   month: LocalMonth
 ): UseInfiniteQueryResult<InfiniteData<Schemas['PaginatedTransactionList']>> {
   const { api } = useSession();
   return useInfiniteQuery({
-    queryKey: ['transactions', month, 'pages'],
+    queryKey: [...transactionsKey, month, 'pages'],
     queryFn: ({ pageParam }) =>
       readResponse(api.GET('/transactions', { params: { query: { month, cursor: pageParam } } })),
     initialPageParam: '',
@@ -30,11 +32,11 @@ export function useTransactionPages(
 export function useTransactionSummary(month: LocalMonth): UseQueryResult<TransactionSummary> {
   const { api } = useSession();
   return useQuery({
-    queryKey: ['transactions', month, 'summary'],
+    queryKey: [...transactionsKey, month, 'summary'],
     queryFn: () => readResponse(api.GET('/transactions/summary', { params: { query: { month } } })),
   });
 }
 
 export function invalidateTransactions(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['transactions'] });
+  return queryClient.invalidateQueries({ queryKey: transactionsKey });
 }

@@ -1,9 +1,10 @@
-import { ApiError, readResponse, type Schemas } from '../../api';
+import { ignoreNotFound, readResponse, type Schemas } from '../../api';
 import type { Session } from '../../session';
-import type { OutboxOperation } from '../../storage';
+import type { OutboxItem, OutboxOperation } from '../../storage';
 import { invalidateTransactions } from './queries';
 
 export type NewTransaction = Required<Schemas['TransactionRequest']>;
+export type UnsentTransaction = OutboxItem<NewTransaction>;
 
 export const createTransactionOperation: OutboxOperation<NewTransaction> = {
   type: 'transaction.create',
@@ -28,11 +29,8 @@ export async function restoreTransaction({ api, queryClient }: Session, id: stri
 }
 
 export async function deleteTransaction({ api, queryClient }: Session, id: string): Promise<void> {
-  try {
-    await readResponse(api.DELETE('/transactions/{id}', { params: { path: { id } } }));
-  } catch (error) {
-    // 404 follows a delete on another device, or an earlier attempt whose response was lost.
-    if (!(error instanceof ApiError && error.status === 404)) throw error;
-  }
+  await ignoreNotFound(
+    readResponse(api.DELETE('/transactions/{id}', { params: { path: { id } } }))
+  );
   await invalidateTransactions(queryClient);
 }
