@@ -221,6 +221,12 @@ test('a refused transaction can be discarded', async ({ page }) => {
   await expect(page.getByText(t('money.emptyTitle'))).toBeVisible();
 });
 
+test('a month without income leads with the spent amount', async ({ page }) => {
+  await openTransactions(page, 1);
+
+  await expect(page.getByTestId('balance')).toHaveText('Đã chi tháng này95.000 ₫');
+});
+
 test('scrolling loads the next page', async ({ page }) => {
   await openTransactions(page, 55);
 

@@ -1,10 +1,12 @@
 """The money.query skill."""
 
+from dataclasses import replace
+
 from chat.feature import ChatFeature, SkillRequest
 from messaging.drafts import ReplyDraft
 from money.questions import balances, serializers, transactions
 from money.questions.scope import QuestionScope
-from routing.queries.money import Topic, parse_money_question
+from routing.queries.money import SINGLE_DIRECTION_TOPICS, Topic, parse_money_question
 from routing.queries.money_periods import InvalidPeriodError
 from routing.skills import Skill
 
@@ -33,7 +35,10 @@ def handle_money_query(request: SkillRequest) -> list[ReplyDraft]:
         question = parse_money_question(request.text, today)
     except InvalidPeriodError:
         return [ReplyDraft("money_questions.invalid_period")]
-    return [_answer_question(QuestionScope(request.user, question, today))]
+    questions = [question]
+    if question.direction is None and question.topic in SINGLE_DIRECTION_TOPICS:
+        questions = [replace(question, direction="in"), replace(question, direction="out")]
+    return [_answer_question(QuestionScope(request.user, item, today)) for item in questions]
 
 
 def _answer_question(scope: QuestionScope) -> ReplyDraft:

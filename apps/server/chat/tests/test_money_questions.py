@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from chat.tests.api import get_reply
+from chat.tests.api import get_reply, post_message
 from money.tests.factories import BudgetFactory, DebtFactory, SplitFactory, TransactionFactory
 
 
@@ -45,6 +45,12 @@ def ask_question(client, text):
         ("so sánh chi tiêu tháng này với tháng trước", "nhiều hơn **200.000 ₫**"),
         ("danh mục nào tốn tiền nhất", "**Hóa đơn**"),
         ("ngày nào tiêu nhiều nhất", "**ngày 09/12/2025**"),
+        ("ngày nào tiêu ít nhất", "ít nhất **ngày 10/12/2025**"),
+        ("tháng nào mình tiêu ít nhất", "ít nhất **trong tháng 11/2025**"),
+        ("danh mục nào tiêu ít nhất", "ít nhất ở mục **Ăn uống**"),
+        ("tháng này tiêu bao nhiêu không tính hóa đơn", "**70.000 ₫** (không tính mục Hóa đơn)"),
+        ("tổng chi tháng này trừ cà phê là bao nhiêu", "**215.000 ₫** (không tính “cà phê”)"),
+        ("tháng này bị trừ tiền nước bao nhiêu", "**200.000 ₫** với “nước”"),
         ("trung bình mỗi ngày tiêu bao nhiêu", "**8.710 ₫** mỗi ngày"),
         ("tháng này để dành được bao nhiêu", "còn lại **8.730.000 ₫**"),
         ("tháng này tiêu quá 10 triệu chưa", "chưa tới 10.000.000 ₫"),
@@ -59,6 +65,16 @@ def test_answer(api_client, question, expected):
     text, _ = ask_question(api_client, question)
 
     assert expected in text
+
+
+def test_comparison_of_income_and_expenses_answers_both(api_client):
+    question = "so sánh thu chi tháng này với tháng trước"
+
+    response = post_message(api_client, question, sentAt="2025-12-31T20:00:00+07:00")
+
+    income_reply, expense_reply = response.json()["replies"]
+    assert "thu **9.000.000" in income_reply["text"]
+    assert "chi **270.000" in expense_reply["text"]
 
 
 def test_english_answer(api_client):

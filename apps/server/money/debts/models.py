@@ -1,4 +1,5 @@
 import uuid
+from functools import cached_property
 
 from django.db import models
 from django.utils import timezone
@@ -27,8 +28,9 @@ class Debt(models.Model):
     def __str__(self) -> str:
         return f"debt {self.id}"
 
-    @property
+    @cached_property
     def repaid_amount(self) -> int:
+        """A query can annotate it instead, which avoids loading the repayments."""
         return sum(repayment.amount for repayment in self.repayments.all())
 
     @property

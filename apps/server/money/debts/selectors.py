@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, Sum
 
 from accounts.models import User
 from money.debts.models import Debt, DebtDirection
@@ -41,7 +41,10 @@ def list_debts(*, user: User) -> QuerySet[Debt]:
 
 def summarize_debts(*, user: User) -> DebtSummary:
     groups: dict[tuple[str, str], list[Debt]] = defaultdict(list)
-    for debt in list_debts(user=user).filter(settled=False).order_by("created_at"):
+    open_debts = Debt.objects.filter(user=user, settled=False).annotate(
+        repaid_amount=Sum("repayments__amount", default=0)
+    )
+    for debt in open_debts.order_by("created_at"):
         groups[_normalize_name(debt.counterparty), debt.direction].append(debt)
     totals = [
         CounterpartyTotal(debts[0].counterparty, debts[0].direction, debts)

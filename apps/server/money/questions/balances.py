@@ -15,7 +15,8 @@ from routing.queries.money_periods import build_period
 
 
 def answer_budgets(scope: QuestionScope) -> ReplyDraft:
-    period, category = scope.question.period, scope.question.subject.category
+    period = scope.question.period
+    category = None if scope.question.is_subject_excluded else scope.question.subject.category
     month = build_period("month", min(period.last_day, scope.today) if period else scope.today)
     budgets = list_budget_statuses(user=scope.user, month=month.first_day, category=category)
     parameters = {

@@ -4,7 +4,7 @@ import calendar
 from dataclasses import dataclass
 from datetime import date
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from accounts.models import User
 from messaging.catalogue import render_text
@@ -27,7 +27,7 @@ class QuestionScope:
     today: date
 
     def list_transactions(self, period: Period | None) -> QuerySet[Transaction]:
-        subject, condition = self.question.subject, self.question.amount_condition
+        condition = self.question.amount_condition
         transactions = list_transactions(user=self.user, direction=self.question.direction)
         if period:
             transactions = transactions.filter(
@@ -37,16 +37,22 @@ class QuestionScope:
             transactions = transactions.filter(
                 **{AMOUNT_LOOKUPS[condition.relation]: condition.value}
             )
+        subject_filter = self._build_subject_filter(transactions)
+        if self.question.is_subject_excluded:
+            return transactions.exclude(subject_filter)
+        return transactions.filter(subject_filter)
+
+    def _build_subject_filter(self, transactions: QuerySet[Transaction]) -> Q:
+        subject = self.question.subject
+        category_filter = Q(category=subject.category) if subject.category else Q()
         if not subject.keyword:
-            return (
-                transactions.filter(category=subject.category) if subject.category else transactions
-            )
-        transactions = transactions.filter(build_phrase_filter(subject.spellings))
+            return category_filter
+        keyword_filter = build_phrase_filter(subject.spellings)
         # One syllable is ambiguous: the "nước" of a water bill is also in "nước mía".
-        if subject.category and " " not in subject.keyword:
-            in_category = transactions.filter(category=subject.category)
-            return in_category if in_category.exists() else transactions
-        return transactions
+        is_ambiguous = subject.category and " " not in subject.keyword
+        if is_ambiguous and transactions.filter(keyword_filter & category_filter).exists():
+            return keyword_filter & category_filter
+        return keyword_filter
 
     def build_reply(
         self, name: str, attachment: JsonObject | None = None, /, **parameters: object
@@ -88,9 +94,10 @@ class QuestionScope:
     def _describe_subject(self) -> str:
         """Return a phrase with a leading space, or "" for a question about every transaction."""
         subject = self.question.subject
+        prefix = "excluded_" if self.question.is_subject_excluded else ""
         if subject.keyword:
-            return " " + self.render_phrase("keyword", keyword=subject.keyword)
+            return " " + self.render_phrase(f"{prefix}keyword", keyword=subject.keyword)
         if subject.category:
             name = self.get_category_name(subject.category)
-            return " " + self.render_phrase("category", category=name)
+            return " " + self.render_phrase(f"{prefix}category", category=name)
         return ""

@@ -106,10 +106,11 @@ def answer_first_row(scope: QuestionScope, matches: Matches) -> ReplyDraft:
 
 
 def answer_top_category(scope: QuestionScope, matches: Matches) -> ReplyDraft:
-    top = matches.summary.category_totals[0]
+    top = matches.summary.category_totals[-1 if scope.question.is_lowest_first else 0]
     return scope.build_reply(
         "top_category",
         _build_categories(matches, top.direction),
+        extreme=_describe_extreme(scope),
         category=scope.get_category_name(top.category),
         amount=scope.format_amount(top.amount),
         total=scope.format_amount(matches.amount),
@@ -118,11 +119,14 @@ def answer_top_category(scope: QuestionScope, matches: Matches) -> ReplyDraft:
 
 def answer_peak(scope: QuestionScope, matches: Matches) -> ReplyDraft:
     unit: Unit = "day" if scope.question.topic is Topic.PEAK_DAY else "month"
-    largest_totals = _sum_by_unit(matches, unit).most_common(MAX_BAR_COUNT)
-    peak, amount = largest_totals[0]
+    totals = _sum_by_unit(matches, unit).most_common()
+    if scope.question.is_lowest_first:
+        totals.reverse()
+    peak, amount = totals[0]
     return scope.build_reply(
         "peak",
-        _build_bars(dict(largest_totals)),
+        _build_bars(dict(totals[:MAX_BAR_COUNT])),
+        extreme=_describe_extreme(scope),
         peak=scope.describe_period(peak),
         amount=scope.format_amount(amount),
     )
@@ -171,6 +175,10 @@ def find_matches(scope: QuestionScope) -> Matches | None:
     return Matches(transactions, totals) if totals.transaction_count else None
 
 
+def _describe_extreme(scope: QuestionScope) -> str:
+    return scope.render_phrase("least" if scope.question.is_lowest_first else "most")
+
+
 def _sum_by_unit(matches: Matches, unit: Unit) -> Counter[Period]:
     amounts: Counter[Period] = Counter()
     for total in matches.summary.day_totals:
@@ -181,7 +189,8 @@ def _sum_by_unit(matches: Matches, unit: Unit) -> Counter[Period]:
 def _build_breakdown(scope: QuestionScope, matches: Matches) -> JsonObject:
     """Return the categories; for a single one, its months or, within one month, its rows."""
     category_totals = matches.summary.category_totals
-    if len(category_totals) > 1 and not scope.question.subject.keyword:
+    has_keyword = scope.question.subject.keyword and not scope.question.is_subject_excluded
+    if len(category_totals) > 1 and not has_keyword:
         return _build_categories(matches, category_totals[0].direction)
     month_amounts = _sum_by_unit(matches, "month")
     period = scope.question.period

@@ -37,6 +37,10 @@ class Topic(StrEnum):
     TOTAL = "total"
 
 
+# A question on one of these without a direction gets one answer for each direction.
+SINGLE_DIRECTION_TOPICS = (Topic.AVERAGE, Topic.COMPARISON)
+
+
 @dataclass(frozen=True)
 class AmountCondition:
     relation: Literal["above", "below", "equal"]
@@ -53,6 +57,10 @@ class MoneyQuestion:
     # None for both directions.
     direction: Direction | None
     subject: Subject
+    # True for a question about everything except subject.
+    is_subject_excluded: bool
+    # True if the top category, day or month is the one with the lowest total.
+    is_lowest_first: bool
     person: str
     # Filters the rows of a list. For Topic.TOTAL, the total is compared with its value.
     amount_condition: AmountCondition | None
@@ -84,6 +92,9 @@ def parse_money_question(text: str, today: date) -> MoneyQuestion:
         baseline_period=baseline_period,
         direction=_select_direction(sentence, topic, subject),
         subject=subject,
+        is_subject_excluded=sentence.contains("excludes_subject")
+        and not sentence.contains("charge"),
+        is_lowest_first=sentence.contains("topic_smallest"),
         person=find_person(sentence, used_indexes) if topic is Topic.DEBTS else "",
         amount_condition=condition,
         row_count=_find_row_count(sentence, used_indexes),
@@ -137,6 +148,8 @@ def _select_compared_periods(periods: list[Period], today: date) -> tuple[Period
 
 def _select_direction(sentence: Sentence, topic: Topic, subject: Subject) -> Direction | None:
     if topic is Topic.BALANCE:
+        return None
+    if topic in SINGLE_DIRECTION_TOPICS and sentence.contains("asks_both_directions"):
         return None
     if sentence.contains("asks_income"):
         return "in"

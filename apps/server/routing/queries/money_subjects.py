@@ -12,7 +12,15 @@ from routing.tokens import BOUNDARY_TOKEN
 LEXICON_NAME = "money_questions"
 _MAXIMUM_KEYWORD_WORD_COUNT = 4
 _UNACCENTED_OPENERS = ("ai", "anh", "em", "tui", "tao", "xem", "coi", "cho", "danh", "bao", "t")
-_FILLER_CUE_PREFIXES = ("question_filler", "topic_", "asks_", "all_time", "vague_day", "per_")
+_FILLER_CUE_PREFIXES = (
+    "question_filler",
+    "topic_",
+    "asks_",
+    "excludes_",
+    "all_time",
+    "vague_day",
+    "per_",
+)
 
 
 @dataclass(frozen=True)

@@ -22,6 +22,8 @@ export const money: typeof vi = {
   deleteMessage: 'The {{amount}} entry will be removed from your book.',
   currentBalance: 'Left this month',
   monthBalance: 'Left in the month',
+  currentExpense: 'Spent this month',
+  monthExpense: 'Spent in the month',
   income: 'In',
   expense: 'Out',
   spent: 'Spent',

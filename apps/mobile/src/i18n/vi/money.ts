@@ -20,6 +20,8 @@ export const money = {
   deleteMessage: 'Khoản {{amount}} sẽ không còn trong sổ.',
   currentBalance: 'Còn lại tháng này',
   monthBalance: 'Còn lại trong tháng',
+  currentExpense: 'Đã chi tháng này',
+  monthExpense: 'Đã chi trong tháng',
   income: 'Thu',
   expense: 'Chi',
   spent: 'Đã chi',

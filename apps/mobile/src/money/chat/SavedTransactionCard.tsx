@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { AmountText, ListRow } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate, formatSignedCurrency, getLocalMonth } from '../../format';
 import { SavedCardFrame, type RecordCardProps } from '../../records';
+import { AmountRow } from '../components/AmountRow';
 import { CategoryTile } from '../components/CategoryTile';
 import { getSignedAmount, getTransactionTitle } from './describeTransaction';
 
@@ -26,20 +26,14 @@ export function SavedTransactionCard({ card }: RecordCardProps<'transaction'>) {
       link={{ label: t('records.transaction.openTransactions'), onPress: openTransactions }}
     >
       {card.selectedRows.map(({ id, payload }) => (
-        <ListRow
+        <AmountRow
           key={id}
           leading={<CategoryTile category={payload.category} />}
           title={getTransactionTitle(payload, t)}
           subtitle={`${t(`category.${payload.category}`)} · ${formatDate(payload.occurredOn)}`}
-          trailing={
-            <AmountText
-              variant="heading"
-              color={payload.direction === 'in' ? 'income' : 'expense'}
-              maxWidth={110}
-            >
-              {formatSignedCurrency(getSignedAmount(payload))}
-            </AmountText>
-          }
+          amount={getSignedAmount(payload)}
+          amountColor={payload.direction === 'in' ? 'income' : 'expense'}
+          formatAmount={formatSignedCurrency}
         />
       ))}
     </SavedCardFrame>

@@ -9,14 +9,20 @@ const MAX_INLINE_AMOUNT = 999_999_999;
 interface AmountRowProps extends Omit<ComponentProps<typeof ListRow>, 'children' | 'trailing'> {
   amount: number;
   amountColor?: ComponentProps<typeof AmountText>['color'];
+  formatAmount?: (amount: number) => string;
 }
 
 /** Moves the amount below the title when the two would not fit on one line. */
-export function AmountRow({ amount, amountColor, ...rowProps }: AmountRowProps) {
-  const isInline = !useIsLargeText() && amount <= MAX_INLINE_AMOUNT;
+export function AmountRow({
+  amount,
+  amountColor,
+  formatAmount = formatCurrency,
+  ...rowProps
+}: AmountRowProps) {
+  const isInline = !useIsLargeText() && Math.abs(amount) <= MAX_INLINE_AMOUNT;
   const amountText = (
     <AmountText color={amountColor} maxWidth={isInline ? 110 : 180}>
-      {formatCurrency(amount)}
+      {formatAmount(amount)}
     </AmountText>
   );
   return (

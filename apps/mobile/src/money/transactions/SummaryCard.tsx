@@ -44,14 +44,18 @@ interface SummaryCardProps {
 export function SummaryCard({ summary, isCurrentMonth }: SummaryCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Without income, the balance would only be the expenses with a minus sign.
+  const hasIncome = summary.income > 0;
+  const balanceLabel = t(isCurrentMonth ? 'money.currentBalance' : 'money.monthBalance');
+  const expenseLabel = t(isCurrentMonth ? 'money.currentExpense' : 'money.monthExpense');
   return (
     <Card tone="money" style={styles.card}>
       <View accessible style={styles.balance} testID="balance">
         <Text variant="label" tone="money">
-          {t(isCurrentMonth ? 'money.currentBalance' : 'money.monthBalance')}
+          {hasIncome ? balanceLabel : expenseLabel}
         </Text>
         <AmountText variant="amount" maxFontSizeMultiplier={1}>
-          {formatCurrency(summary.income - summary.expense)}
+          {formatCurrency(hasIncome ? summary.income - summary.expense : summary.expense)}
         </AmountText>
       </View>
       <View style={styles.totals}>
