@@ -49,7 +49,9 @@ test('transactions empty and offline', async ({ page }) => {
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'transactions-offline');
-  await page.route('**/transactions', route => route.fulfill({ status: 400, json: {} }));
+  await page.route('**/transactions', route =>
+    route.fulfill({ status: 400, json: { code: 'invalid_input', message: 'Ngày chưa đúng.' } })
+  );
   await goOnline(page);
   await expect(page.getByText(t('money.failed'))).toBeVisible();
   await captureScreen(page, 'transactions-failed-save');
