@@ -6,7 +6,7 @@ import { useIsLargeText } from './useIsLargeText';
 
 const MAX_INLINE_AMOUNT = 999_999_999;
 
-interface AmountRowProps extends Omit<ComponentProps<typeof ListRow>, 'children' | 'trailing'> {
+interface AmountRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing'> {
   amount: number;
   amountColor?: ComponentProps<typeof AmountText>['color'];
   formatAmount?: (amount: number) => string;
@@ -17,6 +17,7 @@ export function AmountRow({
   amount,
   amountColor,
   formatAmount = formatCurrency,
+  children,
   ...rowProps
 }: AmountRowProps) {
   const isInline = !useIsLargeText() && Math.abs(amount) <= MAX_INLINE_AMOUNT;
@@ -28,6 +29,7 @@ export function AmountRow({
   return (
     <ListRow {...rowProps} trailing={isInline && amountText}>
       {!isInline && amountText}
+      {children}
     </ListRow>
   );
 }
