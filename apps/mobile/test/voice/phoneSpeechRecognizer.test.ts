@@ -1,6 +1,11 @@
-import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { request, type PermissionStatus } from 'react-native-permissions';
 
 import type * as adapter from '../../src/native/phone/speechRecognizer';
+
+jest.mock('react-native-permissions', () =>
+  jest.requireActual<object>('react-native-permissions/mock')
+);
 
 type Callback = (value?: unknown) => void;
 
@@ -25,9 +30,12 @@ afterEach(() => {
   nativeModule.startSpeech.mockClear();
 });
 
-async function startListening(platform: 'android' | 'ios', permission = 'granted') {
+async function startListening(
+  platform: 'android' | 'ios',
+  permission: PermissionStatus = 'granted'
+) {
   jest.replaceProperty(Platform, 'OS', platform);
-  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(permission as 'granted');
+  jest.mocked(request).mockResolvedValue(permission);
   const listener = {
     onStart: jest.fn(),
     onTranscript: jest.fn(),
@@ -63,12 +71,15 @@ test.each([
   expect(listener.onError.mock.calls).toEqual([[expected]]);
 });
 
-test('a denied microphone on Android does not start recognition', async () => {
-  const listener = await startListening('android', 'never_ask_again');
+test.each(['android', 'ios'] as const)(
+  'a denied microphone on %s does not start recognition',
+  async platform => {
+    const listener = await startListening(platform, 'blocked');
 
-  expect(listener.onError.mock.calls).toEqual([['permissionDenied']]);
-  expect(nativeModule.startSpeech).not.toHaveBeenCalled();
-});
+    expect(listener.onError.mock.calls).toEqual([['permissionDenied']]);
+    expect(nativeModule.startSpeech).not.toHaveBeenCalled();
+  }
+);
 
 test('Android without a recognition service is unavailable', async () => {
   nativeModule.isSpeechAvailable.mockImplementationOnce(callback => callback(false));

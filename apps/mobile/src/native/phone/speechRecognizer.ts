@@ -1,5 +1,6 @@
 import Voice, { type SpeechErrorEvent } from '@react-native-voice/voice';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 import type { SpeechError, SpeechListener, SpeechRecognizer } from '../speechRecognizer';
 
@@ -19,13 +20,16 @@ function classifyError({ error }: SpeechErrorEvent): SpeechError {
   return ERROR_PATTERNS.find(([pattern]) => pattern.test(error?.message ?? ''))?.[1] ?? 'failed';
 }
 
-/** On iOS, `Voice.start` asks for permission and reports a refusal as an error event. */
+/** iOS has a second permission, for recognition, whose denial arrives as an error event. */
 async function findStartError(): Promise<SpeechError | null> {
-  if (Platform.OS !== 'android') return null;
-  if (!(await Voice.isAvailable())) return 'unavailable';
-  // The library's own request starts recognition even after a refusal.
-  const result = await PermissionsAndroid.request('android.permission.RECORD_AUDIO');
-  return result === 'granted' ? null : 'permissionDenied';
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid && !(await Voice.isAvailable())) return 'unavailable';
+  // The library starts recognition even when the microphone is denied, and on iOS reports nothing.
+  const result = await request(
+    isAndroid ? PERMISSIONS.ANDROID.RECORD_AUDIO : PERMISSIONS.IOS.MICROPHONE
+  );
+  if (result === RESULTS.UNAVAILABLE) return 'unavailable';
+  return result === RESULTS.GRANTED ? null : 'permissionDenied';
 }
 
 export function createPhoneSpeechRecognizer(): SpeechRecognizer {
