@@ -60,10 +60,12 @@ def build_routing_context(
     previous_reply: Message | None = None,
     selected_skill: Skill | None = None,
 ) -> RoutingContext:
+    incomplete_reply = previous_reply if previous_reply and previous_reply.incomplete_text else None
     return RoutingContext(
         now=message.sent_at.astimezone(ZoneInfo(message.time_zone)),
         open_records=_list_open_records(previous_reply) if previous_reply else (),
-        incomplete_text=(previous_reply.incomplete_text or None) if previous_reply else None,
+        incomplete_text=incomplete_reply.incomplete_text if incomplete_reply else None,
+        incomplete_skill=Skill(incomplete_reply.skill) if incomplete_reply else None,
         learned_categories=get_learned_categories(user=user),
         selected_skill=selected_skill,
     )

@@ -31,8 +31,10 @@ class RoutingContext:
     now: datetime
     # The rows of the user's open confirm card, which the message may correct.
     open_records: tuple[TransactionRecord, ...] = ()
-    # The previous message, when its reply asked for an amount.
+    # The previous message, when its reply asked for an amount or a date.
     incomplete_text: str | None = None
+    # The skill that answered incomplete_text.
+    incomplete_skill: Skill | None = None
     # Category by item key (routing.text.build_item_key of a note), from the user's corrections.
     learned_categories: Mapping[str, str] = field(default_factory=dict)
     # The skill that the user chose in a clarifying question. It replaces classification.

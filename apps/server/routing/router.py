@@ -6,6 +6,7 @@ from routing.classifier import classify_text
 from routing.context import RoutingContext, RoutingResult
 from routing.evidence import weigh_skills
 from routing.kinds import extract_records
+from routing.kinds.follow_ups import DATED_SKILLS, complete_date
 from routing.money.follow_ups import complete_text, correct_records
 from routing.money.transactions import extract_transactions
 from routing.sentence import Sentence
@@ -19,6 +20,8 @@ def route_message(text: str, context: RoutingContext) -> RoutingResult:
     sentence = Sentence(text)
     if context.selected_skill is not None:
         return _extract_result(context.selected_skill, 1.0, sentence, context)
+    if context.incomplete_skill in DATED_SKILLS:
+        return complete_date(sentence.text, context) or _route_sentence(sentence, context)
     if completed_text := complete_text(sentence, context):
         return _route_completed_sentence(Sentence(completed_text), context)
     return correct_records(sentence, context) or _route_sentence(sentence, context)

@@ -47,8 +47,9 @@ def handle_calendar_query(request: SkillRequest) -> list[ReplyDraft]:
 def handle_calendar_anniversary(request: SkillRequest) -> list[ReplyDraft]:
     record = next(iter(request.result.records), None)
     if not isinstance(record, AnniversaryRecord):
-        is_invalid = request.result.problem is Problem.INVALID_DATE
-        return [ReplyDraft("calendar.invalid_date" if is_invalid else "calendar.missing_date")]
+        if request.result.problem is Problem.INVALID_DATE:
+            return [ReplyDraft("calendar.invalid_date")]
+        return [ReplyDraft("calendar.missing_date", incomplete_text=request.text)]
     payload = {
         **asdict(record),
         "name": record.name[:MAX_NAME_LENGTH] or DEFAULT_NAMES[request.user.locale],

@@ -20,7 +20,7 @@ def handle_reminder_create(request: SkillRequest) -> list[ReplyDraft]:
     if not isinstance(record, ReminderRecord):
         if request.result.problem is Problem.INVALID_DATE:
             return [ReplyDraft("reminders.invalid_date")]
-        return [ReplyDraft("reminders.missing_time")]
+        return [ReplyDraft("reminders.missing_time", incomplete_text=request.text)]
 
     is_lunar = record.lunar_day is not None
     is_past = not is_lunar and record.due_at <= request.local_time.replace(tzinfo=None)

@@ -1,3 +1,5 @@
+import pytest
+
 from anniversaries.models import Anniversary
 from chat.tests.api import get_reply, post_save, post_undo
 
@@ -40,6 +42,31 @@ def test_anniversary_without_a_date_asks_for_one(api_client):
 
     assert reply["pendingRecords"] == []
     assert "ngày và tháng âm lịch" in reply["text"]
+
+
+def answer_date_question(client, answer):
+    question = get_reply(client, "thêm ngày giỗ ông nội")
+    return get_reply(client, answer, previousMessageId=question["id"])
+
+
+@pytest.mark.parametrize(
+    "answer", ["15/7", "15/7 âm nhé", "rằm tháng 7", "ngay 15 thang 7 am lich"]
+)
+def test_date_alone_completes_the_anniversary(api_client, answer):
+    [record] = answer_date_question(api_client, answer)["pendingRecords"]
+
+    payload = record["payload"]
+    assert (payload["name"], payload["lunarDay"], payload["lunarMonth"]) == ("Giỗ ông nội", 15, 7)
+
+
+def test_impossible_date_alone_names_the_range(api_client):
+    assert "từ 1 đến 30" in answer_date_question(api_client, "31/7")["text"]
+
+
+def test_purchase_after_the_date_question_is_a_transaction(api_client):
+    [record] = answer_date_question(api_client, "5/1 mua hoa 120k")["pendingRecords"]
+
+    assert record["kind"] == "transaction"
 
 
 def test_anniversary_with_an_impossible_date_names_the_range(api_client):
