@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
-import { readResponse, type ApiClient } from '../api';
+import { fetchAllPages, readResponse, type ApiClient } from '../api';
 import { useSession } from '../session';
 import type { Reminder } from './types';
 import {
@@ -11,19 +11,8 @@ import {
   updateCachedReminders,
 } from './writes';
 
-const PAGE_SIZE = 200;
-
-// One query holds every page, because SQLite keeps only the first page of an infinite query.
-async function fetchReminders(api: ApiClient): Promise<Reminder[]> {
-  const reminders: Reminder[] = [];
-  let cursor: string | null = '';
-  while (cursor !== null) {
-    const query: { cursor: string; limit: number } = { cursor, limit: PAGE_SIZE };
-    const page = await readResponse(api.GET('/reminders', { params: { query } }));
-    reminders.push(...page.results);
-    cursor = page.next;
-  }
-  return reminders;
+function fetchReminders(api: ApiClient): Promise<Reminder[]> {
+  return fetchAllPages(query => readResponse(api.GET('/reminders', { params: { query } })));
 }
 
 /** The stored reminders, with this device's queued writes. */

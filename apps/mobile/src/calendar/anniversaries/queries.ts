@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { readResponse, type Schemas } from '../../api';
+import { fetchAllPages, readResponse, type Schemas } from '../../api';
 import { useToday, type LocalDate } from '../../format';
 import { useOutboxItems, useSession, type Session } from '../../session';
 import type { OutboxItem } from '../../storage';
@@ -20,17 +20,8 @@ export interface UpcomingAnniversary extends Anniversary {
   nextDate: LocalDate | null;
 }
 
-async function fetchAnniversaries({ api }: Session): Promise<Anniversary[]> {
-  const anniversaries: Anniversary[] = [];
-  let cursor: string | null = '';
-  while (cursor !== null) {
-    const page: Schemas['PaginatedAnniversaryList'] = await readResponse(
-      api.GET('/anniversaries', { params: { query: { cursor, limit: 200 } } })
-    );
-    anniversaries.push(...page.results);
-    cursor = page.next;
-  }
-  return anniversaries;
+function fetchAnniversaries({ api }: Session): Promise<Anniversary[]> {
+  return fetchAllPages(query => readResponse(api.GET('/anniversaries', { params: { query } })));
 }
 
 function applyQueuedWrites(stored: Anniversary[] | undefined, items: readonly OutboxItem[]) {
