@@ -1,5 +1,6 @@
 """The reminder.create skill and the reminder confirm card."""
 
+import re
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -13,9 +14,19 @@ from reminders.services import create_reminder, delete_reminders
 from routing.context import Problem
 from routing.records import ReminderRecord
 from routing.skills import Skill
+from routing.text import fold_text
+
+# Matches folded text: "hủy nhắc gọi mẹ", but not "hủy vé xe, nhắc tôi lúc 8h" or "Huy nhắc tôi".
+_CANCELLATION_PATTERN = re.compile(
+    r"(?:(?:huy(?: bo)?|xoa|tat)(?: (?:giup|minh|toi|cai|het|loi|lich))*|bo loi)"
+    r" (?:nhac(?! (?:toi|minh)\b)|bao thuc)\b"
+    r"|(?:cancel|delete|remove)(?: \w+){0,2} (?:reminder|alarm)"
+)
 
 
 def handle_reminder_create(request: SkillRequest) -> list[ReplyDraft]:
+    if _CANCELLATION_PATTERN.match(fold_text(request.text)):
+        return [ReplyDraft("reminders.cancellation_help")]
     record = next(iter(request.result.records), None)
     if not isinstance(record, ReminderRecord):
         if request.result.problem is Problem.INVALID_DATE:

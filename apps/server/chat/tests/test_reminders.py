@@ -72,6 +72,20 @@ def test_sentence_without_a_time_gets_a_question(api_client):
     assert "nhắc lúc nào" in reply["text"]
 
 
+@pytest.mark.parametrize("text", ["hủy nhắc gọi mẹ", "xoá lời nhắc gọi mẹ lúc 20:00"])
+def test_cancellation_request_points_to_the_list(api_client, text):
+    reply = get_reply(api_client, text)
+
+    assert reply["pendingRecords"] == []
+    assert "Lịch > Nhắc việc" in reply["text"]
+
+
+def test_reminder_to_cancel_something_is_proposed(api_client):
+    [record] = propose_records(api_client, "nhắc tôi hủy vé xe lúc 21h")
+
+    assert record["payload"]["text"] == "Hủy vé xe"
+
+
 def answer_time_question(client, answer):
     question = get_reply(client, "nhắc tôi gọi mẹ")
     return get_reply(client, answer, previousMessageId=question["id"])
