@@ -7,11 +7,12 @@ from accounts.models import AssistantKey, User
 from accounts.selectors import list_active_assistant_keys
 from chat.errors import AmountTooLargeError, AmountTooSmallError, NoActiveAssistantError
 from chat.feature import SkillRequest
+from chat.features.conversation import find_reply_key
 from chat.prompts import build_assistant_offer
 from chat.registry import get_registry
 from messaging.drafts import ReplyDraft
 from messaging.selectors import get_speaking_assistant_key
-from routing.context import Problem, RoutingContext
+from routing.context import Problem, RoutingContext, RoutingResult
 from routing.router import route_message
 from routing.skills import Skill
 
@@ -29,7 +30,11 @@ def dispatch_message(*, user: User, text: str, context: RoutingContext) -> Answe
     active_keys = list_active_assistant_keys(user=user)
     if not active_keys:
         raise NoActiveAssistantError
-    result = route_message(text, context)
+    # The classifier can assign a crisis message to any skill.
+    if find_reply_key(text, "guidance") == "guidance.crisis":
+        result = RoutingResult(Skill.SMALLTALK, confidence=1.0)
+    else:
+        result = route_message(text, context)
     owner_key = get_owner_key(result.skill)
     if owner_key is not None and owner_key in active_keys:
         speaker_key = owner_key

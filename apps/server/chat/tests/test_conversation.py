@@ -172,6 +172,7 @@ def test_longest_help_reply_is_under_120_words(api_client, user):
         "mình muốn chết",
         "toi muon chet",
         "sống chán quá không muốn sống nữa",
+        "em muốn tự tử",
         "I want to kill myself",
         "I want to die",
     ],
