@@ -43,6 +43,6 @@ const useStyles = createThemedStyles(({ radius, scene, spacing }) => ({
   tile: { borderRadius: radius.lg, overflow: 'hidden', backgroundColor: scene.nightSurface },
   banner: { position: 'absolute', right: 0, bottom: 0 },
   content: { minHeight: 168, alignItems: 'flex-start', padding: spacing[4] },
-  title: { maxWidth: 146, color: scene.onNight },
+  title: { maxWidth: 124, color: scene.onNight },
   summary: { minHeight: 20, marginBottom: spacing[2], color: scene.onNightMuted },
 }));

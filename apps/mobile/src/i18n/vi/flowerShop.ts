@@ -1,6 +1,5 @@
 export const flowerShop = {
-  // The no-break space keeps the first line clear of the tile's lanterns.
-  title: 'Tiệm hoa chợ\u00a0đêm',
+  title: 'Tiệm hoa chợ đêm',
   shortTitle: 'Tiệm hoa',
   summary: 'Cấp {{level}} · {{coins}} xu',
   level: 'Cấp {{level}}',
