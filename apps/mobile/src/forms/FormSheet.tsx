@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { Banner, Button, DecisionRow, IconButton, Sheet } from '@xomnho/design';
+import { Banner, Button, DecisionRow, IconButton, motion, Sheet } from '@xomnho/design';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
@@ -59,9 +59,17 @@ export function FormSheet<Values extends FieldValues>({
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [openDialog, setOpenDialog] = useState<'delete' | 'discard' | null>(null);
+  const [isExiting, setIsExiting] = useState(false);
+  // The callback unmounts the sheet. A timer calls it even if the sheet is hidden or unmounted.
+  const exitSheet = (onExited: () => void) => {
+    setOpenDialog(null);
+    setIsExiting(true);
+    setTimeout(onExited, motion.duration.base);
+  };
+  const closeSheet = () => exitSheet(onClose);
   const write = useMutation({
     mutationFn: async (runWrite: () => unknown) => await runWrite(),
-    onSuccess: onClose,
+    onSuccess: closeSheet,
     onError: error => setServerErrors(form, error),
   });
   const { reset: resetWrite } = write;
@@ -71,17 +79,17 @@ export function FormSheet<Values extends FieldValues>({
   const submitForm = form.handleSubmit(values => write.mutate(() => onSubmit(values)));
   const closeDialog = () => setOpenDialog(null);
   const requestClose = () => {
-    if (isBusy) return;
+    if (isBusy || isExiting) return;
     if (isDirty) setOpenDialog('discard');
-    else onClose();
+    else closeSheet();
   };
 
   return (
     <Sheet
-      visible={visible}
+      visible={visible && !isExiting}
       title={title}
       closeLabel={t('common.close')}
-      onClose={onDismiss && !isBusy ? onDismiss : requestClose}
+      onClose={onDismiss && !isBusy ? () => exitSheet(onDismiss) : requestClose}
       headerActions={
         deletion && (
           <IconButton
@@ -121,7 +129,7 @@ export function FormSheet<Values extends FieldValues>({
       {children}
       <DiscardDialog
         visible={openDialog === 'discard'}
-        onDiscard={onClose}
+        onDiscard={closeSheet}
         onKeepEditing={closeDialog}
       />
       {deletion && (
