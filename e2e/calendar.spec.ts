@@ -30,7 +30,9 @@ async function addAnniversary(page: Page) {
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();
 }
 
-test('an anniversary on lunar 15/7 is marked on its solar date this year', async ({ page }) => {
+test('acceptance check 9: an anniversary on lunar 15/7 is marked on its solar date this year', async ({
+  page,
+}) => {
   await signIn(page);
   await openTab(page, 'calendar');
 

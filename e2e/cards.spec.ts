@@ -19,7 +19,9 @@ async function drawThreeCards(page: Page) {
   return account;
 }
 
-test("reopening Cards shows today's draw with the disclaimer", async ({ page }) => {
+test("acceptance check 12: reopening Cards shows today's draw with the disclaimer", async ({
+  page,
+}) => {
   await drawThreeCards(page);
   const cardNames = await page.getByTestId('drawn-card').allTextContents();
   const reading = await page.getByTestId('card-reading').innerText();

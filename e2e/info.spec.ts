@@ -28,7 +28,7 @@ async function setRatesOutage(page: Page, { tokens }: Account, isFailing: boolea
   });
 }
 
-test('when the rates fetch fails, the card shows the cached value, its time and a label', async ({
+test('acceptance check 11: when the rates fetch fails, the card shows the cached value, its time and a label', async ({
   page,
 }) => {
   const account = await signIn(page, { assistantKeys: ['info'] });

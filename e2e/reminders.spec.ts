@@ -50,7 +50,7 @@ async function pressButton(page: Page, name: string) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
-test('a reminder from a sentence arrives at its time and appears in chat once', async ({
+test('acceptance check 8: a reminder from a sentence arrives at its time and appears in chat once', async ({
   page,
 }) => {
   const notifications = await recordNotifications(page);
