@@ -21,9 +21,12 @@ export function ChatHeader() {
   const names = assistantKeys.map(key => t(`assistants.${key}.name`)).join(', ');
   const { width } = useWindowDimensions();
   const details = listExtensionValues('getHeaderDetail').map(getDetail => getDetail(today, t));
-  const buildSubtitle = (weekdayWidth: 'long' | 'short') =>
-    [`${formatWeekday(today, weekdayWidth)}, ${formatDate(today)}`, ...details].join(' · ');
-  const fitsOneLine = buildSubtitle('long').length * CHARACTER_WIDTH <= width - RESERVED_WIDTH;
+  const date = formatDate(today);
+  const buildSubtitle = (dayText: string) => [dayText, ...details].join(' · ');
+  const subtitle =
+    (['long', 'short'] as const)
+      .map(weekdayWidth => buildSubtitle(`${formatWeekday(today, weekdayWidth)}, ${date}`))
+      .find(text => text.length * CHARACTER_WIDTH <= width - RESERVED_WIDTH) ?? buildSubtitle(date);
 
   return (
     <View style={styles.header}>
@@ -37,7 +40,7 @@ export function ChatHeader() {
           maxFontSizeMultiplier={1.3}
           style={styles.subtitle}
         >
-          {buildSubtitle(fitsOneLine ? 'long' : 'short')}
+          {subtitle}
         </Text>
       </View>
       <PressableScale

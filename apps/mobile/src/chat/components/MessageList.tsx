@@ -147,8 +147,16 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ size, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius, shadows, size, spacing }) => ({
   content: { paddingHorizontal: size.screenPadding, paddingVertical: spacing[3] },
   fill: { flex: 1 },
-  jumpButton: { alignSelf: 'center', bottom: spacing[2], position: 'absolute' },
+  jumpButton: {
+    alignSelf: 'center',
+    borderColor: colors.border,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    boxShadow: shadows.md.boxShadow,
+    bottom: spacing[2],
+    position: 'absolute',
+  },
 }));
