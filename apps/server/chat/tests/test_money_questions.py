@@ -45,7 +45,7 @@ def ask_question(client, text):
         ("so sánh chi tiêu tháng này với tháng trước", "nhiều hơn **200.000 ₫**"),
         ("danh mục nào tốn tiền nhất", "**Hóa đơn**"),
         ("ngày nào tiêu nhiều nhất", "**ngày 09/12/2025**"),
-        ("ngày nào tiêu ít nhất", "ít nhất **ngày 10/12/2025**"),
+        ("ngày nào chi ít nhất tháng này", "ít nhất **ngày 10/12/2025**"),
         ("tháng nào mình tiêu ít nhất", "ít nhất **trong tháng 11/2025**"),
         ("danh mục nào tiêu ít nhất", "ít nhất ở mục **Ăn uống**"),
         ("tháng này tiêu bao nhiêu không tính hóa đơn", "**70.000 ₫** (không tính mục Hóa đơn)"),
