@@ -10,7 +10,7 @@ import {
 } from '../support';
 
 test('leisure', async ({ page }) => {
-  async function search(query: string) {
+  async function submitSearch(query: string) {
     await page.getByRole('searchbox').fill(query);
     await page.keyboard.press('Enter');
   }
@@ -23,16 +23,16 @@ test('leisure', async ({ page }) => {
   await page.getByTestId('assistant-tile-leisure').click();
   await expect(page.getByText(t('leisure.suggestions'))).toBeVisible();
   await captureScreen(page, 'leisure-suggestions');
-  await search('Victor Vũ');
+  await submitSearch('Victor Vũ');
   await expect(page.getByRole('button', { name: '/10' })).toHaveCount(2);
   await captureScreen(page, 'leisure');
   await page.getByRole('button', { name: '/10' }).first().click();
   await captureScreen(page, 'leisure-detail');
   await page.keyboard.press('Escape');
-  await search('xyz');
+  await submitSearch('xyz');
   await expect(page.getByText(t('leisure.noResultTitle'))).toBeVisible();
   await captureScreen(page, 'leisure-no-result');
   await goOffline(page);
-  await search('Coco');
+  await submitSearch('Coco');
   await captureScreen(page, 'leisure-error');
 });

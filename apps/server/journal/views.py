@@ -30,9 +30,9 @@ class JournalEntryViewSet(
         return list_journal_entries(user=get_request_user(self.request))
 
     @extend_schema(request=JournalAppendSerializer, responses={204: None})
-    @action(detail=False, methods=["post"])
+    @action(detail=False, methods=["post"], url_path="append")
     @idempotent
-    def append(self, request: Request) -> Response:
+    def append_text(self, request: Request) -> Response:
         """Adds a line or a mood to the entry of a date, and creates that entry if necessary."""
         body = validate_body(JournalAppendSerializer, request)
         append_to_journal(user=get_request_user(request), **body)
@@ -40,8 +40,8 @@ class JournalEntryViewSet(
         return Response(status=status.HTTP_204_NO_CONTENT)
 
     @extend_schema(request=JournalEditSerializer)
-    @action(detail=True, methods=["post"])
-    def edit(self, request: Request, pk: str) -> Response:
+    @action(detail=True, methods=["post"], url_path="edit")
+    def edit_entry(self, request: Request, pk: str) -> Response:
         """Replaces the text. If it has changed since baseVersion, both texts are kept."""
         entry = edit_journal_entry(
             user=get_request_user(request),

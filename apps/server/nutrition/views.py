@@ -31,8 +31,8 @@ class MealViewSet(UserScopedViewSet[Meal]):
         return list_meals(user=get_request_user(self.request))
 
     @extend_schema(parameters=[MealWeekFilterSerializer], responses=MealWeekSerializer)
-    @action(detail=False)
-    def week(self, request: Request) -> Response:
+    @action(detail=False, url_path="week")
+    def get_week(self, request: Request) -> Response:
         filters = validate_query(MealWeekFilterSerializer, request)
         week = get_meal_week(user=get_request_user(request), **filters)
         return Response(MealWeekSerializer(week).data)

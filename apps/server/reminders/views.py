@@ -36,8 +36,8 @@ class ReminderViewSet(UserScopedViewSet[Reminder]):
         )
 
     @extend_schema(request=ReminderOccurrenceSerializer, responses=ReminderSerializer)
-    @action(detail=True, methods=["post"])
-    def fire(self, request: Request, pk: str) -> Response:
+    @action(detail=True, methods=["post"], url_path="fire")
+    def report_fired(self, request: Request, pk: str) -> Response:
         """Reports that an occurrence is due. The first report adds it to the chat."""
         reminder = fire_reminder(
             user=get_request_user(request),

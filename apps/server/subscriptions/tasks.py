@@ -51,7 +51,9 @@ def process_notification(notification_id: int) -> None:
     if notification is None:
         return
     try:
-        subscription = _refresh(notification, f"notification:{notification.notification_type}")
+        subscription = _refresh_purchase(
+            notification, f"notification:{notification.notification_type}"
+        )
     except StoreUnavailableError as error:
         logger.warning("Processing %s is postponed: %s", notification, error.reason)
         return
@@ -67,7 +69,7 @@ def process_notification(notification_id: int) -> None:
 def refresh_subscription(subscription_id: int) -> None:
     subscription = Subscription.objects.get(id=subscription_id)
     try:
-        _refresh(subscription, "reconciliation")
+        _refresh_purchase(subscription, "reconciliation")
     except StoreError as error:
         logger.warning("Refreshing %s failed: %s", subscription, error.reason)
         if isinstance(error, InvalidReceiptError):
@@ -90,7 +92,7 @@ def reconcile_subscriptions() -> None:
             enqueue_task(task, row_id)
 
 
-def _refresh(reference: StoreReference, cause: str) -> Subscription:
+def _refresh_purchase(reference: StoreReference, cause: str) -> Subscription:
     snapshot = get_store(reference.platform).fetch_snapshot(_build_key(reference))
     return apply_and_acknowledge(snapshot=snapshot, cause=cause)
 

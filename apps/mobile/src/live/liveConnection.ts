@@ -43,17 +43,17 @@ export function openLiveConnection({
     if (event.code === UNAUTHORIZED_CLOSE_CODE) api.GET('/me').catch(() => undefined);
     const delayMs = INITIAL_RECONNECT_DELAY_MS * 2 ** failureCount;
     failureCount += 1;
-    reconnectTimer = setTimeout(connect, Math.min(delayMs, MAX_RECONNECT_DELAY_MS));
+    reconnectTimer = setTimeout(openSocket, Math.min(delayMs, MAX_RECONNECT_DELAY_MS));
   }
 
-  function connect(): void {
+  function openSocket(): void {
     socket = services.openSocket(`${services.apiUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = handleOpen;
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
   }
 
-  connect();
+  openSocket();
   return () => {
     isClosed = true;
     clearTimeout(reconnectTimer);

@@ -5,7 +5,7 @@ import { formatExpression } from '../../src/arithmetic/formatExpression';
 
 const SEED = 7;
 
-function calculate(text: string) {
+function evaluateText(text: string) {
   const expression = extractExpression(text);
   return expression === null ? null : evaluateExpression(expression);
 }
@@ -46,14 +46,14 @@ test.each([
   ['15 / 3', '5'],
   ['tính 12/4', '3'],
 ])('%s is exactly %s', (text, value) => {
-  expect(calculate(text)).toEqual({ value, isRounded: false });
+  expect(evaluateText(text)).toEqual({ value, isRounded: false });
 });
 
 test.each([
   ['100 / 3', '33.333333'],
   ['1 / 3000000', '0.000000333333'],
 ])('%s is rounded to %s', (text, value) => {
-  expect(calculate(text)).toEqual({ value, isRounded: true });
+  expect(evaluateText(text)).toEqual({ value, isRounded: true });
 });
 
 test.each([
@@ -65,7 +65,7 @@ test.each([
   ['√(0-4)', 'unsupported'],
   ['2^0,5', 'unsupported'],
 ])('%s is refused with %s', (text, error) => {
-  expect(calculate(text)).toEqual({ error });
+  expect(evaluateText(text)).toEqual({ error });
 });
 
 test.each([
@@ -96,7 +96,7 @@ describe('properties', () => {
   test('any text gives no answer, a refusal or a result of bounded length', () => {
     fc.assert(
       fc.property(anyText, text => {
-        const result = calculate(text);
+        const result = evaluateText(text);
         if (result && !result.error) expect(result.value).toMatch(/^-?\d{1,31}(\.\d{1,40})?$/);
       }),
       { seed: SEED, numRuns: 1_500 }
@@ -111,7 +111,7 @@ describe('properties', () => {
         const expected = products
           .map(factors => factors.reduce((left, right) => left * right))
           .reduce((left, right) => left + right);
-        expect(calculate(text)).toEqual({ value: String(expected), isRounded: false });
+        expect(evaluateText(text)).toEqual({ value: String(expected), isRounded: false });
       }),
       { seed: SEED }
     );
@@ -121,7 +121,7 @@ describe('properties', () => {
     const operand = fc.integer({ min: 1, max: 1e9 });
     fc.assert(
       fc.property(operand, operand, (dividend, divisor) => {
-        expect(calculate(`${dividend} / ${divisor} * ${divisor}`)?.value).toBe(String(dividend));
+        expect(evaluateText(`${dividend} / ${divisor} * ${divisor}`)?.value).toBe(String(dividend));
       }),
       { seed: SEED }
     );

@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 afterEach(() => jest.useRealTimers());
 
-function reconcile(reminders: Reminder[], anniversaries: Anniversary[] = []) {
+function runReconciliation(reminders: Reminder[], anniversaries: Anniversary[] = []) {
   return reconcileNotifications(notifier, { reminders, anniversaries });
 }
 
@@ -28,7 +28,7 @@ function listDeliveryTimes(until: string) {
 }
 
 test('a monthly reminder from 31 January fires on the last day of short months', async () => {
-  await reconcile([buildReminder({ dueDate: '2027-01-31', repeat: 'monthly' })]);
+  await runReconciliation([buildReminder({ dueDate: '2027-01-31', repeat: 'monthly' })]);
 
   expect(listDeliveryTimes('2027-05-01T00:00')).toEqual([
     '2027-01-31 20:00',
@@ -43,14 +43,14 @@ test.each([true, false])(
   async supportsRepeatStartDate => {
     notifier.supportsRepeatStartDate = supportsRepeatStartDate;
 
-    await reconcile([buildReminder({ repeat: 'daily' })]);
+    await runReconciliation([buildReminder({ repeat: 'daily' })]);
 
     expect(listDeliveryTimes('2028-03-03T00:00')).toHaveLength(400);
   }
 );
 
 test('a list that failed to load cancels no trigger, and a queued reminder is added', async () => {
-  await reconcile([buildReminder({ id: 'stored' })]);
+  await runReconciliation([buildReminder({ id: 'stored' })]);
   const reminders = [buildReminder({ id: 'queued', dueTime: '21:00' })];
 
   await reconcileNotifications(notifier, { reminders, anniversaries: [], isIncomplete: true });
@@ -61,37 +61,37 @@ test('a list that failed to load cancels no trigger, and a queued reminder is ad
 test('a repeat that starts later uses single triggers where the start date is ignored', async () => {
   notifier.supportsRepeatStartDate = false;
 
-  await reconcile([buildReminder({ dueDate: '2027-02-10', repeat: 'daily' })]);
+  await runReconciliation([buildReminder({ dueDate: '2027-02-10', repeat: 'daily' })]);
 
   expect([...notifier.scheduled.values()].filter(({ repeat }) => repeat)).toEqual([]);
   expect(listDeliveryTimes('2027-02-12T00:00')).toEqual(['2027-02-10 20:00', '2027-02-11 20:00']);
 });
 
 test('an occurrence that is done early does not fire, and the next one does', async () => {
-  await reconcile([buildReminder({ repeat: 'weekly' })]);
+  await runReconciliation([buildReminder({ repeat: 'weekly' })]);
 
-  await reconcile([buildReminder({ repeat: 'weekly', completedOn: '2027-01-28' })]);
+  await runReconciliation([buildReminder({ repeat: 'weekly', completedOn: '2027-01-28' })]);
 
   expect(listDeliveryTimes('2027-02-05T00:00')).toEqual(['2027-02-04 20:00']);
 });
 
 test('a second run schedules no duplicate', async () => {
-  await reconcile([buildReminder()]);
-  await reconcile([buildReminder()]);
+  await runReconciliation([buildReminder()]);
+  await runReconciliation([buildReminder()]);
 
   expect(listDeliveryTimes('2027-02-01T00:00')).toEqual(['2027-01-28 20:00']);
 });
 
 test('a new time replaces the old one', async () => {
-  await reconcile([buildReminder()]);
-  await reconcile([buildReminder({ dueTime: '21:00' })]);
+  await runReconciliation([buildReminder()]);
+  await runReconciliation([buildReminder({ dueTime: '21:00' })]);
 
   expect(listDeliveryTimes('2027-02-01T00:00')).toEqual(['2027-01-28 21:00']);
 });
 
 test('a deleted reminder is cancelled', async () => {
-  await reconcile([buildReminder()]);
-  await reconcile([]);
+  await runReconciliation([buildReminder()]);
+  await runReconciliation([]);
 
   expect(notifier.scheduled.size).toBe(0);
 });
@@ -99,10 +99,10 @@ test('a deleted reminder is cancelled', async () => {
 test.each(['none', 'daily'] as const)(
   'a due trigger that the system has not delivered yet is kept (repeat: %s)',
   async repeat => {
-    await reconcile([buildReminder({ repeat })]);
+    await runReconciliation([buildReminder({ repeat })]);
     jest.setSystemTime(new Date('2027-01-28T20:05'));
 
-    await reconcile([buildReminder({ repeat, firedOn: '2027-01-28' })]);
+    await runReconciliation([buildReminder({ repeat, firedOn: '2027-01-28' })]);
 
     expect(listDeliveryTimes('2027-01-28T20:10')).toEqual(['2027-01-28 20:00']);
   }
@@ -113,7 +113,7 @@ test('of 80 reminders, the earliest 50 are scheduled', async () => {
     buildReminder({ id: `reminder-${index}`, dueDate: addLocalDays('2027-04-21', -index) })
   );
 
-  await reconcile(reminders);
+  await runReconciliation(reminders);
 
   const times = listDeliveryTimes('2028-01-01T00:00');
   expect([times.length, times[0], times.at(-1)]).toEqual([
@@ -126,7 +126,7 @@ test('of 80 reminders, the earliest 50 are scheduled', async () => {
 test("a distant reminder takes priority over another's later occurrences", async () => {
   notifier.supportsRepeatStartDate = false;
 
-  await reconcile([
+  await runReconciliation([
     buildReminder({ dueDate: '2027-02-10', repeat: 'daily' }),
     buildReminder({ id: 'reminder-2', dueDate: '2030-01-01' }),
   ]);
@@ -137,7 +137,7 @@ test("a distant reminder takes priority over another's later occurrences", async
 test('an anniversary fires leadDays ahead and targets its date', async () => {
   const anniversary = { id: 'a', name: 'Giỗ ông', lunarDay: 15, lunarMonth: 7, leapMonth: false };
 
-  await reconcile([], [{ ...anniversary, leadDays: 3 }]);
+  await runReconciliation([], [{ ...anniversary, leadDays: 3 }]);
 
   expect(notifier.fireUntil(new Date('2028-01-01T00:00'))).toMatchObject([
     {
@@ -150,7 +150,7 @@ test('an anniversary fires leadDays ahead and targets its date', async () => {
 });
 
 test('a cancellation during a run leaves nothing scheduled', async () => {
-  await Promise.all([reconcile([buildReminder()]), cancelAllNotifications(notifier)]);
+  await Promise.all([runReconciliation([buildReminder()]), cancelAllNotifications(notifier)]);
 
   expect(notifier.scheduled.size).toBe(0);
 });

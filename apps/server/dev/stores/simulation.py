@@ -33,7 +33,7 @@ def create_purchase(
         needs_acknowledgement=platform == StorePlatform.ANDROID,
     )
     if not is_pending:
-        purchase = _renew(purchase)
+        purchase = _renew_purchase(purchase)
     FakeStore().save_purchase(purchase)
     return purchase
 
@@ -50,7 +50,7 @@ def simulate_event(*, receipt: str, event: str) -> Snapshot:
     return purchase
 
 
-def _renew(purchase: Snapshot) -> Snapshot:
+def _renew_purchase(purchase: Snapshot) -> Snapshot:
     plan = purchase.next_plan or purchase.plan
     starts_at = timezone.now()
     if purchase.status == Status.ACTIVE and purchase.expires_at:
@@ -65,20 +65,26 @@ def _renew(purchase: Snapshot) -> Snapshot:
     )
 
 
-def _interrupt(purchase: Snapshot, status: Status, remaining: timedelta = timedelta()) -> Snapshot:
+def _interrupt_purchase(
+    purchase: Snapshot, status: Status, remaining: timedelta = timedelta()
+) -> Snapshot:
     will_renew = status not in (Status.EXPIRED, Status.REVOKED)
     expires_at = timezone.now() + remaining
     return replace(purchase, status=status, expires_at=expires_at, will_renew=will_renew)
 
 
 EVENT_HANDLERS: dict[str, Callable[[Snapshot], Snapshot]] = {
-    "approve": _renew,
-    "renew": _renew,
+    "approve": _renew_purchase,
+    "renew": _renew_purchase,
     "cancel_renewal": lambda purchase: replace(purchase, will_renew=False, next_plan=""),
-    "payment_problem": lambda purchase: _interrupt(purchase, Status.GRACE_PERIOD, GRACE_PERIOD),
-    "hold": lambda purchase: _interrupt(purchase, Status.BILLING_RETRY),
-    "expire": lambda purchase: _interrupt(purchase, Status.EXPIRED),
-    "refund": lambda purchase: _interrupt(purchase, Status.REVOKED),
-    "upgrade": lambda purchase: _renew(replace(purchase, next_plan="yearly", expires_at=None)),
+    "payment_problem": lambda purchase: _interrupt_purchase(
+        purchase, Status.GRACE_PERIOD, GRACE_PERIOD
+    ),
+    "hold": lambda purchase: _interrupt_purchase(purchase, Status.BILLING_RETRY),
+    "expire": lambda purchase: _interrupt_purchase(purchase, Status.EXPIRED),
+    "refund": lambda purchase: _interrupt_purchase(purchase, Status.REVOKED),
+    "upgrade": lambda purchase: _renew_purchase(
+        replace(purchase, next_plan="yearly", expires_at=None)
+    ),
     "downgrade": lambda purchase: replace(purchase, next_plan="monthly", will_renew=True),
 }

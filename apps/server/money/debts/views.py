@@ -30,8 +30,8 @@ class DebtViewSet(UserScopedViewSet[Debt]):
         )
 
     @extend_schema(responses=DebtSummarySerializer)
-    @action(detail=False)
-    def summary(self, request: Request) -> Response:
+    @action(detail=False, url_path="summary")
+    def get_summary(self, request: Request) -> Response:
         return Response(DebtSummarySerializer(summarize_debts(user=get_request_user(request))).data)
 
 

@@ -22,7 +22,9 @@ class SplitViewSet(UserScopedViewSet[Split]):
         splits = super().get_queryset()
         # These actions rewrite the whole members column.
         return (
-            splits.select_for_update() if self.action in ("partial_update", "payment") else splits
+            splits.select_for_update()
+            if self.action in ("partial_update", "set_payment")
+            else splits
         )
 
     @atomic
@@ -37,9 +39,9 @@ class SplitViewSet(UserScopedViewSet[Split]):
         return Response(serializer.data)
 
     @extend_schema(request=SplitPaymentSerializer)
-    @action(detail=True, methods=["post"])
+    @action(detail=True, methods=["post"], url_path="payment")
     @atomic
-    def payment(self, request: Request, pk: str) -> Response:
+    def set_payment(self, request: Request, pk: str) -> Response:
         split = self.get_object()
         set_member_paid(split=split, **validate_body(SplitPaymentSerializer, request))
         return Response(SplitSerializer(split).data)

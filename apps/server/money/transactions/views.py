@@ -60,8 +60,8 @@ class TransactionViewSet(UserScopedViewSet[Transaction]):
         delete_transaction(user=get_request_user(self.request), transaction=instance)
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"])
-    def restore(self, request: Request, pk: str) -> Response:
+    @action(detail=True, methods=["post"], url_path="restore")
+    def restore_deleted(self, request: Request, pk: str) -> Response:
         """Undoes a deletion of the last 24 hours. A repeat returns the same transaction."""
         try:
             transaction_id = UUID(pk)
@@ -75,8 +75,8 @@ class TransactionViewSet(UserScopedViewSet[Transaction]):
         parameters=[TransactionFilterSerializer],
         responses={(200, "text/csv"): OpenApiTypes.BINARY},
     )
-    @action(detail=False)
-    def export(self, request: Request) -> StreamingHttpResponse:
+    @action(detail=False, url_path="export")
+    def export_csv(self, request: Request) -> StreamingHttpResponse:
         return StreamingHttpResponse(
             stream_csv(self.get_queryset(), locale=get_request_user(request).locale),
             content_type="text/csv; charset=utf-8",
@@ -84,12 +84,12 @@ class TransactionViewSet(UserScopedViewSet[Transaction]):
         )
 
     @extend_schema(parameters=[TransactionFilterSerializer], responses=TransactionTotalsSerializer)
-    @action(detail=False)
-    def totals(self, request: Request) -> Response:
+    @action(detail=False, url_path="totals")
+    def get_totals(self, request: Request) -> Response:
         return Response(TransactionTotalsSerializer(compute_totals(self.get_queryset())).data)
 
     @extend_schema(parameters=[TransactionFilterSerializer], responses=TransactionSummarySerializer)
-    @action(detail=False)
-    def summary(self, request: Request) -> Response:
+    @action(detail=False, url_path="summary")
+    def get_summary(self, request: Request) -> Response:
         summary = summarize_transactions(self.get_queryset())
         return Response(TransactionSummarySerializer(summary).data)

@@ -8,9 +8,9 @@ from routing.sentence import Sentence
 NOW = datetime.fromisoformat("2027-01-13T10:00+07:00")
 
 
-def extract(text, **context_fields):
+def extract_from_text(text, **context_fields):
     return extract_transactions(Sentence(text), RoutingContext(**{"now": NOW, **context_fields}))
 
 
 def extract_field(text, field_name):
-    return [getattr(record, field_name) for record in extract(text).records]
+    return [getattr(record, field_name) for record in extract_from_text(text).records]

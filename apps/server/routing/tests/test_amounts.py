@@ -1,7 +1,7 @@
 import pytest
 
 from routing.context import Problem
-from routing.tests.money_helpers import extract, extract_field
+from routing.tests.money_helpers import extract_field, extract_from_text
 
 
 @pytest.mark.parametrize(
@@ -101,7 +101,7 @@ def test_number_that_is_not_a_price_is_skipped(text):
     ],
 )
 def test_foreign_currency_is_never_recorded(text):
-    extraction = extract(text)
+    extraction = extract_from_text(text)
 
     assert (extraction.records, extraction.problem) == ((), Problem.FOREIGN_CURRENCY)
 
@@ -115,11 +115,11 @@ def test_maximum_amount_is_accepted():
 
 
 def test_amount_above_the_maximum_is_a_problem():
-    assert extract("mua nhà 1.000.000.000.001đ").problem is Problem.AMOUNT_TOO_LARGE
+    assert extract_from_text("mua nhà 1.000.000.000.001đ").problem is Problem.AMOUNT_TOO_LARGE
 
 
 def test_zero_amount_is_a_problem():
-    assert extract("phở 0đ").problem is Problem.AMOUNT_TOO_SMALL
+    assert extract_from_text("phở 0đ").problem is Problem.AMOUNT_TOO_SMALL
 
 
 def test_scale_without_diacritics_is_read_in_an_accented_sentence():

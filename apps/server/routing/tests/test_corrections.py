@@ -12,7 +12,7 @@ PHO = TransactionRecord(45_000, "out", "food", "Phở", date(2027, 1, 13))
 COFFEE = TransactionRecord(25_000, "out", "food", "Cà phê", date(2027, 1, 13))
 
 
-def correct(text, *open_records):
+def route_correction(text, *open_records):
     return route_message(text, RoutingContext(NOW, open_records=open_records))
 
 
@@ -26,20 +26,22 @@ def correct(text, *open_records):
     ],
 )
 def test_amount_corrects_the_open_card(text):
-    result = correct(text, PHO)
+    result = route_correction(text, PHO)
 
     assert result.is_correction
     assert result.records == (replace(PHO, amount=54000),)
 
 
 def test_date_corrects_every_row():
-    records = correct("hôm qua chứ", PHO, COFFEE).records
+    records = route_correction("hôm qua chứ", PHO, COFFEE).records
 
     assert [record.occurred_on.day for record in records] == [12, 12]
 
 
 def test_category_name_keeps_the_note():
-    assert correct("sửa thành đi lại", PHO).records == (replace(PHO, category="transport"),)
+    assert route_correction("sửa thành đi lại", PHO).records == (
+        replace(PHO, category="transport"),
+    )
 
 
 @pytest.mark.parametrize(
@@ -50,7 +52,7 @@ def test_category_name_keeps_the_note():
     ],
 )
 def test_named_row_is_the_one_corrected(text):
-    assert correct(text, PHO, COFFEE).records == (replace(PHO, amount=54000), COFFEE)
+    assert route_correction(text, PHO, COFFEE).records == (replace(PHO, amount=54000), COFFEE)
 
 
 @pytest.mark.parametrize(
@@ -64,8 +66,8 @@ def test_named_row_is_the_one_corrected(text):
     ],
 )
 def test_new_message_is_not_a_correction(text):
-    assert not correct(text, PHO).is_correction
+    assert not route_correction(text, PHO).is_correction
 
 
 def test_foreign_correction_is_a_problem():
-    assert correct("nhầm, 5 đô", PHO).problem is Problem.FOREIGN_CURRENCY
+    assert route_correction("nhầm, 5 đô", PHO).problem is Problem.FOREIGN_CURRENCY

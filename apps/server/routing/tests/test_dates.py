@@ -3,7 +3,7 @@ from datetime import date, datetime
 import pytest
 
 from routing.context import Problem
-from routing.tests.money_helpers import extract, extract_field
+from routing.tests.money_helpers import extract_field, extract_from_text
 
 
 @pytest.mark.parametrize(
@@ -80,10 +80,10 @@ def test_corrected_date_wins():
 
 
 def test_default_day_is_the_local_day():
-    extraction = extract("phở 45k", now=datetime.fromisoformat("2027-02-01T00:30+07:00"))
+    extraction = extract_from_text("phở 45k", now=datetime.fromisoformat("2027-02-01T00:30+07:00"))
 
     assert extraction.records[0].occurred_on == date(2027, 2, 1)
 
 
 def test_impossible_date_is_a_problem():
-    assert extract("31/2 mua áo 50k").problem is Problem.INVALID_DATE
+    assert extract_from_text("31/2 mua áo 50k").problem is Problem.INVALID_DATE

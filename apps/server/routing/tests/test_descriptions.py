@@ -2,7 +2,7 @@ import unicodedata
 
 import pytest
 
-from routing.tests.money_helpers import extract, extract_field
+from routing.tests.money_helpers import extract_field, extract_from_text
 
 
 @pytest.mark.parametrize(
@@ -43,11 +43,11 @@ def test_spelling_variant_gives_the_same_category(text):
 def test_decomposed_text_gives_the_same_records():
     text = "hôm qua mua thịt gà 95k"
 
-    assert extract(unicodedata.normalize("NFD", text)) == extract(text)
+    assert extract_from_text(unicodedata.normalize("NFD", text)) == extract_from_text(text)
 
 
 def test_learned_category_overrides_the_lexicon():
-    extraction = extract("Cà phê 30k", learned_categories={"ca phe": "entertainment"})
+    extraction = extract_from_text("Cà phê 30k", learned_categories={"ca phe": "entertainment"})
 
     assert extraction.records[0].category == "entertainment"
 

@@ -1,7 +1,7 @@
 import pytest
 
 from routing.context import Problem
-from routing.tests.money_helpers import extract, extract_field
+from routing.tests.money_helpers import extract_field, extract_from_text
 
 
 @pytest.mark.parametrize(
@@ -75,7 +75,7 @@ def test_item_without_a_verb_shares_the_previous_direction():
     ],
 )
 def test_transfer_between_own_accounts_is_not_recorded(text):
-    assert extract(text).problem is Problem.OWN_ACCOUNT_TRANSFER
+    assert extract_from_text(text).problem is Problem.OWN_ACCOUNT_TRANSFER
 
 
 def test_transfer_to_a_relatives_account_is_an_expense():

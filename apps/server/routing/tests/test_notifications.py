@@ -3,13 +3,13 @@ from datetime import date
 import pytest
 
 from routing.records import TransactionRecord
-from routing.tests.money_helpers import extract, extract_field
+from routing.tests.money_helpers import extract_field, extract_from_text
 
 
 def test_balance_and_account_number_are_neither_amount_nor_note():
     text = "TK 0123456789|GD: -120,000VND 12/01/27 19:45|SD: 2,500,000VND|ND: Grab"
 
-    assert extract(text).records == (
+    assert extract_from_text(text).records == (
         TransactionRecord(120_000, "out", "transport", "Grab", date(2027, 1, 12)),
     )
 
@@ -40,4 +40,4 @@ def test_credit_is_income(text):
     ],
 )
 def test_notice_without_a_payment_is_unpaid(text):
-    assert extract(text).is_unpaid
+    assert extract_from_text(text).is_unpaid

@@ -1,7 +1,7 @@
 import pytest
 
 from routing.context import Problem
-from routing.tests.money_helpers import extract, extract_field
+from routing.tests.money_helpers import extract_field, extract_from_text
 
 
 @pytest.mark.parametrize(
@@ -98,7 +98,7 @@ def test_total_of_several_items_is_not_an_item():
     ],
 )
 def test_several_items_give_a_record_each(text):
-    records = extract(text).records
+    records = extract_from_text(text).records
 
     assert [(record.note, record.amount) for record in records] == [
         ("Xăng", 70_000),
@@ -107,4 +107,4 @@ def test_several_items_give_a_record_each(text):
 
 
 def test_twenty_one_items_are_too_many():
-    assert extract("phở 45k, " * 21).problem is Problem.TOO_MANY_ITEMS
+    assert extract_from_text("phở 45k, " * 21).problem is Problem.TOO_MANY_ITEMS

@@ -9,12 +9,12 @@ from routing.skills import Skill
 from routing.tests.money_helpers import NOW
 
 
-def route(text, **context_fields):
+def route_text(text, **context_fields):
     return route_message(text, RoutingContext(NOW, **context_fields))
 
 
 def test_purchase_gives_a_transaction():
-    result = route("hôm qua mua thịt gà 95k")
+    result = route_text("hôm qua mua thịt gà 95k")
 
     assert result.skill is Skill.MONEY_RECORD
     assert result.records == (
@@ -36,7 +36,7 @@ def test_purchase_gives_a_transaction():
     ],
 )
 def test_price_that_the_user_did_not_pay_gives_no_record(text):
-    assert route(text).records == ()
+    assert route_text(text).records == ()
 
 
 @pytest.mark.parametrize(
@@ -49,7 +49,7 @@ def test_price_that_the_user_did_not_pay_gives_no_record(text):
     ],
 )
 def test_other_skill_with_an_amount_gives_no_transaction(text, expected):
-    result = route(text)
+    result = route_text(text)
 
     assert result.skill == expected
     assert "transaction" not in [record.kind for record in result.records]
@@ -64,26 +64,26 @@ def test_other_skill_with_an_amount_gives_no_transaction(text, expected):
     ],
 )
 def test_lone_amount_is_unknown(text):
-    assert route(text).skill is Skill.UNKNOWN
+    assert route_text(text).skill is Skill.UNKNOWN
 
 
 def test_food_without_a_price_is_a_meal():
-    assert route("ăn 2 trứng").skill is Skill.NUTRITION_RECORD
+    assert route_text("ăn 2 trứng").skill is Skill.NUTRITION_RECORD
 
 
 @pytest.mark.parametrize("text", ["mua thịt gà", "hôm qua mua cái áo khoác", "nạp điện thoại"])
 def test_purchase_without_a_price_asks_for_the_amount(text):
-    assert route(text).problem is Problem.MISSING_AMOUNT
+    assert route_text(text).problem is Problem.MISSING_AMOUNT
 
 
 def test_selected_skill_replaces_classification():
-    result = route("Hùng 300k", selected_skill=Skill.MONEY_RECORD)
+    result = route_text("Hùng 300k", selected_skill=Skill.MONEY_RECORD)
 
     assert [record.amount for record in result.records] == [300_000]
 
 
 def test_amount_completes_the_previous_message():
-    result = route("70 nha", incomplete_text="hôm qua đổ xăng 95")
+    result = route_text("70 nha", incomplete_text="hôm qua đổ xăng 95")
 
     assert result.records == (
         TransactionRecord(70_000, "out", "transport", "Đổ xăng 95", date(2027, 1, 12)),
@@ -91,10 +91,10 @@ def test_amount_completes_the_previous_message():
 
 
 def test_amount_completes_a_debt():
-    assert route("200k", incomplete_text="cho Nam mượn").skill is Skill.MONEY_DEBT
+    assert route_text("200k", incomplete_text="cho Nam mượn").skill is Skill.MONEY_DEBT
 
 
 def test_new_item_does_not_complete_the_previous_message():
-    assert [record.note for record in route("phở 45k", incomplete_text="đổ xăng").records] == [
+    assert [record.note for record in route_text("phở 45k", incomplete_text="đổ xăng").records] == [
         "Phở"
     ]

@@ -11,7 +11,7 @@ function setReducedMotion(isEnabled: boolean) {
   listeners.forEach(listener => listener());
 }
 
-function subscribe(listener: () => void) {
+function subscribeToSetting(listener: () => void) {
   if (!isSubscribed) {
     isSubscribed = true;
     AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
@@ -22,5 +22,5 @@ function subscribe(listener: () => void) {
 }
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribe, () => isReducedMotion);
+  return useSyncExternalStore(subscribeToSetting, () => isReducedMotion);
 }
