@@ -46,7 +46,7 @@ test('acceptance check 6: the 1001st transaction is refused, and saves after one
     .getByRole('button', { name: t('common.delete') })
     .click();
   await openTab(page, 'chat');
-  expect(await getTransactionCount(account)).toBe(999);
+  await expect.poll(() => getTransactionCount(account)).toBe(999);
   await page.getByTestId('card-save').click();
 
   await expect(page.getByText(t('records.transaction.saved'))).toBeVisible();
