@@ -27,18 +27,22 @@ def offer_meal(*, user: User, notes: Sequence[str]) -> list[ReplyDraft]:
     now = get_local_time(user=user)
     sentence = Sentence("\n".join(notes), CUE_FILE_NAMES)
     times = MealTimes(sentence, now)
+    dishes_by_key = {
+        dish.key: dish
+        for food in find_foods(sentence, times.indexes)
+        if (dish := food.dish) and dish.category is not DishCategory.GROCERY
+    }
+    if not dishes_by_key or _has_unaccepted_offer(user):
+        return []
     logged_keys = {item["dish_key"] for item in get_meal_day(user=user, day=now.date()).items}
     # One serving of each, because an expense for "3 tô phở" usually covers other people.
-    items_by_key = {
-        dish.key: build_dish_item(dish, locale=user.locale)
-        for food in find_foods(sentence, times.indexes)
-        if (dish := food.dish)
-        and dish.category is not DishCategory.GROCERY
-        and dish.key not in logged_keys
-    }
-    if not items_by_key or _has_unaccepted_offer(user):
+    items = [
+        build_dish_item(dish, locale=user.locale)
+        for key, dish in dishes_by_key.items()
+        if key not in logged_keys
+    ][:MAX_ITEM_COUNT]
+    if not items:
         return []
-    items = list(items_by_key.values())[:MAX_ITEM_COUNT]
     record = propose_meal(items, eaten_at=min(times.resolve_time(0), now))
     return [ReplyDraft("nutrition.offer", records=[record], assistant_key=AssistantKey.NUTRITION)]
 

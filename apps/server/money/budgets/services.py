@@ -36,9 +36,9 @@ def append_budget_notes(*, user: User, transactions: Iterable[Transaction]) -> N
         for transaction in transactions
         if transaction.direction == TransactionDirection.OUT
     }
-    for month in sorted({month for month, _ in expense_keys}):
-        for status in list_budget_statuses(user=user, month=month):
-            if (month, status.category) in expense_keys and _claim_threshold(user, status):
+    for month, category in sorted(expense_keys):
+        for status in list_budget_statuses(user=user, month=month, category=category):
+            if _claim_threshold(user, status):
                 draft = _build_note(status, user.locale)
                 append_assistant_message(user=user, assistant_key=AssistantKey.MONEY, draft=draft)
                 publish_change(user_id=user.id, resource="messages")
