@@ -41,7 +41,8 @@ def list_debts(*, user: User) -> QuerySet[Debt]:
 
 def summarize_debts(*, user: User) -> DebtSummary:
     groups: dict[tuple[str, str], list[Debt]] = defaultdict(list)
-    open_debts = Debt.objects.filter(user=user, settled=False).annotate(
+    # django-stubs reports the annotation as a redefinition of the property that it fills.
+    open_debts = Debt.objects.filter(user=user, settled=False).annotate(  # type: ignore[no-redef]
         repaid_amount=Sum("repayments__amount", default=0)
     )
     for debt in open_debts.order_by("created_at"):
