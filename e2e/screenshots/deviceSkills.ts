@@ -69,6 +69,7 @@ test('journal', async ({ page }) => {
     .getByRole('button', { name: t('common.close') })
     .last()
     .click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await goOffline(page);
   await page.getByRole('radio', { name: t('journal.mood.delighted') }).click();
   await captureScreen(page, 'journal-draft-offline');

@@ -9,7 +9,7 @@ export const nutrition = {
   disclaimer:
     'Số liệu chỉ để tham khảo, không phải lời khuyên y tế và không thay thế bác sĩ hay chuyên gia dinh dưỡng.',
   summary: 'Hôm nay ≈ {{kcal}} kcal',
-  emptySummary: 'Hôm nay chưa ghi bữa nào',
+  emptySummary: 'Hôm nay chưa ghi món',
   suggestion: 'trưa nay ăn cơm tấm sườn',
   card: {
     title: 'Bữa ăn mới',
