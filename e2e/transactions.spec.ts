@@ -98,17 +98,15 @@ test('an added transaction is stored with every field', async ({ page }) => {
 
   await expect(page.getByTestId('transaction-row')).toContainText('+1.250.000 ₫');
   // The row is shown from the outbox, before the server has it.
-  await expect
-    .poll(listTransactions)
-    .toMatchObject([
-      {
-        amount: 1_250_000,
-        direction: 'in',
-        category: 'bonus',
-        note: 'Thưởng Tết',
-        source: 'manual',
-      },
-    ]);
+  await expect.poll(listTransactions).toMatchObject([
+    {
+      amount: 1_250_000,
+      direction: 'in',
+      category: 'bonus',
+      note: 'Thưởng Tết',
+      source: 'manual',
+    },
+  ]);
 });
 
 test('a save in another month opens that month', async ({ page }) => {
