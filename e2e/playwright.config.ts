@@ -13,6 +13,8 @@ export default defineConfig({
   timeout: USE_DEV_SERVER ? 180_000 : 60_000,
   expect: { timeout: 10_000 },
   workers: Number(process.env.PLAYWRIGHT_WORKERS ?? 2),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
@@ -20,6 +22,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'vi-VN',
     timezoneId: 'Asia/Ho_Chi_Minh',
+    // The preview animates from JavaScript, so a sheet can slide away between press and release.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
