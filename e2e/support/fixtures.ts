@@ -4,6 +4,8 @@ import { i18n } from '../../apps/mobile/src/i18n';
 import { buildUniqueEmail } from './api';
 import { emulateFontScale } from './fontScale';
 
+const DEFAULT_FONT_SIZE_PX = 16;
+
 export interface PreviewOptions {
   /** The system's text size, where 1 is the default size. */
   fontScale: number;
@@ -20,9 +22,12 @@ export const test = base.extend<PreviewOptions & Fixtures>({
   fontScale: [1, { option: true }],
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
-  page: async ({ context, page, safeAreaInsets }, use) => {
+  page: async ({ context, page, fontScale, safeAreaInsets }, use) => {
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await devTools.send('Page.setFontSizes', {
+      fontSizes: { standard: DEFAULT_FONT_SIZE_PX * fontScale },
+    });
     await use(page);
     // A route handler that is still fetching would fail when the page closes.
     await page.unrouteAll({ behavior: 'ignoreErrors' });

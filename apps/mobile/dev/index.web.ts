@@ -3,5 +3,7 @@ import '@expo/metro-runtime';
 import { registerApp } from '../src/registerApp';
 import { createPreviewServices } from './preview/services';
 import { loadFonts } from './preview/fonts';
+import { reportBrowserFontScale } from './preview/fontScale';
 
+reportBrowserFontScale();
 void loadFonts().then(() => registerApp(createPreviewServices()));

@@ -45,6 +45,7 @@ export { ToastProvider, useToast } from './overlays/ToastProvider';
 export { AmountText } from './text/AmountText';
 export { Icon, type IconComponent } from './text/Icon';
 export { Text, type TextProps } from './text/Text';
+export { useIsLargeText } from './text/useIsLargeText';
 export type { ColorRole } from './theme/colors';
 export { createThemedStyles } from './theme/createThemedStyles';
 export { themes, type ColorScheme, type Theme } from './theme/theme';

@@ -1,8 +1,7 @@
-import { AmountText, ListRow } from '@xomnho/design';
+import { AmountText, ListRow, useIsLargeText } from '@xomnho/design';
 import type { ComponentProps } from 'react';
 
 import { formatCurrency } from '../../format';
-import { useIsLargeText } from './useIsLargeText';
 
 const MAX_INLINE_AMOUNT = 999_999_999;
 

@@ -7,6 +7,7 @@ import {
   spacing,
   Text,
   TextField,
+  useIsLargeText,
 } from '@xomnho/design';
 import X from 'lucide-react-native/icons/x';
 import { useController, type Control } from 'react-hook-form';
@@ -20,7 +21,6 @@ import {
   buildTextValidator,
   formatAmountInput,
 } from '../../forms';
-import { useIsLargeText } from '../components/useIsLargeText';
 import { memberLimits, type SplitFormValues } from './formValues';
 
 // From this amount up, the share needs a line of its own at 360 pt.
