@@ -3531,6 +3531,12 @@ components:
           type: boolean
         hasPaymentProblem:
           type: boolean
+        suspendedPlatforms:
+          type: array
+          items:
+            $ref: '#/components/schemas/StorePlatform'
+          description: The stores that can still charge for a purchase that gives
+            no Premium now.
       required:
       - expiresAt
       - hasPaymentProblem
@@ -3538,6 +3544,7 @@ components:
       - plan
       - platform
       - status
+      - suspendedPlatforms
       - willRenew
     Exchange:
       type: object

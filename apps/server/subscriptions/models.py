@@ -89,9 +89,20 @@ class Subscription(StoreReference, SubscriptionState):
         return self.status in ENTITLED_STATUSES and is_unexpired
 
     @property
+    def is_suspended(self) -> bool:
+        """Whether the purchase gives no Premium, although its store can still charge for it."""
+        if self.status in ENTITLED_STATUSES:
+            return self.will_renew and not self.is_entitled
+        return self.status in SUSPENDED_STATUSES
+
+    @property
     def current_status(self) -> str:
-        has_lapsed = self.status in ENTITLED_STATUSES and not self.is_entitled
-        return SubscriptionStatus.EXPIRED if has_lapsed else self.status
+        """`status`, corrected for an expires_at that has passed since the last snapshot."""
+        if self.is_entitled or self.status not in ENTITLED_STATUSES:
+            return self.status
+        if self.status == SubscriptionStatus.GRACE_PERIOD and self.will_renew:
+            return SubscriptionStatus.BILLING_RETRY
+        return SubscriptionStatus.EXPIRED
 
 
 class SubscriptionEvent(SubscriptionState):

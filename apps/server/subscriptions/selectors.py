@@ -1,8 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 
 from accounts.models import User
-from subscriptions.models import SUSPENDED_STATUSES, Subscription, SubscriptionStatus
+from subscriptions.models import Subscription, SubscriptionStatus
 
 PAYMENT_PROBLEM_STATUSES = (SubscriptionStatus.GRACE_PERIOD, SubscriptionStatus.BILLING_RETRY)
 
@@ -16,6 +16,7 @@ class Entitlement:
     expires_at: datetime | None = None
     will_renew: bool = False
     has_payment_problem: bool = False
+    suspended_platforms: list[str] = field(default_factory=list)
 
 
 def get_entitlement(*, user: User) -> Entitlement:
@@ -31,10 +32,11 @@ def get_entitlement(*, user: User) -> Entitlement:
         platform=subscription.platform,
         expires_at=subscription.expires_at,
         will_renew=subscription.will_renew and subscription.is_entitled,
-        has_payment_problem=subscription.status in PAYMENT_PROBLEM_STATUSES,
+        has_payment_problem=subscription.current_status in PAYMENT_PROBLEM_STATUSES,
+        suspended_platforms=sorted({item.platform for item in subscriptions if item.is_suspended}),
     )
 
 
 def _rank_subscription(subscription: Subscription) -> tuple[bool, bool, float]:
     expiry_timestamp = subscription.expires_at.timestamp() if subscription.expires_at else 0
-    return subscription.is_entitled, subscription.status in SUSPENDED_STATUSES, expiry_timestamp
+    return subscription.is_entitled, subscription.is_suspended, expiry_timestamp

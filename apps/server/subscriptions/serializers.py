@@ -28,6 +28,10 @@ class EntitlementSerializer(serializers.Serializer[Any]):
     expires_at = serializers.DateTimeField(allow_null=True)
     will_renew = serializers.BooleanField()
     has_payment_problem = serializers.BooleanField()
+    suspended_platforms = serializers.ListField(
+        child=serializers.ChoiceField(StorePlatform.choices),
+        help_text="The stores that can still charge for a purchase that gives no Premium now.",
+    )
 
 
 class VerifiedPurchaseSerializer(serializers.Serializer[Any]):

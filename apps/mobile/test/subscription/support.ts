@@ -16,6 +16,7 @@ export function buildSubscription(overrides: Partial<Schemas['Entitlement']> = {
     expiresAt: '2028-01-28T05:00:00Z',
     willRenew: true,
     hasPaymentProblem: false,
+    suspendedPlatforms: [],
     ...overrides,
   } satisfies Schemas['Entitlement'];
 }

@@ -81,6 +81,7 @@ EVENT_HANDLERS: dict[str, Callable[[Snapshot], Snapshot]] = {
         purchase, Status.GRACE_PERIOD, GRACE_PERIOD
     ),
     "hold": lambda purchase: _interrupt_purchase(purchase, Status.BILLING_RETRY),
+    "pause": lambda purchase: _interrupt_purchase(purchase, Status.PAUSED),
     "expire": lambda purchase: _interrupt_purchase(purchase, Status.EXPIRED),
     "refund": lambda purchase: _interrupt_purchase(purchase, Status.REVOKED),
     "upgrade": lambda purchase: _renew_purchase(

@@ -41,6 +41,7 @@ def test_pending_purchase_grants_premium_when_approved(api_client, user):
         ("upgrade", "active", "yearly", "premium"),
         ("payment_problem", "grace_period", "monthly", "premium"),
         ("hold", "billing_retry", "monthly", "free"),
+        ("pause", "paused", "monthly", "free"),
         ("expire", "expired", "monthly", "free"),
         ("refund", "revoked", "monthly", "free"),
     ],

@@ -38,6 +38,7 @@ def test_purchase_returns_the_stores_plan_and_expiry(apple, api_client):
         "expiresAt": "2027-02-01T00:00:00Z",
         "willRenew": True,
         "hasPaymentProblem": False,
+        "suspendedPlatforms": [],
     }
 
 
@@ -111,6 +112,15 @@ def test_grace_period_keeps_premium_past_the_expiry(apple, subscriber, clock):
 
     assert get_access(subscriber) == ("premium", "grace_period", "2027-02-17")
     assert subscriber.get("/subscription").json()["hasPaymentProblem"] is True
+
+
+def test_elapsed_grace_period_is_reported_as_billing_retry(apple, subscriber, clock):
+    apple.set_status(GRACE_PERIOD, {"gracePeriodExpiresDate": to_milliseconds("2027-02-17")})
+    apple.send_notification("DID_FAIL_TO_RENEW/GRACE_PERIOD")
+
+    clock.move_to("2027-02-17T00:00:01Z")
+
+    assert get_access(subscriber) == ("free", "billing_retry", "2027-02-17")
 
 
 def test_cancellation_gets_no_grace_period(apple, subscriber, clock):
