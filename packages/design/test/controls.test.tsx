@@ -92,6 +92,21 @@ test.each([
   expect(screen.getByText(amount)).toHaveStyle({ fontSize: expected });
 });
 
+test.each([
+  ['95.000 ₫', 1.3],
+  ['1.000.000.000.000 ₫', 1],
+])('system text size enlarges the large amount %s by at most %d', (amount, expected) => {
+  renderWithTheme(<AmountText variant="amountLarge">{amount}</AmountText>);
+
+  expect(screen.getByText(amount)).toHaveProp('maxFontSizeMultiplier', expected);
+});
+
+test('the currency symbol inherits the font scale limit of its amount', () => {
+  renderWithTheme(<AmountText variant="amountLarge">95.000 ₫</AmountText>);
+
+  expect(screen.getByText('₫')).not.toHaveProp('maxFontSizeMultiplier');
+});
+
 test('an initial avatar shows the given name with its diacritic', () => {
   renderWithTheme(<InitialAvatar name={'Ngọc ánh '.normalize('NFD')} />);
 

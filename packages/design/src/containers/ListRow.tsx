@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import { size } from '../theme/tokens';
 import type { ToneName } from '../theme/tones';
 import { RowLayout, type RowProps } from './RowLayout';
@@ -15,7 +16,7 @@ interface ListRowProps extends RowProps {
   completed?: boolean;
   dense?: boolean;
   leading?: ReactNode;
-  /** A string is shown as a subtle footnote. */
+  /** A string is shown as a subtle footnote, which moves below the title at large text sizes. */
   trailing?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
@@ -33,6 +34,18 @@ export function ListRow({
   children,
   ...rowProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
+  const isTrailingStacked = isLargeText && typeof trailing === 'string';
+  const trailingContent =
+    typeof trailing === 'string' ? (
+      <Text variant="footnote" color="textSubtle" align={isTrailingStacked ? 'left' : 'right'}>
+        {trailing}
+      </Text>
+    ) : (
+      trailing
+    );
+
   return (
     <RowLayout minHeight={dense ? size.denseRow : size.listRow} {...rowProps}>
       {leading}
@@ -41,7 +54,7 @@ export function ListRow({
           variant="bodyStrong"
           color={completed ? 'textSubtle' : 'text'}
           tone={titleTone}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
           style={completed && styles.completed}
         >
           {title}
@@ -51,24 +64,17 @@ export function ListRow({
             variant="caption"
             color="textSubtle"
             tone={subtitleTone}
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
             style={styles.subtitle}
           >
             {subtitle}
           </Text>
         ) : null}
+        {trailing && isTrailingStacked ? trailingContent : null}
         {children}
       </View>
-      {trailing ? (
-        <View style={styles.trailing}>
-          {typeof trailing === 'string' ? (
-            <Text variant="footnote" color="textSubtle" align="right">
-              {trailing}
-            </Text>
-          ) : (
-            trailing
-          )}
-        </View>
+      {trailing && !isTrailingStacked ? (
+        <View style={styles.trailing}>{trailingContent}</View>
       ) : null}
     </RowLayout>
   );

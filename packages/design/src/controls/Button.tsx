@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { PressableScale, type PressableScaleProps } from '../motion/PressableScale';
 import { Icon, type IconComponent } from '../text/Icon';
@@ -79,22 +78,6 @@ export function Button({
   );
 }
 
-interface DecisionRowProps {
-  /** The dismissing button, then the confirming button. */
-  children: [ReactNode, ReactNode];
-  style?: StyleProp<ViewStyle>;
-}
-
-export function DecisionRow({ children: [dismissButton, confirmButton], style }: DecisionRowProps) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.decisionRow, style]}>
-      <View style={styles.dismissColumn}>{dismissButton}</View>
-      <View style={styles.confirmColumn}>{confirmButton}</View>
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
   button: {
     minHeight: size.button,
@@ -121,7 +104,4 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
   },
   disabled: { backgroundColor: colors.surfaceStrong, borderColor: colors.surfaceStrong },
   label: { flexShrink: 1 },
-  decisionRow: { flexDirection: 'row', gap: spacing[2] },
-  dismissColumn: { flex: 2 },
-  confirmColumn: { flex: 3 },
 }));

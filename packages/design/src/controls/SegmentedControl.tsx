@@ -3,9 +3,12 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { PressableScale } from '../motion/PressableScale';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ToneName } from '../theme/tones';
+
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 interface SegmentOption<Value> {
   value: Value;
@@ -34,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const theme = useTheme();
   const styles = useStyles();
+  const hasTwoColumns = useIsLargeText() && options.length > MAX_LARGE_TEXT_COLUMN_COUNT;
   const selectedStyle = tone ? { backgroundColor: theme.tones[tone].fill } : styles.selected;
   const selectedColor = tone ? 'onFill' : 'text';
 
@@ -41,7 +45,12 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, tone && styles.tintedTrack, style]}
+      style={[
+        styles.track,
+        hasTwoColumns && styles.wrappingTrack,
+        tone && styles.tintedTrack,
+        style,
+      ]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -52,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidthTarget]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
@@ -80,6 +89,8 @@ const useStyles = createThemedStyles(({ colors, colorScheme, shadows, size, spac
     borderRadius: size.touchTarget / 2,
     backgroundColor: colors.track,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
+  halfWidthTarget: { flexBasis: '50%' },
   tintedTrack: { backgroundColor: colors.surface },
   target: {
     flexGrow: 1,

@@ -5,7 +5,7 @@ import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
-import type { TextVariant } from '../theme/tokens';
+import { MAX_FONT_SCALE, type TextVariant } from '../theme/tokens';
 import { FieldError } from './FieldError';
 
 export interface TextFieldProps extends TextInputProps {
@@ -68,7 +68,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           cursorColor={theme.colors.focus}
           keyboardAppearance={theme.colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.colors.textSubtle}
           selectionColor={theme.colors.accentEdge}
           {...inputProps}

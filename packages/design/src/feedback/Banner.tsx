@@ -4,6 +4,7 @@ import { Character, type CharacterAppearance } from '../artwork/Character';
 import { Button } from '../controls/Button';
 import { Icon, type IconComponent } from '../text/Icon';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import type { ForegroundProps } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, size, spacing } from '../theme/tokens';
@@ -36,6 +37,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const { colors, tones } = useTheme();
+  const isStacked = useIsLargeText();
   const isAlert = tone === 'danger';
   const backgroundColor = tone === 'inverse' ? colors.inverse : tones[tone].surface;
   const foreground: ForegroundProps =
@@ -45,19 +47,27 @@ export function Banner({
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.banner, character && styles.characterBanner, { backgroundColor }, style]}
+      style={[
+        styles.banner,
+        !isStacked && styles.row,
+        character && styles.characterBanner,
+        { backgroundColor },
+        style,
+      ]}
     >
-      {character && <Character {...character} size={48} />}
-      {icon && <Icon icon={icon} {...foreground} />}
-      <View style={styles.body}>
-        {title ? (
-          <Text variant="label" {...foreground}>
-            {title}
+      <View style={[styles.row, !isStacked && styles.body]}>
+        {character && <Character {...character} size={48} />}
+        {icon && <Icon icon={icon} {...foreground} />}
+        <View style={styles.body}>
+          {title ? (
+            <Text variant="label" {...foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant={character ? 'footnote' : 'caption'} {...foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant={character ? 'footnote' : 'caption'} {...foreground}>
-          {message}
-        </Text>
+        </View>
       </View>
       {action && (
         <Button
@@ -65,7 +75,11 @@ export function Banner({
           tone={tone === 'inverse' ? undefined : tone}
           label={action.label}
           onPress={action.onPress}
-          style={[styles.action, { backgroundColor: colors.surface }]}
+          style={[
+            styles.action,
+            isStacked ? styles.stackedAction : styles.inlineAction,
+            { backgroundColor: colors.surface },
+          ]}
         />
       )}
     </View>
@@ -78,11 +92,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing[3],
     paddingVertical: spacing[2],
     borderRadius: radius.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    justifyContent: 'center',
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   characterBanner: { borderRadius: radius.lg },
   body: { flex: 1 },
-  action: { maxWidth: '45%', paddingHorizontal: spacing[3] },
+  action: { paddingHorizontal: spacing[3] },
+  inlineAction: { maxWidth: '45%' },
+  stackedAction: { marginTop: spacing[2], marginBottom: spacing[1] },
 });

@@ -17,7 +17,7 @@ export function CharacterMessage({ title, message, character }: CharacterMessage
   return (
     <View style={styles.container}>
       {character && <Avatar {...character} size={120} style={styles.avatar} />}
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5} align="center">
         {title}
       </Text>
       {message ? (

@@ -7,6 +7,7 @@ import type { Action } from '../feedback/Banner';
 import { FadeInView } from '../motion/FadeInView';
 import { PressableScale } from '../motion/PressableScale';
 import { Text } from '../text/Text';
+import { useIsLargeText } from '../text/useIsLargeText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { size, spacing } from '../theme/tokens';
 
@@ -35,6 +36,7 @@ export function Toast({
 }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsLargeText() && Boolean(action);
   // At the bottom it would cover a sheet's buttons, or be hidden by the keyboard.
   const position =
     isInModal || Keyboard.isVisible()
@@ -42,7 +44,10 @@ export function Toast({
       : { bottom: insets.bottom + bottomOffset };
 
   return (
-    <FadeInView role="status" style={[styles.toast, !action && styles.passive, position]}>
+    <FadeInView
+      role="status"
+      style={[styles.toast, isStacked && styles.stackedToast, !action && styles.passive, position]}
+    >
       {character && <Avatar {...character} size={44} style={styles.avatar} />}
       <View style={styles.body}>
         <Text variant="bodyStrong" color="onInverse">
@@ -56,13 +61,13 @@ export function Toast({
       </View>
       {action && (
         <PressableScale
-          style={styles.action}
+          style={[styles.action, isStacked && styles.stackedAction]}
           onPress={() => {
             onDismiss();
             action.onPress();
           }}
         >
-          <Text variant="button" color="onAccent">
+          <Text variant="button" color="onAccent" align="center">
             {action.label}
           </Text>
         </PressableScale>
@@ -87,6 +92,8 @@ const useStyles = createThemedStyles(({ colors, radius, shadows }) => ({
     alignItems: 'center',
     gap: 10,
   },
+  stackedToast: { flexWrap: 'wrap', paddingRight: spacing[4], paddingBottom: spacing[4] },
+  stackedAction: { width: '100%' },
   passive: { pointerEvents: 'none' },
   avatar: { marginLeft: -6 },
   body: { flex: 1 },

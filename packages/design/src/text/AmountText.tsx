@@ -1,4 +1,4 @@
-import { typography } from '../theme/tokens';
+import { MAX_FONT_SCALE, typography } from '../theme/tokens';
 import { Text, type TextProps } from './Text';
 
 const LARGE_FONT_SIZE = 28;
@@ -8,9 +8,10 @@ const DIGIT_WIDTH = 0.6;
 const SEPARATOR_WIDTH = 0.29;
 
 interface AmountTextProps extends Omit<TextProps, 'children'> {
+  maxFontSizeMultiplier?: number;
   /** Formatted text, such as `95.000 ₫`. */
   children: string;
-  /** Width in points above which the font shrinks: 220 from 28 pt up, otherwise 150. */
+  /** Maximum width in points at any system text size. Default: 220 from 28 pt up, otherwise 150. */
   maxWidth?: number;
 }
 
@@ -22,6 +23,7 @@ function estimateWidthInEm(text: string): number {
 export function AmountText({
   variant = 'button',
   maxWidth,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   children,
   ...textProps
@@ -29,8 +31,9 @@ export function AmountText({
   const baseFontSize = typography[variant].fontSize;
   const isLarge = baseFontSize >= LARGE_FONT_SIZE;
   const availableWidth = maxWidth ?? (isLarge ? 220 : 150);
-  // A computed size leaves room for neighbouring views; adjustsFontSizeToFit covers large system text.
-  const fontSize = Math.min(baseFontSize, Math.floor(availableWidth / estimateWidthInEm(children)));
+  // A computed size leaves room for sibling views; adjustsFontSizeToFit covers a narrower parent.
+  const maxFontSize = Math.floor(availableWidth / estimateWidthInEm(children));
+  const fontSize = Math.min(baseFontSize, maxFontSize);
   const symbolStyle = { fontSize: fontSize * CURRENCY_SYMBOL_SCALE };
 
   return (
@@ -39,6 +42,7 @@ export function AmountText({
       numberOfLines={1}
       {...textProps}
       variant={variant}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, maxFontSize / fontSize)}
       style={[{ fontSize }, style]}
     >
       {isLarge

@@ -8,7 +8,7 @@ import {
 
 import { getForegroundColor, type ForegroundProps } from '../theme/theme';
 import { useTheme } from '../theme/ThemeProvider';
-import { typography, type TextVariant } from '../theme/tokens';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/tokens';
 
 export interface TextProps extends NativeTextProps, ForegroundProps {
   variant?: TextVariant;
@@ -31,7 +31,7 @@ function styleApproximationSigns(child: ReactNode): ReactNode {
   );
 }
 
-/** A nested `Text` inherits the variant and colour that it does not set. */
+/** A nested `Text` inherits the variant, colour and `maxFontSizeMultiplier` that it does not set. */
 export function Text({ variant, color, tone, align, style, children, ...textProps }: TextProps) {
   const theme = useTheme();
   const isNested = useContext(IsNestedContext);
@@ -39,7 +39,7 @@ export function Text({ variant, color, tone, align, style, children, ...textProp
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
       {...textProps}
       style={[
         variant ? typography[variant] : !isNested && typography.body,

@@ -16,6 +16,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { '1': 4, '2': 8, '3': 12, '4': 16, '5': 24, '6': 32, '7': 48 } as const;
 
 export const radius = { xs: 6, sm: 12, md: 16, lg: 24, xl: 32, full: 999 } as const;
