@@ -1,43 +1,56 @@
 import type { BrowserContext } from '@playwright/test';
 
+interface ScalingProps {
+  adjustsFontSizeToFit?: boolean;
+  maxFontSizeMultiplier?: number;
+}
+
 interface Fiber {
-  memoizedProps: { adjustsFontSizeToFit?: boolean; maxFontSizeMultiplier?: number } | null;
+  memoizedProps: ScalingProps | null;
   return: Fiber | null;
 }
 
 /**
  * react-native-web has no system text size, so this multiplies the font size and line height of
- * each Text and TextInput, as a phone does.
+ * each Text and TextInput, and then shrinks `adjustsFontSizeToFit` text to its width, as a phone does.
  */
 export async function emulateFontScale(context: BrowserContext, fontScale: number): Promise<void> {
   await context.addInitScript(systemScale => {
-    // react-native-web drops the two props that limit scaling, so they are read from React's tree.
-    function getScale(element: HTMLElement): number {
-      const root = element.closest('[dir="auto"]') ?? element;
-      const entry = Object.entries(root).find(([key]) => key.startsWith('__reactFiber'));
+    // react-native-web drops these props, so they are read from React's tree.
+    function getScalingProps(element: HTMLElement): ScalingProps {
+      const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
       for (let fiber = entry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
-        const { adjustsFontSizeToFit, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-        if (adjustsFontSizeToFit) return 1;
-        if (maxFontSizeMultiplier) return Math.min(systemScale, maxFontSizeMultiplier);
+        if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps;
       }
-      return systemScale;
+      return {};
     }
 
-    const scaledElements = new WeakSet<HTMLElement>();
-    new MutationObserver(() => {
-      const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span');
+    function scaleText(root: HTMLElement, scale: number, property: 'fontSize' | 'lineHeight') {
+      const elements = [root, ...root.querySelectorAll('span')];
       // All sizes are read before any is written, or nested text would be scaled twice.
-      const measurements = [...elements]
-        .filter(element => !scaledElements.has(element))
-        .map(element => {
-          const { fontSize, lineHeight } = getComputedStyle(element);
-          return { element, fontSize, lineHeight };
-        });
-      for (const { element, fontSize, lineHeight } of measurements) {
-        scaledElements.add(element);
-        const scale = getScale(element);
-        element.style.fontSize = `calc(${fontSize} * ${scale})`;
-        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      const sizes = elements.map(element => getComputedStyle(element)[property]);
+      elements.forEach((element, index) => {
+        element.style[property] = `calc(${sizes[index]} * ${scale})`;
+      });
+    }
+
+    const scaledRoots = new WeakSet<HTMLElement>();
+    new MutationObserver(() => {
+      const roots = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
+      for (const root of roots.filter(element => !scaledRoots.has(element))) {
+        scaledRoots.add(root);
+        const scale = Math.min(
+          systemScale,
+          getScalingProps(root).maxFontSizeMultiplier ?? Infinity
+        );
+        scaleText(root, scale, 'fontSize');
+        scaleText(root, scale, 'lineHeight');
+      }
+      for (const root of roots.filter(element => getScalingProps(element).adjustsFontSizeToFit)) {
+        if (root.clientWidth > 0 && root.scrollWidth > root.clientWidth) {
+          // clientWidth and scrollWidth are rounded to whole pixels.
+          scaleText(root, (root.clientWidth - 1) / root.scrollWidth, 'fontSize');
+        }
       }
     }).observe(document, { childList: true, subtree: true });
   }, fontScale);
