@@ -6,17 +6,17 @@ import { useState } from 'react';
 import type { DateTimePickerProps } from '../../src/native';
 import { DateTimeSheet } from '../../src/native/DateTimeSheet';
 
-const inputPatterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 export function PreviewDateTimePicker(props: DateTimePickerProps) {
   const { mode, title, value, onCancel, onConfirm } = props;
   const { colors, colorScheme, radius, spacing, typography } = useTheme();
-  const [text, setText] = useState(format(value, inputPatterns[mode]));
+  const [text, setText] = useState(format(value, INPUT_PATTERNS[mode]));
   return (
     <DateTimeSheet
       title={title}
       onCancel={onCancel}
-      onConfirm={() => onConfirm(text ? parse(text, inputPatterns[mode], value) : value)}
+      onConfirm={() => onConfirm(text ? parse(text, INPUT_PATTERNS[mode], value) : value)}
     >
       <input
         aria-label={title}

@@ -42,8 +42,8 @@ function raiseToPower(base: Big, exponent: Big): Big {
   if (exponent.abs().gt(MAX_EXPONENT)) throw new EvaluationError('tooLarge');
   if (exponent.lt(0)) return raiseToPower(divideValues(new Decimal(1), base), exponent.neg());
   if (exponent.eq(0)) return new Decimal(1);
-  const root = raiseToPower(base, exponent.div(2).round(0, Big.roundDown));
-  return limitDigits(root.times(root).times(exponent.mod(2).eq(0) ? 1 : base));
+  const halfPower = raiseToPower(base, exponent.div(2).round(0, Big.roundDown));
+  return limitDigits(halfPower.times(halfPower).times(exponent.mod(2).eq(0) ? 1 : base));
 }
 
 function evaluateBinaryNode(node: Extract<ExpressionNode, { type: 'binary' }>): Big {

@@ -18,7 +18,7 @@ class Parser {
 
   constructor(private readonly tokens: string[]) {}
 
-  parseAll(): ExpressionNode {
+  parseTokens(): ExpressionNode {
     const node = this.parseSum();
     if (this.index < this.tokens.length) throw this.buildError();
     return node;
@@ -33,22 +33,22 @@ class Parser {
   }
 
   private parsePrefix(): ExpressionNode {
-    if (this.consume(['-'])) return { type: 'negation', operand: this.parsePrefix() };
-    if (this.consume(['√'])) return { type: 'squareRoot', operand: this.parsePrefix() };
+    if (this.consumeToken(['-'])) return { type: 'negation', operand: this.parsePrefix() };
+    if (this.consumeToken(['√'])) return { type: 'squareRoot', operand: this.parsePrefix() };
     return this.parsePower();
   }
 
   private parsePower(): ExpressionNode {
     const operand = this.parseOperand();
-    const left: ExpressionNode = this.consume(['%']) ? { type: 'percent', operand } : operand;
-    if (!this.consume(['^'])) return left;
+    const left: ExpressionNode = this.consumeToken(['%']) ? { type: 'percent', operand } : operand;
+    if (!this.consumeToken(['^'])) return left;
     return { type: 'binary', operator: '^', left, right: this.parsePrefix() };
   }
 
   private parseOperand(): ExpressionNode {
-    if (this.consume(['('])) {
+    if (this.consumeToken(['('])) {
       const node = this.parseSum();
-      if (!this.consume([')'])) throw this.buildError();
+      if (!this.consumeToken([')'])) throw this.buildError();
       return node;
     }
     const digits = this.tokens[this.index] ?? '';
@@ -59,13 +59,17 @@ class Parser {
 
   private parseSequence(operators: BinaryOperator[], parseTerm: () => ExpressionNode) {
     let left = parseTerm();
-    for (let operator = this.consume(operators); operator; operator = this.consume(operators)) {
+    for (
+      let operator = this.consumeToken(operators);
+      operator;
+      operator = this.consumeToken(operators)
+    ) {
       left = { type: 'binary', operator, left, right: parseTerm() };
     }
     return left;
   }
 
-  private consume<Token extends string>(candidates: Token[]): Token | undefined {
+  private consumeToken<Token extends string>(candidates: Token[]): Token | undefined {
     const token = candidates.find(candidate => candidate === this.tokens[this.index]);
     if (token) this.index += 1;
     return token;
@@ -79,7 +83,7 @@ class Parser {
 /** Null if `expression` is malformed. */
 export function parseExpression(expression: Expression): ExpressionNode | null {
   try {
-    return new Parser(expression.split(' ')).parseAll();
+    return new Parser(expression.split(' ')).parseTokens();
   } catch (error) {
     if (error instanceof ExpressionSyntaxError) return null;
     throw error;

@@ -5,7 +5,7 @@ export type SpeechError = 'permissionDenied' | 'unavailable' | 'noSpeech' | 'net
 export interface SpeechListener {
   /** The microphone is open. A permission prompt can precede this by any length of time. */
   onStart: () => void;
-  /** Everything heard so far. `isFinal` may never be true: iOS does not stop on silence. */
+  /** The whole transcript so far. `isFinal` may never be true: iOS does not stop on silence. */
   onTranscript: (text: string, isFinal: boolean) => void;
   /** From 0 to 1. */
   onVolume: (level: number) => void;

@@ -13,7 +13,7 @@ export { usePendingPhotos } from './pendingPhotos';
 
 function PhotoUploads() {
   const session = useSession();
-  useEffect(() => getPhotoUploader(session).start(), [session]);
+  useEffect(() => getPhotoUploader(session).startUploads(), [session]);
   return null;
 }
 

@@ -18,7 +18,7 @@ export interface ActiveUpload {
   progress: number;
 }
 
-/** Uploads the pending photos in order. It is apart from the outbox, so text never waits for it. */
+/** Uploads the pending photos in order. The queue is separate, so it never blocks the outbox. */
 export class PhotoUploader extends Observable {
   private activeUpload: ActiveUpload | null = null;
   private isStarted = false;
@@ -33,21 +33,20 @@ export class PhotoUploader extends Observable {
   readonly getActiveUpload = (): ActiveUpload | null => this.activeUpload;
 
   /** Returns the function that stops the uploader. */
-  start(): () => void {
+  startUploads(): () => void {
     const { values } = this.session;
     let photos = values.get(pendingPhotosValue);
-    const drainIf = (condition: boolean): void => void (condition && this.drain());
     const subscriptions = [
-      onlineManager.subscribe(drainIf),
-      focusManager.subscribe(drainIf),
+      onlineManager.subscribe(isOnline => isOnline && void this.drainQueue()),
+      focusManager.subscribe(isFocused => isFocused && void this.drainQueue()),
       values.subscribe(() => {
         const previousPhotos = photos;
         photos = values.get(pendingPhotosValue);
-        drainIf(photos !== previousPhotos);
+        if (photos !== previousPhotos) void this.drainQueue();
       }),
     ];
     this.isStarted = true;
-    void this.drain();
+    void this.drainQueue();
     return () => {
       this.isStarted = false;
       clearTimeout(this.retryTimer);
@@ -60,7 +59,7 @@ export class PhotoUploader extends Observable {
     return this.session.values.get(pendingPhotosValue).find(photo => !photo.error);
   }
 
-  private async drain(): Promise<void> {
+  private async drainQueue(): Promise<void> {
     if (this.activeUpload) return;
     clearTimeout(this.retryTimer);
     try {
@@ -72,7 +71,7 @@ export class PhotoUploader extends Observable {
     } catch {
       const delayMs = RETRY_DELAYS_MS[this.failureCount] ?? MAX_RETRY_DELAY_MS;
       this.failureCount += 1;
-      if (this.isStarted) this.retryTimer = setTimeout(() => void this.drain(), delayMs);
+      if (this.isStarted) this.retryTimer = setTimeout(() => void this.drainQueue(), delayMs);
     } finally {
       this.setActiveUpload(null);
     }

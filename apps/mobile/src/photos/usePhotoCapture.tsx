@@ -11,7 +11,7 @@ import { countRemainingPhotos } from './quota';
 const USAGE_TIMEOUT_MS = 3_000;
 
 /** The quota check and the sheets that follow it. The caller renders `sheets`. */
-export function usePhotoCapture(initialKind: PhotoKind, onQueued?: () => void) {
+export function usePhotoCapture(defaultKind: PhotoKind, onQueued?: () => void) {
   const session = useSession();
   const { refetch: refetchUsage } = useUsage();
   const [step, setStep] = useState<'idle' | 'checking' | 'capture' | 'limit'>('idle');
@@ -31,17 +31,17 @@ export function usePhotoCapture(initialKind: PhotoKind, onQueued?: () => void) {
     setStep(count === 0 ? 'limit' : 'capture');
   }
 
-  const close = () => setStep('idle');
+  const closeSheets = () => setStep('idle');
   const sheets = (
     <>
       <CaptureSheet
-        initialKind={initialKind}
+        defaultKind={defaultKind}
         remainingCount={remainingCount}
         visible={step === 'capture'}
-        onClose={close}
+        onClose={closeSheets}
         onQueued={onQueued}
       />
-      <LimitSheet limit="photos" visible={step === 'limit'} onClose={close} />
+      <LimitSheet limit="photos" visible={step === 'limit'} onClose={closeSheets} />
     </>
   );
   return { isChecking: step === 'checking', sheets, startCapture: () => void checkQuota() };

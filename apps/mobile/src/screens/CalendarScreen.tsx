@@ -74,7 +74,7 @@ export function CalendarScreen({ navigation, route }: CalendarScreenProps) {
         <RemindersView
           {...editorProps}
           reminderId={reminderId}
-          onReminderOpened={() => navigation.setParams({ reminderId: undefined })}
+          onReminderClose={() => navigation.setParams({ reminderId: undefined })}
         />
       )}
       {segment === 'journal' && <JournalView {...editorProps} />}

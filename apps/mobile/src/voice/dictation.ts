@@ -8,17 +8,17 @@ export interface DictationHandlers {
   onVolume: (level: number) => void;
   /** At most one of `onComplete` and `onError` is called, once. */
   onComplete: (text: string) => void;
-  /** `text` is what was heard before the error. */
+  /** `text` is the transcript at the time of the error. */
   onError: (error: SpeechError, text: string) => void;
 }
 
 export interface Dictation {
-  /** Completes with what has been heard so far. */
-  finish: () => void;
-  cancel: () => void;
+  /** Completes with the current transcript. */
+  finishDictation: () => void;
+  cancelDictation: () => void;
 }
 
-/** Listens for one sentence, which ends with a final result, a silence or `finish`. */
+/** Listens for one sentence, which ends with a final result, a silence or `finishDictation`. */
 export function startDictation(
   recognizer: SpeechRecognizer,
   locale: SpeechLocale,
@@ -29,7 +29,7 @@ export function startDictation(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stopListening: (() => void) | undefined = undefined;
 
-  function cancel(): void {
+  function cancelDictation(): void {
     hasEnded = true;
     clearTimeout(timer);
     stopListening?.();
@@ -37,19 +37,20 @@ export function startDictation(
 
   function endDictation(error: SpeechError): void {
     if (hasEnded) return;
-    cancel();
+    cancelDictation();
     // Android can report "no match" after partial results.
     if (error === 'noSpeech' && transcript !== '') handlers.onComplete(transcript);
     else handlers.onError(error, transcript);
   }
 
-  function finish(): void {
+  function finishDictation(): void {
     endDictation('noSpeech');
   }
 
   function restartTimer(): void {
     clearTimeout(timer);
-    timer = setTimeout(finish, transcript === '' ? NO_SPEECH_TIMEOUT_MS : SILENCE_TIMEOUT_MS);
+    const timeoutMs = transcript === '' ? NO_SPEECH_TIMEOUT_MS : SILENCE_TIMEOUT_MS;
+    timer = setTimeout(finishDictation, timeoutMs);
   }
 
   stopListening = recognizer.startListening(locale, {
@@ -61,10 +62,10 @@ export function startDictation(
         handlers.onTranscript(transcript);
         restartTimer();
       }
-      if (isFinal) finish();
+      if (isFinal) finishDictation();
     },
     onVolume: handlers.onVolume,
     onError: endDictation,
   });
-  return { cancel, finish };
+  return { cancelDictation, finishDictation };
 }

@@ -1,5 +1,6 @@
 import { createTiming, motion, useAnimatedValue, useReducedMotion } from '@xomnho/design';
 import { useEffect, useRef, useState } from 'react';
+import type { Animated } from 'react-native';
 
 import { getLocale, type Locale } from '../i18n';
 import { useServices, type SpeechError, type SpeechLocale } from '../native';
@@ -13,13 +14,21 @@ interface DictationState {
   error: SpeechError | null;
 }
 
+export interface DictationControls extends DictationState {
+  /** From 0 to 1. */
+  volume: Animated.Value;
+  openDictation: () => void;
+  closeDictation: () => void;
+  finishDictation: () => void;
+}
+
 interface DictationOptions {
   onComplete: (text: string) => void;
-  /** Receives what was heard before an error. */
+  /** Receives the partial transcript after an error. */
   onInterrupted: (text: string) => void;
 }
 
-export function useDictation({ onComplete, onInterrupted }: DictationOptions) {
+export function useDictation({ onComplete, onInterrupted }: DictationOptions): DictationControls {
   const { speechRecognizer } = useServices();
   const isReducedMotion = useReducedMotion();
   const volume = useAnimatedValue(0);
@@ -30,15 +39,15 @@ export function useDictation({ onComplete, onInterrupted }: DictationOptions) {
     error: null,
   });
 
-  useEffect(() => () => dictationRef.current?.cancel(), []);
+  useEffect(() => () => dictationRef.current?.cancelDictation(), []);
 
-  function close(): void {
-    dictationRef.current?.cancel();
+  function closeDictation(): void {
+    dictationRef.current?.cancelDictation();
     setState(current => ({ ...current, isOpen: false }));
   }
 
-  function start(): void {
-    dictationRef.current?.cancel();
+  function openDictation(): void {
+    dictationRef.current?.cancelDictation();
     setState({ isOpen: true, transcript: '', error: null });
     dictationRef.current = startDictation(speechRecognizer, SPEECH_LOCALES[getLocale()], {
       onTranscript: transcript => setState(current => ({ ...current, transcript })),
@@ -46,7 +55,7 @@ export function useDictation({ onComplete, onInterrupted }: DictationOptions) {
         if (!isReducedMotion) createTiming(volume, level, motion.duration.fast).start();
       },
       onComplete(text) {
-        close();
+        closeDictation();
         onComplete(text);
       },
       onError(error, text) {
@@ -56,5 +65,9 @@ export function useDictation({ onComplete, onInterrupted }: DictationOptions) {
     });
   }
 
-  return { ...state, volume, start, close, finish: () => dictationRef.current?.finish() };
+  function finishDictation(): void {
+    dictationRef.current?.finishDictation();
+  }
+
+  return { ...state, volume, openDictation, closeDictation, finishDictation };
 }

@@ -41,7 +41,7 @@ function listPhotos(session: Session) {
 }
 
 async function runUploader(session: Session, durationMs = 0) {
-  stopUploader = new PhotoUploader(session).start();
+  stopUploader = new PhotoUploader(session).startUploads();
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 

@@ -20,7 +20,7 @@ test('Send, a final result and a silence together complete once', () => {
   const { dictation, listener, onComplete } = startListening();
   listener.onTranscript('phở 45 nghìn', false);
 
-  dictation.finish();
+  dictation.finishDictation();
   listener.onTranscript('phở 45 nghìn', true);
   jest.runAllTimers();
 
@@ -60,13 +60,13 @@ test('cancelling sends nothing', () => {
   const { dictation, listener, onComplete } = startListening();
   listener.onTranscript('phở', false);
 
-  dictation.cancel();
+  dictation.cancelDictation();
   jest.runAllTimers();
 
   expect(onComplete).not.toHaveBeenCalled();
 });
 
-test('an error returns what was heard before it', () => {
+test('an error returns the partial transcript', () => {
   const { listener, onError } = startListening();
   listener.onTranscript('phở', false);
 

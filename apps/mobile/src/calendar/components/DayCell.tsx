@@ -16,7 +16,7 @@ interface DayCellProps {
 }
 
 // Seven columns leave no room for larger text. The day card repeats the selected day at full size.
-const MAXIMUM_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.2;
 
 const TEXT_COLORS = {
   plain: { solar: 'text', lunar: 'textSubtle' },
@@ -67,14 +67,14 @@ export function DayCell(props: DayCellProps) {
         <Text
           variant="button"
           color={TEXT_COLORS[variant].solar}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {solarDay}
         </Text>
         <Text
           variant="micro"
           color={TEXT_COLORS[variant].lunar}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           numberOfLines={1}
           style={styles.lunarDay}
         >

@@ -1,7 +1,7 @@
-import { Badge, ListRow, Text, useTheme, type ToneName } from '@xomnho/design';
+import { Badge, ListRow, Text, useIsLargeText, useTheme, type ToneName } from '@xomnho/design';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatWeekday, parseLocalDate, type LocalDate } from '../../format';
 import { describeAnniversary } from '../anniversaries/describeAnniversary';
@@ -35,7 +35,7 @@ export function EventRow({ event, onPress }: EventRowProps) {
   const { anniversary, date, holidayKey } = event;
   const lunarDate = holidayKey && isLunarHoliday(holidayKey) && convertToLunar(date);
   // With large text, the badge would leave no room for the name.
-  const hasBadge = useWindowDimensions().fontScale <= 1.3 && !anniversary;
+  const hasBadge = !useIsLargeText() && !anniversary;
   const holidaySubtitle = lunarDate ? formatLunarDay(lunarDate) : formatWeekday(date);
   return (
     <ListRow

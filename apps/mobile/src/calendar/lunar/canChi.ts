@@ -4,7 +4,7 @@ import { toDayNumber, type LunarDate } from './conversion';
 const STEMS = 'Giáp Ất Bính Đinh Mậu Kỷ Canh Tân Nhâm Quý'.split(' ');
 const BRANCHES = 'Tý Sửu Dần Mão Thìn Tỵ Ngọ Mùi Thân Dậu Tuất Hợi'.split(' ');
 
-// Positions in the cycle of 60, in which Giáp Tý is 0.
+// Indexes in the cycle of 60, in which Giáp Tý is 0.
 const YEAR_ZERO_INDEX = 56;
 const YEAR_ZERO_FIRST_MONTH_INDEX = 14;
 const DAY_ZERO_INDEX = 17;

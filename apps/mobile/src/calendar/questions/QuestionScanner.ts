@@ -15,7 +15,7 @@ function matchWords(text: string, pattern: string): RegExpExecArray | null {
   return new RegExp(`(?:^| )(?:${pattern})(?= |$)`).exec(text);
 }
 
-/** Matches whole words of a folded sentence, and tracks the words that no pattern has taken. */
+/** Matches whole words of a folded sentence, and tracks the words that no pattern has consumed. */
 export class QuestionScanner {
   private readonly text: string;
   private remainingText: string;
@@ -25,13 +25,13 @@ export class QuestionScanner {
     this.remainingText = this.text;
   }
 
-  /** Searches the whole sentence, taken words included. */
-  contains(pattern: string): boolean {
+  /** Searches the whole sentence, consumed words included. */
+  hasMatch(pattern: string): boolean {
     return matchWords(this.text, pattern) !== null;
   }
 
   /** Removes the first match from the remaining words, and returns its capture groups. */
-  take(pattern: string): (string | undefined)[] | null {
+  consumeMatch(pattern: string): (string | undefined)[] | null {
     const match = matchWords(this.remainingText, pattern);
     if (!match) return null;
     this.remainingText =
@@ -40,9 +40,9 @@ export class QuestionScanner {
     return match.slice(1);
   }
 
-  /** Takes the first of `patterns` that matches, and returns the value that is paired with it. */
-  takeFirst<Value>(patterns: [string, Value][]): Value | undefined {
-    return patterns.find(([pattern]) => this.take(pattern))?.[1];
+  /** Consumes the first of `patterns` that matches, and returns its paired value. */
+  consumeFirstMatch<Value>(patterns: [string, Value][]): Value | undefined {
+    return patterns.find(([pattern]) => this.consumeMatch(pattern))?.[1];
   }
 
   discardWords(words: string[]): void {

@@ -26,11 +26,11 @@ import {
 } from './dateAnswers';
 import { parseQuestion, type Question, type QuestionContext } from './parseQuestion';
 
-const MAXIMUM_LISTED_EVENTS = 5;
+const MAX_LISTED_EVENT_COUNT = 5;
 
 function describeEvents(events: CalendarEvent[], today: LocalDate): string {
   return events
-    .slice(0, MAXIMUM_LISTED_EVENTS)
+    .slice(0, MAX_LISTED_EVENT_COUNT)
     .map(event => describeOccurrence(getEventName(event), event.date, today))
     .join('\n');
 }
@@ -64,7 +64,7 @@ function answerAnniversaries(matches: Anniversary[], today: LocalDate, year?: nu
   return matches
     .map(anniversary => ({ anniversary, date: findOccurrence(anniversary, today, year) }))
     .sort((first, second) => toDayNumber(first.date ?? today) - toDayNumber(second.date ?? today))
-    .slice(0, MAXIMUM_LISTED_EVENTS)
+    .slice(0, MAX_LISTED_EVENT_COUNT)
     .map(
       ({ anniversary, date }) =>
         describeOccurrence(anniversary.name, date, today) +
@@ -90,9 +90,8 @@ function answerMonthlyDay(lunarDay: number, today: LocalDate, monthOffset?: numb
 
 function answerMonthLength(months: LunarMonth[], lunarMonth?: number): string {
   if (months.length === 0) return formatOutOfRangeMessage();
-  const month = months.find(
-    candidate => candidate.lunarMonth === (lunarMonth ?? candidate.lunarMonth)
-  );
+  const month =
+    lunarMonth === undefined ? months[0] : months.find(other => other.lunarMonth === lunarMonth);
   if (!month) return i18n.t('calendar.answer.invalidDate');
   return i18n.t(
     month.dayCount === 30 ? 'calendar.answer.longMonth' : 'calendar.answer.shortMonth',
@@ -148,7 +147,7 @@ function answerSubject(question: Question, context: QuestionContext): string {
   }
 }
 
-/** The reply in the app's language, with `**` around bold text. Null when unsure: ask the server. */
+/** The reply in the app's language, with `**` around bold text. Null if the parse is uncertain. */
 export function answerCalendarQuestion(text: string, context: QuestionContext): string | null {
   const question = parseQuestion(text, context);
   if (!question?.isCertain) return null;

@@ -3,7 +3,7 @@ import type { Anniversary } from '../anniversaries/queries';
 import type { HolidayKey } from '../holidays';
 import { getSolarYear } from '../lunar';
 import { QuestionScanner } from './QuestionScanner';
-import { takeMonth, takeSpokenDate, type SpokenDate } from './spokenDates';
+import { consumeMonth, consumeSpokenDate, type SpokenDate } from './spokenDates';
 import * as vocabulary from './vocabulary';
 
 export interface QuestionContext {
@@ -56,7 +56,7 @@ function countExactWords({ name }: Anniversary, text: string): number {
 }
 
 /** "giỗ ngoại" matches both "Giỗ ông ngoại" and "Giỗ bà ngoại". */
-function takeAnniversaries(scanner: QuestionScanner, anniversaries: Anniversary[]): Subject {
+function consumeAnniversaries(scanner: QuestionScanner, anniversaries: Anniversary[]): Subject {
   const unknownWords = listUnknownWords(scanner);
   const candidates = anniversaries
     .filter(anniversary => unknownWords.every(word => listNameWords(anniversary).includes(word)))
@@ -76,62 +76,63 @@ function takeAnniversaries(scanner: QuestionScanner, anniversaries: Anniversary[
 }
 
 /** "thứ sáu tuần sau". Without a week, the weekday's next date. */
-function takeWeekday(scanner: QuestionScanner, today: LocalDate): Subject | null {
-  const weekdayIndex = vocabulary.WEEKDAYS.findIndex(pattern => scanner.take(pattern));
+function consumeWeekday(scanner: QuestionScanner, today: LocalDate): Subject | null {
+  const weekdayIndex = vocabulary.WEEKDAYS.findIndex(pattern => scanner.consumeMatch(pattern));
   if (weekdayIndex < 0) return null;
   const offsetInWeek = weekdayIndex - ((parseLocalDate(today).getDay() + 6) % 7);
-  const weekOffset = scanner.takeFirst(vocabulary.RELATIVE_WEEKS) ?? (offsetInWeek < 0 ? 1 : 0);
+  const weekOffset =
+    scanner.consumeFirstMatch(vocabulary.RELATIVE_WEEKS) ?? (offsetInWeek < 0 ? 1 : 0);
   return { kind: 'relativeDay', dayOffset: offsetInWeek + 7 * weekOffset };
 }
 
-function takeSubject(
+function consumeSubject(
   scanner: QuestionScanner,
   { anniversaries, today }: QuestionContext
 ): Subject | null {
-  const date = takeSpokenDate(scanner);
+  const date = consumeSpokenDate(scanner);
   if (date) return { kind: 'date', date };
-  const holidayKey = scanner.takeFirst(vocabulary.HOLIDAY_NAMES);
+  const holidayKey = scanner.consumeFirstMatch(vocabulary.HOLIDAY_NAMES);
   if (holidayKey) return { kind: 'holiday', holidayKey };
 
-  const monthOffset = scanner.takeFirst(vocabulary.RELATIVE_MONTHS);
-  const asksForTime = scanner.contains(`${vocabulary.AUSPICIOUS_TERM}|gio la`);
-  if (!asksForTime && scanner.take(vocabulary.ANNIVERSARY_TERM)) {
-    return takeAnniversaries(scanner, anniversaries);
+  const monthOffset = scanner.consumeFirstMatch(vocabulary.RELATIVE_MONTHS);
+  const asksForTime = scanner.hasMatch(`${vocabulary.AUSPICIOUS_TERM}|gio la`);
+  if (!asksForTime && scanner.consumeMatch(vocabulary.ANNIVERSARY_TERM)) {
+    return consumeAnniversaries(scanner, anniversaries);
   }
-  if (scanner.contains(vocabulary.MONTH_LENGTH_TERM)) {
-    return { kind: 'monthLength', month: takeMonth(scanner), monthOffset };
+  if (scanner.hasMatch(vocabulary.MONTH_LENGTH_TERM)) {
+    return { kind: 'monthLength', month: consumeMonth(scanner), monthOffset };
   }
-  const weekday = takeWeekday(scanner, today);
+  const weekday = consumeWeekday(scanner, today);
   if (weekday) return weekday;
-  const dayOffset = scanner.takeFirst(vocabulary.RELATIVE_DAYS);
-  const lunarDay = scanner.takeFirst([
+  const dayOffset = scanner.consumeFirstMatch(vocabulary.RELATIVE_DAYS);
+  const lunarDay = scanner.consumeFirstMatch([
     ['ram|full moon', 15],
     ['m[uo]ng (?:1|mot)|new moon', 1],
   ]);
   if (lunarDay) return { kind: 'monthlyDay', lunarDay, monthOffset };
   if (dayOffset !== undefined) return { kind: 'relativeDay', dayOffset };
-  if (scanner.contains(vocabulary.HOLIDAY_TERM)) {
-    return { kind: 'holidays', month: takeMonth(scanner) };
+  if (scanner.hasMatch(vocabulary.HOLIDAY_TERM)) {
+    return { kind: 'holidays', month: consumeMonth(scanner) };
   }
-  if (scanner.contains(`${vocabulary.CAN_CHI_TERM}|${vocabulary.LEAP_TERM}`)) {
+  if (scanner.hasMatch(`${vocabulary.CAN_CHI_TERM}|${vocabulary.LEAP_TERM}`)) {
     return { kind: 'year' };
   }
-  const asksForToday = scanner.contains('am lich|lich am|(?:ngay|may) am|mung may|lunar|what day');
+  const asksForToday = scanner.hasMatch('am lich|lich am|(?:ngay|may) am|mung may|lunar|what day');
   return asksForToday && listUnknownWords(scanner).length === 0
     ? { kind: 'relativeDay', dayOffset: 0 }
     : null;
 }
 
 function isQuestion(scanner: QuestionScanner, subject: Subject): boolean {
-  if (scanner.contains(vocabulary.TIME_QUESTION)) return true;
+  if (scanner.hasMatch(vocabulary.TIME_QUESTION)) return true;
   switch (subject.kind) {
     case 'relativeDay':
-      return scanner.contains(`${vocabulary.LUNAR_MARKER}|can chi`);
+      return scanner.hasMatch(`${vocabulary.LUNAR_MARKER}|can chi`);
     case 'date':
-      return scanner.contains('doi|sang|convert|what|(?:bao nhieu|may) (?:am|duong)');
+      return scanner.hasMatch('doi|sang|convert|what|(?:bao nhieu|may) (?:am|duong)');
     case 'monthlyDay':
     case 'holiday':
-      return scanner.contains('co phai|chua');
+      return scanner.hasMatch('co phai|chua');
     default:
       return subject.kind !== 'anniversaries';
   }
@@ -139,16 +140,16 @@ function isQuestion(scanner: QuestionScanner, subject: Subject): boolean {
 
 export function parseQuestion(text: string, context: QuestionContext): Question | null {
   const scanner = new QuestionScanner(text);
-  scanner.take(vocabulary.NEUTRAL_PHRASES);
-  const [year] = scanner.take('(?:nam )?([12]\\d{3})') ?? [];
-  const yearOffset = scanner.takeFirst(vocabulary.RELATIVE_YEARS);
-  const subject = takeSubject(scanner, context);
+  scanner.consumeMatch(vocabulary.NEUTRAL_PHRASES);
+  const [year] = scanner.consumeMatch('(?:nam )?([12]\\d{3})') ?? [];
+  const yearOffset = scanner.consumeFirstMatch(vocabulary.RELATIVE_YEARS);
+  const subject = consumeSubject(scanner, context);
   if (!subject) return null;
   return {
     subject,
     year: year ? Number(year) : undefined,
     relativeYear: yearOffset === undefined ? undefined : getSolarYear(context.today) + yearOffset,
-    asksForAuspice: scanner.contains(vocabulary.AUSPICIOUS_TERM),
+    asksForAuspice: scanner.hasMatch(vocabulary.AUSPICIOUS_TERM),
     isCertain:
       listUnknownWords(scanner).length === 0 &&
       !vocabulary.MISLEADING_WORD_PATTERN.test(text.normalize('NFC')) &&

@@ -25,8 +25,8 @@ const MARKER = `(${LUNAR_MARKER}|${SOLAR_MARKER})`;
 
 function parseNumber(text: string): number {
   if (/^\d/.test(text)) return Number(text);
-  if (ENGLISH_MONTHS.includes(text.slice(0, 3)))
-    return ENGLISH_MONTHS.indexOf(text.slice(0, 3)) + 1;
+  const monthIndex = ENGLISH_MONTHS.indexOf(text.slice(0, 3));
+  if (monthIndex >= 0) return monthIndex + 1;
   return text
     .split(' ')
     .map(word => WORD_VALUES[word] ?? 0)
@@ -36,17 +36,17 @@ function parseNumber(text: string): number {
 /** Without a marker beside the date, it is in the calendar that the question does not ask for. */
 function isLunarDate(scanner: QuestionScanner, adjacentMarker: string | undefined): boolean {
   if (adjacentMarker) return LUNAR_MARKER.split('|').includes(adjacentMarker);
-  if (scanner.contains(`ram|gieng|chap|lunar month|${SOLAR_MARKER}`)) return true;
-  return !scanner.contains(LUNAR_MARKER) && scanner.contains('m[uo]ng (?!may)\\w+');
+  if (scanner.hasMatch(`ram|gieng|chap|lunar month|${SOLAR_MARKER}`)) return true;
+  return !scanner.hasMatch(LUNAR_MARKER) && scanner.hasMatch('m[uo]ng (?!may)\\w+');
 }
 
-function takeDayFirstDate(scanner: QuestionScanner, pattern: string): SpokenDate | null {
-  const groups = scanner.take(
+function consumeDayFirstDate(scanner: QuestionScanner, pattern: string): SpokenDate | null {
+  const groups = scanner.consumeMatch(
     `(?:${MARKER} )?${pattern}(?:/(\\d{4}))?(?: (?:${LEAP_TERM}))?(?: ${MARKER})?`
   );
   if (!groups) return null;
   const [leadingMarker, day = '', month = '', year, trailingMarker] = groups;
-  const isLeap = scanner.contains(LEAP_TERM);
+  const isLeap = scanner.hasMatch(LEAP_TERM);
   return {
     day: parseNumber(day),
     month: parseNumber(month),
@@ -56,37 +56,41 @@ function takeDayFirstDate(scanner: QuestionScanner, pattern: string): SpokenDate
   };
 }
 
-function takeEnglishDate(scanner: QuestionScanner): SpokenDate | null {
+function consumeEnglishDate(scanner: QuestionScanner): SpokenDate | null {
   // "may" is also the folded "mấy".
-  if (!scanner.contains('what|when|convert|lunar|is|until')) return null;
+  if (!scanner.hasMatch('what|when|convert|lunar|is|until')) return null;
   const [day, month] =
-    scanner.take(`${ORDINAL} (?:of )?${ENGLISH_MONTH}`) ??
-    scanner.take(`${ENGLISH_MONTH} ${ORDINAL}`)?.reverse() ??
+    scanner.consumeMatch(`${ORDINAL} (?:of )?${ENGLISH_MONTH}`) ??
+    scanner.consumeMatch(`${ENGLISH_MONTH} ${ORDINAL}`)?.reverse() ??
     [];
   if (!day || !month) return null;
   return { day: parseNumber(day), month: parseNumber(month), isLunar: false, isLeap: false };
 }
 
 /** "mùng 2 Tết" is in month 1, and "29 Tết" in month 12. */
-function takeTetDate(scanner: QuestionScanner): SpokenDate | null {
-  const [text] = scanner.take(`m[uo]ng ${DAY} tet`) ?? scanner.take('(2\\d) tet') ?? [];
+function consumeTetDate(scanner: QuestionScanner): SpokenDate | null {
+  const [text] =
+    scanner.consumeMatch(`m[uo]ng ${DAY} tet`) ?? scanner.consumeMatch('(2\\d) tet') ?? [];
   if (!text) return null;
   const day = parseNumber(text);
   return { day, month: day >= 20 ? 12 : 1, isLunar: true, isLeap: false };
 }
 
-export function takeSpokenDate(scanner: QuestionScanner): SpokenDate | null {
+export function consumeSpokenDate(scanner: QuestionScanner): SpokenDate | null {
   return (
-    takeDayFirstDate(scanner, '(\\d{1,2})/(\\d{1,2})') ??
-    takeDayFirstDate(scanner, `${DAY} thang ${MONTH}`) ??
-    takeDayFirstDate(scanner, `${ORDINAL} (?:day )?of the ${ORDINAL} (?:leap )?(?:lunar )?month`) ??
-    takeTetDate(scanner) ??
-    takeEnglishDate(scanner)
+    consumeDayFirstDate(scanner, '(\\d{1,2})/(\\d{1,2})') ??
+    consumeDayFirstDate(scanner, `${DAY} thang ${MONTH}`) ??
+    consumeDayFirstDate(
+      scanner,
+      `${ORDINAL} (?:day )?of the ${ORDINAL} (?:leap )?(?:lunar )?month`
+    ) ??
+    consumeTetDate(scanner) ??
+    consumeEnglishDate(scanner)
   );
 }
 
 /** The number of a month that is named without a day: "tháng chạp". */
-export function takeMonth(scanner: QuestionScanner): number | undefined {
-  const [text] = scanner.take(`thang ${MONTH}(?: nay)?`) ?? [];
+export function consumeMonth(scanner: QuestionScanner): number | undefined {
+  const [text] = scanner.consumeMatch(`thang ${MONTH}(?: nay)?`) ?? [];
   return text ? parseNumber(text) : undefined;
 }

@@ -65,7 +65,7 @@ export function JournalView({ isEditorOpen, onEditorClose }: JournalViewProps) {
     return (
       <SectionHeader
         title={formatMonth(month)}
-        trailing={isComplete ? t('journal.pageCount', { count }) : undefined}
+        trailing={isComplete ? t('journal.entryCount', { count }) : undefined}
       />
     );
   }

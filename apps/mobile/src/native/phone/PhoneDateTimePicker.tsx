@@ -15,6 +15,7 @@ function AndroidDateTimePicker({ mode, value, onCancel, onConfirm }: DateTimePic
       mode={mode}
       value={value}
       onDismiss={onCancel}
+      onError={onCancel}
       onValueChange={(_event, selected) => onConfirm(selected)}
     />
   ));

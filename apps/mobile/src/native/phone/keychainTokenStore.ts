@@ -4,7 +4,7 @@ import * as Keychain from 'react-native-keychain';
 
 import type { StoredTokens, TokenStore } from '../tokenStore';
 
-const service = 'app.xomnho.tokens';
+const SERVICE_NAME = 'app.xomnho.tokens';
 
 /**
  * Android's Keystore can lose its key, after which every read fails until the next sign-in writes
@@ -23,20 +23,22 @@ export function createKeychainTokenStore(): TokenStore {
   return {
     async load() {
       if (!installationMarker.exists) {
-        await Keychain.resetGenericPassword({ service });
+        await Keychain.resetGenericPassword({ service: SERVICE_NAME });
         installationMarker.create();
       }
-      const item = await Keychain.getGenericPassword({ service }).catch(handleReadError);
+      const item = await Keychain.getGenericPassword({ service: SERVICE_NAME }).catch(
+        handleReadError
+      );
       return item ? (JSON.parse(item.password) as StoredTokens) : null;
     },
     async save(tokens) {
       await Keychain.setGenericPassword(tokens.userId, JSON.stringify(tokens), {
         accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-        service,
+        service: SERVICE_NAME,
       });
     },
     async clear() {
-      await Keychain.resetGenericPassword({ service });
+      await Keychain.resetGenericPassword({ service: SERVICE_NAME });
     },
   };
 }

@@ -12,7 +12,7 @@ import { addPhoto, type PhotoKind } from '../pendingPhotos';
 import { KindPicker } from './KindPicker';
 
 interface CaptureSheetProps {
-  initialKind: PhotoKind;
+  defaultKind: PhotoKind;
   remainingCount: number | null;
   visible: boolean;
   onClose: () => void;
@@ -21,11 +21,12 @@ interface CaptureSheetProps {
 
 /** Stays open below the picker, because iOS cannot present one while a modal is closing. */
 export function CaptureSheet(props: CaptureSheetProps) {
-  const { initialKind, onClose, onQueued, remainingCount, visible } = props;
+  const { defaultKind, onClose, onQueued, remainingCount, visible } = props;
   const { t } = useTranslation();
   const session = useSession();
-  const [kind, setKind] = useState(initialKind);
-  const [problem, setProblem] = useState<'cameraDenied' | 'cameraUnavailable' | null>(null);
+  const [selectedKind, setSelectedKind] = useState<PhotoKind | null>(null);
+  const kind = selectedKind ?? defaultKind;
+  const [cameraError, setCameraError] = useState<'cameraDenied' | 'cameraUnavailable' | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [wasVisible, setWasVisible] = useState(visible);
 
@@ -33,12 +34,12 @@ export function CaptureSheet(props: CaptureSheetProps) {
   if (visible !== wasVisible) {
     setWasVisible(visible);
     if (visible) {
-      setProblem(null);
+      setCameraError(null);
       setHasFailed(false);
     }
   }
 
-  const pick = useMutation({
+  const photoPick = useMutation({
     mutationFn: (source: PhotoSource) => addPhoto(session, kind, source),
     onMutate: () => setHasFailed(false),
     onError: () => setHasFailed(true),
@@ -47,16 +48,16 @@ export function CaptureSheet(props: CaptureSheetProps) {
         onClose();
         onQueued?.();
       } else if (status !== 'cancelled') {
-        setProblem(status);
+        setCameraError(status);
       }
     },
   });
 
   const getSourceProps = (source: PhotoSource) => ({
-    disabled: pick.isPending && pick.variables !== source,
+    disabled: photoPick.isPending && photoPick.variables !== source,
     label: t(`photos.sources.${source}`),
-    loading: pick.isPending && pick.variables === source,
-    onPress: () => pick.mutate(source),
+    loading: photoPick.isPending && photoPick.variables === source,
+    onPress: () => photoPick.mutate(source),
   });
 
   function openSettings(): void {
@@ -67,13 +68,13 @@ export function CaptureSheet(props: CaptureSheetProps) {
   const footer = (
     <>
       {hasFailed && <Banner tone="danger" icon={CircleAlert} message={t('photos.pickFailed')} />}
-      {!problem && <Button icon={Camera} {...getSourceProps('camera')} />}
+      {!cameraError && <Button icon={Camera} {...getSourceProps('camera')} />}
       <Button
-        variant={problem ? 'primary' : 'secondary'}
+        variant={cameraError ? 'primary' : 'secondary'}
         icon={ImageIcon}
         {...getSourceProps('library')}
       />
-      {problem === 'cameraDenied' && (
+      {cameraError === 'cameraDenied' && (
         <Button variant="secondary" label={t('photos.openSettings')} onPress={openSettings} />
       )}
     </>
@@ -81,7 +82,7 @@ export function CaptureSheet(props: CaptureSheetProps) {
 
   return (
     <Sheet
-      aria-label={t(problem ? 'photos.cameraTitle' : 'photos.title')}
+      aria-label={t(cameraError ? 'photos.cameraTitle' : 'photos.title')}
       closeLabel={t('common.close')}
       footer={footer}
       headerActions={
@@ -89,18 +90,18 @@ export function CaptureSheet(props: CaptureSheetProps) {
           <Badge tone="accent" label={t('photos.remaining', { count: remainingCount })} />
         )
       }
-      title={problem ? undefined : t('photos.title')}
+      title={cameraError ? undefined : t('photos.title')}
       visible={visible}
       onClose={onClose}
     >
-      {problem ? (
+      {cameraError ? (
         <CharacterMessage
           character={{ assistantKey: 'nutrition', expression: 'thinking' }}
           title={t('photos.cameraTitle')}
-          message={t(`photos.${problem}`)}
+          message={t(`photos.${cameraError}`)}
         />
       ) : (
-        <KindPicker value={kind} onChange={setKind} />
+        <KindPicker value={kind} onChange={setSelectedKind} />
       )}
     </Sheet>
   );

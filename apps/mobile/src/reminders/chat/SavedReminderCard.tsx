@@ -10,7 +10,7 @@ import { useOpenReminders } from './useOpenReminders';
 export function SavedReminderCard({ card }: RecordCardProps<'reminder'>) {
   const { t } = useTranslation();
   const openReminders = useOpenReminders();
-  const isMuted = useNotificationAccess()?.permission === 'denied';
+  const isPermissionDenied = useNotificationAccess()?.permission === 'denied';
 
   return (
     <SavedCardFrame
@@ -31,7 +31,7 @@ export function SavedReminderCard({ card }: RecordCardProps<'reminder'>) {
             .filter(Boolean)
             .join(' · ')}
         >
-          {isMuted && (
+          {isPermissionDenied && (
             <Text variant="caption" tone="warning">
               {t('reminders.notificationsOffTitle')}
             </Text>

@@ -30,7 +30,7 @@ interface RemindersViewProps {
   /** Opens this reminder, such as after a tap on its notification. */
   reminderId?: string;
   /** Called when the editor of `reminderId` closes; the caller then clears `reminderId`. */
-  onReminderOpened: () => void;
+  onReminderClose: () => void;
 }
 
 function RemindersSkeleton() {
@@ -46,7 +46,7 @@ function RemindersSkeleton() {
 }
 
 export function RemindersView(props: RemindersViewProps) {
-  const { isEditorOpen, onEditorClose, reminderId, onReminderOpened } = props;
+  const { isEditorOpen, onEditorClose, reminderId, onReminderClose } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [assistantKey = 'info'] = useUser().assistantKeys;
@@ -62,7 +62,7 @@ export function RemindersView(props: RemindersViewProps) {
     setIsAdding(false);
     setEditedId(undefined);
     onEditorClose();
-    if (reminderId) onReminderOpened();
+    if (reminderId) onReminderClose();
   };
 
   const renderEditor = () => {

@@ -15,7 +15,7 @@ export const MAX_PENDING_COUNT = 50;
 
 const ANNIVERSARY_TIME = '09:00';
 /** Covers two lunar years. A first occurrence is planned however distant it is. */
-const HORIZON_DAYS = 800;
+const MAX_LOOKAHEAD_DAYS = 800;
 
 export interface PlannedNotification extends NotificationOptions {
   id: string;
@@ -35,7 +35,7 @@ function listDates(
   fromDate: LocalDate,
   maxCount: number
 ): LocalDate[] {
-  const lastDate = addLocalDays(fromDate, HORIZON_DAYS);
+  const lastDate = addLocalDays(fromDate, MAX_LOOKAHEAD_DAYS);
   const dates: LocalDate[] = [];
   let date = findNextDate(fromDate);
   while (date && dates.length < maxCount && (dates.length === 0 || date <= lastDate)) {

@@ -45,7 +45,7 @@ export function useNotificationSync(): void {
 
   usePermissionRequest(reminders.length + anniversaries.length > 0);
 
-  const reconcile = useEffectEvent(() => {
+  const syncNotifications = useEffectEvent(() => {
     reconcileNotifications(notifier, { reminders, anniversaries, isIncomplete }).catch(() =>
       showToast({ title: t('reminders.scheduleFailed') })
     );
@@ -54,7 +54,7 @@ export function useNotificationSync(): void {
   const sourcesKey = JSON.stringify([reminders, anniversaries]);
   useEffect(() => {
     if (isLoading) return;
-    reconcile();
-    return focusManager.subscribe(isFocused => isFocused && reconcile());
+    syncNotifications();
+    return focusManager.subscribe(isFocused => isFocused && syncNotifications());
   }, [access, i18n.language, isIncomplete, isLoading, sourcesKey]);
 }

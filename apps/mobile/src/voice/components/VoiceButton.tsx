@@ -34,7 +34,7 @@ export function VoiceButton({ appendToDraft, sendMessage }: ComposerButtonProps)
         testID="composer-voice"
         onPress={() => {
           Keyboard.dismiss();
-          dictation.start();
+          dictation.openDictation();
         }}
       />
       <VoiceSheet dictation={dictation} />

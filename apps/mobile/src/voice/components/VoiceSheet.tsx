@@ -15,34 +15,45 @@ import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../native';
 import { useUser } from '../../session';
-import type { useDictation } from '../useDictation';
+import type { DictationControls } from '../useDictation';
 import { Waveform } from './Waveform';
 
 interface VoiceSheetProps {
-  dictation: ReturnType<typeof useDictation>;
+  dictation: DictationControls;
 }
 
 function VoiceActions({ dictation }: VoiceSheetProps) {
   const { t } = useTranslation();
   const { speechRecognizer } = useServices();
-  const { close, error, finish, start, transcript } = dictation;
-  if (error === 'unavailable') return <Button label={t('voice.typeInstead')} onPress={close} />;
+  const { closeDictation, error, finishDictation, openDictation, transcript } = dictation;
+  if (error === 'unavailable') {
+    return <Button label={t('voice.typeInstead')} onPress={closeDictation} />;
+  }
 
   function openSettings(): void {
-    close();
+    closeDictation();
     void speechRecognizer.openSettings();
+  }
+
+  function renderPrimaryButton() {
+    if (error === 'permissionDenied') {
+      return <Button icon={Settings} label={t('voice.openSettings')} onPress={openSettings} />;
+    }
+    if (error) return <Button icon={Mic} label={t('voice.retry')} onPress={openDictation} />;
+    return (
+      <Button
+        icon={Send}
+        label={t('chat.send')}
+        disabled={transcript === ''}
+        onPress={finishDictation}
+      />
+    );
   }
 
   return (
     <DecisionRow>
-      <Button variant="secondary" label={t('common.cancel')} onPress={close} />
-      {error === null ? (
-        <Button icon={Send} label={t('chat.send')} disabled={transcript === ''} onPress={finish} />
-      ) : error === 'permissionDenied' ? (
-        <Button icon={Settings} label={t('voice.openSettings')} onPress={openSettings} />
-      ) : (
-        <Button icon={Mic} label={t('voice.retry')} onPress={start} />
-      )}
+      <Button variant="secondary" label={t('common.cancel')} onPress={closeDictation} />
+      {renderPrimaryButton()}
     </DecisionRow>
   );
 }
@@ -50,7 +61,7 @@ function VoiceActions({ dictation }: VoiceSheetProps) {
 export function VoiceSheet({ dictation }: VoiceSheetProps) {
   const { t } = useTranslation();
   const assistantKey = useUser().assistantKeys[0] ?? 'money';
-  const { close, error, isOpen, transcript, volume } = dictation;
+  const { closeDictation, error, isOpen, transcript, volume } = dictation;
   const errorTitle = error ? t(`voice.${error}.title`) : undefined;
   useAnnouncement(errorTitle);
 
@@ -61,7 +72,7 @@ export function VoiceSheet({ dictation }: VoiceSheetProps) {
       aria-label={errorTitle}
       closeLabel={t('common.close')}
       footer={<VoiceActions dictation={dictation} />}
-      onClose={close}
+      onClose={closeDictation}
     >
       {error ? (
         <CharacterMessage

@@ -2,7 +2,7 @@ import { interpolateProgress, useTheme, type AssistantKey } from '@xomnho/design
 import { Animated, StyleSheet, View } from 'react-native';
 
 const BAR_WIDTH = 8;
-const QUIET_SCALE = 0.55;
+const MIN_SCALE = 0.55;
 const BAR_HEIGHTS: [AssistantKey, number[]][] = [
   ['money', [14, 20, 36]],
   ['english', [26, 56, 80]],
@@ -15,7 +15,7 @@ const BAR_HEIGHTS: [AssistantKey, number[]][] = [
 /** `volume` is from 0 to 1. */
 export function Waveform({ volume }: { volume: Animated.Value }) {
   const { tones } = useTheme();
-  const transform = [{ scaleY: interpolateProgress(volume, QUIET_SCALE, 1) }];
+  const transform = [{ scaleY: interpolateProgress(volume, MIN_SCALE, 1) }];
   return (
     <View aria-hidden style={styles.row}>
       {BAR_HEIGHTS.flatMap(([key, heights]) =>
