@@ -25,18 +25,18 @@ def answer_question(text: str, *, user: User, now: datetime) -> list[ReplyDraft]
     known_foods = [food for food in foods if food.dish]
     # Compared as typed, because the tokenizer reads "bmi" as "bánh mì".
     mentions_bmi = any(token.text.lower() == "bmi" for token in sentence.tokens)
-    is_health_question = mentions_bmi or sentence.contains("health_question")
+    is_health_question = mentions_bmi or sentence.contains_cue("health_question")
     notes = [_REFERENCE_NOTE] if is_health_question else []
-    asks_for_figures = sentence.contains("nutrient") or not is_health_question
+    asks_for_figures = sentence.contains_cue("nutrient") or not is_health_question
 
     if known_foods and asks_for_figures:
         return [_describe_foods(known_foods[:MAX_ITEM_COUNT], user.locale), *notes]
     day = next((mention.day for mention in times.dates if mention.day), now.date())
-    if sentence.contains("week_question") and (times.dates or not is_health_question):
+    if sentence.contains_cue("week_question") and (times.dates or not is_health_question):
         return [_describe_week(user, now.date()), *notes]
-    if asks_for_figures and (times.dates or sentence.contains("diary_question")):
+    if asks_for_figures and (times.dates or sentence.contains_cue("diary_question")):
         return [_describe_day(user, day, today=now.date()), *notes]
-    if sentence.contains("energy_unit") and not is_health_question:
+    if sentence.contains_cue("energy_unit") and not is_health_question:
         if any(food.name for food in foods):
             return [ReplyDraft("nutrition.no_estimate")]
         return [_describe_day(user, day, today=now.date())]

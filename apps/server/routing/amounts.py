@@ -70,7 +70,7 @@ def _apply_implied_scale(sentence: Sentence, amount: Amount) -> Amount:
     """Multiply a plain number that is too small for its item: "lương 15" and "tiền nhà 3500"."""
     if amount.end > amount.start + 1 or sentence.is_at("per_unit_suffix", amount.end):
         return amount
-    item_end = sentence.skip_back("implied_scale_link", amount.start)
+    item_end = sentence.skip_cue_backward("implied_scale_link", amount.start)
     is_in_millions = sentence.is_before("priced_in_millions", item_end)
     is_too_small = (is_in_millions and amount.value < _MINIMUM_MONTHLY_AMOUNT) or (
         sentence.is_before("priced_in_thousands", item_end) and amount.value < _MINIMUM_BILL_AMOUNT
@@ -81,7 +81,7 @@ def _apply_implied_scale(sentence: Sentence, amount: Amount) -> Amount:
 def _is_dimension(sentence: Sentence, amount: Amount) -> bool:
     """Return whether amount is one side of a size such as "1m6 x 2m"."""
     is_length = sentence.is_at("times", amount.end) and sentence.is_at("metre", amount.end + 2)
-    is_width = sentence.is_before("times", amount.start) and sentence.contains(
+    is_width = sentence.is_before("times", amount.start) and sentence.contains_cue(
         "metre", range(amount.start - 3, amount.start - 1)
     )
     return sentence.is_at("metre", amount.start + 1) and (is_length or is_width)
@@ -93,14 +93,16 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
         return None
     # Without diacritics, "do" (đô) is a currency only when no word follows it.
     is_final_currency = sentence.is_at("short_currency", end) and not sentence.is_word(end + 1)
-    if foreign_end := sentence.match("foreign_currency", end) or (is_final_currency and end + 1):
+    if foreign_end := sentence.match_cue("foreign_currency", end) or (
+        is_final_currency and end + 1
+    ):
         return Amount(value, start, foreign_end, Notation.EXPLICIT, is_foreign=True)
-    if (dong_start := sentence.match_before("dong_prefix", start)) is not None:
-        return Amount(value, dong_start, sentence.skip("dong", end), Notation.EXPLICIT)
-    if (foreign_start := sentence.match_before("foreign_currency_prefix", start)) is not None:
+    if (dong_start := sentence.match_cue_before("dong_prefix", start)) is not None:
+        return Amount(value, dong_start, sentence.skip_cue("dong", end), Notation.EXPLICIT)
+    if (foreign_start := sentence.match_cue_before("foreign_currency_prefix", start)) is not None:
         return Amount(value, foreign_start, end, Notation.EXPLICIT, is_foreign=True)
     # The "D" of "3D" and the "dong" of "thang sau dong hoc" are not currencies.
-    if (dong_end := sentence.match("dong", end)) and not (
+    if (dong_end := sentence.match_cue("dong", end)) and not (
         value < 10 and sentence[end].text.isascii()
     ):
         return Amount(value, start, dong_end, Notation.EXPLICIT)
@@ -210,7 +212,7 @@ def _is_price(
         return False
     if sentence.is_before("times", amount.start) or sentence.is_at("times", amount.end):
         return amount.value >= 10_000 and (previous is None or previous.end + 1 != amount.start)
-    if sentence.contains("spoken_price", range(amount.start, amount.end)):
+    if sentence.contains_cue("spoken_price", range(amount.start, amount.end)):
         return not (
             _precedes_noun(sentence, amount) and _is_in_same_clause(sentence, amount, following)
         )

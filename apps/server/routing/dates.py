@@ -43,11 +43,13 @@ def find_dates(sentence: Sentence, today: date) -> list[DateMention]:
 
 
 def _parse_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
-    cues = sentence.list_cues(start)
+    cues = set(sentence.list_cues(start))
     if sentence[start].kind in (TokenKind.NUMBER, TokenKind.DATE):
-        cues = cues | {_DIGITS}
-    parsers = (parse for parse, first_cues in _PARSERS.items() if not cues.isdisjoint(first_cues))
-    return next(filter(None, (parse(sentence, start, today) for parse in parsers)), None)
+        cues.add(_DIGITS)
+    for parse, first_cues in _PARSERS.items():
+        if not cues.isdisjoint(first_cues) and (mention := parse(sentence, start, today)):
+            return mention
+    return None
 
 
 def list_date_indexes(mentions: Iterable[DateMention]) -> set[int]:
@@ -61,9 +63,9 @@ def _dates_something_else(sentence: Sentence, mention: DateMention, today: date)
     ):
         return True
     if mention.day is not None and mention.day > today and sentence.is_word(mention.start - 1):
-        return not sentence.contains("notification")
+        return not sentence.contains_cue("notification")
     is_long_ago = mention.day is not None and (today - mention.day).days > 180
-    return is_long_ago and sentence.contains(
+    return is_long_ago and sentence.contains_cue(
         "booking", range(max(mention.start - 12, 0), mention.start)
     )
 
@@ -98,11 +100,11 @@ def _parse_calendar_number(sentence: Sentence, start: int) -> Numeral | None:
 
 
 def _parse_year(sentence: Sentence, index: int, today: date) -> tuple[int | None, int]:
-    if end := sentence.match("last_year", index):
+    if end := sentence.match_cue("last_year", index):
         return today.year - 1, end
-    if end := sentence.match("this_year", index):
+    if end := sentence.match_cue("this_year", index):
         return today.year, end
-    year_index = sentence.skip("year_prefix", index)
+    year_index = sentence.skip_cue("year_prefix", index)
     text = sentence[year_index].text
     if re.fullmatch("20[1-9][0-9]", text) and not match_scale(sentence, year_index + 1):
         return int(text), year_index + 1
@@ -111,7 +113,7 @@ def _parse_year(sentence: Sentence, index: int, today: date) -> tuple[int | None
 
 def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DateMention | None:
     for cue, offset in _DAY_OFFSET_CUES.items():
-        if end := sentence.match(cue, start):
+        if end := sentence.match_cue(cue, start):
             return DateMention(today + timedelta(days=offset), start, end)
     # "qua" and "nay" name a day only when they open a clause: "qua MoMo" means "through MoMo".
     if not sentence.is_word(start - 1) or any(
@@ -125,7 +127,7 @@ def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DateMent
 
 
 def _parse_numeric_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
-    index = sentence.skip("day_prefix", start)
+    index = sentence.skip_cue("day_prefix", start)
     token = sentence[index]
     text, end = token.text, index + 1
     if token.kind is TokenKind.NUMBER and index > start:
@@ -149,7 +151,7 @@ def _parse_numeric_date(sentence: Sentence, start: int, today: date) -> DateMent
 
 def _parse_day_of_month(sentence: Sentence, start: int, today: date) -> DateMention | None:
     """Parse "ngày 2 tháng 1", "2 tháng 1", "ngày 20 tháng trước" and "mùng 5"."""
-    index = sentence.skip("day_prefix", start)
+    index = sentence.skip_cue("day_prefix", start)
     number = _parse_calendar_number(sentence, index)
     if number is None or not 1 <= number.value <= 31:
         return None
@@ -165,14 +167,14 @@ def _parse_day_of_month(sentence: Sentence, start: int, today: date) -> DateMent
         return None
     previous_month = _subtract_months(today, 1)
     for cue, month_date in (("last_month", previous_month), ("this_month", today)):
-        if month_end := sentence.match(cue, number.end):
+        if month_end := sentence.match_cue(cue, number.end):
             return DateMention(
                 _build_date(month_date.year, month_date.month, day), start, month_end
             )
     if sentence.is_at("measure", number.end) or sentence[number.end].text == "%":
         return None
     month_date = today if day <= today.day else previous_month
-    end = sentence.skip("ordinal_suffix", number.end)
+    end = sentence.skip_cue("ordinal_suffix", number.end)
     return DateMention(_build_date(month_date.year, month_date.month, day), start, end)
 
 
@@ -185,13 +187,13 @@ def _parse_month_number(sentence: Sentence, start: int) -> Numeral | None:
 
 def _parse_english_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
     """Parse "13 Jan 2027", "the 5th of January" and "Jan 5"."""
-    index = sentence.skip("day_prefix", start)
+    index = sentence.skip_cue("day_prefix", start)
     if month := match_value(sentence, index, _ENGLISH_MONTH_CUES):
         day = _parse_calendar_number(sentence, index + 1)
-        end = sentence.skip("ordinal_suffix", index + 2)
+        end = sentence.skip_cue("ordinal_suffix", index + 2)
     else:
         day = parse_small_number(sentence, index)
-        month_index = sentence.skip("ordinal_suffix", index + 1)
+        month_index = sentence.skip_cue("ordinal_suffix", index + 1)
         month, end = match_value(sentence, month_index, _ENGLISH_MONTH_CUES), month_index + 1
     if day is None or month is None or day.value > 31 or sentence.is_word(day.start):
         return None
@@ -201,25 +203,25 @@ def _parse_english_date(sentence: Sentence, start: int, today: date) -> DateMent
 
 def _match_cue(sentence: Sentence, start: int, values: dict[str, int]) -> tuple[int, int] | None:
     """Return the value and the end of the first cue of values that matches at start."""
-    matches = ((value, sentence.match(cue, start)) for cue, value in values.items())
+    matches = ((value, sentence.match_cue(cue, start)) for cue, value in values.items())
     return next(((value, end) for value, end in matches if end), None)
 
 
 def _parse_weekday(sentence: Sentence, start: int, today: date) -> DateMention | None:
     leading_week = _match_cue(sentence, start, _WEEK_OFFSET_CUES)
-    index = sentence.skip("weekday_prefix", leading_week[1] if leading_week else start)
+    index = sentence.skip_cue("weekday_prefix", leading_week[1] if leading_week else start)
     weekday_match = _match_cue(sentence, index, _WEEKDAY_CUES)
     if weekday_match is None or sentence.is_before("before_ordinal", index):
         return None
     weekday, end = weekday_match
     if parse_small_number(sentence, end - 1) and not _parse_calendar_number(sentence, end - 1):
         return None
-    trailing_week = _match_cue(sentence, sentence.skip("week_part", end), _WEEK_OFFSET_CUES)
+    trailing_week = _match_cue(sentence, sentence.skip_cue("week_part", end), _WEEK_OFFSET_CUES)
     if week := leading_week or trailing_week:
         day = today + timedelta(weeks=week[0], days=weekday - today.weekday())
         return DateMention(day, start, trailing_week[1] if trailing_week else end)
     age = (today.weekday() - weekday) % 7
-    recent_end = sentence.match("most_recent", end)
+    recent_end = sentence.match_cue("most_recent", end)
     if age == 0 and (recent_end or sentence.is_before("english_last", index)):
         age = 7
     return DateMention(today - timedelta(days=age), start, recent_end or end)
@@ -227,11 +229,11 @@ def _parse_weekday(sentence: Sentence, start: int, today: date) -> DateMention |
 
 def _parse_elapsed_time(sentence: Sentence, start: int, today: date) -> DateMention | None:
     """Parse "3 ngày trước", "cách đây 2 tuần" and "two days ago"."""
-    index = sentence.skip("ago_prefix", start)
+    index = sentence.skip_cue("ago_prefix", start)
     number = parse_small_number(sentence, index)
     if number is None:
         return None
-    end = sentence.match("ago_suffix", number.end + 1)
+    end = sentence.match_cue("ago_suffix", number.end + 1)
     if end is None and index == start:
         return None
     count, end = int(number.value), end or number.end + 1
@@ -248,21 +250,21 @@ def _parse_elapsed_time(sentence: Sentence, start: int, today: date) -> DateMent
 def _parse_period(sentence: Sentence, start: int, today: date) -> DateMention | None:
     """Parse a week, month or holiday. Inside a clause, "tháng trước" is a bill's period."""
     for cue, (day, month) in _HOLIDAY_CUES.items():
-        if end := sentence.match(cue, start):
+        if end := sentence.match_cue(cue, start):
             return DateMention(_resolve_date(day, month, None, today), start, end)
-    if end := sentence.match("last_weekend", start):
+    if end := sentence.match_cue("last_weekend", start):
         return DateMention(today - timedelta(days=today.weekday() + 1), start, end)
     if not sentence.is_punctuation(start - 1) and not sentence.is_at("english_last", start):
         return None
-    if end := sentence.match("last_week", start):
+    if end := sentence.match_cue("last_week", start):
         return DateMention(today - timedelta(weeks=1), start, end)
-    if end := sentence.match("end_of_last_month", start):
+    if end := sentence.match_cue("end_of_last_month", start):
         return DateMention(today - timedelta(days=today.day), start, end)
-    if end := sentence.match("last_month", start):
+    if end := sentence.match_cue("last_month", start):
         return DateMention(_subtract_months(today, 1), start, end)
-    if end := sentence.match("start_of_week", start):
+    if end := sentence.match_cue("start_of_week", start):
         return DateMention(today - timedelta(days=today.weekday()), start, end)
-    if end := sentence.match("start_of_month", start):
+    if end := sentence.match_cue("start_of_month", start):
         return DateMention(today.replace(day=1), start, end)
     return None
 

@@ -1,6 +1,6 @@
 """Weighs the classifier's probabilities by what the money grammar found in the sentence."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping
 
 from routing.context import Problem
 from routing.money.categories import find_category, names_goods
@@ -33,10 +33,10 @@ _UNPRICED_SKILLS = (
 
 
 def weigh_skills(
-    predictions: Sequence[tuple[Skill, float]], sentence: Sentence, extraction: Extraction
+    probabilities: Mapping[Skill, float], sentence: Sentence, extraction: Extraction
 ) -> list[tuple[Skill, float]]:
     """Return the skills with their combined probabilities, most likely first."""
-    weights = dict.fromkeys(Skill, 0.0) | dict(predictions)
+    weights = dict(probabilities)
     if extraction.is_unpaid or extraction.is_lone_amount:
         _move_weight(weights, Skill.MONEY_RECORD, Skill.UNKNOWN)
     elif extraction.problem is Problem.MISSING_AMOUNT:
@@ -66,7 +66,7 @@ def _move_weight(weights: dict[Skill, float], source: Skill, target: Skill) -> N
 
 def _reports_payment(sentence: Sentence) -> bool:
     """Return whether a sentence without a price opens as "hôm qua mua áo" does."""
-    verb_start = sentence.skip("report_opener", 0)
+    verb_start = sentence.skip_cue("report_opener", 0)
     if not sentence.is_at("payment_verb", verb_start) or not names_goods(sentence, sentence.span):
         return False
     # "nạp" also means to take in: "nạp 2 quả chuối".
@@ -77,13 +77,13 @@ def _reports_payment(sentence: Sentence) -> bool:
     is_question = (
         sentence.is_before("question_particle", len(sentence.tokens)) or "?" in sentence.text
     )
-    return not is_question and not any(sentence.contains(cue) for cue in _NON_REPORT_CUES)
+    return not is_question and not any(sentence.contains_cue(cue) for cue in _NON_REPORT_CUES)
 
 
 def _is_meal(sentence: Sentence) -> bool:
     """Return whether a sentence without a price names food and no payment."""
     is_food = find_category(sentence, [sentence.span]) == "food"
-    return is_food and not sentence.contains("payment_word")
+    return is_food and not sentence.contains_cue("payment_word")
 
 
 def _is_homonym_purchase(sentence: Sentence, extraction: Extraction) -> bool:
@@ -98,11 +98,11 @@ def _is_homonym_purchase(sentence: Sentence, extraction: Extraction) -> bool:
 def _compute_record_ratio(sentence: Sentence, extraction: Extraction) -> float:
     if extraction.is_notification:
         return _NOTIFICATION_RATIO
-    is_debt = sentence.contains("debt") and not sentence.contains("loan_instalment")
-    if is_debt or any(sentence.contains(cue) for cue in _COMPETING_CUES):
+    is_debt = sentence.contains_cue("debt") and not sentence.contains_cue("loan_instalment")
+    if is_debt or any(sentence.contains_cue(cue) for cue in _COMPETING_CUES):
         return _COMPETING_CUE_RATIO
-    if not extraction.is_described or sentence.contains("other_topic"):
+    if not extraction.is_described or sentence.contains_cue("other_topic"):
         return 1.0
-    if sentence.contains("doubt") and not sentence.contains("past_marker"):
+    if sentence.contains_cue("doubt") and not sentence.contains_cue("past_marker"):
         return _DOUBT_RATIO
     return _BARE_PRICE_RATIO if extraction.has_only_bare_amounts else _EXPLICIT_PRICE_RATIO

@@ -3,10 +3,9 @@
 import re
 import tomllib
 import unicodedata
-from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping, Sequence
-from dataclasses import dataclass
-from functools import cache
+from dataclasses import dataclass, field
+from functools import cache, lru_cache
 from operator import attrgetter
 from pathlib import Path
 from typing import NamedTuple
@@ -43,6 +42,12 @@ class _Phrase(NamedTuple):
     requires_diacritics: bool
 
 
+@dataclass(slots=True)
+class _TrieNode:
+    children_by_folded_word: dict[str, "_TrieNode"] = field(default_factory=dict)
+    phrases: list[_Phrase] = field(default_factory=list)
+
+
 def split_tone(word: str) -> tuple[str, str]:
     """Return the lower-case word without its tone mark, and the combining tone mark."""
     decomposed = unicodedata.normalize("NFD", word.lower())
@@ -50,6 +55,7 @@ def split_tone(word: str) -> tuple[str, str]:
     return toneless, "".join(_TONE_MARK.findall(decomposed))
 
 
+@lru_cache(maxsize=20_000)
 def build_spelling(word: str) -> str:
     """Return a key that is equal for both tone placements, as in "hoà" and "hòa"."""
     return "".join(split_tone(word))
@@ -77,8 +83,8 @@ class Lexicon:
     """
 
     def __init__(self, file_names: Iterable[str]) -> None:
-        self._phrases: dict[tuple[str, ...], list[_Phrase]] = defaultdict(list)
-        self._prefixes: set[tuple[str, ...]] = set()
+        self._root = _TrieNode()
+        self.folded_phrases: list[str] = []
         for file_name in file_names:
             for label, phrases in load_phrase_lists(file_name).items():
                 for phrase in phrases:
@@ -86,13 +92,14 @@ class Lexicon:
 
     def _add_phrase(self, label: str, phrase: str) -> None:
         words = split_phrase(phrase)
-        key = tuple(map(fold_text, words))
+        folded_words = [fold_text(word) for word in words]
+        node = self._root
+        for word in folded_words:
+            node = node.children_by_folded_word.setdefault(word, _TrieNode())
+        if not node.phrases:
+            self.folded_phrases.append(" ".join(folded_words))
         spellings = tuple(map(build_spelling, words))
-        self._phrases[key].append(_Phrase(label, spellings, phrase.startswith(_EXACT_PREFIX)))
-        self._prefixes.update(key[:length] for length in range(1, len(key) + 1))
-
-    def list_folded_phrases(self) -> list[str]:
-        return [" ".join(key) for key in self._phrases]
+        node.phrases.append(_Phrase(label, spellings, phrase.startswith(_EXACT_PREFIX)))
 
     def match_longest(self, words: Sequence[Word], start: int) -> PhraseMatch | None:
         matches = self.match_phrases(words, start)
@@ -110,17 +117,18 @@ class Lexicon:
     def match_phrases(self, words: Sequence[Word], start: int) -> list[PhraseMatch]:
         """Return the phrases that begin at words[start], shortest first."""
         matches = []
-        key: tuple[str, ...] = ()
+        children = self._root.children_by_folded_word
         spellings: tuple[str, ...] = ()
         is_literal = True
         for end in range(start + 1, len(words) + 1):
             word = words[end - 1]
-            key += (word.folded,)
-            if key not in self._prefixes:
+            node = children.get(word.folded)
+            if node is None:
                 break
+            children = node.children_by_folded_word
             spellings += (word.spelling,)
             is_literal = is_literal and word.is_literal
-            for phrase in self._phrases.get(key, ()):
+            for phrase in node.phrases:
                 is_exact = phrase.spellings == spellings
                 if is_exact or (not is_literal and _matches_when_folded(phrase, words[start:end])):
                     matches.append(

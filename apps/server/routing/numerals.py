@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass, replace
 from fractions import Fraction
+from functools import lru_cache
 
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
@@ -39,6 +40,7 @@ class Numeral:
     scale_index: int | None = None
 
 
+@lru_cache(maxsize=5_000)
 def parse_digits(text: str, *, prefers_decimal: bool = False) -> Fraction | None:
     """Return the value of text. prefers_decimal reads "1.250" as 1.25 instead of 1250."""
     if len(text) > _MAXIMUM_DIGIT_COUNT:
@@ -52,10 +54,8 @@ def parse_digits(text: str, *, prefers_decimal: bool = False) -> Fraction | None
 
 def match_value(sentence: Sentence, index: int, values_by_cue: dict[str, int]) -> int | None:
     """Return the lowest value among the cues of values_by_cue that match at index."""
-    cues = sentence.list_cues(index)
-    if cues.isdisjoint(values_by_cue) or not sentence.is_word(index):
-        return None
-    return min(values_by_cue[cue] for cue in cues if cue in values_by_cue)
+    cues = sentence.list_cues(index) & values_by_cue.keys()
+    return min(values_by_cue[cue] for cue in cues) if cues and sentence.is_word(index) else None
 
 
 def match_scale(sentence: Sentence, index: int) -> int | None:
@@ -84,7 +84,9 @@ def parse_small_number(sentence: Sentence, start: int) -> Numeral | None:
     """Return an integer below 100, as in a day or a month, in digits or words."""
     token = sentence[start]
     if token.kind is TokenKind.NUMBER:
-        return Numeral(Fraction(token.text), start, start + 1) if len(token.text) <= 2 else None
+        return (
+            Numeral(Fraction(int(token.text)), start, start + 1) if len(token.text) <= 2 else None
+        )
     return _parse_tens(sentence, start) or _parse_english_tens(sentence, start)
 
 
@@ -101,12 +103,12 @@ def _parse_implied_one(sentence: Sentence, start: int) -> Numeral | None:
 def _add_remainder(sentence: Sentence, numeral: Numeral, scale: int) -> Numeral:
     """Add what follows a scale word: "rưỡi", a smaller group or a decimal fraction."""
     index = numeral.end
-    if end := sentence.match("half_suffix", index):
+    if end := sentence.match_cue("half_suffix", index):
         return replace(numeral, value=numeral.value + scale * _HALF, end=end)
     is_abbreviated = sentence.is_at("abbreviated_scale", index - 1)
     if is_abbreviated and sentence.is_word(index):
         return numeral
-    index = sentence.skip("zero_filler", index)
+    index = sentence.skip_cue("zero_filler", index)
     remainder = _parse_coefficient(sentence, index) or _parse_final_digit(sentence, index)
     if remainder is None:
         return numeral
@@ -173,7 +175,7 @@ def _read_fraction(sentence: Sentence, remainder: Numeral) -> Fraction:
 
 
 def _parse_coefficient(sentence: Sentence, start: int) -> Numeral | None:
-    if end := sentence.match("half", start):
+    if end := sentence.match_cue("half", start):
         return Numeral(_HALF, start, end)
     numeral = _parse_hundreds(sentence, start) or _parse_tens(sentence, start)
     if numeral is None and sentence[start].kind is TokenKind.NUMBER:
@@ -232,9 +234,9 @@ def _parse_hundreds(sentence: Sentence, start: int) -> Numeral | None:
     if not sentence.is_at("hundred", index) or sentence.is_before("vague_count", index):
         return None
     value, index = Fraction(100 * (1 if digit is None else digit)), index + 1
-    if end := sentence.match("half_suffix", index):
+    if end := sentence.match_cue("half_suffix", index):
         return Numeral(value + 50, start, end)
-    units_index = sentence.skip("zero_filler", index)
+    units_index = sentence.skip_cue("zero_filler", index)
     rest = (
         _parse_tens(sentence, units_index)
         or parse_small_number(sentence, units_index)
@@ -269,7 +271,7 @@ def _parse_tens(sentence: Sentence, start: int) -> Numeral | None:
         return _parse_digit_pair(sentence, start) or Numeral(Fraction(digit), start, start + 1)
     else:
         return None
-    if end := sentence.match("half_suffix", tens.end):
+    if end := sentence.match_cue("half_suffix", tens.end):
         return Numeral(tens.value + 5, start, end)
     units = _parse_final_digit(sentence, tens.end)
     if units is None or _is_multiplier(sentence, units.end):
@@ -320,9 +322,9 @@ def _parse_english_number(sentence: Sentence, start: int) -> Numeral | None:
         numeral = Numeral(Fraction(1), start, start + 1)
     if numeral is None:
         return None
-    if end := sentence.match("half_suffix", numeral.end):
+    if end := sentence.match_cue("half_suffix", numeral.end):
         return Numeral(numeral.value + _HALF, start, end)
-    if not (end := sentence.match("english_hundred", numeral.end)):
+    if not (end := sentence.match_cue("english_hundred", numeral.end)):
         return numeral
     rest = _parse_english_tens(sentence, end) or Numeral(Fraction(0), end, end)
     return Numeral(numeral.value * 100 + rest.value, start, rest.end)

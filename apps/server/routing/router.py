@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from routing.classifier import classify_text
+from routing.classifier import classify_sentence
+from routing.classifier.features import parse_sentence
 from routing.context import RoutingContext, RoutingResult
 from routing.evidence import weigh_skills
 from routing.kinds import extract_records
@@ -17,13 +18,13 @@ _MINIMUM_CANDIDATE_PROBABILITY = 0.1
 
 
 def route_message(text: str, context: RoutingContext) -> RoutingResult:
-    sentence = Sentence(text)
+    sentence = parse_sentence(text)
     if context.selected_skill is not None:
         return _extract_result(context.selected_skill, 1.0, sentence, context)
     if context.incomplete_skill in DATED_SKILLS:
         return complete_date(sentence.text, context) or _route_sentence(sentence, context)
     if completed_text := complete_text(sentence, context):
-        return _route_completed_sentence(Sentence(completed_text), context)
+        return _route_completed_sentence(parse_sentence(completed_text), context)
     return correct_records(sentence, context) or _route_sentence(sentence, context)
 
 
@@ -37,7 +38,7 @@ def _route_completed_sentence(sentence: Sentence, context: RoutingContext) -> Ro
 
 def _route_sentence(sentence: Sentence, context: RoutingContext) -> RoutingResult:
     extraction = extract_transactions(sentence, context)
-    ranking = weigh_skills(classify_text(sentence.text), sentence, extraction)
+    ranking = weigh_skills(classify_sentence(sentence), sentence, extraction)
     skill, confidence = ranking[0]
     if confidence < CONFIDENCE_THRESHOLD:
         return RoutingResult(Skill.UNKNOWN, confidence, candidate_skills=_list_candidates(ranking))

@@ -1,6 +1,7 @@
 """A tokenised message, indexed by the cue phrases that the grammars test for."""
 
 from collections import defaultdict
+from collections.abc import KeysView
 
 from routing.lexicon import Lexicon, PhraseMatch, load_lexicon
 from routing.spelling import CUE_FILE_NAMES
@@ -22,13 +23,14 @@ class Sentence:
         self.text = normalize_text(text)
         self.tokens = tokenize_text(self.text)
         self.span = range(len(self.tokens))
-        self._ends: dict[str, dict[int, int]] = defaultdict(dict)
-        self._starts: dict[str, dict[int, int]] = defaultdict(dict)
-        self._cues: dict[int, set[str]] = defaultdict(set)
-        for match in self._list_cue_matches(load_lexicon(*CUE_FILE_NAMES, *extra_cue_file_names)):
-            self._cues[match.start].add(match.label)
-            self._ends[match.label][match.start] = match.end
-            self._starts[match.label].setdefault(match.end, match.start)
+        self._ends_by_start: dict[int, dict[str, int]] = defaultdict(dict)
+        self._starts_by_end: dict[int, dict[str, int]] = defaultdict(dict)
+        self._first_starts: dict[str, int] = {}
+        lexicon = load_lexicon(*CUE_FILE_NAMES, *extra_cue_file_names)
+        for cue, start, end, _, _ in self._list_cue_matches(lexicon):
+            self._ends_by_start[start][cue] = end
+            self._starts_by_end[end].setdefault(cue, start)
+            self._first_starts.setdefault(cue, start)
 
     def _list_cue_matches(self, cues: Lexicon) -> list[PhraseMatch]:
         """Return the cue matches, except those that are only a part of a compound word."""
@@ -39,6 +41,8 @@ class Sentence:
             if match.label == "compound"
             for index in range(match.start, match.end)
         }
+        if not compounds:
+            return matches
         return [
             match for match in matches if not _is_proper_part(match, compounds.get(match.start))
         ]
@@ -46,49 +50,52 @@ class Sentence:
     def __getitem__(self, index: int) -> Token:
         return self.tokens[index] if 0 <= index < len(self.tokens) else BOUNDARY_TOKEN
 
-    def match(self, cue: str, start: int) -> int | None:
+    def match_cue(self, cue: str, start: int) -> int | None:
         """Return the end of the longest phrase of cue that begins at start."""
-        return self._ends[cue].get(start)
+        return self._ends_by_start[start].get(cue)
 
-    def match_before(self, cue: str, end: int) -> int | None:
+    def match_cue_before(self, cue: str, end: int) -> int | None:
         """Return the start of the longest phrase of cue that ends just before end."""
-        return self._starts[cue].get(end)
+        return self._starts_by_end[end].get(cue)
 
     def is_at(self, cue: str, start: int) -> bool:
-        return start in self._ends[cue]
+        return cue in self._ends_by_start[start]
 
-    def list_cues(self, start: int) -> set[str]:
+    def list_cues(self, start: int) -> KeysView[str]:
         """Return the cues that have a phrase beginning at start."""
-        return self._cues[start]
+        return self._ends_by_start[start].keys()
 
     def is_before(self, cue: str, end: int) -> bool:
-        return end in self._starts[cue]
+        return cue in self._starts_by_end[end]
 
-    def skip(self, cue: str, start: int) -> int:
+    def skip_cue(self, cue: str, start: int) -> int:
         """Return the first index from start that is not covered by consecutive phrases of cue."""
         for _ in range(_MAXIMUM_SKIP_COUNT):
-            if (end := self.match(cue, start)) is None:
+            if (end := self.match_cue(cue, start)) is None:
                 break
             start = end
         return start
 
-    def skip_back(self, cue: str, end: int) -> int:
+    def skip_cue_backward(self, cue: str, end: int) -> int:
         """Return the start of the consecutive phrases of cue that end just before end."""
         for _ in range(_MAXIMUM_SKIP_COUNT):
-            if (start := self.match_before(cue, end)) is None:
+            if (start := self.match_cue_before(cue, end)) is None:
                 break
             end = start
         return end
 
-    def find(self, cue: str, span: range | None = None) -> int | None:
+    def find_cue(self, cue: str, span: range | None = None) -> int | None:
         """Return the start of the first phrase of cue in span, by default the whole sentence."""
-        ends = self._ends[cue]
-        if span is None:
-            return next(iter(ends), None)
-        return next((start for start in span if start in ends and ends[start] <= span.stop), None)
+        first_start = self._first_starts.get(cue)
+        if first_start is None or span is None:
+            return first_start
+        for start in span:
+            if (end := self.match_cue(cue, start)) and end <= span.stop:
+                return start
+        return None
 
-    def contains(self, cue: str, span: range | None = None) -> bool:
-        return self.find(cue, span) is not None
+    def contains_cue(self, cue: str, span: range | None = None) -> bool:
+        return self.find_cue(cue, span) is not None
 
     def is_word(self, index: int) -> bool:
         return self[index].kind is TokenKind.WORD

@@ -21,6 +21,8 @@ def normalize_text(text: str) -> str:
 
 def fold_text(text: str) -> str:
     """Return text in lower case without diacritics: "Tiền ĐIỆN" becomes "tien dien"."""
+    if text.isascii():
+        return text.lower()
     decomposed = unicodedata.normalize("NFD", text.translate(_ETH_TO_D_WITH_STROKE).lower())
     return unicodedata.normalize("NFC", _COMBINING_MARKS.sub("", decomposed)).replace("đ", "d")
 

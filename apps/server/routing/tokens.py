@@ -52,7 +52,7 @@ class Token(Word):
 BOUNDARY_TOKEN = Token("", "", True, TokenKind.BOUNDARY, "", 0, False)
 
 
-# The router, the classifier and a record's grammar each tokenise the same message in turn.
+# The router and then the skill's own grammar tokenise the same message.
 @lru_cache(maxsize=1)
 def tokenize_text(text: str) -> tuple[Token, ...]:
     """Return the tokens of text, which must be the output of normalize_text."""

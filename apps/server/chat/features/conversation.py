@@ -43,18 +43,22 @@ def handle_unknown(request: SkillRequest) -> list[ReplyDraft]:
 def find_reply_key(text: str, group: TopicGroup) -> str | None:
     """Return the catalogue key of the first topic of group that has a phrase in text."""
     padded_words = " {} ".format(" ".join(re.findall(r"\w+", text.lower())))
-    for topic, phrases in load_topics(group).items():
-        # The text is not folded, so that "chăn" or "chân" does not match "chán".
-        spellings = (spelling for phrase in phrases for spelling in (phrase, fold_text(phrase)))
-        if any(f" {spelling} " in padded_words for spelling in spellings):
+    for topic, pattern in load_topics(group).items():
+        if pattern.search(padded_words):
             return f"{group}.{topic}"
     return None
 
 
 @cache
-def load_topics(group: TopicGroup) -> dict[str, list[str]]:
+def load_topics(group: TopicGroup) -> dict[str, re.Pattern[str]]:
     path = Path(__file__).with_name(f"{group}_topics.toml")
-    return tomllib.loads(path.read_text(encoding="utf-8"))
+    phrases_by_topic = tomllib.loads(path.read_text(encoding="utf-8"))
+    return {topic: _compile_phrases(phrases) for topic, phrases in phrases_by_topic.items()}
+
+
+def _compile_phrases(phrases: list[str]) -> re.Pattern[str]:
+    # The message is not folded, so that "chăn" or "chân" does not match "chán".
+    return re.compile(" (?:{}) ".format("|".join([*phrases, *map(fold_text, phrases)])))
 
 
 def _is_lone_amount(request: SkillRequest) -> bool:

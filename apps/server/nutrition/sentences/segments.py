@@ -136,7 +136,7 @@ def _match_cue(sentence: Sentence, start: int) -> Segment | None:
     segments = [
         Segment(role, start, end, value, label)
         for cue, (role, value, label) in _CUES.items()
-        if (end := sentence.match(cue, start))
+        if (end := sentence.match_cue(cue, start))
     ]
     return max(segments, key=lambda segment: segment.end, default=None)
 

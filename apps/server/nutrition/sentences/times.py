@@ -89,7 +89,7 @@ class MealTimes:
 
     def _parse_period(self, start: int) -> PeriodMention | None:
         for cue, period in _PERIODS.items():
-            if end := self._sentence.match(cue, start):
+            if end := self._sentence.match_cue(cue, start):
                 return PeriodMention(start, end, period)
         return None
 

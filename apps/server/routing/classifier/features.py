@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Sequence
-from functools import cache
+from functools import cache, lru_cache
 from itertools import pairwise
 
 from routing.amounts import Amount, Notation, find_amounts, find_numerals
@@ -32,8 +32,13 @@ _SYLLABLE = re.compile(
 )
 
 
-def extract_features(text: str) -> FeatureGroups:
-    sentence = Sentence(text, _CUE_FILE_NAMES)
+def parse_sentence(text: str) -> Sentence:
+    """Return text indexed by the cues that the features and the money grammar test for."""
+    return Sentence(text, _CUE_FILE_NAMES)
+
+
+def extract_features(sentence: Sentence) -> FeatureGroups:
+    """Return the features of sentence, which must come from parse_sentence."""
     numerals = find_numerals(sentence)
     amounts = find_amounts(sentence, numerals)
     terms = _list_terms(sentence, amounts)
@@ -41,7 +46,7 @@ def extract_features(text: str) -> FeatureGroups:
     return (
         {f"word {term}" for term in (*terms, *accented_words)},
         {f"pair {left} {right}" for left, right in pairwise(["<start>", *terms, "<end>"])},
-        _extract_character_ngrams(terms),
+        {ngram for term in terms if term.isalpha() for ngram in _list_character_ngrams(term)},
         _pair_with_amount(_extract_classes(sentence, numerals, terms), amounts),
     )
 
@@ -70,25 +75,26 @@ def _describe_token(token: Token) -> str:
     return f"<{token.kind.name.lower()}>"
 
 
-def _extract_character_ngrams(terms: Sequence[str]) -> set[str]:
-    padded_terms = {f" {term} " for term in terms if term.isalpha()}
-    return {
-        f"ngram {term[start : start + size]}"
-        for term in padded_terms
+@lru_cache(maxsize=5_000)
+def _list_character_ngrams(word: str) -> tuple[str, ...]:
+    padded_word = f" {word} "
+    return tuple(
+        f"ngram {padded_word[start : start + size]}"
         for size in _CHARACTER_NGRAM_SIZES
-        for start in range(len(term) - size + 1)
-    }
+        for start in range(len(padded_word) - size + 1)
+    )
 
 
 @cache
-def _list_cues() -> tuple[str, ...]:
-    return (*_GRAMMAR_CUES, *load_phrase_lists(_TOPIC_FILE_NAME))
+def _load_class_cues() -> frozenset[str]:
+    return frozenset((*_GRAMMAR_CUES, *load_phrase_lists(_TOPIC_FILE_NAME)))
 
 
 def _extract_classes(
     sentence: Sentence, numerals: Sequence[Numeral], terms: Sequence[str]
 ) -> set[str]:
-    classes = {cue for cue in _list_cues() if sentence.contains(cue)}
+    classes = {cue for start in sentence.span for cue in sentence.list_cues(start)}
+    classes &= _load_class_cues()
     goods = filter(None, (match_longest_phrase(sentence.tokens, start) for start in sentence.span))
     classes |= {"food" if match.label == "food" else "goods" for match in goods}
     words = [term for term in terms if term.isalpha()]
@@ -99,7 +105,7 @@ def _extract_classes(
         "foreign_word": 0 < foreign_count < len(words) / 2,
         "member_count": any(sentence.is_at("member_unit", numeral.end) for numeral in numerals),
         "operation": any(
-            sentence.match("binary_operator", left.end) == right.start
+            sentence.match_cue("binary_operator", left.end) == right.start
             for left, right in pairwise(numerals)
         ),
     }
@@ -121,4 +127,4 @@ def _ends_with_question(sentence: Sentence) -> bool:
         if sentence[end - 1].text == "?":
             return True
         end -= 1
-    return sentence.is_before("question_particle", sentence.skip_back("question_tail", end))
+    return sentence.is_before("question_particle", sentence.skip_cue_backward("question_tail", end))

@@ -26,9 +26,8 @@ class Vocabulary:
         indices: list[int] = []
         values = []
         for group in groups:
-            group_indices = sorted(
-                self.index_by_feature[name] for name in group if name in self.index_by_feature
-            )
+            found_indices = map(self.index_by_feature.get, group)
+            group_indices = sorted([index for index in found_indices if index is not None])
             weights = self.inverse_document_frequencies[group_indices]
             indices += group_indices
             values.append(weights / np.sqrt(weights @ weights + _LENGTH_SMOOTHING))

@@ -11,7 +11,7 @@ from sklearn.feature_extraction import DictVectorizer
 from sklearn.model_selection import StratifiedGroupKFold, cross_val_predict
 from sklearn.svm import LinearSVC
 
-from routing.classifier.features import FeatureGroups, extract_features
+from routing.classifier.features import FeatureGroups, extract_features, parse_sentence
 from routing.classifier.model import SkillModel, Vocabulary
 from routing.skills import CONFIDENCE_THRESHOLD, Skill
 from routing.text import fold_text
@@ -40,9 +40,12 @@ def read_training_examples(training_directory: Path) -> list[TrainingExample]:
 
 def train_model(examples: Sequence[TrainingExample]) -> SkillModel:
     # Each sentence is also learned without diacritics. Both forms stay in one calibration fold.
-    rows = [extract_features(text) for e in examples for text in (e.text, fold_text(e.text))]
+    texts = (text for example in examples for text in (example.text, fold_text(example.text)))
+    rows = [extract_features(parse_sentence(text)) for text in texts]
     example_indices = np.repeat(np.arange(len(examples)), 2)
-    skill_keys, labels = np.unique([e.skill.value for e in examples], return_inverse=True)
+    skill_keys, labels = np.unique(
+        [example.skill.value for example in examples], return_inverse=True
+    )
     labels = labels[example_indices]
 
     vocabulary = _build_vocabulary(rows)

@@ -22,7 +22,7 @@ def extract_anniversary(sentence: Sentence) -> AnniversaryRecord:
         raise FieldError(Problem.MISSING_DATE)
     name = _build_name(sentence, lunar_date)
     return AnniversaryRecord(
-        name, lunar_date.day, lunar_date.month, sentence.contains("leap_marker")
+        name, lunar_date.day, lunar_date.month, sentence.contains_cue("leap_marker")
     )
 
 
@@ -38,7 +38,7 @@ def _build_name(sentence: Sentence, lunar_date: Mention) -> str:
     if not death_terms:
         return format_note(sentence, phrases[:1])
     # The relative follows "giỗ" and precedes "mất".
-    term_ends = {sentence.skip("anniversary_filler", term.end) for term in death_terms}
+    term_ends = {sentence.skip_cue("anniversary_filler", term.end) for term in death_terms}
     following = [phrase for phrase in phrases if phrase.start in term_ends]
     relative = "".join(sentence.get_text(phrase) for phrase in (following or phrases)[:1])
     if sentence.text.isupper():

@@ -26,7 +26,7 @@ def extract_budget(sentence: Sentence) -> BudgetRecord:
     # "ngân sách" contains "sách" (books), so the command's own words are left out.
     excluded_indexes = list_indexes([*amounts, *find_cue_mentions(sentence, "budget_term")])
     phrases = list_phrases(sentence, excluded_indexes, "budget_filler")
-    named = (key for key in _NAMED_CATEGORIES if sentence.contains(f"budget_for_{key}"))
+    named = (key for key in _NAMED_CATEGORIES if sentence.contains_cue(f"budget_for_{key}"))
     category = next(named, None) or find_category(sentence, phrases)
     if category is None:
         raise FieldError(Problem.MISSING_CATEGORY)

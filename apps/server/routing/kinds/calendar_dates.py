@@ -59,8 +59,8 @@ def find_lunar_date(sentence: Sentence, *, requires_month: bool) -> DayAndMonth 
 
 def is_marked_lunar(sentence: Sentence, parsed: DayAndMonth) -> bool:
     return (
-        sentence.contains("lunar_term", range(parsed.start, parsed.end))
-        or sentence.is_at("lunar_marker", sentence.skip("leap_marker", parsed.end))
+        sentence.contains_cue("lunar_term", range(parsed.start, parsed.end))
+        or sentence.is_at("lunar_marker", sentence.skip_cue("leap_marker", parsed.end))
         or sentence.is_before("lunar_marker", parsed.start)
     )
 
@@ -80,15 +80,15 @@ def _match_day(sentence: Sentence, start: int) -> tuple[int, int] | None:
     number = parse_small_number(sentence, start)
     if number is None or match_scale(sentence, number.end):
         return None
-    return int(number.value), sentence.skip("day_suffix", number.end)
+    return int(number.value), sentence.skip_cue("day_suffix", number.end)
 
 
 def _match_month(sentence: Sentence, start: int, day: int) -> tuple[int, int] | None:
-    if end := sentence.match("tet", start):
+    if end := sentence.match_cue("tet", start):
         return (1 if day <= _LAST_DAY_OF_TET else 12), end
     if sentence[start].text == "-" and sentence[start].is_attached:
         return match_longest_cue(sentence, start + 1, _MONTH_CUES)
-    index = sentence.skip("month_link", start)
+    index = sentence.skip_cue("month_link", start)
     if sentence.is_at("month", index):
         if sentence[index + 1].kind is TokenKind.NUMBER:
             number = parse_small_number(sentence, index + 1)
@@ -98,7 +98,7 @@ def _match_month(sentence: Sentence, start: int, day: int) -> tuple[int, int] | 
         return english_month
     # "of the 9th lunar month"
     month_match = match_longest_cue(sentence, index, _MONTH_CUES) if index > start else None
-    end = month_match and sentence.match("ordinal_month_suffix", month_match[1])
+    end = month_match and sentence.match_cue("ordinal_month_suffix", month_match[1])
     return (month_match[0], end) if month_match and end else None
 
 
@@ -110,7 +110,7 @@ def _match_english_month(sentence: Sentence, start: int) -> tuple[int, int] | No
 def _parse_month_then_day(sentence: Sentence, start: int, index: int) -> DayAndMonth | None:
     """Parse "March 5" and "month 11 day 2"."""
     month_match = _match_english_month(sentence, index)
-    if month_match is None and (number_start := sentence.match("english_month_word", index)):
+    if month_match is None and (number_start := sentence.match_cue("english_month_word", index)):
         month_match = match_longest_cue(sentence, number_start, _MONTH_CUES)
     if month_match is None:
         return None
@@ -119,7 +119,7 @@ def _parse_month_then_day(sentence: Sentence, start: int, index: int) -> DayAndM
 
 
 def _add_year(sentence: Sentence, parsed: DayAndMonth) -> DayAndMonth:
-    index = sentence.skip("year_prefix", parsed.end)
+    index = sentence.skip_cue("year_prefix", parsed.end)
     text = sentence[index].text
     if sentence[index].kind is TokenKind.NUMBER and len(text) == 4 and text.isdigit():
         return DayAndMonth(parsed.start, index + 1, parsed.day, parsed.month, int(text))

@@ -61,7 +61,7 @@ def parse_clock(sentence: Sentence, start: int) -> ClockMention | None:
     digital_time = _DIGITAL_TIME.fullmatch(token.text)
     if digital_time and (token.kind is TokenKind.TIME or parse_day_part(sentence, index + 1)):
         hour, minute = int(digital_time[1]), int(digital_time[2])
-        end = sentence.skip("clock_hour", index + 1)
+        end = sentence.skip_cue("clock_hour", index + 1)
     elif spoken_time := _match_hour_and_minute(sentence, index):
         hour, minute, end = spoken_time
     else:
@@ -82,14 +82,14 @@ def _match_hour_and_minute(sentence: Sentence, start: int) -> tuple[int, int, in
     # The numeral grammar reads "mười rưỡi" as 15.
     if sentence.is_before("half_suffix", number.end):
         return hour - 5, 30, number.end
-    unit_end = sentence.match("clock_hour", number.end)
+    unit_end = sentence.match_cue("clock_hour", number.end)
     index = unit_end or number.end
-    if end := sentence.match("half_suffix", index):
+    if end := sentence.match_cue("half_suffix", index):
         return None if match_scale(sentence, end) else (hour, 30, end)
-    if (minutes_start := sentence.match("minutes_before", index)) and (
+    if (minutes_start := sentence.match_cue("minutes_before", index)) and (
         minutes := parse_small_number(sentence, minutes_start)
     ):
-        return hour, -int(minutes.value), sentence.skip("duration_minute", minutes.end)
+        return hour, -int(minutes.value), sentence.skip_cue("duration_minute", minutes.end)
     if unit_end:
         minute, end = _match_minute(sentence, unit_end)
         return hour, minute, end
@@ -104,7 +104,7 @@ def _match_minute(sentence: Sentence, start: int) -> tuple[int, int]:
     number = parse_small_number(sentence, start)
     if number is None:
         return 0, start
-    if end := sentence.match("duration_minute", number.end):
+    if end := sentence.match_cue("duration_minute", number.end):
         return int(number.value), end
     is_count = number.value < 10 or sentence.is_at("counted_unit", number.end)
     if sentence[start].is_attached or not (is_count or match_scale(sentence, number.end)):
@@ -122,10 +122,10 @@ def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
         return None
     minutes, end = duration
     # "sau 5h chiều" and "hẹn giờ 6 giờ" name a time of day.
-    is_clock = sentence.contains("clock_hour", range(index, end))
-    suffix_end = sentence.match("delay_suffix", end)
+    is_clock = sentence.contains_cue("clock_hour", range(index, end))
+    suffix_end = sentence.match_cue("delay_suffix", end)
     if not suffix_end and not is_clock:
-        suffix_end = sentence.match("weak_delay_suffix", end)
+        suffix_end = sentence.match_cue("weak_delay_suffix", end)
     is_timer = sentence.is_before("timer_command", start) and not is_clock
     is_after = index > start and not (is_clock and parse_day_part(sentence, end))
     if not (suffix_end or is_timer or is_after):
@@ -145,7 +145,7 @@ def _match_duration(sentence: Sentence, start: int) -> tuple[Fraction, int] | No
     if unit is None:
         return None
     unit_minutes, end = unit
-    if half_end := sentence.match("half_suffix", end):
+    if half_end := sentence.match_cue("half_suffix", end):
         return (count + Fraction(1, 2)) * unit_minutes, half_end
     extra_minutes, end = _match_minute(sentence, end) if unit_minutes > 1 else (0, end)
     return count * unit_minutes + extra_minutes, end

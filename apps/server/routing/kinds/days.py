@@ -38,7 +38,7 @@ def find_days(
 
 
 def contains_weekday(sentence: Sentence, span: range) -> bool:
-    return any(sentence.contains(cue, span) for cue in _WEEKDAYS_BY_CUE)
+    return any(sentence.contains_cue(cue, span) for cue in _WEEKDAYS_BY_CUE)
 
 
 def _build_month_day(today: date, month_offset: int, day: int) -> date:
@@ -64,17 +64,19 @@ def _parse_weekday(sentence: Sentence, start: int, today: date) -> DayMention | 
         return None
     weekday, end = match
     # "cuối tuần sau" shares its "tuần" with the week phrase.
-    week_start = end - 1 if sentence.is_at("weekend", index) else sentence.skip("month_link", end)
+    week_start = (
+        end - 1 if sentence.is_at("weekend", index) else sentence.skip_cue("month_link", end)
+    )
     trailing_week = match_longest_cue(sentence, week_start, _WEEK_CUES)
     if week := trailing_week or leading_week:
         day = today + timedelta(days=weekday - today.weekday() + 7 * week[0])
         return DayMention(start, trailing_week[1] if trailing_week else end, (day,))
     day = today + timedelta(days=(weekday - today.weekday()) % 7)
     candidates = (day, day + timedelta(weeks=1))
-    next_end = sentence.match("next_suffix", end)
+    next_end = sentence.match_cue("next_suffix", end)
     if day == today and (next_end or sentence.is_before("english_next", index)):
         return DayMention(start, next_end or end, candidates[1:])
-    return DayMention(start, next_end or sentence.skip("this_suffix", end), candidates)
+    return DayMention(start, next_end or sentence.skip_cue("this_suffix", end), candidates)
 
 
 def _parse_calendar_date(sentence: Sentence, start: int, today: date) -> DayMention | None:
@@ -122,7 +124,7 @@ def _parse_day_count(sentence: Sentence, start: int, today: date) -> DayMention 
     number = parse_small_number(sentence, index)
     if number is None:
         return None
-    suffix_ends = (sentence.match(cue, number.end + 1) for cue in _DELAY_SUFFIX_CUES)
+    suffix_ends = (sentence.match_cue(cue, number.end + 1) for cue in _DELAY_SUFFIX_CUES)
     suffix_end = next(filter(None, suffix_ends), None)
     if not suffix_end and index == start:
         return None
@@ -135,9 +137,9 @@ def _parse_day_count(sentence: Sentence, start: int, today: date) -> DayMention 
 
 
 def _parse_next_period(sentence: Sentence, start: int, today: date) -> DayMention | None:
-    if end := sentence.match("next_week", start):
+    if end := sentence.match_cue("next_week", start):
         return DayMention(start, end, (today + timedelta(weeks=1),))
-    if end := sentence.match("next_month", start):
+    if end := sentence.match_cue("next_month", start):
         return DayMention(start, end, (_build_month_day(today, 1, today.day),))
     return None
 

@@ -88,7 +88,7 @@ def _find_parties(
         recipient = subject
         if amount.end == verb.start:
             recipient = _find_subject(sentence, amount.start, excluded_indexes)
-        give_start = sentence.match_before("lending_prefix", recipient.start)
+        give_start = sentence.match_cue_before("lending_prefix", recipient.start)
         if recipient is not _OMITTED_PERSON and give_start is not None:
             return recipient, _find_subject(sentence, give_start, excluded_indexes)
     return (subject, target) if verb.action in _DEBTOR_ACTIONS else (target, subject)
@@ -102,7 +102,7 @@ def _find_subject(sentence: Sentence, verb_start: int, excluded_indexes: Collect
             person = parse_person(sentence, start, excluded_indexes)
             if person and person.end == end and not _is_adverb(sentence, person):
                 return person
-        adverb_start = sentence.match_before("debt_adverb", end)
+        adverb_start = sentence.match_cue_before("debt_adverb", end)
         if adverb_start is None:
             return _OMITTED_PERSON
         end = adverb_start
@@ -119,13 +119,15 @@ def _find_object(
 ) -> Person:
     """Return the person after the verb, or after the amount as in "vay 2tr của Lan"."""
     start = verb.end
-    while not sentence[start].text.istitle() and (end := sentence.match("debt_particle", start)):
+    while not sentence[start].text.istitle() and (
+        end := sentence.match_cue("debt_particle", start)
+    ):
         start = end
     person = parse_person(sentence, start, excluded_indexes)
     if person and person.reference is not Reference.POSSIBLE_NAME:
         return person
     if amount.start >= verb.end:
-        link_end = sentence.match("party_preposition", amount.end)
+        link_end = sentence.match_cue("party_preposition", amount.end)
         following = parse_person(sentence, link_end or amount.end, excluded_indexes)
         if following and (link_end or following.reference is Reference.NAME):
             return following
@@ -143,7 +145,7 @@ def _resolve_name(sentence: Sentence, person: Person, excluded_indexes: Collecti
 
 
 def _find_due_date(sentence: Sentence, amount: Amount, today: date) -> date | None:
-    if not sentence.contains("due_marker", range(amount.end, len(sentence.tokens))):
+    if not sentence.contains_cue("due_marker", range(amount.end, len(sentence.tokens))):
         return None
     mentions = find_days(sentence, today, excluded_indexes=range(amount.end))
     return next((day for mention in mentions for day in mention.candidates if day >= today), None)

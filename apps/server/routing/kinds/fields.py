@@ -47,7 +47,9 @@ def find_mentions(
 
 
 def find_cue_mentions(sentence: Sentence, cue: str) -> list[Mention]:
-    return [Mention(start, end) for start in sentence.span if (end := sentence.match(cue, start))]
+    return [
+        Mention(start, end) for start in sentence.span if (end := sentence.match_cue(cue, start))
+    ]
 
 
 def list_indexes(mentions: Iterable[Mention | Amount]) -> set[int]:
@@ -55,9 +57,9 @@ def list_indexes(mentions: Iterable[Mention | Amount]) -> set[int]:
 
 
 def skip_prefixes(sentence: Sentence, cue: str, start: int) -> int:
-    """Like Sentence.skip, but bounded, so that a parser tried at every index stays linear."""
+    """Like Sentence.skip_cue, but bounded, so that a parser tried at every index stays linear."""
     for _ in range(_MAXIMUM_PREFIX_COUNT):
-        start = sentence.match(cue, start) or start
+        start = sentence.match_cue(cue, start) or start
     return start
 
 
@@ -66,7 +68,9 @@ def match_longest_cue(
 ) -> tuple[ValueT, int] | None:
     """Return the value and the end of the longest phrase of values_by_cue at start."""
     matches = [
-        (value, end) for cue, value in values_by_cue.items() if (end := sentence.match(cue, start))
+        (value, end)
+        for cue, value in values_by_cue.items()
+        if (end := sentence.match_cue(cue, start))
     ]
     return max(matches, key=lambda match: match[1], default=None)
 
@@ -88,7 +92,7 @@ def require_amounts(sentence: Sentence, excluded_indexes: Collection[int] = ()) 
     uncorrected = [
         amount
         for amount, following in pairwise(amounts)
-        if not sentence.contains("correction", range(amount.end, following.start))
+        if not sentence.contains_cue("correction", range(amount.end, following.start))
     ]
     return [*uncorrected, amounts[-1]]
 
@@ -120,14 +124,14 @@ def _trim_span(sentence: Sentence, start: int, end: int, filler_cue: str) -> ran
     while start < end:
         if sentence[start].kind is TokenKind.SYMBOL:
             start += 1
-        elif filler_end := sentence.match(filler_cue, start):
+        elif filler_end := sentence.match_cue(filler_cue, start):
             start = filler_end
         else:
             break
     while start < end:
         if sentence[end - 1].kind is TokenKind.SYMBOL:
             end -= 1
-        elif (filler_start := sentence.match_before(filler_cue, end)) is not None:
+        elif (filler_start := sentence.match_cue_before(filler_cue, end)) is not None:
             end = filler_start
         else:
             break

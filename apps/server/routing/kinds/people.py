@@ -38,14 +38,14 @@ def parse_person(
 ) -> Person | None:
     if start in excluded_indexes or not sentence.is_word(start):
         return None
-    title_end = sentence.match("title", start)
+    title_end = sentence.match_cue("title", start)
     if title_end and _is_capitalized(sentence, title_end) and title_end not in excluded_indexes:
         return _parse_name(sentence, start, title_end, excluded_indexes)
     if _is_capitalized(sentence, start) and not sentence.is_punctuation(start - 1):
         is_name = not sentence.is_at("compound_relation", start) and sentence[start].text != "I"
         if is_name and not title_end:
             return _parse_name(sentence, start, start, excluded_indexes)
-    if end := sentence.match("compound_relation", start):
+    if end := sentence.match_cue("compound_relation", start):
         return _build_person(sentence, start, end, Reference.NAME)
     if title_end and _is_possible_name(sentence, title_end, excluded_indexes):
         return _parse_name(sentence, start, title_end, excluded_indexes)
@@ -63,7 +63,7 @@ def _parse_single_term(
         ("third_person_pronoun", Reference.THIRD_PERSON),
         ("relation", Reference.NAME),
     ):
-        if end := sentence.match(cue, start):
+        if end := sentence.match_cue(cue, start):
             return _build_person(sentence, start, end, reference)
     if _is_capitalized(sentence, start) and not sentence.is_at("sentence_word", start):
         name = _parse_name(sentence, start, start, excluded_indexes)
@@ -87,7 +87,7 @@ def _parse_name(
 
 
 def _build_person(sentence: Sentence, start: int, end: int, reference: Reference) -> Person:
-    name_start = min(sentence.skip("possessive", start), end - 1)
+    name_start = min(sentence.skip_cue("possessive", start), end - 1)
     return Person(start, end, reference, _format_name(sentence, range(name_start, end)))
 
 

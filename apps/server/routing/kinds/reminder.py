@@ -92,8 +92,8 @@ def _find_commands(sentence: Sentence) -> list[Mention]:
         end = skip_prefixes(sentence, "reminder_favor", verb.end)
         # One pronoun only: the second "toi" of "nhac toi toi mai" is "tối".
         has_recipient = sentence.is_before("reminder_recipient", end)
-        end = end if has_recipient else sentence.match("reminder_recipient", end) or end
-        commands.append(Mention(sentence.skip_back("command_prefix", verb.start), end))
+        end = end if has_recipient else sentence.match_cue("reminder_recipient", end) or end
+        commands.append(Mention(sentence.skip_cue_backward("command_prefix", verb.start), end))
     return commands
 
 
@@ -101,13 +101,15 @@ def _parse_repeat(sentence: Sentence, start: int) -> _RepeatMention | None:
     # "mỗi thứ 3", "mỗi sáng thứ 3" and "thứ 3 nào cũng"
     if sentence.is_at("each", start) and contains_weekday(sentence, range(start + 1, start + 4)):
         return _RepeatMention(start, start + 1, "weekly")
-    end = sentence.match("each_suffix", start)
+    end = sentence.match_cue("each_suffix", start)
     if end and contains_weekday(sentence, range(start - 2, start)):
         return _RepeatMention(start, end, "weekly")
     if match := match_longest_cue(sentence, start, _REPEATS_BY_CUE):
         return _RepeatMention(start, match[1], match[0])
-    end = sentence.match("recurring_day", start)
-    if end and sentence.contains("recurrence_adverb", range(end, sentence.find_clause(end).stop)):
+    end = sentence.match_cue("recurring_day", start)
+    if end and sentence.contains_cue(
+        "recurrence_adverb", range(end, sentence.find_clause(end).stop)
+    ):
         return _RepeatMention(start, end, "daily")
     return None
 
@@ -115,11 +117,12 @@ def _parse_repeat(sentence: Sentence, start: int) -> _RepeatMention | None:
 def _find_marked_lunar_date(sentence: Sentence, repeat: Repeat) -> DayAndMonth | None:
     dates = find_mentions(sentence, lambda start: parse_day_and_month(sentence, start))
     # "mùng 1" is lunar in "đi chùa mùng 1", and solar in "mùng 1 đóng tiền nhà".
-    is_observance = repeat != "monthly" and sentence.contains("lunar_observance")
+    is_observance = repeat != "monthly" and sentence.contains_cue("lunar_observance")
     if not any(
         is_marked_lunar(sentence, parsed)
         or (
-            is_observance and sentence.contains("lunar_day_prefix", range(parsed.start, parsed.end))
+            is_observance
+            and sentence.contains_cue("lunar_day_prefix", range(parsed.start, parsed.end))
         )
         for parsed in dates
     ):
@@ -177,7 +180,7 @@ def _list_times(
     if not clocks:
         return [timedelta(hours=parts[0].part) if parts else _DEFAULT_TIME_OF_DAY]
     clock = clocks[0]
-    is_wake_up = sentence.contains("wake_up")
+    is_wake_up = sentence.contains_cue("wake_up")
     if parts and clock.hour <= 12:
         hours = [_convert_hour(clock.hour, parts[0].part)]
     elif clock.is_24_hour or clock.hour == 12:

@@ -52,15 +52,15 @@ def extract_split(sentence: Sentence) -> SplitRecord:
 
 
 def _parse_count(sentence: Sentence, start: int) -> _Count | None:
-    if end := sentence.match("split_in_two", start):
+    if end := sentence.match_cue("split_in_two", start):
         return _Count(start, end, 2, is_divisor=True)
     number = parse_small_number(sentence, start)
     if number is None or number.value == 0:
         return None
     if sentence[start].is_attached and sentence.is_word(start - 1):
         return None
-    is_divisor = sentence.is_before("split_verb", sentence.skip_back("divisor_link", start))
-    end = sentence.skip("member_unit", number.end)
+    is_divisor = sentence.is_before("split_verb", sentence.skip_cue_backward("divisor_link", start))
+    end = sentence.skip_cue("member_unit", number.end)
     if end == number.end:
         # "chia 2 triệu" begins an amount.
         numeral = parse_numeral(sentence, start)
@@ -76,12 +76,12 @@ def _parse_count(sentence: Sentence, start: int) -> _Count | None:
 
 def _excludes_user(sentence: Sentence, start: int, end: int) -> bool:
     """Return whether the count is of the user's companions: "mình và 3 người bạn"."""
-    if sentence.contains("including_user"):
+    if sentence.contains_cue("including_user"):
         return False
-    link_end = sentence.skip_back("possessive", start)
+    link_end = sentence.skip_cue_backward("possessive", start)
     if sentence.is_before("companion_link", link_end) or sentence.is_at("plus_user", end):
         return True
-    link_start = sentence.match_before("member_separator", link_end)
+    link_start = sentence.match_cue_before("member_separator", link_end)
     return link_start is not None and any(
         sentence.is_before(cue, link_start) for cue in ("user_pronoun", "ambiguous_pronoun")
     )
@@ -107,7 +107,7 @@ def _find_member_list(sentence: Sentence, excluded_indexes: Collection[int]) -> 
     for person in find_mentions(sentence, lambda i: parse_person(sentence, i, excluded_indexes)):
         previous_end = enumerations[-1][-1].end if enumerations else person.start
         separator_start = previous_end + (sentence[previous_end].text == ",")
-        if previous_end < person.start == sentence.skip("member_separator", separator_start):
+        if previous_end < person.start == sentence.skip_cue("member_separator", separator_start):
             enumerations[-1].append(person)
         else:
             enumerations.append([person])

@@ -31,7 +31,7 @@ def _load_lexicon(direction: Direction) -> Lexicon:
 
 @cache
 def _list_fuzzy_targets(direction: Direction) -> list[str]:
-    phrases = _load_lexicon(direction).list_folded_phrases()
+    phrases = _load_lexicon(direction).folded_phrases
     return [phrase for phrase in phrases if len(phrase) >= _MINIMUM_FUZZY_LENGTH]
 
 

@@ -41,8 +41,8 @@ def _parse_follow_up(sentence: Sentence, context: RoutingContext) -> FollowUp:
     covered.update(index for amount in amounts for index in range(amount.start, amount.end))
     for cue in _FILLER_CUES:
         for start in sentence.span:
-            covered.update(range(start, sentence.match(cue, start) or start))
-    end = sentence.find("rejection") or len(sentence.tokens)
+            covered.update(range(start, sentence.match_cue(cue, start) or start))
+    end = sentence.find_cue("rejection") or len(sentence.tokens)
     words = [index for index in range(end) if sentence.is_word(index) and index not in covered]
     description = range(words[0], words[-1] + 1) if words else range(0)
     return FollowUp(amounts, dates, _find_label(sentence, description) or description)
@@ -51,7 +51,7 @@ def _parse_follow_up(sentence: Sentence, context: RoutingContext) -> FollowUp:
 def _find_label(sentence: Sentence, description: range) -> range | None:
     """Return the name of a category or a direction that covers description, such as "đi lại"."""
     for cue in ("category_name", *_DIRECTION_CUES):
-        end = sentence.match(cue, description.start)
+        end = sentence.match_cue(cue, description.start)
         if description and end is not None and end >= description.stop:
             return range(description.start, end)
     return None
@@ -103,15 +103,15 @@ def _drop_rejected(sentence: Sentence, fields: Sequence[_Field]) -> list[_Field]
 def _is_correction(
     sentence: Sentence, follow_up: FollowUp, records: Sequence[TransactionRecord]
 ) -> bool:
-    is_contrast = sentence.contains("rejection") or sentence.contains("final_confirmation")
+    is_contrast = sentence.contains_cue("rejection") or sentence.contains_cue("final_confirmation")
     has_weak_cue = any(
-        sentence.contains(cue) for cue in (*_CORRECTION_CUES, "correction_interjection")
+        sentence.contains_cue(cue) for cue in (*_CORRECTION_CUES, "correction_interjection")
     )
     if not follow_up.description:
         field_count = len(follow_up.amounts) + len(follow_up.dates)
-        return (has_weak_cue or field_count == 1) and not sentence.contains("operator")
+        return (has_weak_cue or field_count == 1) and not sentence.contains_cue("operator")
     # In "phở 45k à nhầm 50k" the cue corrects the message itself, not the card.
-    opening = sentence.skip("correction_opener", 0)
+    opening = sentence.skip_cue("correction_opener", 0)
     if is_contrast or sentence.is_at("correction", opening):
         return True
     is_label = _find_label(sentence, follow_up.description) and not follow_up.amounts
@@ -149,14 +149,14 @@ def _apply_description(
     sentence: Sentence, description: range, record: TransactionRecord
 ) -> TransactionRecord:
     for cue, direction in _DIRECTION_CUES.items():
-        if sentence.match(cue, description.start) == description.stop:
+        if sentence.match_cue(cue, description.start) == description.stop:
             note = Sentence(record.note)
             category = find_category(note, [note.span], direction)
             return replace(record, direction=direction, category=category or DEFAULT_CATEGORY)
     category = find_category(sentence, [description], record.direction)
     if category is None:
         return record
-    if sentence.match("category_name", description.start) == description.stop:
+    if sentence.match_cue("category_name", description.start) == description.stop:
         return replace(record, category=category)
     note_text = format_note(sentence, [trim_phrase(sentence, description)])
     return replace(record, category=category, note=note_text)

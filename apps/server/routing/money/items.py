@@ -68,7 +68,7 @@ def _find_boundary(
     if (index := next((i for i in gap if sentence.is_punctuation(i)), None)) is not None:
         return index
     for cue in ("item_connector", "weak_connector"):
-        if (index := sentence.find(cue, gap)) is not None:
+        if (index := sentence.find_cue(cue, gap)) is not None:
             return index
     if is_described:
         return gap.start
@@ -108,13 +108,13 @@ def _choose_date(
 ) -> DateMention | None:
     dates = [mention for mention in dates if not sentence.is_before("rejection", mention.start)]
     for previous, mention in pairwise(dates):
-        if sentence.contains("correction", range(previous.end, mention.start)):
+        if sentence.contains_cue("correction", range(previous.end, mention.start)):
             return mention
     dates = [mention for mention in dates if not _is_comparison(sentence, item, mention)]
     leading = [mention for mention in dates if mention.start < item.price.start]
     if own := [mention for mention in leading if mention.start in item.subclauses[0]]:
         # In "sáng nay trả tiền ăn tối qua", the second date names what was paid for.
-        is_object = sentence.contains("billing_verb", range(own[0].end, own[-1].start))
+        is_object = sentence.contains_cue("billing_verb", range(own[0].end, own[-1].start))
         return own[0] if is_object else own[-1]
     if leading and leading[-1].start in item.clauses[0]:
         return leading[-1]

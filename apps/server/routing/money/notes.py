@@ -22,7 +22,9 @@ def build_note(sentence: Sentence, item: Item) -> str:
     informative = (
         phrases
         for phrases in candidates
-        if any(names_goods(sentence, span) or sentence.contains("income", span) for span in phrases)
+        if any(
+            names_goods(sentence, span) or sentence.contains_cue("income", span) for span in phrases
+        )
     )
     return format_note(sentence, next(informative, candidates[0] if candidates else []))
 
@@ -63,7 +65,7 @@ def trim_phrase(sentence: Sentence, span: range) -> range:
             end = index
             break
     while start < end:
-        filler_end = sentence.match("leading_filler", start)
+        filler_end = sentence.match_cue("leading_filler", start)
         if sentence.is_at("times", start + 1):
             start += 2
         elif sentence[start].kind is TokenKind.SYMBOL:
@@ -74,7 +76,7 @@ def trim_phrase(sentence: Sentence, span: range) -> range:
             break
     while start < end:
         last_token = sentence[end - 1]
-        filler_start = sentence.match_before("trailing_filler", end)
+        filler_start = sentence.match_cue_before("trailing_filler", end)
         if last_token.kind is TokenKind.SYMBOL and last_token.text not in _KEPT_SYMBOLS:
             end -= 1
         elif filler_start is not None and filler_start >= start:

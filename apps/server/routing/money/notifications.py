@@ -28,7 +28,7 @@ def is_notification(sentence: Sentence, amounts: Sequence[Amount]) -> bool:
     marker_count = sum(sentence.is_at("notification", index) for index in sentence.span)
     if marker_count == 0:
         return False
-    marker_count += sentence.is_at("addressee", 0) + sentence.contains("notification_source")
+    marker_count += sentence.is_at("addressee", 0) + sentence.contains_cue("notification_source")
     marker_count += any(token.kind is TokenKind.TIME for token in sentence.tokens)
     return marker_count >= _MINIMUM_MARKER_COUNT
 
@@ -53,16 +53,16 @@ def parse_notification(sentence: Sentence, amounts: Sequence[Amount]) -> Notific
 
 def _is_unabbreviated(sentence: Sentence, amount: Amount) -> bool:
     span = range(amount.start, amount.end)
-    if amount.notation is not Notation.EXPLICIT or sentence.contains("scale_1000", span):
+    if amount.notation is not Notation.EXPLICIT or sentence.contains_cue("scale_1000", span):
         return False
-    return not sentence.contains("scale_1000000", span)
+    return not sentence.contains_cue("scale_1000000", span)
 
 
 def _read_sign(sentence: Sentence, amount: Amount) -> Direction | None:
     index = amount.start - (2 if sentence[amount.start - 1].text == ")" else 1)
     # A hyphen between spaces separates fields, unless it follows the account's currency.
     is_separator = not sentence[amount.start].is_attached and sentence.is_word(index - 1)
-    if sentence[index].text == "-" and is_separator and sentence.contains("credit"):
+    if sentence[index].text == "-" and is_separator and sentence.contains_cue("credit"):
         return None
     return _SIGNS.get(sentence[index].text)
 
@@ -90,10 +90,12 @@ def _find_memo(sentence: Sentence, amount: Amount, amounts: Sequence[Amount]) ->
     """Return the labelled content, else the merchant, else the words before the amount."""
     amount_starts = {other.start for other in amounts}
     after = range(amount.end, len(sentence.tokens))
-    starts = [end for index in sentence.span if (end := sentence.match("memo", index))]
-    starts += [end for index in after if (end := sentence.match("weak_memo", index))]
+    starts = [end for index in sentence.span if (end := sentence.match_cue("memo", index))]
+    starts += [end for index in after if (end := sentence.match_cue("weak_memo", index))]
     if not _read_sign(sentence, amount):
-        starts += [sentence.skip("notification_header", sentence.find_clause(amount.start).start)]
+        starts += [
+            sentence.skip_cue("notification_header", sentence.find_clause(amount.start).start)
+        ]
     starts += [amount.end, amounts[-1].end]
     memos = (_read_memo(sentence, start, amount_starts) for start in starts)
     return next(filter(None, memos), range(0))

@@ -73,7 +73,7 @@ def _resolve_breakdown(sentence: Sentence, amounts: Sequence[Amount]) -> Sequenc
         return amounts
     whole, *parts = amounts
     gap = range(whole.end, parts[0].start)
-    has_inclusion = sentence.contains("inclusion", gap)
+    has_inclusion = sentence.contains_cue("inclusion", gap)
     is_introduced = has_inclusion or sentence[whole.end].text in (":", "(")
     if is_introduced and len(parts) > 1 and whole.value == sum(part.value for part in parts):
         return parts
@@ -115,7 +115,7 @@ def _find_lead(sentence: Sentence, before: range) -> range:
 def _has_direct_cue(sentence: Sentence, cue: str, before: range) -> bool:
     """Return whether cue introduces the amount, with no other goods named after it."""
     lead = _find_lead(sentence, before)
-    ends = [end for index in lead if (end := sentence.match(cue, index)) and end <= lead.stop]
+    ends = [end for index in lead if (end := sentence.match_cue(cue, index)) and end <= lead.stop]
     return bool(ends) and not names_goods(sentence, range(max(ends), lead.stop))
 
 
@@ -137,11 +137,11 @@ def _find_role(
         or sentence.is_at("discount_suffix", amount.end)
     )
     if not has_price:
-        precedes_change = sentence.contains("change", after)
+        precedes_change = sentence.contains_cue("change", after)
         is_banknote = sentence.is_before("tendered", amount.start) and sentence.is_before(
             "price_verb", after.stop
         )
-        is_prior_discount = is_discount and not sentence.contains("percent", before)
+        is_prior_discount = is_discount and not sentence.contains_cue("percent", before)
         return (
             Role.IGNORED
             if is_prior_discount or (is_banknote and not precedes_change)
@@ -152,10 +152,10 @@ def _find_role(
     if _has_direct_cue(sentence, "change", before) or sentence.is_at("change_suffix", amount.end):
         return Role.CHANGE
     if sentence.is_before("tendered", amount.start):
-        return Role.REPLACEMENT if sentence.contains("no_change", after) else Role.TENDERED
+        return Role.REPLACEMENT if sentence.contains_cue("no_change", after) else Role.TENDERED
     if _is_final_price(sentence, before):
         return Role.REDUCED_PRICE
-    is_deduction = sentence.contains("deduction_verb", _find_lead(sentence, before))
+    is_deduction = sentence.contains_cue("deduction_verb", _find_lead(sentence, before))
     if is_deduction or (is_discount and not names_goods(sentence, before)):
         return Role.DISCOUNT
     if _has_direct_cue(sentence, "total", before) or _names_price(sentence, before):
@@ -170,11 +170,15 @@ def _is_aside(sentence: Sentence, amount: Amount, before: range, *, has_price: b
     ):
         return sentence.is_at("balance_suffix", amount.end)
     lead = _find_lead(sentence, before)
-    if has_price and sentence.contains("comparison", lead) and not names_goods(sentence, before):
+    if (
+        has_price
+        and sentence.contains_cue("comparison", lead)
+        and not names_goods(sentence, before)
+    ):
         return True
     clause = range(max(sentence.find_clause(amount.start).start, before.start), amount.start)
-    is_unpaid = any(sentence.contains(cue, clause) for cue in ("plan", "future", "negation"))
-    if is_unpaid and not sentence.contains("completion", clause):
+    is_unpaid = any(sentence.contains_cue(cue, clause) for cue in ("plan", "future", "negation"))
+    if is_unpaid and not sentence.contains_cue("completion", clause):
         return True
     if not has_price and sentence.is_before("carried", amount.start):
         return True
@@ -185,11 +189,11 @@ def _is_aside(sentence: Sentence, amount: Amount, before: range, *, has_price: b
 
 def _names_price(sentence: Sentence, gap: range) -> bool:
     """Return whether gap only links two amounts of one item, as "hết" does in "25k/ly hết 75k"."""
-    verb_start = sentence.match_before("total_verb", gap.stop)
+    verb_start = sentence.match_cue_before("total_verb", gap.stop)
     if verb_start is None or verb_start < gap.start:
         return False
     index = gap.start
-    if (unit_start := sentence.match("per_unit_suffix", index)) is not None:
+    if (unit_start := sentence.match_cue("per_unit_suffix", index)) is not None:
         index = unit_start + 1
     return all(
         not sentence.is_word(position) or sentence.is_at("leading_filler", position)
@@ -198,7 +202,7 @@ def _names_price(sentence: Sentence, gap: range) -> bool:
 
 
 def _is_correction(sentence: Sentence, before: range, after: range) -> bool:
-    if (cue_start := sentence.find("correction", before)) is not None:
+    if (cue_start := sentence.find_cue("correction", before)) is not None:
         return not names_goods(sentence, range(before.start, cue_start))
     if sentence.is_at("final_confirmation", after.start):
         return True
@@ -214,14 +218,16 @@ def _is_correction(sentence: Sentence, before: range, after: range) -> bool:
 
 def _is_final_price(sentence: Sentence, before: range) -> bool:
     """Tell "giảm còn 280k" from "còn trà đá 5k", which is another item."""
-    end = sentence.skip_back("approximation", before.stop)
-    start = sentence.match_before("final_price", end) or sentence.match_before(
+    end = sentence.skip_cue_backward("approximation", before.stop)
+    start = sentence.match_cue_before("final_price", end) or sentence.match_cue_before(
         "final_price", before.stop
     )
     if start is not None and start >= before.start:
         is_ambiguous = not sentence[start].is_literal and end - start == 1
         return not (is_ambiguous and names_goods(sentence, before))
-    is_discounted = sentence.contains("discount", before) and sentence.is_before("price_verb", end)
+    is_discounted = sentence.contains_cue("discount", before) and sentence.is_before(
+        "price_verb", end
+    )
     is_discounted = is_discounted and not sentence.is_before("discount", end)
     return (
         is_discounted
@@ -236,7 +242,9 @@ def _apply_percentages(
     """Apply each percentage that follows a price, or that precedes a list price."""
     adjusted = list(prices)
     for count in counts:
-        end = sentence.match("percent", count.end) or sentence.match("half_price", count.start)
+        end = sentence.match_cue("percent", count.end) or sentence.match_cue(
+            "half_price", count.start
+        )
         if end is None or not adjusted or count.value >= 100:
             continue
         share = count.value if sentence.is_at("half_price", count.start) else count.value / 100
@@ -245,16 +253,16 @@ def _apply_percentages(
         price = adjusted[index]
         if earlier and price.end > count.start:
             continue
-        if not earlier and not sentence.contains("list_price", range(end, price.start)):
+        if not earlier and not sentence.contains_cue("list_price", range(end, price.start)):
             continue
         lead = _find_lead(sentence, range(price.end if earlier else 0, count.start))
-        if sentence.contains("inclusion", lead):
+        if sentence.contains_cue("inclusion", lead):
             continue
-        if sentence.contains("discount", lead) or sentence.is_at("discount_suffix", end):
+        if sentence.contains_cue("discount", lead) or sentence.is_at("discount_suffix", end):
             factor = 1 - share
-        elif sentence.contains("surcharge", lead) or sentence.is_at("surcharge", end):
+        elif sentence.contains_cue("surcharge", lead) or sentence.is_at("surcharge", end):
             factor = 1 + share
-        elif sentence.contains("final_price", lead):
+        elif sentence.contains_cue("final_price", lead):
             factor = share
         else:
             continue

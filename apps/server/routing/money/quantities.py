@@ -61,7 +61,7 @@ def _find_suffix_marker(
     sentence: Sentence, after: range, earlier: Sequence[Numeral]
 ) -> range | None:
     """Return the span of the "/" in "25k/ly" or of the "một" in "25k một ly"."""
-    end = sentence.match("per_unit_suffix", after.start)
+    end = sentence.match_cue("per_unit_suffix", after.start)
     if end is None or end > after.stop or sentence[end].text.isdigit():
         return None
     if sentence.is_at("needs_unit", after.start) and not _is_unit(sentence, end, earlier):
@@ -89,13 +89,13 @@ def _find_prefix_marker(
     for index in reversed(before[-_PREFIX_DISTANCE:]):
         if sentence.is_punctuation(index):
             return None
-        if end := sentence.match("unit_price", index):
+        if end := sentence.match_cue("unit_price", index):
             return range(index, end)
         # The unit tells "mỗi ly" from "có mỗi 20k" (only) and from "moi" (mới).
         if sentence.is_at("per_unit_prefix", index) and _is_unit(sentence, index + 1, earlier):
             # "1 ly 25k" is a unit price, but the 1 of "2 phở 1 trà đá 95k" is a count.
             is_count = sentence.is_at("one", index) and (
-                sentence.skip("price_link", index + 2) < before.stop
+                sentence.skip_cue("price_link", index + 2) < before.stop
                 or not sentence.is_punctuation(index - 1)
                 or index <= before.start + 1
             )

@@ -141,17 +141,19 @@ def _classify_item(
 def _is_parallel(sentence: Sentence, item: Item, previous: Item) -> bool:
     """Accept "mẹ cho 500k, bố 300k" and "bán gà 300k, vịt 200k", not "bán rau 200k, xăng 50k"."""
     category = _find_item_category(sentence, item)
-    if sentence.contains("sale_verb", previous.span):
+    if sentence.contains_cue("sale_verb", previous.span):
         return category in (None, _find_item_category(sentence, previous))
-    names_person = sentence.contains("person", item.span) and category in (None, "family")
-    return names_person and sentence.contains("give_verb", previous.span)
+    names_person = sentence.contains_cue("person", item.span) and category in (None, "family")
+    return names_person and sentence.contains_cue("give_verb", previous.span)
 
 
 def _is_water_bill(sentence: Sentence, item: Item, previous_category: str | None) -> bool:
     """Tell the utility from the drink, both "nước", by the price and the previous item."""
-    if not sentence.contains("utility", item.span) or names_goods(sentence, item.span):
+    if not sentence.contains_cue("utility", item.span) or names_goods(sentence, item.span):
         return False
-    is_large = item.price.value >= _MINIMUM_WATER_BILL and not sentence.contains("spending_verb")
+    is_large = item.price.value >= _MINIMUM_WATER_BILL and not sentence.contains_cue(
+        "spending_verb"
+    )
     return is_large or previous_category in ("bills", "housing")
 
 
@@ -183,7 +185,7 @@ def _extract_notification(
     return Extraction(
         records=() if problem else (record,),
         problem=problem,
-        is_unpaid=sentence.contains("non_payment_notice"),
+        is_unpaid=sentence.contains_cue("non_payment_notice"),
         is_described=True,
         is_notification=True,
     )

@@ -7,18 +7,18 @@ from routing.sentence import Sentence
 
 def is_own_transfer(sentence: Sentence, item: Item) -> bool:
     clause = item.clauses[0]
-    if any(sentence.contains(cue, clause) for cue in ("fee", "income", "spending_verb")):
+    if any(sentence.contains_cue(cue, clause) for cue in ("fee", "income", "spending_verb")):
         return False
     if sentence.is_at("payer", clause.start):
         return False
-    if sentence.contains("own_transfer", clause):
+    if sentence.contains_cue("own_transfer", clause):
         return not _names_another_person(sentence, clause)
-    verb_start = sentence.find("transfer_verb", clause)
+    verb_start = sentence.find_cue("transfer_verb", clause)
     if verb_start is None or _names_another_person(sentence, clause):
         return False
     if sentence.is_at("withdrawal", verb_start):
         rest = range(verb_start, clause.stop)
-        return sentence.contains("own_account", rest) or not names_goods(sentence, rest)
+        return sentence.contains_cue("own_account", rest) or not names_goods(sentence, rest)
     return any(
         sentence.is_at("destination", index) and _ends_with_account(sentence, index + 1, item)
         for index in range(verb_start, clause.stop)
@@ -27,7 +27,7 @@ def is_own_transfer(sentence: Sentence, item: Item) -> bool:
 
 def _ends_with_account(sentence: Sentence, start: int, item: Item) -> bool:
     """Tell "vào tài khoản tiết kiệm" from "vào thẻ điện thoại"."""
-    end = sentence.skip("own_account", start)
+    end = sentence.skip_cue("own_account", start)
     if end == start:
         return False
     return not names_goods(sentence, range(end, item.clauses[0].stop))

@@ -38,7 +38,7 @@ def parse_gold_question(text: str) -> MarketQuestion:
     for numeral in find_numerals(sentence):
         # "2 cây" and "2 lượng rưỡi"
         for cue, luong_per_unit in _LUONG_BY_UNIT_CUE.items():
-            if (end := sentence.match(cue, numeral.end)) and 0 < numeral.value <= _MAX_AMOUNT:
+            if (end := sentence.match_cue(cue, numeral.end)) and 0 < numeral.value <= _MAX_AMOUNT:
                 half = Fraction(1, 2) if sentence.is_at("half_suffix", end) else 0
                 return MarketQuestion(codes, float((numeral.value + half) * luong_per_unit))
     return MarketQuestion(codes, dong_amount=_find_dong_amount(sentence))
@@ -67,7 +67,7 @@ def parse_forecast_days(text: str, today: date) -> list[date]:
     days = set()
     for mention in find_days(sentence, today):
         for day in mention.candidates[:1]:
-            if not sentence.contains("weekend", range(mention.start, mention.end)):
+            if not sentence.contains_cue("weekend", range(mention.start, mention.end)):
                 days.add(day)
             elif today.weekday() > _SATURDAY and len(mention.candidates) > 1:
                 days.add(today)
@@ -84,7 +84,7 @@ def _list_matching_keys(sentence: Sentence, prefix: str) -> tuple[str, ...]:
     return tuple(
         cue.removeprefix(prefix)
         for cue in load_phrase_lists("info")
-        if cue.startswith(prefix) and sentence.contains(cue)
+        if cue.startswith(prefix) and sentence.contains_cue(cue)
     )
 
 

@@ -92,9 +92,9 @@ def parse_money_question(text: str, today: date) -> MoneyQuestion:
         baseline_period=baseline_period,
         direction=_select_direction(sentence, topic, subject),
         subject=subject,
-        is_subject_excluded=sentence.contains("excludes_subject")
-        and not sentence.contains("charge"),
-        is_lowest_first=sentence.contains("topic_smallest"),
+        is_subject_excluded=sentence.contains_cue("excludes_subject")
+        and not sentence.contains_cue("charge"),
+        is_lowest_first=sentence.contains_cue("topic_smallest"),
         person=find_person(sentence, used_indexes) if topic is Topic.DEBTS else "",
         amount_condition=condition,
         row_count=_find_row_count(sentence, used_indexes),
@@ -129,7 +129,7 @@ def _select_topic(
 
 
 def _get_default_period(sentence: Sentence, topic: Topic, today: date) -> Period | None:
-    if topic in (Topic.LATEST, Topic.LIST, Topic.PEAK_MONTH) or sentence.contains("all_time"):
+    if topic in (Topic.LATEST, Topic.LIST, Topic.PEAK_MONTH) or sentence.contains_cue("all_time"):
         return None
     if topic is Topic.AVERAGE and _select_average_unit(sentence) != "day":
         return None
@@ -149,11 +149,11 @@ def _select_compared_periods(periods: list[Period], today: date) -> tuple[Period
 def _select_direction(sentence: Sentence, topic: Topic, subject: Subject) -> Direction | None:
     if topic is Topic.BALANCE:
         return None
-    if topic in SINGLE_DIRECTION_TOPICS and sentence.contains("asks_both_directions"):
+    if topic in SINGLE_DIRECTION_TOPICS and sentence.contains_cue("asks_both_directions"):
         return None
-    if sentence.contains("asks_income"):
+    if sentence.contains_cue("asks_income"):
         return "in"
-    if sentence.contains("asks_expense"):
+    if sentence.contains_cue("asks_expense"):
         return "out"
     if subject.category in _INCOME_CATEGORIES:
         return "in"
@@ -172,6 +172,6 @@ def _find_row_count(sentence: Sentence, used_indexes: set[int]) -> int:
 
 
 def _select_average_unit(sentence: Sentence) -> Unit:
-    if sentence.contains("per_month"):
+    if sentence.contains_cue("per_month"):
         return "month"
-    return "week" if sentence.contains("per_week") else "day"
+    return "week" if sentence.contains_cue("per_week") else "day"

@@ -93,7 +93,7 @@ def find_periods(sentence: Sentence, today: date) -> list[PeriodMention]:
 
 def _find_range_end(sentence: Sentence, today: date) -> dict[int, DateMention]:
     """Return the date after "đến" by its start. find_dates omits it, as a record's deadline."""
-    index = sentence.find("range_end")
+    index = sentence.find_cue("range_end")
     if index is None:
         return {}
     offset = index + 1
@@ -121,15 +121,15 @@ def _parse_period(
 
 
 def _parse_named_unit(sentence: Sentence, start: int, today: date) -> PeriodMention | None:
-    if end := sentence.match("last_weekend", start):
+    if end := sentence.match_cue("last_weekend", start):
         sunday = build_period("week", today).get_previous().last_day
         return PeriodMention(Period(sunday - timedelta(days=1), sunday), start, end)
-    if end := sentence.match("two_weeks_ago", start):
+    if end := sentence.match_cue("two_weeks_ago", start):
         return PeriodMention(build_period("week", today - timedelta(weeks=2)), start, end)
     for unit in _NAMED_UNITS:
-        if end := sentence.match(f"current_{unit}", start):
+        if end := sentence.match_cue(f"current_{unit}", start):
             return PeriodMention(build_period(unit, today), start, end)
-        if end := sentence.match(f"previous_{unit}", start):
+        if end := sentence.match_cue(f"previous_{unit}", start):
             return PeriodMention(build_period(unit, today).get_previous(), start, end)
     return None
 
@@ -137,15 +137,15 @@ def _parse_named_unit(sentence: Sentence, start: int, today: date) -> PeriodMent
 def _parse_recent_units(sentence: Sentence, start: int, today: date) -> PeriodMention | None:
     """Parse "3 tháng qua" and "last 7 days"."""
     for cue, month_count in _RECENT_MONTH_COUNTS.items():
-        if end := sentence.match(cue, start):
+        if end := sentence.match_cue(cue, start):
             period = _build_recent_period("month", month_count, today)
-            return PeriodMention(period, start, sentence.skip("recent_suffix", end))
-    index = sentence.skip("recent_prefix", start)
+            return PeriodMention(period, start, sentence.skip_cue("recent_suffix", end))
+    index = sentence.skip_cue("recent_prefix", start)
     number = parse_small_number(sentence, index)
     if number is None or number.value < 1:
         return None
     unit = next((unit for cue, unit in _UNIT_CUES.items() if sentence.is_at(cue, number.end)), None)
-    end = sentence.skip("recent_suffix", number.end + 1)
+    end = sentence.skip_cue("recent_suffix", number.end + 1)
     if unit is None or (index == start and end == number.end + 1):
         return None
     return PeriodMention(_build_recent_period(unit, int(number.value), today), start, end)
@@ -160,7 +160,7 @@ def _build_recent_period(unit: Unit, count: int, today: date) -> Period:
 
 
 def _parse_year(sentence: Sentence, start: int, today: date) -> PeriodMention | None:
-    index = sentence.skip("year_word", start)
+    index = sentence.skip_cue("year_word", start)
     if _YEAR.fullmatch(sentence[index].text) and not match_scale(sentence, index + 1):
         year = build_period("year", date(int(sentence[index].text), 1, 1))
         return PeriodMention(year, start, index + 1)
@@ -170,9 +170,9 @@ def _parse_year(sentence: Sentence, start: int, today: date) -> PeriodMention | 
 
 def _parse_numbered_unit(sentence: Sentence, start: int, today: date) -> PeriodMention | None:
     """Parse "tháng 12", "tháng 3/2026", "quý 2 năm ngoái" and "December 2026"."""
-    if match := _MONTH_AND_YEAR.fullmatch(sentence[sentence.skip("month", start)].text):
+    if match := _MONTH_AND_YEAR.fullmatch(sentence[sentence.skip_cue("month", start)].text):
         period = build_period("month", date(int(match[2]), int(match[1]), 1))
-        return PeriodMention(period, start, sentence.skip("month", start) + 1)
+        return PeriodMention(period, start, sentence.skip_cue("month", start) + 1)
     parsed = _parse_first_month(sentence, start)
     if parsed is None:
         return None
@@ -189,7 +189,9 @@ def _parse_numbered_unit(sentence: Sentence, start: int, today: date) -> PeriodM
 def _parse_first_month(sentence: Sentence, start: int) -> tuple[int, int] | None:
     """Return the number of the month, or of a quarter's first month, and the end of its words."""
     for month in range(1, 13):
-        if end := sentence.match("english_may" if month == 5 else f"english_month_{month}", start):
+        if end := sentence.match_cue(
+            "english_may" if month == 5 else f"english_month_{month}", start
+        ):
             return month, end
     is_quarter = sentence.is_at("quarter_unit", start)
     if not is_quarter and not sentence.is_at("month", start):

@@ -36,7 +36,7 @@ def find_subject(sentence: Sentence, excluded_indexes: Collection[int]) -> Subje
     filler_indexes = _list_cue_indexes(sentence, _FILLER_CUE_PREFIXES)
     masked_indexes = {*excluded_indexes, *_list_cue_indexes(sentence, ("topic_budgets",))}
     for cue in _list_cues(("category_",)):
-        start = sentence.find(cue)
+        start = sentence.find_cue(cue)
         if (
             start is not None
             and start not in masked_indexes
@@ -94,15 +94,15 @@ def _list_cue_indexes(sentence: Sentence, prefixes: tuple[str, ...]) -> set[int]
         index
         for start in sentence.span
         for cue in cues & sentence.list_cues(start)
-        for index in range(start, sentence.match(cue, start) or start)
+        for index in range(start, sentence.match_cue(cue, start) or start)
     }
 
 
 def _is_extended(sentence: Sentence, cue: str, start: int) -> bool:
     """Return whether the category's name runs into a longer item, as in "tiền ăn sáng"."""
-    end = sentence.match(cue, start) or start
+    end = sentence.match_cue(cue, start) or start
     item = load_lexicon("expenses").match_longest(sentence.tokens, end - 1)
-    return item is not None and item.end > (sentence.match(cue, end - 1) or end)
+    return item is not None and item.end > (sentence.match_cue(cue, end - 1) or end)
 
 
 def _find_keyword_end(sentence: Sentence, start: int, skipped_indexes: Collection[int]) -> int:
