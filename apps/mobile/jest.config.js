@@ -6,7 +6,7 @@ process.env.TZ = 'Asia/Ho_Chi_Minh';
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test', '<rootDir>/../../packages/design'],
-  setupFiles: ['<rootDir>/test/support/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   // lucide-react-native ships .mjs files.
