@@ -19,6 +19,6 @@ export async function readResponse<Data>(call: Promise<ClientResult<Data>>): Pro
   if (!isErrorBody(error)) {
     throw new NetworkError(`The response with status ${response.status} is not API JSON`);
   }
-  const retryAfter = response.headers.get('Retry-After');
-  throw new ApiError(response.status, error, retryAfter ? Number(retryAfter) : null);
+  const retryAfterSeconds = Number(response.headers.get('Retry-After')) || null;
+  throw new ApiError(response.status, error, retryAfterSeconds);
 }

@@ -17,6 +17,7 @@ interface OutboxOptions {
 export class Outbox extends Observable {
   private isClosed = false;
   private isDraining = false;
+  private wasDrainRequested = false;
   private consecutiveFailureCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,12 +83,16 @@ export class Outbox extends Observable {
 
   /** Sends the queued items now. Called at launch, on reconnect and on foreground. */
   async drain(): Promise<void> {
+    this.wasDrainRequested = true;
     if (this.isDraining) return;
     this.isDraining = true;
     clearTimeout(this.retryTimer);
     try {
-      let item = this.findNextItem();
-      while (item && (await this.sendItem(item))) item = this.findNextItem();
+      for (let item = this.findNextItem(); item; item = this.findNextItem()) {
+        this.wasDrainRequested = false;
+        const retryAfterMs = await this.sendItem(item);
+        if (retryAfterMs !== null) return this.scheduleRetry(retryAfterMs);
+      }
     } finally {
       this.isDraining = false;
     }
@@ -102,8 +107,8 @@ export class Outbox extends Observable {
     return this.isClosed ? undefined : this.items.find(item => item.status === 'queued');
   }
 
-  /** Returns false when the item stays queued. */
-  private async sendItem(item: OutboxItem): Promise<boolean> {
+  /** Returns the minimum delay before a retry in ms, or null if the item is no longer queued. */
+  private async sendItem(item: OutboxItem): Promise<number | null> {
     try {
       const operation = this.options.operations.find(({ type }) => type === item.type);
       if (!operation) throw new Error(`No outbox operation is registered for type ${item.type}`);
@@ -114,30 +119,31 @@ export class Outbox extends Observable {
     this.consecutiveFailureCount = 0;
     // A row that cannot be deleted is sent again after a relaunch, and `send` is idempotent.
     await this.discard(item.id).catch(() => this.removeItem(item.id));
-    return true;
+    return null;
   }
 
-  private async recordFailure(item: OutboxItem, error: unknown): Promise<boolean> {
+  private async recordFailure(item: OutboxItem, error: unknown): Promise<number | null> {
     const apiError = error instanceof ApiError ? error : null;
     const internalErrorCount = item.internalErrorCount + (apiError?.status === 500 ? 1 : 0);
     if (isRetryableError(error) && internalErrorCount < MAX_INTERNAL_ERROR_COUNT) {
-      this.scheduleRetry(apiError?.retryAfterSeconds ?? 0);
+      this.consecutiveFailureCount += 1;
       await this.updateItem(item.id, { internalErrorCount });
-      return false;
+      return (apiError?.retryAfterSeconds ?? 0) * 1_000;
     }
     this.consecutiveFailureCount = 0;
     await this.updateItem(item.id, {
       status: 'failed',
       error: apiError && { ...apiError.body, status: apiError.status },
     });
-    return true;
+    return null;
   }
 
-  private scheduleRetry(retryAfterSeconds: number): void {
-    const backoffMs = INITIAL_RETRY_DELAY_MS * 2 ** this.consecutiveFailureCount;
-    this.consecutiveFailureCount += 1;
+  private scheduleRetry(retryAfterMs: number): void {
     if (this.isClosed) return;
-    const delayMs = Math.max(retryAfterSeconds * 1_000, Math.min(backoffMs, MAX_RETRY_DELAY_MS));
+    // A reconnection during the failed attempt makes the backoff obsolete.
+    const exponent = this.wasDrainRequested ? 0 : this.consecutiveFailureCount - 1;
+    const backoffMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** exponent, MAX_RETRY_DELAY_MS);
+    const delayMs = Math.max(retryAfterMs, backoffMs);
     this.retryTimer = setTimeout(() => void this.drain(), delayMs);
   }
 
@@ -156,8 +162,9 @@ export class Outbox extends Observable {
   private async updateItem(id: string, changes: Partial<OutboxItem>): Promise<void> {
     const current = this.items.find(item => item.id === id);
     // If the update fails, the row keeps its payload and its previous status.
-    if (current)
+    if (current) {
       await this.options.table.updateItem({ ...current, ...changes }).catch(() => undefined);
+    }
     this.setItems(this.items.map(item => (item.id === id ? { ...item, ...changes } : item)));
   }
 

@@ -2,7 +2,7 @@ import { openLiveConnection } from '../../src/live/liveConnection';
 import { createTestServices } from '../support/services';
 import { launchSession } from '../support/session';
 
-async function setUp() {
+async function setUpConnection() {
   const { services, sockets } = createTestServices();
   const { session } = await launchSession(services);
   session.queryClient.setQueryData(['notes'], []);
@@ -15,7 +15,7 @@ async function setUp() {
 afterEach(() => jest.useRealTimers());
 
 test('the token is sent in the first frame, not in the URL', async () => {
-  const { socket } = await setUp();
+  const { socket } = await setUpConnection();
 
   socket.onopen?.();
 
@@ -23,7 +23,7 @@ test('the token is sent in the first frame, not in the URL', async () => {
 });
 
 test('a change marks cached data as stale', async () => {
-  const { isStale, socket } = await setUp();
+  const { isStale, socket } = await setUpConnection();
 
   socket.onmessage?.({ data: 'transactions' });
   jest.runAllTimers();
@@ -32,7 +32,7 @@ test('a change marks cached data as stale', async () => {
 });
 
 test('a reconnection marks cached data as stale', async () => {
-  const { isStale, socket, sockets } = await setUp();
+  const { isStale, socket, sockets } = await setUpConnection();
   socket.onmessage?.({ data: 'ready' });
   socket.onclose?.({ code: 1006 });
   jest.runAllTimers();
@@ -45,7 +45,7 @@ test('a reconnection marks cached data as stale', async () => {
 });
 
 test('disconnecting opens no further socket', async () => {
-  const { disconnect, sockets } = await setUp();
+  const { disconnect, sockets } = await setUpConnection();
 
   disconnect();
   jest.runAllTimers();
@@ -54,7 +54,7 @@ test('disconnecting opens no further socket', async () => {
 });
 
 test('a first connection that needed a retry marks cached data as stale', async () => {
-  const { isStale, socket, sockets } = await setUp();
+  const { isStale, socket, sockets } = await setUpConnection();
   socket.onclose?.({ code: 1006 });
   jest.runAllTimers();
 
@@ -65,7 +65,7 @@ test('a first connection that needed a retry marks cached data as stale', async 
 });
 
 test('a socket that opens after disconnecting receives no token', async () => {
-  const { disconnect, socket } = await setUp();
+  const { disconnect, socket } = await setUpConnection();
   disconnect();
 
   socket.onopen?.();

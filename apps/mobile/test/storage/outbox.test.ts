@@ -16,7 +16,7 @@ const renameOperation: OutboxOperation<string> = {
 };
 const features = [{ outboxOperations: [renameOperation] }];
 
-async function setUp() {
+async function setUpOutbox() {
   const { server, services } = createTestServices();
   const { manager, session } = await launchSession(services, features);
   const listSentNames = () =>
@@ -25,7 +25,7 @@ async function setUp() {
 }
 
 test('items are sent in order on reconnect', async () => {
-  const { listSentNames, outbox, server, services } = await setUp();
+  const { listSentNames, outbox, server, services } = await setUpOutbox();
   services.networkMonitor.setOnline(false);
   await outbox.submit(renameOperation, 'first');
   await outbox.submit(renameOperation, 'second');
@@ -39,7 +39,7 @@ test('items are sent in order on reconnect', async () => {
 });
 
 test('a queued item is sent after a relaunch', async () => {
-  const { listSentNames, outbox, server, services, session } = await setUp();
+  const { listSentNames, outbox, server, services, session } = await setUpOutbox();
   await outbox.submit(renameOperation, 'Lan');
   session.close();
   server.setResponse(ROUTE, {});
@@ -50,24 +50,77 @@ test('a queued item is sent after a relaunch', async () => {
   expect(listSentNames()).toEqual(['Lan', 'Lan']);
 });
 
-test('a queued item is retried after a delay', async () => {
-  const { outbox, server } = await setUp();
-  await outbox.submit(renameOperation, 'Lan');
+describe('the delay before a retry', () => {
+  async function setUpOutboxWithFakeTimers() {
+    const context = await setUpOutbox();
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    return context;
+  }
 
-  server.setResponse(ROUTE, {});
+  afterEach(() => jest.useRealTimers());
 
-  await waitFor(() => expect(outbox.getItems()).toEqual([]), { timeout: 30_000 });
+  test('doubles after each failure', async () => {
+    const { listSentNames, outbox } = await setUpOutboxWithFakeTimers();
+    await outbox.submit(renameOperation, 'Lan');
+
+    await jest.advanceTimersByTimeAsync(1_000 + 2_000 + 4_000);
+
+    expect(listSentNames()).toHaveLength(4);
+  });
+
+  test('is at least the value of Retry-After', async () => {
+    const { listSentNames, outbox, server } = await setUpOutboxWithFakeTimers();
+    const body = { code: 'throttled', message: 'Chậm lại nhé.' };
+    server.setHandler(ROUTE, () => buildJsonResponse(body, 429, { 'Retry-After': '30' }));
+    await outbox.submit(renameOperation, 'Lan');
+
+    await jest.advanceTimersByTimeAsync(31_000);
+
+    expect(listSentNames()).toHaveLength(2);
+  });
+
+  test('is 1 s after a reconnection during the failed attempt', async () => {
+    const { outbox, server, services } = await setUpOutboxWithFakeTimers();
+    services.networkMonitor.setOnline(false);
+    await outbox.submit(renameOperation, 'Lan');
+    await jest.advanceTimersByTimeAsync(1_000 + 2_000);
+    server.setHandler(ROUTE, () => {
+      services.networkMonitor.setOnline(true);
+      server.setResponse(ROUTE, {});
+      throw new TypeError('Network request failed');
+    });
+
+    await jest.advanceTimersByTimeAsync(4_000 + 1_000);
+
+    expect(outbox.getItems()).toEqual([]);
+  });
+
+  test('starts after a slow database write', async () => {
+    const { outbox, server, services } = await setUpOutboxWithFakeTimers();
+    server.setHandler(ROUTE, () => {
+      jest
+        .spyOn(services.database, 'execute')
+        .mockReturnValueOnce(new Promise(resolve => setTimeout(() => resolve([]), 2_000)));
+      server.setResponse(ROUTE, {});
+      throw new TypeError('Network request failed');
+    });
+    await outbox.enqueue(renameOperation, 'Lan');
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(outbox.getItems()).toEqual([]);
+  });
 });
 
 test.each([408, 429, 500, 503])('status %i leaves the item queued', async status => {
-  const { outbox, server } = await setUp();
+  const { outbox, server } = await setUpOutbox();
   server.setHandler(ROUTE, () => buildErrorResponse(status, 'unavailable'));
 
   await expect(outbox.submit(renameOperation, 'Lan')).resolves.toBe('queued');
 });
 
 test('the fifth 500 fails the item', async () => {
-  const { outbox, server } = await setUp();
+  const { outbox, server } = await setUpOutbox();
   server.setHandler(ROUTE, () => buildErrorResponse(500, 'internal_error'));
   await outbox.enqueue(renameOperation, 'Lan');
 
@@ -80,7 +133,7 @@ test('the fifth 500 fails the item', async () => {
 });
 
 test('a refused item keeps its input and does not block the next item', async () => {
-  const { outbox, server } = await setUp();
+  const { outbox, server } = await setUpOutbox();
   server.setHandler(ROUTE, ({ body }) =>
     JSON.stringify(body).includes('invalid')
       ? buildErrorResponse(400, 'invalid', 'Chưa đúng.')
@@ -96,7 +149,7 @@ test('a refused item keeps its input and does not block the next item', async ()
 });
 
 test('submit throws a refusal and leaves no item', async () => {
-  const { outbox, server } = await setUp();
+  const { outbox, server } = await setUpOutbox();
   server.setHandler(ROUTE, () => buildErrorResponse(402, 'limit_reached'));
 
   await expect(outbox.submit(renameOperation, 'Lan')).rejects.toMatchObject({ status: 402 });
@@ -106,7 +159,7 @@ test('submit throws a refusal and leaves no item', async () => {
 
 describe('after the refresh token expires with an item queued', () => {
   async function expireSession() {
-    const context = await setUp();
+    const context = await setUpOutbox();
     const { manager, outbox, server } = context;
     server.setHandler(ROUTE, () => buildErrorResponse(401, 'not_authenticated'));
     server.setHandler('POST /auth/refresh', () => buildErrorResponse(401, 'invalid_token'));
@@ -144,12 +197,15 @@ describe('after the refresh token expires with an item queued', () => {
 test.each([
   ['sent', () => buildJsonResponse({})],
   ['queued', () => buildErrorResponse(503, 'unavailable')],
-])('submit resolves as %s when the database fails after the insert', async (expected, respond) => {
-  const { outbox, server, services } = await setUp();
-  server.setHandler(ROUTE, () => {
-    jest.spyOn(services.database, 'execute').mockRejectedValue(new Error('SQLITE_FULL'));
-    return respond();
-  });
+])(
+  'submit resolves as %s when the database fails after the insert',
+  async (expected, buildResponse) => {
+    const { outbox, server, services } = await setUpOutbox();
+    server.setHandler(ROUTE, () => {
+      jest.spyOn(services.database, 'execute').mockRejectedValue(new Error('SQLITE_FULL'));
+      return buildResponse();
+    });
 
-  expect(await outbox.submit(renameOperation, 'Lan')).toBe(expected);
-});
+    expect(await outbox.submit(renameOperation, 'Lan')).toBe(expected);
+  }
+);
