@@ -10,10 +10,13 @@ import { useUpdateUser, useUser } from './user';
 export function UserSettingsSync() {
   const { deviceValues } = useSessionManager();
   const { locale, timeZone } = useUser();
-  const { mutate: updateUser } = useUpdateUser();
+  const { data: updatedUser, mutate: updateUser } = useUpdateUser();
   const isOnline = useIsOnline();
   const deviceTimeZone = getDeviceTimeZone() ?? timeZone;
-  const shouldUpdateTimeZone = isOnline && timeZone !== deviceTimeZone;
+  // Sent once per time zone: two open devices that differ would otherwise overwrite each other in
+  // a loop, even for aliases such as Asia/Saigon and Asia/Ho_Chi_Minh.
+  const isAlreadySent = updatedUser?.timeZone === deviceTimeZone;
+  const shouldUpdateTimeZone = isOnline && timeZone !== deviceTimeZone && !isAlreadySent;
 
   useEffect(() => void deviceValues.set(localePreference, locale), [deviceValues, locale]);
 
