@@ -6,11 +6,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabRoutes } from './routes';
 
-const icons: Record<keyof TabRoutes, IconComponent> = {
+// The labels clear iOS's home indicator inside its inset. Android's navigation bar fills its inset.
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 10;
+
+const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
   chat: MessageCircle,
   money: Wallet,
   assistants: Store,
@@ -29,7 +32,10 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 10, 4) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4) }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isSelected = index === state.index;
@@ -44,7 +50,7 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps) {
             onPress={() => selectTab(route)}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon icon={icons[name]} size={22} color={color} />
+              <Icon icon={TAB_ICONS[name]} size={22} color={color} />
             </View>
             <Text variant="micro" color={color} maxFontSizeMultiplier={1.1} numberOfLines={1}>
               {t(`common.tab.${name}`)}
