@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { ThemeProvider, ToastProvider } from '@xomnho/design';
 import { useEffect, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
@@ -5,10 +6,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { features } from './features';
+import { ErrorBoundary } from './feedback';
 import { i18n } from './i18n';
 import { ServicesContext, useServices, type Services } from './native';
-import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/CrashScreen';
 import {
   localePreference,
   SessionManager,
@@ -17,17 +19,27 @@ import {
   trackConnectivity,
   useDeviceValue,
 } from './session';
+import { deleteCachedQueries } from './storage';
 
 interface AppProps {
   services: Services;
 }
 
 export default function App({ services }: AppProps) {
+  async function relaunchApp(resetBoundary: () => void): Promise<void> {
+    // Cached data that fails to render would fail at every launch, before it could be refetched.
+    if (onlineManager.isOnline())
+      await deleteCachedQueries(services.database).catch(() => undefined);
+    resetBoundary();
+  }
+
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ErrorBoundary>
+          <ErrorBoundary
+            renderFallback={reset => <CrashScreen onRetry={() => void relaunchApp(reset)} />}
+          >
             <Launcher />
           </ErrorBoundary>
         </SafeAreaProvider>

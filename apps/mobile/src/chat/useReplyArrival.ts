@@ -1,20 +1,28 @@
 import { useAnnouncement } from '@xomnho/design';
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { stripFormatting, type Message } from '../records';
-import { useSession } from '../session';
-import { draftValue } from './draft';
 
-/** Announces a new reply, and dismisses an idle keyboard that would hide part of its card. */
-export function useReplyArrival(lastReply: Message | undefined): void {
-  const { values } = useSession();
-  const [mountedAt] = useState(Date.now);
-  const newReply = lastReply && Date.parse(lastReply.createdAt) > mountedAt ? lastReply : undefined;
+interface ReplyArrivalOptions {
+  isHistoryLoaded: boolean;
+  lastReply: Message | undefined;
+  onCardArrival: () => void;
+}
+
+/** Announces each reply that arrives after the history has loaded, and reports one with a card. */
+export function useReplyArrival({
+  isHistoryLoaded,
+  lastReply,
+  onCardArrival,
+}: ReplyArrivalOptions): void {
+  // Ids are compared instead of times, because the device's clock can differ from the server's.
+  const [initialState, setInitialState] = useState<{ replyId: string | undefined } | null>(null);
+  if (isHistoryLoaded && !initialState) setInitialState({ replyId: lastReply?.id });
+  const newReply = initialState && lastReply?.id !== initialState.replyId ? lastReply : undefined;
   const firstRecordId = newReply?.pendingRecords[0]?.id;
 
   useAnnouncement(newReply && stripFormatting(newReply.text));
   useEffect(() => {
-    if (firstRecordId && Keyboard.isVisible() && values.get(draftValue) === '') Keyboard.dismiss();
-  }, [firstRecordId, values]);
+    if (firstRecordId) onCardArrival();
+  }, [firstRecordId, onCardArrival]);
 }

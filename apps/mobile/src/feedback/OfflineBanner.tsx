@@ -5,7 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 interface OfflineBannerProps {
   /** What the user can still do on this screen. */
-  message: string;
+  message?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,8 +15,8 @@ export function OfflineBanner({ message, style }: OfflineBannerProps) {
     <Banner
       tone="inverse"
       icon={WifiOff}
-      title={t('common.offline')}
-      message={message}
+      title={message && t('common.offline')}
+      message={message ?? t('common.offline')}
       style={style}
     />
   );

@@ -66,3 +66,7 @@ export function persistQueries(
     );
   });
 }
+
+export async function deleteCachedQueries(database: Database): Promise<void> {
+  await database.execute('DELETE FROM cached_queries');
+}

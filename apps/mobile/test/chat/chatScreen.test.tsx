@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard, TextInput } from 'react-native';
 
 import * as assistantMessage from '../../src/chat/components/AssistantMessage';
 import * as userMessage from '../../src/chat/components/UserMessage';
@@ -9,20 +10,13 @@ import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
 import { buildMessage, buildRecord } from './messages';
 
-// The first launch also transforms the modules that React Native loads lazily.
-const LAUNCH_TIMEOUT_MS = 45_000;
-
 const openCard = buildMessage({ pendingRecords: [buildRecord()] });
 
 async function openChat(history: Message[]) {
   const { server, services } = createTestServices();
   server.setResponse('GET /messages', { next: null, results: history });
   renderApp(services);
-  await screen.findByTestId(
-    history.length > 0 ? 'message-list' : 'empty-chat',
-    {},
-    { timeout: LAUNCH_TIMEOUT_MS }
-  );
+  await screen.findByTestId(history.length > 0 ? 'message-list' : 'empty-chat');
   return { server, services };
 }
 
@@ -62,7 +56,7 @@ test('a 10,000-message chat opens by reading one page', async () => {
 
   renderApp(services);
 
-  await screen.findByText('Tin 10000', {}, { timeout: LAUNCH_TIMEOUT_MS });
+  await screen.findByText('Tin 10000');
   expect(server.listRequests('GET /messages')).toHaveLength(1);
   expect(screen.getByTestId('message-list').props.data).toHaveLength(50);
 });
@@ -75,6 +69,55 @@ test('the draft survives a relaunch', async () => {
   renderApp(services);
 
   expect(await screen.findByTestId('composer-input')).toHaveDisplayValue('phở 4');
+});
+
+test('a suggestion that cannot be stored goes to the composer', async () => {
+  const { services } = await openChat([]);
+  jest.spyOn(services.database, 'execute').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  fireEvent.press(screen.getByText('hôm qua mua thịt gà 95k'));
+
+  expect(await screen.findByDisplayValue('hôm qua mua thịt gà 95k')).toBeOnTheScreen();
+});
+
+async function receiveCard(createdAt = openCard.createdAt) {
+  const { server } = await openChat([]);
+  server.setResponse('POST /messages', {
+    message: buildMessage({ id: 'message-1', role: 'user', sequence: 1 }),
+    replies: [{ ...openCard, createdAt }],
+    updatedMessages: [],
+  });
+  sendText('thịt gà 95k');
+  await screen.findByTestId('confirm-card');
+}
+
+test("a reply is announced when the server's clock is behind the device's", async () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await receiveCard('2020-01-01T00:00:00Z');
+
+  expect(announceSpy).toHaveBeenCalledWith('Ủn ghi vậy đúng chưa?');
+});
+
+test('the last reply of the loaded history is not announced', async () => {
+  const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await openChat([buildMessage({ createdAt: '2099-01-01T00:00:00Z' })]);
+
+  expect(announceSpy).not.toHaveBeenCalled();
+});
+
+test.each([
+  { isComposerFocused: true, expectedCount: 1 },
+  { isComposerFocused: false, expectedCount: 0 },
+])('a new card dismisses only the keyboard of the composer: %o', async testCase => {
+  jest.spyOn(TextInput.prototype, 'isFocused').mockReturnValue(testCase.isComposerFocused);
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await receiveCard();
+
+  expect(dismissSpy).toHaveBeenCalledTimes(testCase.expectedCount);
 });
 
 test('a message over the length limit is kept and cannot be sent', async () => {

@@ -5,7 +5,7 @@ import { motion } from '../theme/tokens';
 
 export const USE_NATIVE_DRIVER = Platform.OS !== 'web';
 
-const easing = Easing.bezier(...motion.easing);
+export const easing = Easing.bezier(...motion.easing);
 
 export function createTiming(
   value: Animated.Value,

@@ -1,4 +1,4 @@
-import { createThemedStyles, FadeInView, motion } from '@xomnho/design';
+import { CollapsingView, createThemedStyles, FadeInView, motion } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -55,7 +55,13 @@ export function AssistantMessage({ message }: { message: Message }) {
   const styles = useStyles();
   const [firstRecord] = message.pendingRecords;
   const definition = firstRecord && findRecordCard(firstRecord.kind);
-  if (definition) return <CardMessage definition={definition} message={message} />;
+  if (definition) {
+    return (
+      <CollapsingView>
+        <CardMessage definition={definition} message={message} />
+      </CollapsingView>
+    );
+  }
   return (
     <View style={styles.message}>
       <AssistantBubble message={message} />

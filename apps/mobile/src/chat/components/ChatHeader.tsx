@@ -11,6 +11,7 @@ import { listExtensionValues } from '../registry';
 // The mean width of a caption's character, and the header's width outside the subtitle.
 const CHARACTER_WIDTH = 6.4;
 const RESERVED_WIDTH = 180;
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function ChatHeader() {
   const { t } = useTranslation();
@@ -19,32 +20,37 @@ export function ChatHeader() {
   const today = useToday();
   const { assistantKeys } = useUser();
   const names = assistantKeys.map(key => t(`assistants.${key}.name`)).join(', ');
-  const { width } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const details = listExtensionValues('getHeaderDetail').map(getDetail => getDetail(today, t));
   const date = formatDate(today);
   const buildSubtitle = (dayText: string) => [dayText, ...details].join(' · ');
+  const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_HEADER_FONT_SCALE);
   const subtitle =
     (['long', 'short'] as const)
       .map(weekdayWidth => buildSubtitle(`${formatWeekday(today, weekdayWidth)}, ${date}`))
-      .find(text => text.length * CHARACTER_WIDTH <= width - RESERVED_WIDTH) ?? buildSubtitle(date);
+      .find(text => text.length * characterWidth <= width - RESERVED_WIDTH) ?? buildSubtitle(date);
 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {t('common.appName')}
         </Text>
         <Text
           variant="caption"
           color="textSubtle"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.subtitle}
         >
           {subtitle}
         </Text>
       </View>
       <PressableScale
-        role="button"
         aria-label={t('chat.changeAssistants', { names })}
         style={styles.assistants}
         testID="active-assistants"

@@ -1,10 +1,16 @@
-import { createThemedStyles, FieldError, IconButton, useTheme, useToast } from '@xomnho/design';
+import {
+  createThemedStyles,
+  FieldError,
+  IconButton,
+  MAX_FONT_SCALE,
+  useTheme,
+} from '@xomnho/design';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ComponentRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
-import { constraints, getErrorMessage } from '../../api';
+import { constraints } from '../../api';
 import { formatNumber } from '../../format';
 import type { ComposerButtonProps } from '../../records';
 import { useSession, useUserValue } from '../../session';
@@ -14,8 +20,8 @@ import { listExtensionValues } from '../registry';
 const MAX_LENGTH = constraints.SendMessageRequest.text.maxLength;
 const FIELD_HEIGHT = 52;
 const MAX_INPUT_HEIGHT = 150;
-// A browser's textarea has two rows by default and does not grow with its text.
-const IS_TEXTAREA = Platform.OS === 'web';
+// The window width, at a fontScale of 1, below which the full placeholder would wrap.
+const MIN_FULL_PLACEHOLDER_WIDTH = 360;
 
 const fieldButtons = listExtensionValues('ComposerFieldButton');
 const [EmptyComposerButton] = listExtensionValues('EmptyComposerButton');
@@ -27,28 +33,22 @@ interface ComposerProps extends ComposerButtonProps {
 /** The only subscriber to the draft, so typing renders no message row. */
 export function Composer({ inputRef, ...actions }: ComposerProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { showToast } = useToast();
+  const { colors, colorScheme } = useTheme();
+  const { fontScale, width } = useWindowDimensions();
   const { values } = useSession();
   const styles = useStyles();
   const [draft, setDraft] = useUserValue(draftValue);
-  const [contentHeight, setContentHeight] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = [...draft.normalize('NFC').trim()].length;
   const isTooLong = characterCount > MAX_LENGTH;
+  const isNarrow = width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH;
 
-  async function submitDraft(): Promise<void> {
+  function submitDraft(): void {
     // Read from the store, which a second press before the next render finds empty.
     const text = values.get(draftValue).trim();
     if (text === '') return;
     setDraft('');
-    setContentHeight(0);
-    try {
-      await actions.sendMessage(text);
-    } catch (error) {
-      actions.appendToDraft(text);
-      showToast({ title: getErrorMessage(error, t) });
-    }
+    void actions.sendMessage(text);
   }
 
   return (
@@ -62,18 +62,17 @@ export function Composer({ inputRef, ...actions }: ComposerProps) {
             multiline
             aria-label={t('chat.composerLabel')}
             autoCapitalize="none"
-            numberOfLines={IS_TEXTAREA ? 1 : undefined}
-            placeholder={t('chat.composerPlaceholder')}
+            cursorColor={colors.focus}
+            keyboardAppearance={colorScheme}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            placeholder={t(isNarrow ? 'chat.shortComposerPlaceholder' : 'chat.composerPlaceholder')}
             placeholderTextColor={colors.textSubtle}
             selectionColor={colors.accentEdge}
-            style={[styles.input, IS_TEXTAREA && draft !== '' && { minHeight: contentHeight }]}
+            style={styles.input}
             testID="composer-input"
             value={draft}
             onBlur={() => setIsFocused(false)}
             onChangeText={setDraft}
-            onContentSizeChange={({ nativeEvent }) =>
-              setContentHeight(Math.min(nativeEvent.contentSize.height, MAX_INPUT_HEIGHT))
-            }
             onFocus={() => setIsFocused(true)}
           />
           <View style={styles.fieldButtons}>
@@ -92,7 +91,7 @@ export function Composer({ inputRef, ...actions }: ComposerProps) {
             label={t('chat.send')}
             disabled={characterCount === 0 || isTooLong}
             testID="composer-send"
-            onPress={() => void submitDraft()}
+            onPress={submitDraft}
           />
         )}
       </View>

@@ -1,11 +1,12 @@
-import { createThemedStyles } from '@xomnho/design';
+import { createThemedStyles, useIsLargeText, useToast } from '@xomnho/design';
 import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
+import { getErrorMessage } from '../../api';
 import { OfflineBanner } from '../../feedback';
 import { useIsOnline, useSession } from '../../session';
-import { appendToDraft } from '../draft';
+import { appendToDraft, draftValue } from '../draft';
 import { sendMessage } from '../sendMessage';
 import { Composer } from './Composer';
 import { MessageList, type MessageListHandle } from './MessageList';
@@ -19,6 +20,8 @@ interface ConversationProps {
 export function Conversation({ onPrefillApplied, prefill }: ConversationProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { showToast } = useToast();
+  const isLargeText = useIsLargeText();
   const session = useSession();
   const isOnline = useIsOnline();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -32,9 +35,21 @@ export function Conversation({ onPrefillApplied, prefill }: ConversationProps) {
     [session]
   );
 
+  // The keyboard would hide part of a new card. It stays if the user is typing, in any input.
+  const dismissIdleKeyboard = useCallback(() => {
+    const isIdle = inputRef.current?.isFocused() && session.values.get(draftValue) === '';
+    if (isIdle && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [session]);
+
+  /** Returns `text` to the composer if it cannot be stored in the outbox. */
   async function submitMessage(text: string): Promise<void> {
-    await sendMessage(session, text);
-    listRef.current?.scrollToLatest();
+    try {
+      await sendMessage(session, text);
+      listRef.current?.scrollToLatest();
+    } catch (error) {
+      editInComposer(text);
+      showToast({ title: getErrorMessage(error, t) });
+    }
   }
 
   useEffect(() => {
@@ -45,8 +60,18 @@ export function Conversation({ onPrefillApplied, prefill }: ConversationProps) {
 
   return (
     <>
-      {!isOnline && <OfflineBanner message={t('chat.offlineHint')} style={styles.banner} />}
-      <MessageList ref={listRef} onEdit={editInComposer} onSend={submitMessage} />
+      {!isOnline && (
+        <OfflineBanner
+          message={isLargeText ? undefined : t('chat.offlineHint')}
+          style={styles.banner}
+        />
+      )}
+      <MessageList
+        ref={listRef}
+        onCardArrival={dismissIdleKeyboard}
+        onEdit={editInComposer}
+        onSend={submitMessage}
+      />
       <Composer inputRef={inputRef} appendToDraft={editInComposer} sendMessage={submitMessage} />
     </>
   );

@@ -44,7 +44,7 @@ export function EmptyChat({ onSend }: { onSend: (text: string) => Promise<void> 
       testID="empty-chat"
     >
       <WelcomeScene assistantKeys={assistantKeys} />
-      <Text role="heading" variant="display" align="center">
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} align="center">
         {t('chat.welcomeTitle')}
       </Text>
       <Text color="textMuted" align="center">

@@ -11,7 +11,13 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  ScrollView,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 
 import { LoadErrorState } from '../../feedback';
 import { usePendingPhotos } from '../../photos';
@@ -37,11 +43,12 @@ export interface MessageListHandle {
 
 interface MessageListProps {
   ref: Ref<MessageListHandle>;
+  onCardArrival: () => void;
   onEdit: (text: string) => void;
   onSend: (text: string) => Promise<void>;
 }
 
-export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
+export function MessageList({ onCardArrival, onEdit, onSend, ref }: MessageListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -65,7 +72,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
     outboxItems.some(
       item => item.status === 'queued' && OPERATION_TYPES_WITH_REPLY.includes(item.type)
     );
-  useReplyArrival(lastReply);
+  useReplyArrival({ isHistoryLoaded: !query.isPending, lastReply, onCardArrival });
 
   function scrollToLatest(): void {
     listRef.current?.scrollToOffset({ offset: 0 });
@@ -90,7 +97,9 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
         {query.data && <EmptyChat onSend={onSend} />}
         {query.isPending && <ChatSkeleton />}
         {query.isLoadingError && (
-          <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />
+          <ScrollView contentContainerStyle={styles.errorContent}>
+            <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />
+          </ScrollView>
         )}
       </View>
     );
@@ -149,6 +158,7 @@ export function MessageList({ onEdit, onSend, ref }: MessageListProps) {
 
 const useStyles = createThemedStyles(({ colors, radius, shadows, size, spacing }) => ({
   content: { paddingHorizontal: size.screenPadding, paddingVertical: spacing[3] },
+  errorContent: { flexGrow: 1, paddingHorizontal: size.screenPadding },
   fill: { flex: 1 },
   jumpButton: {
     alignSelf: 'center',

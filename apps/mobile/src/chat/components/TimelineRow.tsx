@@ -1,8 +1,8 @@
 import { createThemedStyles, FadeInView, Text } from '@xomnho/design';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { ErrorBoundary } from '../../feedback';
 import {
   formatDayWithName,
   formatTime,
@@ -12,6 +12,7 @@ import {
 } from '../../format';
 import type { TimelineEntry } from '../timeline';
 import { AssistantMessage } from './AssistantMessage';
+import { UnsupportedContentNote } from './MessageAttachment';
 import { OutgoingMessageRow } from './OutgoingMessageRow';
 import { UserMessage } from './UserMessage';
 
@@ -34,7 +35,7 @@ export const TimelineRow = memo(function TimelineRow(
   return (
     <FadeInView style={styles.row}>
       {props.hasSeparator && <TimeSeparator instant={props.createdAt} />}
-      <View>
+      <ErrorBoundary renderFallback={() => <UnsupportedContentNote />}>
         {props.type === 'outgoing' && (
           <OutgoingMessageRow item={props.item} onEdit={props.onEdit} />
         )}
@@ -44,7 +45,7 @@ export const TimelineRow = memo(function TimelineRow(
           ) : (
             <AssistantMessage message={props.message} />
           ))}
-      </View>
+      </ErrorBoundary>
     </FadeInView>
   );
 });

@@ -26,16 +26,16 @@ export function TypingIndicator({ assistantKey }: { assistantKey: AssistantKey }
   const { tones } = useTheme();
   const styles = useStyles();
   const phase = useAnimatedValue(0);
-  const isMotionReduced = useReducedMotion();
+  const isReducedMotion = useReducedMotion();
 
   useEffect(() => {
-    if (isMotionReduced) return undefined;
+    if (isReducedMotion) return undefined;
     const loop = Animated.loop(
       Animated.sequence([1, 2, 3].map(step => createTiming(phase, step, motion.duration.slow)))
     );
     loop.start();
     return () => loop.stop();
-  }, [isMotionReduced, phase]);
+  }, [isReducedMotion, phase]);
 
   return (
     <FadeInView

@@ -8,6 +8,7 @@ export const chat: typeof vi = {
   offlineHint: 'Arithmetic, lunar dates and the journal still work.',
   composerLabel: 'Message',
   composerPlaceholder: 'Say it in a sentence…',
+  shortComposerPlaceholder: 'Message…',
   send: 'Send',
   tooLong: 'A message can have up to {{limit}} characters. Please shorten it.',
   uploadFailed: 'Couldn’t add “{{text}}” to your chat history.',

@@ -6,6 +6,7 @@ export const chat = {
   offlineHint: 'Tính nhẩm, lịch âm, nhật ký vẫn dùng được.',
   composerLabel: 'Tin nhắn',
   composerPlaceholder: 'Nhắn một câu cho xóm…',
+  shortComposerPlaceholder: 'Nhắn tin…',
   send: 'Gửi',
   tooLong: 'Tin nhắn dài tối đa {{limit}} ký tự. Bạn rút gọn nhé.',
   uploadFailed: 'Chưa lưu được “{{text}}” vào lịch sử trò chuyện.',

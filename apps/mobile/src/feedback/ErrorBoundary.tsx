@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
 
-import { CrashScreen } from '../screens/CrashScreen';
-
 interface ErrorBoundaryProps {
+  /** `reset` mounts the children again. */
+  renderFallback: (reset: () => void) => ReactNode;
   children: ReactNode;
 }
 
@@ -15,6 +15,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
+    return this.props.renderFallback(() => this.setState({ hasError: false }));
   }
 }
