@@ -1,5 +1,6 @@
 import uuid
 
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.utils import timezone
 
@@ -49,7 +50,11 @@ class Transaction(BaseTransaction):
             # Serves the month page in its order and the month summary, whatever the history's size.
             models.Index(
                 fields=["user", "-occurred_on", "-created_at", "-id"], name="transaction_user_day"
-            )
+            ),
+            # Without it, a search for a rare word reads the user's whole history.
+            GinIndex(
+                "user", OpClass("search_text", name="gin_trgm_ops"), name="transaction_user_search"
+            ),
         ]
         constraints = [
             models.CheckConstraint(
