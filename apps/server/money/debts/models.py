@@ -30,7 +30,6 @@ class Debt(models.Model):
 
     @cached_property
     def repaid_amount(self) -> int:
-        """A query can annotate it instead, which avoids loading the repayments."""
         return sum(repayment.amount for repayment in self.repayments.all())
 
     @property

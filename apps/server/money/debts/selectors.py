@@ -1,20 +1,29 @@
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
+from typing import NamedTuple
+from uuid import UUID
 
-from django.db.models import QuerySet, Sum
+from django.db.models import F, QuerySet, Sum
 
 from accounts.models import User
 from money.debts.models import Debt, DebtDirection
 from routing.text import fold_text
 
 
+class OpenDebt(NamedTuple):
+    id: UUID
+    counterparty: str
+    direction: str
+    remaining_amount: int
+
+
 @dataclass(frozen=True)
 class CounterpartyTotal:
     counterparty: str
     direction: str
-    # The unsettled debts, oldest first.
-    debts: list[Debt]
+    # Oldest first.
+    debts: list[OpenDebt]
 
     @property
     def remaining_amount(self) -> int:
@@ -40,12 +49,14 @@ def list_debts(*, user: User) -> QuerySet[Debt]:
 
 
 def summarize_debts(*, user: User) -> DebtSummary:
-    groups: dict[tuple[str, str], list[Debt]] = defaultdict(list)
-    # django-stubs reports the annotation as a redefinition of the property that it fills.
-    open_debts = Debt.objects.filter(user=user, settled=False).annotate(  # type: ignore[no-redef]
-        repaid_amount=Sum("repayments__amount", default=0)
+    rows = (
+        Debt.objects.filter(user=user, settled=False)
+        .annotate(unpaid_amount=F("amount") - Sum("repayments__amount", default=0))
+        .order_by("created_at")
+        .values_list("id", "counterparty", "direction", "unpaid_amount")
     )
-    for debt in open_debts.order_by("created_at"):
+    groups: dict[tuple[str, str], list[OpenDebt]] = defaultdict(list)
+    for debt in map(OpenDebt._make, rows):
         groups[_normalize_name(debt.counterparty), debt.direction].append(debt)
     totals = [
         CounterpartyTotal(debts[0].counterparty, debts[0].direction, debts)
