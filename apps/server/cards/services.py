@@ -24,7 +24,7 @@ def sample_cards(*, spread: CardSpread, random_source: Random) -> list[DrawnCard
     ]
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def get_or_create_draw(
     *, user: User, spread: CardSpread, drawn_on: date, replaced_draw_id: UUID | None = None
 ) -> tuple[CardDraw, bool]:

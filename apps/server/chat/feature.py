@@ -9,6 +9,7 @@ from uuid import UUID
 from rest_framework.serializers import Serializer
 
 from accounts.models import User
+from core.serializers import serialize_object
 from messaging.drafts import AttachmentSerializer, JsonObject, ProposedRecord, ReplyDraft
 from routing.context import RoutingContext, RoutingResult
 from routing.skills import Skill
@@ -47,7 +48,7 @@ class ConfirmedRecord:
 @dataclass(frozen=True)
 class RecordKind:
     name: str
-    # Validates the payload on save. Its context has "user".
+    # Validates the payload on save. Its context has the user's "locale".
     payload_serializer: type[Serializer[Any]]
     # Creates the rows. An exception rolls back the whole request.
     save: Callable[[User, Sequence[ConfirmedRecord]], None]
@@ -56,7 +57,7 @@ class RecordKind:
 
     def propose_record(self, record: object) -> ProposedRecord:
         """Return a confirm card row for record, an object or a dict with the payload's fields."""
-        return ProposedRecord(kind=self.name, payload=dict(self.payload_serializer(record).data))
+        return ProposedRecord(self.name, serialize_object(self.payload_serializer, record))
 
 
 SkillHandler = Callable[[SkillRequest], Sequence[ReplyDraft]]

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
+from rest_framework.exceptions import ValidationError
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -22,18 +23,16 @@ from chat.serializers import (
 )
 from chat.services.decisions import cancel_records, save_records, undo_records
 from chat.services.messages import reroute_message, send_message
+from core.errors import ApiError
 from core.idempotency import IdempotencyKeySerializer
 from core.rate_limits import RateLimit
-from core.serializers import validate_body
+from core.serializers import serialize_object, validate_body
 from messaging.models import Message
 from messaging.selectors import list_messages
 
 MESSAGE_RATE_LIMIT = RateLimit(
     "messages", limit=120, window=timedelta(minutes=1), error_class=MessageRateLimitedError
 )
-# Shared between requests: each new instance deep-copies its fields, a tenth of a request's time.
-EXCHANGE_SERIALIZER = ExchangeSerializer()
-DECISION_SERIALIZER = DecisionSerializer()
 
 
 class MessagesView(ListAPIView[Message]):
@@ -46,13 +45,18 @@ class MessagesView(ListAPIView[Message]):
     def post(self, request: Request) -> Response:
         """Answers a message. A repeated id returns the stored exchange."""
         user = get_request_user(request)
-        # Not @idempotent: the messages are the stored result, so a copy would only add queries.
         message_id = validate_body(IdempotencyKeySerializer, request)["id"]
-        exchange = find_exchange(user=user, message_id=message_id)
-        if exchange is None:
+        try:
             MESSAGE_RATE_LIMIT.consume(user.id)
             exchange = send_message(user=user, **validate_body(SendMessageSerializer, request))
-        return Response(EXCHANGE_SERIALIZER.to_representation(exchange))
+        except (ApiError, ValidationError):
+            # A repeat is always refused, at the latest for its duplicate id. Checking for one only
+            # here, instead of with @idempotent, saves every new message the queries.
+            stored_exchange = find_exchange(user=user, message_id=message_id)
+            if stored_exchange is None:
+                raise
+            exchange = stored_exchange
+        return Response(serialize_object(ExchangeSerializer, exchange))
 
 
 class RerouteView(APIView):
@@ -61,7 +65,7 @@ class RerouteView(APIView):
         """Answers the buttons of the message in the path, a skillChoice or an assistantOffer."""
         body = validate_body(RerouteSerializer, request)
         exchange = reroute_message(user=get_request_user(request), message_id=id, **body)
-        return Response(EXCHANGE_SERIALIZER.to_representation(exchange))
+        return Response(serialize_object(ExchangeSerializer, exchange))
 
 
 class SaveRecordsView(APIView):
@@ -71,7 +75,7 @@ class SaveRecordsView(APIView):
         records = validate_body(SaveRecordsSerializer, request)["records"]
         edits = {record["id"]: record.get("payload", {}) for record in records}
         decision = save_records(user=get_request_user(request), edits_by_record_id=edits)
-        return Response(DECISION_SERIALIZER.to_representation(decision))
+        return Response(serialize_object(DecisionSerializer, decision))
 
 
 class CancelRecordsView(APIView):
@@ -79,7 +83,7 @@ class CancelRecordsView(APIView):
     def post(self, request: Request) -> Response:
         record_ids = validate_body(RecordIdsSerializer, request)["ids"]
         decision = cancel_records(user=get_request_user(request), record_ids=record_ids)
-        return Response(DECISION_SERIALIZER.to_representation(decision))
+        return Response(serialize_object(DecisionSerializer, decision))
 
 
 class UndoRecordsView(APIView):
@@ -88,4 +92,4 @@ class UndoRecordsView(APIView):
         """Removes what the cards of these records saved, and reopens all their rows."""
         record_ids = validate_body(RecordIdsSerializer, request)["ids"]
         decision = undo_records(user=get_request_user(request), record_ids=record_ids)
-        return Response(DECISION_SERIALIZER.to_representation(decision))
+        return Response(serialize_object(DecisionSerializer, decision))

@@ -20,6 +20,8 @@ class ExpiringModel(models.Model):
 
 
 class RateLimitCounter(ExpiringModel):
+    """UNLOGGED, so that counting waits for no disk write. A PostgreSQL crash resets the counts."""
+
     key = models.CharField(primary_key=True, max_length=64)
     request_count = models.PositiveIntegerField()
 

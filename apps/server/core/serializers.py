@@ -43,22 +43,34 @@ class NfcModelSerializer(serializers.ModelSerializer[ModelT]):
     }
 
 
-def validate_body(
-    serializer_class: type[serializers.BaseSerializer[Any]], request: Request
+@cache
+def get_shared_serializer(
+    serializer_class: type[serializers.Serializer[Any]], locale: str | None = None
+) -> serializers.Serializer[Any]:
+    """Return an instance for run_validation and to_representation, which keep no state.
+
+    Each new instance builds all its fields again, which costs as much as a database query.
+    """
+    return serializer_class(context={"locale": locale})
+
+
+def serialize_object(
+    serializer_class: type[serializers.Serializer[Any]], instance: object
 ) -> dict[str, Any]:
-    return _validate_data(serializer_class(data=request.data, context={"request": request}))
+    return get_shared_serializer(serializer_class).to_representation(instance)
+
+
+def validate_body(
+    serializer_class: type[serializers.Serializer[Any]], request: Request
+) -> dict[str, Any]:
+    return dict(get_shared_serializer(serializer_class).run_validation(request.data))
 
 
 def validate_query(
-    serializer_class: type[serializers.BaseSerializer[Any]], request: Request
+    serializer_class: type[serializers.Serializer[Any]], request: Request
 ) -> dict[str, Any]:
     data = convert_keys_to_snake_case(request.query_params.dict())
-    return _validate_data(serializer_class(data=data, context={"request": request}))
-
-
-def _validate_data(serializer: serializers.BaseSerializer[Any]) -> dict[str, Any]:
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_shared_serializer(serializer_class).run_validation(data))
 
 
 @cache

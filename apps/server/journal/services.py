@@ -11,7 +11,7 @@ from journal.models import MAX_TEXT_LENGTH, JournalEntry
 from journal.selectors import list_journal_entries
 
 
-@transaction.atomic
+@transaction.atomic(savepoint=False)
 def append_to_journal(
     *, user: User, date: date, text: str, mood: str | None = None, append_id: UUID | None = None
 ) -> None:

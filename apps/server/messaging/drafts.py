@@ -6,6 +6,8 @@ from typing import Any, ClassVar, Literal
 
 from rest_framework import serializers
 
+from core.serializers import serialize_object
+
 JsonObject = dict[str, Any]
 
 
@@ -17,7 +19,7 @@ class AttachmentSerializer(serializers.Serializer[JsonObject]):
 
     @classmethod
     def build_attachment(cls, **fields: Any) -> JsonObject:
-        return dict(cls({"type": cls.attachment_type, **fields}).data)
+        return serialize_object(cls, {"type": cls.attachment_type, **fields})
 
 
 @dataclass(frozen=True)

@@ -25,6 +25,10 @@ class PendingRecordState(models.TextChoices):
     CANCELLED = "cancelled"
 
 
+# An assistant's message that answers no sentence: an offer, a budget note or a reminder.
+IS_UNPROMPTED = models.Q(role=MessageRole.ASSISTANT, skill="")
+
+
 class Message(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     user = models.ForeignKey(
@@ -59,7 +63,14 @@ class Message(models.Model):
     records: Sequence["PendingRecord"]
 
     class Meta:
-        indexes = [models.Index(fields=["user", "-sequence"], name="message_user_sequence")]
+        indexes = [
+            models.Index(fields=["user", "-sequence"], name="message_user_sequence"),
+            models.Index(
+                fields=["user", "created_at"],
+                condition=IS_UNPROMPTED,
+                name="message_user_unprompted",
+            ),
+        ]
 
     def __str__(self) -> str:
         return f"{self.role} message {self.id}"

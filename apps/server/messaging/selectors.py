@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from django.db.models import Prefetch, QuerySet
 
 from accounts.models import User
-from messaging.models import Message, MessageRole
+from messaging.models import IS_UNPROMPTED, Message, MessageRole
 
 
 def list_messages(*, user: User) -> QuerySet[Message]:
@@ -11,6 +11,10 @@ def list_messages(*, user: User) -> QuerySet[Message]:
     messages = Message.objects.filter(user=user).order_by("sequence")
     # django-stubs reports to_attr as a redefinition of the attribute that Message declares for it.
     return messages.prefetch_related(Prefetch("pending_records", to_attr="records"))  # type: ignore[no-redef]
+
+
+def list_unprompted_messages(*, user: User) -> QuerySet[Message]:
+    return Message.objects.filter(IS_UNPROMPTED, user=user)
 
 
 def get_speaking_assistant_key(*, user: User, active_assistant_keys: Sequence[str]) -> str:

@@ -1,11 +1,7 @@
 from collections.abc import Sequence
-from itertools import groupby
-from operator import attrgetter
-from typing import Any
 from uuid import UUID, uuid4
 
 from django.db import IntegrityError, transaction
-from django.db.models import QuerySet
 
 from accounts.models import User
 from messaging.catalogue import load_catalogue, render_text
@@ -21,7 +17,7 @@ def build_reply(
     assistant_key: str,
     skill: str = "",
     reply_to: Message | None = None,
-    replaces: Message | None = None,
+    replaces_id: UUID | None = None,
     message_id: UUID | None = None,
 ) -> Message:
     """Return draft as an unsaved message in the user's locale, for create_messages."""
@@ -38,7 +34,7 @@ def build_reply(
         expression=load_catalogue()[draft.key].expression,
         attachment=draft.attachment,
         reply_to=reply_to,
-        replaces=replaces,
+        replaces_id=replaces_id,
         incomplete_text=draft.incomplete_text,
     )
     message.records = [
@@ -59,22 +55,6 @@ def create_messages(*, messages: Sequence[Message]) -> None:
     """Insert messages in the given order, and their pending records, in two queries."""
     Message.objects.bulk_create(messages)
     PendingRecord.objects.bulk_create(record for message in messages for record in message.records)
-
-
-def lock_cards(*, user: User, message_ids: QuerySet[Any, Any]) -> list[Message]:
-    """Return the cards among message_ids, oldest first, with their rows locked and loaded."""
-    records = (
-        PendingRecord.objects.filter(message_id__in=message_ids, message__user=user)
-        .select_related("message")
-        .select_for_update(of=["self"])
-        # The fixed order prevents deadlocks.
-        .order_by("message__sequence", "row_index")
-    )
-    cards = []
-    for card, card_records in groupby(records, key=attrgetter("message")):
-        card.records = list(card_records)
-        cards.append(card)
-    return cards
 
 
 def append_assistant_message(

@@ -3,10 +3,13 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
+from django.utils import timezone
+
 from accounts.models import AssistantKey, User
 from accounts.selectors import get_local_time, list_active_assistant_keys
 from messaging.drafts import ReplyDraft
-from messaging.models import MessageRole, PendingRecord, PendingRecordState
+from messaging.models import PendingRecordState
+from messaging.selectors import list_unprompted_messages
 from nutrition.dishes import DishCategory
 from nutrition.items import MAX_ITEM_COUNT, build_dish_item
 from nutrition.proposals import MEAL_KIND_NAME, propose_meal
@@ -22,8 +25,6 @@ OFFER_COOLDOWN = timedelta(hours=24)
 
 def offer_meal(*, user: User, notes: Sequence[str]) -> list[ReplyDraft]:
     """Return a card with the dishes that notes name and that today's meals do not have yet."""
-    if AssistantKey.NUTRITION not in list_active_assistant_keys(user=user):
-        return []
     now = get_local_time(user=user)
     sentence = Sentence("\n".join(notes), CUE_FILE_NAMES)
     times = MealTimes(sentence, now)
@@ -32,7 +33,7 @@ def offer_meal(*, user: User, notes: Sequence[str]) -> list[ReplyDraft]:
         for food in find_foods(sentence, times.indexes)
         if (dish := food.dish) and dish.category is not DishCategory.GROCERY
     }
-    if not dishes_by_key or _has_unaccepted_offer(user):
+    if not dishes_by_key or not _is_offer_allowed(user):
         return []
     logged_keys = {item["dish_key"] for item in get_meal_day(user=user, day=now.date()).items}
     # One serving of each, because an expense for "3 tô phở" usually covers other people.
@@ -47,12 +48,12 @@ def offer_meal(*, user: User, notes: Sequence[str]) -> list[ReplyDraft]:
     return [ReplyDraft("nutrition.offer", records=[record], assistant_key=AssistantKey.NUTRITION)]
 
 
-def _has_unaccepted_offer(user: User) -> bool:
-    # An offer replies to a card; every other meal card replies to the user's message.
-    offers = PendingRecord.objects.filter(
-        kind=MEAL_KIND_NAME,
-        message__user=user,
-        message__reply_to__role=MessageRole.ASSISTANT,
-        message__created_at__gte=get_local_time(user=user) - OFFER_COOLDOWN,
+def _is_offer_allowed(user: User) -> bool:
+    if AssistantKey.NUTRITION not in list_active_assistant_keys(user=user):
+        return False
+    unaccepted_offers = list_unprompted_messages(user=user).filter(
+        created_at__gte=timezone.now() - OFFER_COOLDOWN,
+        pending_records__kind=MEAL_KIND_NAME,
+        pending_records__state__in=[PendingRecordState.PROPOSED, PendingRecordState.CANCELLED],
     )
-    return offers.exclude(state=PendingRecordState.SAVED).exists()
+    return not unaccepted_offers.exists()

@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 
 from accounts.models import User
+from core.serializers import serialize_object
 from messaging.drafts import ProposedRecord
 from nutrition.dishes import load_dishes
 from nutrition.items import MealItem, build_dish_item
@@ -17,7 +18,7 @@ def propose_meal(
     items: Sequence[MealItem], *, eaten_at: datetime, alternatives: Sequence[MealItem] = ()
 ) -> ProposedRecord:
     payload = {"eaten_at": eaten_at, "items": items, "alternatives": alternatives}
-    return ProposedRecord(MEAL_KIND_NAME, dict(MealPayloadSerializer(payload).data))
+    return ProposedRecord(MEAL_KIND_NAME, serialize_object(MealPayloadSerializer, payload))
 
 
 def propose_photo_meal(

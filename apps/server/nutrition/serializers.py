@@ -60,14 +60,14 @@ class MealItemSerializer(serializers.Serializer[MealItem]):
             raise serializers.ValidationError(code="required")
         if math.isnan(attrs["quantity"]):
             raise serializers.ValidationError(code="invalid")
-        user = self.context.get("user") or self.context["request"].user
+        locale = self.context["locale"]
         quantity = round(attrs["quantity"], 2)
         if dish := load_dishes().get(attrs["dish_key"]):
-            return build_dish_item(dish, quantity=quantity, locale=user.locale)
+            return build_dish_item(dish, quantity=quantity, locale=locale)
         if attrs["serving_kcal"] is None:
             raise UnknownDishError(name=attrs["name"])
         return build_custom_item(
-            attrs["name"], serving_kcal=attrs["serving_kcal"], quantity=quantity, locale=user.locale
+            attrs["name"], serving_kcal=attrs["serving_kcal"], quantity=quantity, locale=locale
         )
 
 

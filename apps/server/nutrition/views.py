@@ -1,4 +1,5 @@
 from functools import cache
+from typing import Any
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
@@ -8,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from core.locales import get_request_locale
 from core.serializers import validate_query
 from core.viewsets import UserScopedViewSet
 from messaging.drafts import JsonObject
@@ -29,6 +31,9 @@ class MealViewSet(UserScopedViewSet[Meal]):
 
     def get_queryset(self) -> QuerySet[Meal]:
         return list_meals(user=get_request_user(self.request))
+
+    def get_serializer_context(self) -> dict[str, Any]:
+        return {"locale": get_request_locale(self.request._request)}
 
     @extend_schema(parameters=[MealWeekFilterSerializer], responses=MealWeekSerializer)
     @action(detail=False, url_path="week")

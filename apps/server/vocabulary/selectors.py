@@ -15,7 +15,6 @@ from vocabulary.models import (
 )
 
 DAILY_WORD_COUNT = 5
-REVIEW_BATCH_SIZE = 20
 
 
 @dataclass(frozen=True)
@@ -44,6 +43,15 @@ def get_level(*, user: User) -> str:
 def list_unserved_entries(*, user: User, level: str) -> list[Entry]:
     served_words = set(VocabularyWord.objects.filter(user=user).values_list("word", flat=True))
     return [entry for entry in load_level(level) if entry.word not in served_words]
+
+
+def list_served_words(*, user: User, served_on: date) -> QuerySet[VocabularyWord]:
+    return VocabularyWord.objects.filter(user=user, served_on=served_on).order_by("word")
+
+
+def list_due_words(*, user: User) -> QuerySet[VocabularyWord]:
+    words = VocabularyWord.objects.filter(user=user, due_on__lte=get_local_date(user=user))
+    return words.order_by("due_on", "id")
 
 
 def list_answered_words(*, user: User) -> QuerySet[VocabularyWord]:
@@ -79,14 +87,4 @@ def get_summary(*, user: User) -> Summary:
         known_count=counts["known"],
         streak_days=count_streak_days(user=user, today=today),
         is_level_finished=unserved_count == 0,
-    )
-
-
-def get_lesson(*, user: User) -> Lesson:
-    today = get_local_date(user=user)
-    words = VocabularyWord.objects.filter(user=user)
-    return Lesson(
-        summary=get_summary(user=user),
-        words=list(words.filter(served_on=today).order_by("word")),
-        reviews=list(words.filter(due_on__lte=today).order_by("due_on", "id")[:REVIEW_BATCH_SIZE]),
     )

@@ -1,5 +1,5 @@
 from dataclasses import asdict
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -14,30 +14,33 @@ from vocabulary.models import StudyDay, VocabularyProfile, VocabularyWord, WordS
 from vocabulary.selectors import (
     DAILY_WORD_COUNT,
     Lesson,
-    get_lesson,
     get_level,
+    get_summary,
+    list_due_words,
+    list_served_words,
     list_unserved_entries,
 )
 
+REVIEW_BATCH_SIZE = 20
 ONE_DAY = timedelta(days=1)
 # Without learning steps every interval is a whole number of days, which suits one lesson a day.
 SCHEDULER = Scheduler(learning_steps=(), relearning_steps=(), enable_fuzzing=False)
 
 
-@transaction.atomic
-def serve_lesson(*, user: User) -> Lesson:
-    """Assign today's words, unless they are assigned already, and return the lesson."""
-    # The lock gives concurrent requests from two devices the same words.
-    lock_user(user=user)
+def serve_daily_words(*, user: User) -> list[VocabularyWord]:
+    """Return today's words, which the first call of a local day assigns."""
     today = get_local_date(user=user)
-    served_count = VocabularyWord.objects.filter(user=user, served_on=today).count()
-    if served_count < DAILY_WORD_COUNT:
-        entries = list_unserved_entries(user=user, level=get_level(user=user))
-        VocabularyWord.objects.bulk_create(
-            VocabularyWord(user=user, served_on=today, due_on=today + ONE_DAY, **asdict(entry))
-            for entry in entries[: DAILY_WORD_COUNT - served_count]
-        )
-    return get_lesson(user=user)
+    words = list_served_words(user=user, served_on=today)
+    if len(words) < DAILY_WORD_COUNT:
+        _assign_words(user, today)
+        words = list_served_words(user=user, served_on=today)
+    return list(words)
+
+
+def serve_lesson(*, user: User) -> Lesson:
+    words = serve_daily_words(user=user)
+    reviews = list_due_words(user=user)[:REVIEW_BATCH_SIZE]
+    return Lesson(get_summary(user=user), words, list(reviews))
 
 
 @transaction.atomic
@@ -80,3 +83,15 @@ def answer_word(
     word.save()
     StudyDay.objects.get_or_create(user=user, studied_on=answered_on)
     return word
+
+
+@transaction.atomic(savepoint=False)
+def _assign_words(user: User, today: date) -> None:
+    # The lock gives concurrent requests from two devices the same words.
+    lock_user(user=user)
+    missing_count = DAILY_WORD_COUNT - list_served_words(user=user, served_on=today).count()
+    entries = list_unserved_entries(user=user, level=get_level(user=user))
+    VocabularyWord.objects.bulk_create(
+        VocabularyWord(user=user, served_on=today, due_on=today + ONE_DAY, **asdict(entry))
+        for entry in entries[:missing_count]
+    )

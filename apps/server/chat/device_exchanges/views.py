@@ -8,7 +8,7 @@ from chat.device_exchanges.serializers import DeviceExchangeSerializer
 from chat.device_exchanges.services import store_device_exchange
 from chat.serializers import ExchangeSerializer
 from chat.views import MESSAGE_RATE_LIMIT
-from core.serializers import validate_body
+from core.serializers import serialize_object, validate_body
 
 
 class DeviceExchangesView(APIView):
@@ -18,4 +18,5 @@ class DeviceExchangesView(APIView):
         user = get_request_user(request)
         MESSAGE_RATE_LIMIT.consume(user.id)
         body = validate_body(DeviceExchangeSerializer, request)
-        return Response(ExchangeSerializer(store_device_exchange(user=user, **body)).data)
+        exchange = store_device_exchange(user=user, **body)
+        return Response(serialize_object(ExchangeSerializer, exchange))

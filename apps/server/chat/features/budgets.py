@@ -1,4 +1,4 @@
-"""The money.budget skill and the budget confirm card."""
+"""The money.budget skill, the budget confirm card and the note that follows an expense."""
 
 from collections.abc import Sequence
 from dataclasses import asdict
@@ -10,8 +10,10 @@ from chat.problems import build_problem_reply
 from messaging.drafts import ReplyDraft
 from money.budgets.models import Budget
 from money.budgets.serializers import BudgetNoteAttachmentSerializer, BudgetPayloadSerializer
+from money.budgets.services import claim_budget_notes
+from money.transactions.models import Transaction
 from routing.context import Problem
-from routing.records import BudgetRecord
+from routing.records import BudgetRecord, TransactionRecord
 from routing.skills import Skill
 
 PROBLEM_REPLY_KEYS = {Problem.MISSING_CATEGORY: "budgets.missing_category"}
@@ -39,6 +41,13 @@ def undo_budgets(user: User, record_ids: Sequence[UUID]) -> None:
     user.budgets.filter(id__in=record_ids).delete()
 
 
+def note_reached_budgets(user: User, records: Sequence[ConfirmedRecord]) -> list[ReplyDraft]:
+    transactions = [
+        Transaction(**record.fields) for record in records if record.kind == TransactionRecord.kind
+    ]
+    return claim_budget_notes(user=user, transactions=transactions)
+
+
 BUDGET_KIND = RecordKind(
     name=BudgetRecord.kind,
     payload_serializer=BudgetPayloadSerializer,
@@ -50,4 +59,5 @@ FEATURE = ChatFeature(
     skill_handlers={Skill.MONEY_BUDGET: handle_money_budget},
     record_kinds=[BUDGET_KIND],
     attachment_types=[BudgetNoteAttachmentSerializer],
+    after_save=note_reached_budgets,
 )

@@ -5,14 +5,14 @@ from functools import partial
 from textwrap import shorten
 
 from chat.feature import ChatFeature, SkillRequest
-from live.publishing import publish_change
 from messaging.drafts import JsonObject, ReplyDraft
 from routing.queries.english import parse_lookup
 from routing.skills import Skill
 from vocabulary.dictionary import Entry, find_entries
-from vocabulary.models import VocabularyWord
+from vocabulary.models import VocabularyWord, WordStatus
+from vocabulary.selectors import list_due_words
 from vocabulary.serializers import VocabularyAttachmentSerializer
-from vocabulary.services import serve_lesson
+from vocabulary.services import serve_daily_words
 
 MAX_TERM_COUNT = 3
 MAX_ENTRY_COUNT = 4
@@ -20,15 +20,15 @@ MAX_QUOTED_LENGTH = 60
 
 
 def handle_english_daily(request: SkillRequest) -> list[ReplyDraft]:
-    lesson = serve_lesson(user=request.user)
-    publish_change(user_id=request.user.id, resource="vocabulary")
-    attachment = _build_attachment(lesson.words, is_lesson=True)
-    if not lesson.words:
+    words = serve_daily_words(user=request.user)
+    attachment = _build_attachment(words, is_lesson=True)
+    if not words:
         return [ReplyDraft("english.level_finished", attachment=attachment)]
-    if lesson.summary.due_count:
-        parameters = {"count": lesson.summary.due_count}
+    if due_count := list_due_words(user=request.user).count():
+        parameters = {"count": due_count}
         return [ReplyDraft("english.daily_with_reviews", parameters, attachment=attachment)]
-    key = "english.daily" if lesson.summary.remaining_count else "english.daily_done"
+    has_new_words = any(word.status == WordStatus.NEW for word in words)
+    key = "english.daily" if has_new_words else "english.daily_done"
     return [ReplyDraft(key, attachment=attachment)]
 
 

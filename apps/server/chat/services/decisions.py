@@ -1,12 +1,13 @@
 """Save, cancel and undo. Each locks the rows of its cards, so that the first decision wins."""
 
-from collections.abc import Collection, Iterable, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import groupby
+from operator import attrgetter
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
 from django.utils import timezone
 
 from accounts.models import User
@@ -16,12 +17,11 @@ from chat.registry import get_registry
 from chat.serializers import MessageSerializer
 from core.errors import NotFoundError
 from core.idempotency import reject_duplicate_id
+from core.serializers import get_shared_serializer
 from messaging.drafts import JsonObject
-from messaging.models import Message, MessageRole, PendingRecord, PendingRecordState
+from messaging.models import Message, PendingRecord, PendingRecordState
 from messaging.selectors import list_messages
-from messaging.services import build_reply, create_messages, lock_cards
-
-MAX_DECISION_REPLY_COUNT = 20
+from messaging.services import build_reply, create_messages
 
 
 @dataclass(frozen=True)
@@ -33,19 +33,16 @@ class Decision:
 @transaction.atomic
 def save_records(*, user: User, edits_by_record_id: Mapping[UUID, JsonObject]) -> Decision:
     """Save the listed records with their edits, and cancel the other rows of their cards."""
-    cards = _lock_cards_of_records(user, edits_by_record_id)
+    cards = _lock_cards(user, edits_by_record_id)
     records = [record for record in _list_records(cards) if record.id in edits_by_record_id]
     _reject_state(records, PendingRecordState.CANCELLED, cards)
-    now = timezone.now()
-    for card in cards:
-        _save_card(user, card, edits_by_record_id, now)
-    saved_at = min(record.decided_at or now for record in records)
-    return Decision(cards, _list_replies_since(user, cards, saved_at))
+    replies = [reply for card in cards for reply in _save_card(user, card, edits_by_record_id)]
+    return Decision(cards, replies)
 
 
 @transaction.atomic
 def cancel_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
-    cards = _lock_cards_of_records(user, record_ids)
+    cards = _lock_cards(user, record_ids)
     records = [record for record in _list_records(cards) if record.id in record_ids]
     _reject_state(records, PendingRecordState.SAVED, cards)
     for record in _filter_by_state(records, PendingRecordState.PROPOSED):
@@ -56,7 +53,7 @@ def cancel_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
 @transaction.atomic
 def undo_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
     """Remove the rows that the cards of record_ids saved, and reopen those cards whole."""
-    cards = _lock_cards_of_records(user, record_ids)
+    cards = _lock_cards(user, record_ids)
     for card in cards:
         saved_records = _filter_by_state(card.records, PendingRecordState.SAVED)
         if not saved_records:
@@ -71,18 +68,30 @@ def undo_records(*, user: User, record_ids: Collection[UUID]) -> Decision:
     return Decision(cards, [])
 
 
-def _lock_cards_of_records(user: User, record_ids: Collection[UUID]) -> list[Message]:
-    """Return the messages that hold record_ids, with all their rows locked and loaded."""
+def _lock_cards(user: User, record_ids: Collection[UUID]) -> list[Message]:
+    """Return the messages that hold record_ids, oldest first, with their rows locked and loaded."""
     card_ids = PendingRecord.objects.filter(id__in=record_ids).values("message_id")
-    cards = lock_cards(user=user, message_ids=card_ids)
-    if not set(record_ids) <= {record.id for record in _list_records(cards)}:
+    records = (
+        PendingRecord.objects.filter(message_id__in=card_ids, message__user=user)
+        .select_related("message")
+        .select_for_update(of=["self"])
+        # The fixed order prevents deadlocks.
+        .order_by("message__sequence", "row_index")
+    )
+    if not set(record_ids) <= {record.id for record in records}:
         raise NotFoundError
+    cards = []
+    for card, card_records in groupby(records, key=attrgetter("message")):
+        card.records = list(card_records)
+        cards.append(card)
     return cards
 
 
 def _save_card(
-    user: User, card: Message, edits_by_record_id: Mapping[UUID, JsonObject], now: datetime
-) -> None:
+    user: User, card: Message, edits_by_record_id: Mapping[UUID, JsonObject]
+) -> list[Message]:
+    """Return the replies that follow the save. A repeated save returns the stored ones."""
+    now = timezone.now()
     confirmed_records = []
     for record in _filter_by_state(card.records, PendingRecordState.PROPOSED):
         if record.id in edits_by_record_id:
@@ -91,7 +100,8 @@ def _save_card(
         else:
             _write_state(record, PendingRecordState.CANCELLED, now)
     if not confirmed_records:
-        return
+        saved_at = _filter_by_state(card.records, PendingRecordState.SAVED)[0].decided_at
+        return list(list_messages(user=user).filter(reply_to=card, created_at__gte=saved_at))
 
     registry = get_registry()
     for kind_name in dict.fromkeys(record.kind for record in confirmed_records):
@@ -104,34 +114,23 @@ def _save_card(
         for draft in hook(user, confirmed_records)
     ]
     create_messages(messages=replies)
+    return replies
 
 
 def _apply_edits(user: User, record: PendingRecord, edits: JsonObject) -> ConfirmedRecord:
     """Validate the edited payload, and assign it to record."""
     proposed_payload = record.payload
     serializer_class = get_registry().record_kinds[record.kind].payload_serializer
-    serializer = serializer_class(data={**proposed_payload, **edits}, context={"user": user})
-    serializer.is_valid(raise_exception=True)
-    record.payload = serializer.data
+    serializer = get_shared_serializer(serializer_class, user.locale)
+    fields = serializer.run_validation({**proposed_payload, **edits})
+    record.payload = serializer.to_representation(fields)
     return ConfirmedRecord(
         id=record.id,
         kind=record.kind,
         source=record.source,
-        fields=serializer.validated_data,
+        fields=fields,
         proposed_payload=proposed_payload,
     )
-
-
-def _list_replies_since(user: User, cards: Sequence[Message], saved_at: datetime) -> list[Message]:
-    # Selected by time, to include a note that a domain service appended during the save, and so
-    # that a repeated request returns the same replies. Replies to other messages are excluded.
-    replies = list_messages(user=user).filter(
-        Q(reply_to__in=cards) | Q(reply_to=None),
-        role=MessageRole.ASSISTANT,
-        sequence__gt=cards[0].sequence,
-        created_at__gte=saved_at,
-    )
-    return list(replies[:MAX_DECISION_REPLY_COUNT])
 
 
 def _write_state(

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import transaction
 from django.db.models import Q
 from django.utils import timezone
 
@@ -10,16 +10,15 @@ from chat.dispatch import Answer, dispatch_message
 from chat.prompts import PROMPT_ATTACHMENT_TYPES
 from chat.selectors import (
     Exchange,
+    OpenReply,
     build_routing_context,
-    find_exchange,
-    find_open_card,
-    list_previous_replies,
+    find_open_reply,
 )
 from core.errors import NotFoundError
 from core.idempotency import reject_duplicate_id
-from messaging.models import Message, MessageRole, PendingRecordState
+from messaging.models import Message, MessageRole, PendingRecord, PendingRecordState
 from messaging.selectors import list_messages
-from messaging.services import build_reply, create_messages, lock_cards
+from messaging.services import build_reply, create_messages
 from routing.skills import Skill
 
 # An earlier sent_at comes from a device whose clock was reset.
@@ -56,15 +55,11 @@ def send_message(
     message = build_user_message(
         user=user, message_id=message_id, text=text, sent_at=sent_at, time_zone=time_zone
     )
-    with reject_duplicate_id():
-        try:
-            return _answer_message(user, message, previous_message_id)
-        except IntegrityError:
-            # A concurrent request with the same message_id committed first.
-            exchange = find_exchange(user=user, message_id=message_id)
-            if exchange is None:
-                raise
-            return exchange
+    open_reply = None
+    if previous_message_id is not None:
+        open_reply = find_open_reply(user=user, previous_message_id=previous_message_id)
+    with reject_duplicate_id(), transaction.atomic():
+        return _answer_message(user, message, open_reply)
 
 
 @transaction.atomic
@@ -79,7 +74,9 @@ def reroute_message(
         selected_skill = Skill(skill or prompt.skill)
         context = build_routing_context(user=user, message=message, selected_skill=selected_skill)
         answer = dispatch_message(user=user, text=message.text, context=context)
-        replies = _build_replies(user, answer, message, replaces=prompt, first_reply_id=reply_id)
+        replies = _build_replies(
+            user, answer, message, replaces_id=prompt.id, first_reply_id=reply_id
+        )
         with reject_duplicate_id():
             create_messages(messages=replies)
         prompt.attachment = {**(prompt.attachment or {}), "is_used": True}
@@ -87,20 +84,23 @@ def reroute_message(
     return Exchange(message, replies, [prompt])
 
 
-@transaction.atomic
-def _answer_message(user: User, message: Message, previous_message_id: UUID | None) -> Exchange:
-    previous_reply = _lock_previous_reply(user, previous_message_id)
-    context = build_routing_context(user=user, message=message, previous_reply=previous_reply)
+def _answer_message(user: User, message: Message, open_reply: OpenReply | None) -> Exchange:
+    context = build_routing_context(user=user, message=message, open_reply=open_reply)
     answer = dispatch_message(user=user, text=message.text, context=context)
-    corrected_reply = previous_reply if answer.is_correction else None
-    replies = _build_replies(user, answer, message, replaces=corrected_reply)
+    corrected_id = open_reply.id if open_reply and answer.is_correction else None
+    if corrected_id and not _cancel_open_records(corrected_id):
+        # A concurrent request has decided the card, so a corrected copy could be saved twice.
+        return _answer_message(user, message, None)
+    replies = _build_replies(user, answer, message, replaces_id=corrected_id)
     create_messages(messages=[message, *replies])
-    if corrected_reply is None:
-        return Exchange(message, replies, [])
-    corrected_reply.pending_records.filter(state=PendingRecordState.PROPOSED).update(
-        state=PendingRecordState.CANCELLED, decided_at=timezone.now()
-    )
-    return Exchange(message, replies, list(list_messages(user=user).filter(id=corrected_reply.id)))
+    corrected_cards = [list_messages(user=user).get(id=corrected_id)] if corrected_id else []
+    return Exchange(message, replies, corrected_cards)
+
+
+def _cancel_open_records(card_id: UUID) -> int:
+    """Cancel the open rows of the card, and return their count."""
+    records = PendingRecord.objects.filter(message=card_id, state=PendingRecordState.PROPOSED)
+    return records.update(state=PendingRecordState.CANCELLED, decided_at=timezone.now())
 
 
 def _build_replies(
@@ -108,7 +108,7 @@ def _build_replies(
     answer: Answer,
     message: Message,
     *,
-    replaces: Message | None,
+    replaces_id: UUID | None = None,
     first_reply_id: UUID | None = None,
 ) -> list[Message]:
     return [
@@ -118,21 +118,11 @@ def _build_replies(
             assistant_key=answer.assistant_key,
             skill=answer.skill,
             reply_to=message,
-            replaces=replaces,
+            replaces_id=replaces_id,
             message_id=first_reply_id if index == 0 else None,
         )
         for index, draft in enumerate(answer.drafts)
     ]
-
-
-def _lock_previous_reply(user: User, previous_message_id: UUID | None) -> Message | None:
-    """Return the open card, locked, or the question that a new message may continue."""
-    if previous_message_id is None:
-        return None
-    replies = list_previous_replies(user=user, previous_message_id=previous_message_id)
-    # Without the lock, a correction could propose a copy of a card that is being saved.
-    cards = lock_cards(user=user, message_ids=replies.values("id"))
-    return find_open_card(cards) or replies.exclude(incomplete_text="").last()
 
 
 def _lock_prompt(user: User, message_id: UUID) -> Message:

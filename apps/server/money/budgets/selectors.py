@@ -6,8 +6,8 @@ from django.db import models
 
 from accounts.models import User
 from money.budgets.models import Budget
-from money.transactions.models import TransactionDirection
-from money.transactions.selectors import list_transactions, summarize_transactions
+from money.months import get_month_range
+from money.transactions.models import Transaction, TransactionDirection
 
 WARNING_PERCENT = 80
 FULL_PERCENT = 100
@@ -56,11 +56,10 @@ def list_budget_statuses(
     limits = [(row, row.monthly_limit) for row in newest_rows if row.monthly_limit is not None]
     if not limits:
         return []
-    expenses = list_transactions(user=user, month=month).filter(
-        direction=TransactionDirection.OUT, category__in=[row.category for row, _ in limits]
+    expenses = Transaction.objects.filter(
+        user=user, occurred_on__range=get_month_range(month), direction=TransactionDirection.OUT
     )
-    totals = summarize_transactions(expenses).category_totals
-    spent_amounts = {total.category: total.amount for total in totals}
+    spent_amounts = dict(expenses.values_list("category").annotate(total=models.Sum("amount")))
     statuses = [
         BudgetStatus(row.id, row.category, month, limit, spent_amounts.get(row.category, 0))
         for row, limit in limits

@@ -29,19 +29,26 @@ def end_budget(*, user: User, category: str, month: date) -> None:
 
 
 @atomic(savepoint=False)
-def append_budget_notes(*, user: User, transactions: Iterable[Transaction]) -> None:
-    """Add a chat note for each threshold that the stored transactions have newly reached."""
+def append_budget_notes(*, user: User, transaction: Transaction) -> None:
+    """Add the notes of a transaction that was stored outside the chat."""
+    for draft in claim_budget_notes(user=user, transactions=[transaction]):
+        append_assistant_message(user=user, assistant_key=AssistantKey.MONEY, draft=draft)
+        publish_change(user_id=user.id, resource="messages")
+
+
+def claim_budget_notes(*, user: User, transactions: Iterable[Transaction]) -> list[ReplyDraft]:
+    """Return a note for each threshold that the stored transactions have newly reached, once."""
     expense_keys = {
         (transaction.occurred_on.replace(day=1), transaction.category)
         for transaction in transactions
         if transaction.direction == TransactionDirection.OUT
     }
+    notes = []
     for month, category in sorted(expense_keys):
         for status in list_budget_statuses(user=user, month=month, category=category):
             if _claim_threshold(user, status):
-                draft = _build_note(status, user.locale)
-                append_assistant_message(user=user, assistant_key=AssistantKey.MONEY, draft=draft)
-                publish_change(user_id=user.id, resource="messages")
+                notes.append(_build_note(status, user.locale))
+    return notes
 
 
 def _claim_threshold(user: User, status: BudgetStatus) -> bool:

@@ -15,6 +15,7 @@ from money.transactions.models import (
     DeletedTransaction,
     LearnedCategory,
     Transaction,
+    TransactionSource,
 )
 from routing.text import build_item_key
 from subscriptions.limits import check_transaction_limit, get_transaction_limit
@@ -29,13 +30,19 @@ def create_transactions(*, user: User, transactions: Sequence[Transaction]) -> N
     user = lock_user(user=user)
     limit = get_transaction_limit(user=user)
     if limit is not None:
-        # The slice bounds the cost for a large account whose Premium has lapsed.
-        stored_count = user.transactions.all()[:limit].count()
+        stored_count = user.transactions.count()
         check_transaction_limit(user=user, stored_count=stored_count, added_count=len(transactions))
     Transaction.objects.bulk_create(transactions)
     # Otherwise delete, add and restore would raise the count past the limit, one row at a time.
     DeletedTransaction.objects.filter(user=user, is_limit_exempt=True).update(is_limit_exempt=False)
-    append_budget_notes(user=user, transactions=transactions)
+
+
+@atomic(savepoint=False)
+def create_manual_transaction(*, user: User, **fields: Any) -> Transaction:
+    transaction = Transaction(user=user, source=TransactionSource.MANUAL, **fields)
+    create_transactions(user=user, transactions=[transaction])
+    append_budget_notes(user=user, transaction=transaction)
+    return transaction
 
 
 @atomic
@@ -45,7 +52,7 @@ def update_transaction(*, user: User, transaction: Transaction, **changes: Any) 
         setattr(transaction, field_name, value)
     # Unlike save(), update() does not raise if another device has just deleted the row.
     Transaction.objects.filter(id=transaction.id).update(**changes)
-    append_budget_notes(user=user, transactions=[transaction])
+    append_budget_notes(user=user, transaction=transaction)
     if transaction.category != previous_category:
         learn_category(user=user, note=transaction.note, category=transaction.category)
 
@@ -71,10 +78,10 @@ def restore_transaction(*, user: User, transaction_id: UUID) -> Transaction:
     transaction = Transaction(user=user, **_get_field_values(deleted))
     if deleted.is_limit_exempt:
         transaction.save(force_insert=True)
-        append_budget_notes(user=user, transactions=[transaction])
     else:
         create_transactions(user=user, transactions=[transaction])
     deleted.delete()
+    append_budget_notes(user=user, transaction=transaction)
     return transaction
 
 

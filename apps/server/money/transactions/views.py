@@ -14,7 +14,7 @@ from core.errors import NotFoundError
 from core.serializers import validate_query
 from core.viewsets import UserScopedViewSet
 from money.transactions.export import stream_csv
-from money.transactions.models import Transaction, TransactionSource
+from money.transactions.models import Transaction
 from money.transactions.selectors import compute_totals, list_transactions, summarize_transactions
 from money.transactions.serializers import (
     TransactionFilterSerializer,
@@ -23,7 +23,7 @@ from money.transactions.serializers import (
     TransactionTotalsSerializer,
 )
 from money.transactions.services import (
-    create_transactions,
+    create_manual_transaction,
     delete_transaction,
     restore_transaction,
     update_transaction,
@@ -42,11 +42,7 @@ class TransactionViewSet(UserScopedViewSet[Transaction]):
 
     def perform_create(self, serializer: BaseSerializer[Transaction]) -> None:
         user = get_request_user(self.request)
-        transaction = Transaction(
-            user=user, source=TransactionSource.MANUAL, **serializer.validated_data
-        )
-        create_transactions(user=user, transactions=[transaction])
-        serializer.instance = transaction
+        serializer.instance = create_manual_transaction(user=user, **serializer.validated_data)
 
     def perform_update(self, serializer: BaseSerializer[Transaction]) -> None:
         assert serializer.instance is not None
