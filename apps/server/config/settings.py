@@ -147,7 +147,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
         "core.openapi.extract_enum_components",
         "core.openapi.add_error_responses",
-        "config.openapi.constrain_discriminators",
+        "core.openapi.constrain_discriminators",
     ],
 }
 

@@ -91,7 +91,7 @@ class NotFoundError(ApiError):
     status_code = 404
     code = "not_found"
     messages = {
-        "vi": "Không tìm thấy mục này. Có thể nó đã được xoá.",
+        "vi": "Không tìm thấy mục này. Có thể nó đã được xóa.",
         "en": "This item wasn't found. It may have been deleted.",
     }
 

@@ -1,8 +1,10 @@
 import unicodedata
+from datetime import date
 from functools import cache
 from typing import Any, TypeVar
 from zoneinfo import available_timezones
 
+from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -11,6 +13,8 @@ from core.parsers import convert_keys_to_snake_case
 
 ModelT = TypeVar("ModelT", bound=models.Model)
 
+MIN_DATE = date(1970, 1, 1)
+MAX_DATE = date(2100, 12, 31)
 # Android and Chromium report this legacy name, which recent tz database packages omit.
 TIME_ZONE_ALIASES = {"Asia/Saigon": "Asia/Ho_Chi_Minh"}
 
@@ -20,6 +24,10 @@ class NfcCharField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> str:
         return unicodedata.normalize("NFC", super().to_internal_value(data))
+
+
+class BoundedDateField(serializers.DateField):
+    default_validators = [MinValueValidator(MIN_DATE), MaxValueValidator(MAX_DATE)]
 
 
 class TimeZoneField(serializers.CharField):

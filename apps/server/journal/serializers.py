@@ -1,15 +1,10 @@
-from datetime import date
 from typing import Any
 
-from django.core.validators import MaxValueValidator, MinValueValidator
 from rest_framework import serializers
 
 from core.errors import InvalidInputError
-from core.serializers import NfcCharField
+from core.serializers import BoundedDateField, NfcCharField
 from journal.models import MAX_TEXT_LENGTH, JournalEntry, JournalMood
-
-MIN_DATE = date(1970, 1, 1)
-MAX_DATE = date(2100, 12, 31)
 
 
 class JournalEntrySerializer(serializers.Serializer[JournalEntry]):
@@ -39,9 +34,7 @@ class JournalContentSerializer(serializers.Serializer[Any]):
 
 class JournalAppendSerializer(JournalContentSerializer):
     id = serializers.UUIDField(source="append_id")
-    date = serializers.DateField(
-        validators=[MinValueValidator(MIN_DATE), MaxValueValidator(MAX_DATE)]
-    )
+    date = BoundedDateField()
 
 
 class JournalEditSerializer(JournalContentSerializer):

@@ -1,16 +1,12 @@
 """The input rules that the money resources share."""
 
-from datetime import date
 from typing import Any
 
-from django.core.validators import MaxValueValidator, MinValueValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 MAX_AMOUNT = 10**12
 MAX_NAME_LENGTH = 80
-MIN_DATE = date(1970, 1, 1)
-MAX_DATE = date(2100, 12, 31)
 
 
 class AmountField(serializers.IntegerField):
@@ -24,10 +20,6 @@ class AmountField(serializers.IntegerField):
         if isinstance(data, str) and "." in data:
             self.fail("invalid")
         return super().to_internal_value(data)
-
-
-class BoundedDateField(serializers.DateField):
-    default_validators = [MinValueValidator(MIN_DATE), MaxValueValidator(MAX_DATE)]
 
 
 @extend_schema_field({"type": "string", "pattern": r"^\d{4}-\d{2}$"})

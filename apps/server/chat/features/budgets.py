@@ -41,7 +41,7 @@ def undo_budgets(user: User, record_ids: Sequence[UUID]) -> None:
     user.budgets.filter(id__in=record_ids).delete()
 
 
-def note_reached_budgets(user: User, records: Sequence[ConfirmedRecord]) -> list[ReplyDraft]:
+def build_budget_notes(user: User, records: Sequence[ConfirmedRecord]) -> list[ReplyDraft]:
     transactions = [
         Transaction(**record.fields) for record in records if record.kind == TransactionRecord.kind
     ]
@@ -59,5 +59,5 @@ FEATURE = ChatFeature(
     skill_handlers={Skill.MONEY_BUDGET: handle_money_budget},
     record_kinds=[BUDGET_KIND],
     attachment_types=[BudgetNoteAttachmentSerializer],
-    after_save=note_reached_budgets,
+    after_save=build_budget_notes,
 )

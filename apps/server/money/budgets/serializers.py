@@ -2,11 +2,12 @@ from typing import Any
 
 from rest_framework import serializers
 
+from core.serializers import BoundedDateField
 from messaging.drafts import AttachmentSerializer
 from money.budgets.models import Budget
 from money.budgets.selectors import BudgetLevel
 from money.categories import Category
-from money.fields import AmountField, BoundedDateField, MonthField
+from money.fields import AmountField, MonthField
 
 
 class BudgetPayloadSerializer(serializers.ModelSerializer[Budget]):

@@ -2,9 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.serializers import NfcCharField, NfcModelSerializer
+from core.serializers import BoundedDateField, NfcCharField, NfcModelSerializer
 from money.debts.models import Debt, DebtDirection, DebtRepayment
-from money.fields import MAX_NAME_LENGTH, AmountField, BoundedDateField
+from money.fields import MAX_NAME_LENGTH, AmountField
 
 
 class DebtRepaymentSerializer(serializers.ModelSerializer[DebtRepayment]):

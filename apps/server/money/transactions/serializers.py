@@ -2,9 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
-from core.serializers import NfcCharField, NfcModelSerializer
+from core.serializers import BoundedDateField, NfcCharField, NfcModelSerializer
 from money.categories import Category
-from money.fields import AmountField, BoundedDateField, MonthField
+from money.fields import AmountField, MonthField
 from money.transactions.models import Transaction, TransactionDirection
 
 MAX_SEARCH_LENGTH = 100
