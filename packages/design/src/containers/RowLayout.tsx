@@ -12,6 +12,9 @@ export interface RowProps {
   /** Controls sit outside the pressable area, so screen readers can focus them. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
+  /** Replaces the `button` role of a pressable row. */
+  role?: 'radio' | 'checkbox';
+  'aria-checked'?: boolean;
   'aria-label'?: string;
   testID?: string;
 }
