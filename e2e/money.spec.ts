@@ -24,6 +24,20 @@ async function submitForm(page: Page) {
     .click();
 }
 
+/** The server stores the next write to `path`, and the app gets no response. */
+async function submitWithLostResponse(page: Page, path: string) {
+  await page.route(
+    `**${path}`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 }
+  );
+  await submitForm(page);
+  await expect(page.getByText(t('common.connectionRequired'))).toBeVisible();
+}
+
 test('a budget from a sentence gets its note and its bar', async ({ page }) => {
   await signIn(page);
   await saveSentence(page, 'ngân sách ăn uống 50k');
@@ -112,4 +126,50 @@ test('a split card saves the members edited in its form', async ({ page }) => {
     /Người 3.*Chưa trả.*33\.333/,
     /Người 4.*Đã ứng tiền.*33\.333/,
   ]);
+});
+
+test('a debt edited after a lost response is stored once, as edited', async ({ page }) => {
+  const { api } = await signIn(page);
+  await openSegment(page, 'debts');
+  await page.getByRole('button', { name: t('debts.add') }).click();
+  await getTextbox(page, t('money.amount')).fill('100k');
+  await getTextbox(page, t('debts.counterparty')).fill('Lan');
+  await submitWithLostResponse(page, '/debts');
+
+  await getTextbox(page, t('money.amount')).fill('200k');
+  await submitForm(page);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await requireData(api.GET('/debts'))).results).toMatchObject([{ amount: 200_000 }]);
+});
+
+test('a repayment edited after a lost response is stored once, as edited', async ({ page }) => {
+  await signIn(page);
+  await saveSentence(page, 'cho Minh mượn 2 triệu');
+  await openSegment(page, 'debts');
+  await page.getByTestId('debt-row').click();
+  await page.getByRole('button', { name: t('debts.addRepayment') }).click();
+  await submitWithLostResponse(page, '/debt-repayments');
+
+  await getTextbox(page, t('debts.repaymentAmount')).fill('500k');
+  await submitForm(page);
+
+  await expect(page.getByTestId('repayment-row')).toHaveText([/500\.000/]);
+  await expect(page.getByRole('switch', { name: t('debts.settled') })).not.toBeChecked();
+});
+
+test('a split edited after a lost response is stored once, as edited', async ({ page }) => {
+  const { api } = await signIn(page);
+  await openSegment(page, 'splits');
+  await page.getByRole('button', { name: t('splits.add') }).click();
+  await getTextbox(page, t('splits.total')).fill('100k');
+  await getTextbox(page, t('splits.name')).fill('Lẩu');
+  await getTextbox(page, t('splits.memberName', { number: 2 })).fill('Hà');
+  await submitWithLostResponse(page, '/splits');
+
+  await getTextbox(page, t('splits.total')).fill('200k');
+  await submitForm(page);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await requireData(api.GET('/splits'))).results).toMatchObject([{ total: 200_000 }]);
 });

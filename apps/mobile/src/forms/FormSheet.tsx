@@ -76,7 +76,9 @@ export function FormSheet<Values extends FieldValues>({
   // The other screen can remove the cause of the error, as an upgrade does.
   useEffect(() => (visible ? undefined : resetWrite()), [resetWrite, visible]);
   const isBusy = isSubmitting || write.isPending;
-  const submitForm = form.handleSubmit(values => write.mutate(() => onSubmit(values)));
+  const submitForm = form.handleSubmit(values => {
+    if (!isExiting) write.mutate(() => onSubmit(values));
+  });
   const closeDialog = () => setOpenDialog(null);
   const requestClose = () => {
     if (isBusy || isExiting) return;

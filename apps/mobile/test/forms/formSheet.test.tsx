@@ -9,25 +9,30 @@ import '../../src/i18n';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function TestForm({ onClose }: { onClose: () => void }) {
+function TestForm(props: { onClose: () => void; onSubmit: () => void }) {
   return (
-    <FormSheet form={useForm()} title="Sửa" onClose={onClose} onSubmit={jest.fn()}>
+    <FormSheet form={useForm()} title="Sửa" {...props}>
       {null}
     </FormSheet>
   );
 }
 
-test.each(['Hủy', 'Lưu'])('%s calls onClose once, after the exit animation', async label => {
-  const onClose = jest.fn();
+function renderForm() {
+  const callbacks = { onClose: jest.fn(), onSubmit: jest.fn() };
   render(
     <QueryClientProvider client={new QueryClient()}>
       <ThemeProvider colorScheme="light" Gradient={() => null}>
         <ToastProvider>
-          <TestForm onClose={onClose} />
+          <TestForm {...callbacks} />
         </ToastProvider>
       </ThemeProvider>
     </QueryClientProvider>
   );
+  return callbacks;
+}
+
+test.each(['Hủy', 'Lưu'])('%s calls onClose once, after the exit animation', async label => {
+  const { onClose } = renderForm();
 
   fireEvent.press(screen.getByText(label));
   await act(() => jest.advanceTimersByTimeAsync(100));
@@ -35,4 +40,15 @@ test.each(['Hủy', 'Lưu'])('%s calls onClose once, after the exit animation', 
 
   await act(() => jest.advanceTimersByTimeAsync(200));
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a press during the exit animation does not submit again', async () => {
+  const { onSubmit } = renderForm();
+  fireEvent.press(screen.getByText('Lưu'));
+  await act(() => jest.advanceTimersByTimeAsync(5));
+
+  fireEvent.press(screen.getByText('Lưu'));
+  await act(() => jest.advanceTimersByTimeAsync(300));
+
+  expect(onSubmit).toHaveBeenCalledTimes(1);
 });

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../native';
 import { useSession } from '../../session';
+import { useCreateRow } from '../useCreateRow';
 import { DebtFormSheet } from './DebtFormSheet';
-import { createDebt, deleteDebt, updateDebt, type Debt } from './queries';
+import { createDebt, deleteDebt, updateDebt, type Debt, type DebtValues } from './queries';
 import { RepaymentHistory } from './RepaymentHistory';
 
 interface DebtEditorProps {
@@ -16,7 +15,7 @@ interface DebtEditorProps {
 export function DebtEditor({ debt, onClose }: DebtEditorProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const [newId] = useState(useServices().generateId);
+  const addDebt = useCreateRow<DebtValues>({ createRow: createDebt, deleteRow: deleteDebt });
   return (
     <DebtFormSheet
       title={t(debt ? 'debts.edit' : 'debts.add')}
@@ -28,9 +27,7 @@ export function DebtEditor({ debt, onClose }: DebtEditorProps) {
           onDelete: () => deleteDebt(session, debt.id),
         }
       }
-      onSubmit={values =>
-        debt ? updateDebt(session, debt.id, values) : createDebt(session, { id: newId, ...values })
-      }
+      onSubmit={values => (debt ? updateDebt(session, debt.id, values) : addDebt(values))}
       onClose={onClose}
     >
       {debt && <RepaymentHistory debt={debt} />}

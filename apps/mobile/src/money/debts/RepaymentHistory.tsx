@@ -9,11 +9,27 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../api';
 import { formatCurrency, formatDate, formatDayWithName, getToday } from '../../format';
 import { DeleteDialog } from '../../forms';
-import { useServices } from '../../native';
 import { useSession } from '../../session';
 import { AmountRow } from '../components/AmountRow';
-import { createRepayment, deleteRepayment, type Debt } from './queries';
+import { useCreateRow } from '../useCreateRow';
+import { createRepayment, deleteRepayment, type Debt, type RepaymentValues } from './queries';
 import { RepaymentFormSheet } from './RepaymentFormSheet';
+
+function NewRepaymentEditor({ debt, onClose }: { debt: Debt; onClose: () => void }) {
+  const { t } = useTranslation();
+  const addRepayment = useCreateRow<RepaymentValues>({
+    createRow: createRepayment,
+    deleteRow: deleteRepayment,
+  });
+  return (
+    <RepaymentFormSheet
+      title={t('debts.addRepayment')}
+      initialValues={{ debtId: debt.id, amount: debt.remainingAmount, paidOn: getToday() }}
+      onSubmit={addRepayment}
+      onClose={onClose}
+    />
+  );
+}
 
 interface RepaymentHistoryProps {
   debt: Debt;
@@ -22,8 +38,7 @@ interface RepaymentHistoryProps {
 export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const { generateId } = useServices();
-  const [newRepaymentId, setNewRepaymentId] = useState<string | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
   const [deletedId, setDeletedId] = useState<string | null>(null);
   const deletion = useMutation({ mutationFn: (id: string) => deleteRepayment(session, id) });
 
@@ -59,22 +74,10 @@ export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
           variant="link"
           icon={HandCoins}
           label={t('debts.addRepayment')}
-          onPress={() => setNewRepaymentId(generateId())}
+          onPress={() => setIsAdding(true)}
         />
       )}
-      {newRepaymentId && (
-        <RepaymentFormSheet
-          title={t('debts.addRepayment')}
-          initialValues={{
-            id: newRepaymentId,
-            debtId: debt.id,
-            amount: debt.remainingAmount,
-            paidOn: getToday(),
-          }}
-          onSubmit={values => createRepayment(session, values)}
-          onClose={() => setNewRepaymentId(null)}
-        />
-      )}
+      {isAdding && <NewRepaymentEditor debt={debt} onClose={() => setIsAdding(false)} />}
       <DeleteDialog
         visible={deletedId !== null}
         title={t('debts.deleteRepaymentTitle')}

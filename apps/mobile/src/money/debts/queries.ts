@@ -12,6 +12,7 @@ export type Debt = Schemas['Debt'];
 export type DebtDirection = Schemas['DebtDirection'];
 export type DebtSummary = Schemas['DebtSummary'];
 export type DebtValues = Schemas['DebtPayload'] & { settled?: boolean };
+export type RepaymentValues = Omit<Schemas['DebtRepaymentRequest'], 'id'>;
 
 export const debtsKey = ['debts'];
 

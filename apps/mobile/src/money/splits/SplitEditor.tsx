@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../../native';
 import { useSession } from '../../session';
+import { useCreateRow } from '../useCreateRow';
 import { createSplit, deleteSplit, updateSplit, type Split, type SplitValues } from './queries';
 import { SplitFormSheet } from './SplitFormSheet';
 
@@ -16,13 +15,12 @@ interface SplitEditorProps {
 export function SplitEditor({ split, onSaved, onClose }: SplitEditorProps) {
   const { t } = useTranslation();
   const session = useSession();
-  const [newId] = useState(useServices().generateId);
+  const addSplit = useCreateRow<SplitValues>({ createRow: createSplit, deleteRow: deleteSplit });
   const members = [t('splits.ownName'), ''].map(name => ({ name, share: 0, paid: false }));
 
   const saveSplit = async (values: SplitValues) => {
     if (split) await updateSplit(session, split.id, values);
-    else await createSplit(session, { id: newId, ...values });
-    onSaved(split?.id ?? newId);
+    onSaved(split ? split.id : await addSplit(values));
   };
 
   return (
