@@ -12,6 +12,7 @@ import {
 } from './support';
 import {
   buyMonthlyPlan,
+  createPausedPlayPlan,
   openPaywall,
   runStoreCommand,
   signInWithTransactions,
@@ -122,4 +123,13 @@ test('a monthly subscriber changes to the yearly plan', async ({ page }) => {
   await page.getByTestId('purchase-button').click();
 
   await expect(page.getByTestId('plan-card')).toContainText('Quản lý gói năm');
+});
+
+test('the paywall sends a user with a paused Google Play plan to that store', async ({ page }) => {
+  await createPausedPlayPlan(page, await signIn(page));
+
+  await openPaywall(page);
+
+  await expect(getButton(page, 'Quản lý trong Google Play')).toBeVisible();
+  await expect(page.getByTestId('purchase-button')).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
-import { type Account, createAccount } from './api';
+import { type Account, createAccount, requireData } from './api';
 import { openApp, openTab } from './app';
 import { t } from './translation';
 
@@ -14,6 +14,20 @@ export async function signInWithTransactions(page: Page, count: number): Promise
   await expect(response).toBeOK();
   await openApp(page, account);
   return account;
+}
+
+/** Buys a plan in Google Play, which is not the preview's store, and pauses it. */
+export async function createPausedPlayPlan(page: Page, { api }: Account): Promise<void> {
+  const { billingAccountId } = await requireData(api.GET('/me'));
+  const purchase = await page.request.post(`${API_URL}/dev/store/purchases`, {
+    data: { billingAccountId, plan: 'monthly', platform: 'android' },
+  });
+  const { receipt } = (await purchase.json()) as { receipt: string };
+  await requireData(api.POST('/subscription/verify', { body: { platform: 'android', receipt } }));
+  const pause = await page.request.post(`${API_URL}/dev/store/purchases/${receipt}/events`, {
+    data: { event: 'pause' },
+  });
+  await expect(pause).toBeOK();
 }
 
 /** Runs a command of the fake store's dialog, by its label in dev/billing. */

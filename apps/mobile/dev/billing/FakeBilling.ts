@@ -25,6 +25,7 @@ export type StoreEvent =
   | 'cancel_renewal'
   | 'payment_problem'
   | 'hold'
+  | 'pause'
   | 'expire'
   | 'refund'
   | 'upgrade'

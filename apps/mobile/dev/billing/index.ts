@@ -13,6 +13,7 @@ const EVENT_LABELS: [StoreEvent, string][] = [
   ['renew', 'Renew'],
   ['payment_problem', 'Start the grace period'],
   ['hold', 'Put on hold'],
+  ['pause', 'Pause'],
   ['expire', 'Expire'],
   ['refund', 'Refund'],
 ];

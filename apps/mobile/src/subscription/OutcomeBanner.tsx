@@ -14,6 +14,7 @@ const APPEARANCES: Partial<Record<CheckoutOutcome, { icon: IconComponent; tone: 
   pending: { icon: Clock, tone: 'info' },
   serverUnreachable: { icon: CloudOff, tone: 'danger' },
   storeUnreachable: { icon: CloudOff, tone: 'danger' },
+  suspended: { icon: CircleAlert, tone: 'warning' },
   unverified: { icon: Clock, tone: 'info' },
 };
 

@@ -2,6 +2,8 @@ import { ApiError, NetworkError, readResponse } from '../api';
 import { BillingError, type BillingErrorCode, type PlanId } from '../native';
 import { USER_QUERY_KEY, type Session } from '../session';
 import { getPurchaseVerifier, type Verification } from './purchaseVerifier';
+import { SUBSCRIPTION_QUERY_KEY } from './queries';
+import { findSuspendedPlatform } from './suspension';
 
 export type CheckoutOutcome =
   | Verification
@@ -10,6 +12,7 @@ export type CheckoutOutcome =
   | 'cancelled'
   | 'nothingToRestore'
   | 'differentStoreAccount'
+  | 'suspended'
   | 'storeUnreachable'
   | 'serverUnreachable'
   | 'notAllowed'
@@ -73,12 +76,18 @@ export async function purchasePlan(
   replacedPlanId?: PlanId
 ): Promise<CheckoutOutcome> {
   const { api, queryClient, services } = session;
-  // This request proves that the server is reachable, and reveals a purchase on another device.
-  const user = await readResponse(api.GET('/me'));
+  // These requests prove that the server is reachable, and reveal a purchase on another device.
+  const [user, subscription] = await Promise.all([
+    readResponse(api.GET('/me')),
+    readResponse(api.GET('/subscription')),
+  ]);
   queryClient.setQueryData(USER_QUERY_KEY, user);
+  queryClient.setQueryData(SUBSCRIPTION_QUERY_KEY, subscription);
   if (user.tier === 'premium' && !replacedPlanId) return 'entitled';
   const conflict = await findPurchaseConflict(session, replacedPlanId !== undefined);
   if (conflict) return conflict;
+  const suspendedPlatform = findSuspendedPlatform(subscription, services.billing.platform);
+  if (suspendedPlatform && !replacedPlanId) return 'suspended';
 
   try {
     const { billingAccountId } = user;

@@ -26,7 +26,7 @@ export function startPurchaseSync(session: Session): () => void {
     () => verifyPurchasesIf(session.values.get(unverifiedPurchasesValue).length > 0),
     RETRY_INTERVAL_MS
   );
-  const subscriptions = [
+  const unsubscribeCallbacks = [
     session.services.billing.subscribeToPurchases(
       purchase => void verifier.verifyPurchase(purchase)
     ),
@@ -38,6 +38,6 @@ export function startPurchaseSync(session: Session): () => void {
   return () => {
     isStopped = true;
     clearInterval(retryTimer);
-    for (const unsubscribe of subscriptions) unsubscribe();
+    for (const unsubscribe of unsubscribeCallbacks) unsubscribe();
   };
 }

@@ -62,12 +62,12 @@ class PurchaseVerifier {
   }
 
   private async deliverPurchase(purchase: Purchase): Promise<Verification> {
-    await this.setStored(purchase, true);
+    await this.setPurchaseStored(purchase, true);
     const verification = await this.sendReceipt(purchase);
     if (verification === 'unverified') return verification;
     // If finishing fails, the store lists the purchase again and it is finished then.
     await this.session.services.billing.finishTransaction(purchase).catch(() => undefined);
-    await this.setStored(purchase, false);
+    await this.setPurchaseStored(purchase, false);
     return verification;
   }
 
@@ -90,7 +90,7 @@ class PurchaseVerifier {
     }
   }
 
-  private async setStored(purchase: Purchase, isStored: boolean): Promise<void> {
+  private async setPurchaseStored(purchase: Purchase, isStored: boolean): Promise<void> {
     const { values } = this.session;
     const otherPurchases = values
       .get(unverifiedPurchasesValue)

@@ -16,7 +16,7 @@ type CheckoutAction = 'purchase' | 'restore' | 'verify';
 
 interface CheckoutRequest {
   action: CheckoutAction;
-  run: () => Promise<CheckoutOutcome>;
+  runAction: () => Promise<CheckoutOutcome>;
 }
 
 export interface Checkout {
@@ -34,23 +34,24 @@ export function useCheckout(onOutcome?: (outcome: CheckoutOutcome) => void): Che
   // State updates too late to stop a double tap from opening two payment sheets.
   const isRunningRef = useRef(false);
   const { data, isPending, mutate, variables } = useMutation({
-    mutationFn: ({ run }: CheckoutRequest) => run().catch(getFailureOutcome),
+    mutationFn: ({ runAction }: CheckoutRequest) => runAction().catch(getFailureOutcome),
     onSuccess: outcome => {
       isRunningRef.current = false;
       onOutcome?.(outcome);
     },
   });
 
-  function startAction(action: CheckoutAction, run: CheckoutRequest['run']): void {
+  function startAction(action: CheckoutAction, runAction: CheckoutRequest['runAction']): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    mutate({ action, run });
+    mutate({ action, runAction });
   }
 
   function getOutcome(): CheckoutOutcome | null {
     if (isPending) return variables.action === 'verify' ? 'unverified' : null;
     if (unverifiedPurchases.length > 0) return 'unverified';
-    return data === 'unverified' ? null : (data ?? null);
+    // These two end without another checkout, so their stored result can be out of date.
+    return data === 'unverified' || data === 'suspended' ? null : (data ?? null);
   }
 
   return {

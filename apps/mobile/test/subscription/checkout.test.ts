@@ -2,7 +2,14 @@ import { BillingError } from '../../src/native';
 import { getFailureOutcome, purchasePlan, restorePurchases } from '../../src/subscription/checkout';
 import { PURCHASE } from '../support/billing';
 import { buildErrorResponse } from '../support/FakeServer';
-import { buildVerifyResponse, launchBillingSession, premiumUser, VERIFY_ROUTE } from './support';
+import {
+  buildSubscription,
+  buildVerifyResponse,
+  launchBillingSession,
+  premiumUser,
+  SUBSCRIPTION_ROUTE,
+  VERIFY_ROUTE,
+} from './support';
 
 const buildConflictResponse = () => buildErrorResponse(409, 'purchase_owned_by_another_account');
 
@@ -53,6 +60,40 @@ test("a store account with another user's subscription is not charged", async ()
 
   expect(await purchasePlan(session, 'yearly')).toBe('ownedByAnotherAccount');
   expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['paused', 'android'],
+  ['billing_retry', 'android'],
+  ['pending', 'android'],
+  ['billing_retry', 'ios'],
+] as const)('a %s plan on %s prevents a purchase on iOS', async (status, platform) => {
+  const { billing, server, session } = await launchBillingSession();
+  server.setResponse(
+    SUBSCRIPTION_ROUTE,
+    buildSubscription({ platform, status, suspendedPlatforms: [platform] })
+  );
+
+  expect(await purchasePlan(session, 'yearly')).toBe('suspended');
+  expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+test("a pending purchase in the device's store does not prevent a purchase", async () => {
+  const { server, session } = await launchBillingSession();
+  server.setResponse(
+    SUBSCRIPTION_ROUTE,
+    buildSubscription({ status: 'pending', suspendedPlatforms: ['ios'] })
+  );
+
+  expect(await purchasePlan(session, 'yearly')).toBe('entitled');
+});
+
+test('a suspended plan in the other store does not prevent a plan change', async () => {
+  const { billing, server, session } = await launchBillingSession(premiumUser);
+  billing.currentEntitlement.mockResolvedValue(PURCHASE);
+  server.setResponse(SUBSCRIPTION_ROUTE, buildSubscription({ suspendedPlatforms: ['android'] }));
+
+  expect(await purchasePlan(session, 'yearly', 'monthly')).toBe('planChanged');
 });
 
 test('an expired transaction that the store returns is finished without success', async () => {

@@ -1,13 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { i18n } from '../../src/i18n';
 import { createTransactionOperation } from '../../src/money/transactions/writes';
 import { BillingError } from '../../src/native';
 import { buildErrorResponse } from '../support/FakeServer';
 import { renderApp } from '../support/renderApp';
-import { buildUser, createTestServices } from '../support/services';
 import { launchSession } from '../support/session';
-import { buildSubscription, buildVerifyResponse, premiumUser, VERIFY_ROUTE } from './support';
+import {
+  buildSubscription,
+  buildVerifyResponse,
+  createBillingServices,
+  premiumUser,
+  SUBSCRIPTION_ROUTE,
+  VERIFY_ROUTE,
+} from './support';
 
 // The first launch also transforms the modules that React Native loads lazily.
 const LAUNCH_TIMEOUT_MS = 45_000;
@@ -21,14 +28,14 @@ const UNSENT_TRANSACTION = {
   occurredOn: '2027-01-10',
 } as const;
 
-async function pressPlanCard({ services }: ReturnType<typeof createTestServices>) {
+async function pressPlanCard({ services }: ReturnType<typeof createBillingServices>) {
   renderApp(services);
   fireEvent.press(await screen.findByTestId('tab-settings', {}, { timeout: LAUNCH_TIMEOUT_MS }));
   fireEvent.press(await screen.findByTestId('plan-card'));
 }
 
 test('a double tap opens one payment sheet', async () => {
-  const device = createTestServices(buildUser());
+  const device = createBillingServices();
   device.services.billing.purchase.mockResolvedValue({ status: 'cancelled' });
   await pressPlanCard(device);
   const button = await screen.findByTestId('purchase-button');
@@ -41,7 +48,7 @@ test('a double tap opens one payment sheet', async () => {
 });
 
 test('offers that failed to load appear after a retry', async () => {
-  const device = createTestServices();
+  const device = createBillingServices();
   const { getOffers } = device.services.billing;
   const offers = await getOffers();
   getOffers.mockRejectedValue(new BillingError('store_unreachable', 'timeout'));
@@ -55,7 +62,7 @@ test('offers that failed to load appear after a retry', async () => {
 });
 
 test('an unverified purchase removes the purchase button', async () => {
-  const device = createTestServices();
+  const device = createBillingServices();
   device.server.setHandler(VERIFY_ROUTE, () => buildErrorResponse(503, 'store_unavailable'));
   await pressPlanCard(device);
 
@@ -66,8 +73,8 @@ test('an unverified purchase removes the purchase button', async () => {
 });
 
 test('a subscription from the other store offers no plan change', async () => {
-  const device = createTestServices(premiumUser);
-  device.server.setResponse('GET /subscription', buildSubscription({ platform: 'android' }));
+  const device = createBillingServices(premiumUser);
+  device.server.setResponse(SUBSCRIPTION_ROUTE, buildSubscription({ platform: 'android' }));
 
   await pressPlanCard(device);
 
@@ -75,8 +82,23 @@ test('a subscription from the other store offers no plan change', async () => {
   expect(screen.queryByText('Đổi sang gói tháng')).toBeNull();
 });
 
+test('a plan that is paused in the other store is managed there instead of bought again', async () => {
+  const device = createBillingServices();
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  device.server.setResponse(
+    SUBSCRIPTION_ROUTE,
+    buildSubscription({ platform: 'android', status: 'paused', suspendedPlatforms: ['android'] })
+  );
+  await pressPlanCard(device);
+
+  fireEvent.press(await screen.findByText('Quản lý trong Google Play'));
+
+  expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
+  expect(screen.queryByTestId('purchase-button')).toBeNull();
+});
+
 test('an unsent transaction that the limit refused is saved with one tap after an upgrade', async () => {
-  const { server, services } = createTestServices();
+  const { server, services } = createBillingServices();
   const usage = { transactionCount: 1000, transactionLimit: 1000, photosToday: 0, photoLimit: 1 };
   server.setResponse('GET /me/usage', usage);
   server.setHandler('POST /transactions', () =>

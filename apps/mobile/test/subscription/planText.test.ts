@@ -45,12 +45,27 @@ test.each([
 });
 
 test.each([
-  ['active', false, null],
-  ['grace_period', true, 'gracePeriod'],
-  ['billing_retry', true, 'suspended'],
-  ['paused', false, 'paused'],
-] as const)('status %s with hasPaymentProblem %s is %s', (status, hasPaymentProblem, expected) => {
-  expect(findPaymentProblem(buildSubscription({ hasPaymentProblem, status }))).toBe(expected);
+  [{}, null],
+  [
+    { status: 'grace_period', hasPaymentProblem: true },
+    { kind: 'gracePeriod', platform: 'ios' },
+  ],
+  [
+    { status: 'billing_retry', hasPaymentProblem: true },
+    { kind: 'suspended', platform: 'ios' },
+  ],
+  [
+    { status: 'paused', platform: 'android' },
+    { kind: 'paused', platform: 'android' },
+  ],
+] as const)('a subscription with %j has the problem %j', (overrides, expected) => {
+  expect(findPaymentProblem(buildSubscription(overrides))).toEqual(expected);
+});
+
+test('a subscriber is warned of a suspended plan in the other store', () => {
+  const subscription = buildSubscription({ suspendedPlatforms: ['android'] });
+
+  expect(findPaymentProblem(subscription)).toEqual({ kind: 'secondPlan', platform: 'android' });
 });
 
 test("the monthly equivalent groups digits as the store's price does", () => {

@@ -3,6 +3,7 @@ import { buildJsonResponse } from '../support/FakeServer';
 import { buildUser, createTestServices } from '../support/services';
 import { launchSession } from '../support/session';
 
+export const SUBSCRIPTION_ROUTE = 'GET /subscription';
 export const VERIFY_ROUTE = 'POST /subscription/verify';
 
 export const premiumUser = buildUser({ premiumUntil: '2028-01-28T05:00:00Z', tier: 'premium' });
@@ -29,9 +30,16 @@ export function buildVerifyResponse(status: 'active' | 'expired' | 'pending' = '
   });
 }
 
-/** A signed-in session whose server accepts every receipt. */
-export async function launchBillingSession(user = buildUser()) {
+/** A signed-in device whose server accepts every receipt. */
+export function createBillingServices(user = buildUser()) {
   const { server, services } = createTestServices(user);
+  const status = user.tier === 'premium' ? 'active' : 'expired';
+  server.setResponse(SUBSCRIPTION_ROUTE, buildSubscription({ status }));
   server.setHandler(VERIFY_ROUTE, () => buildVerifyResponse());
+  return { server, services };
+}
+
+export async function launchBillingSession(user = buildUser()) {
+  const { server, services } = createBillingServices(user);
   return { ...(await launchSession(services)), billing: services.billing, server, services };
 }

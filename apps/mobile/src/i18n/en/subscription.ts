@@ -100,13 +100,18 @@ export const subscription: typeof vi = {
     },
     suspended: {
       title: 'Premium is on hold',
-      message: 'The store could not charge you. Update your payment method to turn it back on.',
+      message: 'The payment failed. Update your payment method in {{store}} to turn it back on.',
       action: 'Update',
     },
     paused: {
       title: 'Your plan is paused',
-      message: 'Resume it in the store to turn Premium back on.',
+      message: 'Resume it in {{store}} to turn Premium back on.',
       action: 'Resume',
+    },
+    secondPlan: {
+      title: 'You have a second plan',
+      message: 'Cancel it in {{store}}, so that you are not charged twice.',
+      action: 'Manage',
     },
   },
   outcomes: {
@@ -136,6 +141,11 @@ export const subscription: typeof vi = {
     differentStoreAccount: {
       title: 'Another store account pays for your plan',
       message: 'Switch plans with that account, so that you are not charged twice.',
+    },
+    suspended: {
+      title: 'You already have a plan on hold',
+      message:
+        'It can still be charged. Turn it back on or cancel it in its store, so that you do not pay twice.',
     },
     rejected: {
       title: 'The receipt was not accepted',

@@ -95,13 +95,18 @@ export const subscription = {
     },
     suspended: {
       title: 'Premium tạm tắt',
-      message: 'Cửa hàng chưa thu được tiền. Cập nhật cách thanh toán là Premium bật lại.',
+      message: '{{store}} chưa thu được tiền. Cập nhật cách thanh toán là Premium bật lại.',
       action: 'Cập nhật',
     },
     paused: {
       title: 'Gói đang tạm dừng',
-      message: 'Bạn tiếp tục gói trong cửa hàng để bật lại Premium.',
+      message: 'Bạn tiếp tục gói trong {{store}} để bật lại Premium.',
       action: 'Tiếp tục',
+    },
+    secondPlan: {
+      title: 'Bạn còn một gói nữa',
+      message: '{{store}} vẫn có thể tính tiền gói đó. Bạn hủy để không trả hai lần nhé.',
+      action: 'Xem gói',
     },
   },
   outcomes: {
@@ -131,6 +136,11 @@ export const subscription = {
     differentStoreAccount: {
       title: 'Gói được mua bằng tài khoản cửa hàng khác',
       message: 'Bạn đổi gói bằng tài khoản đó để không bị tính tiền hai lần nhé.',
+    },
+    suspended: {
+      title: 'Bạn đã có một gói đang tạm ngưng',
+      message:
+        'Gói đó vẫn có thể được tính tiền. Bạn bật lại hoặc hủy gói trong cửa hàng, để không phải trả hai lần nhé.',
     },
     rejected: {
       title: 'Biên nhận chưa hợp lệ',

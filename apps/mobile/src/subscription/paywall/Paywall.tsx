@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOpenLegalPage, useUser } from '../../session';
-import { PaymentProblemBanner } from '../plan/PlanNotice';
 import { getRenewalPlanId, useSubscription } from '../queries';
 import { useCheckout } from '../useCheckout';
 import { BenefitTable } from './BenefitTable';
@@ -46,7 +45,6 @@ export function Paywall({ onClose }: { onClose: () => void }) {
       testID="paywall"
     >
       <PaywallTitle hasTagline={hasTagline} />
-      <PaymentProblemBanner />
       <BenefitTable />
       <PurchaseForm
         checkout={checkout}

@@ -1,4 +1,5 @@
-import { Button, Skeleton, spacing, Text } from '@xomnho/design';
+import { Button, Skeleton, spacing, Text, type IconComponent } from '@xomnho/design';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { useServices, type PlanId } from '../../native';
 import { getFailureOutcome, type CheckoutOutcome } from '../checkout';
 import { OutcomeBanner } from '../OutcomeBanner';
-import { useOffers } from '../queries';
+import { useManagementPage } from '../plan/useManagementPage';
+import { useOffers, useSubscription } from '../queries';
+import { findSuspendedPlatform } from '../suspension';
 import type { Checkout } from '../useCheckout';
 import { PlanOptions } from './PlanOptions';
 
@@ -28,6 +31,8 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   const { t } = useTranslation();
   const { platform } = useServices().billing;
   const offersQuery = useOffers();
+  const { data: subscription } = useSubscription();
+  const openManagementPage = useManagementPage();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
   const { outcome, runningAction } = checkout;
   const offers = offersQuery.data ?? [];
@@ -38,11 +43,24 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   // The user has paid, so the form offers no second purchase.
   if (outcome === 'unverified') {
     return (
-      <RetryPrompt
+      <OutcomePrompt
         isLoading={runningAction !== null}
         label={t('subscription.paywall.checkAgain')}
         outcome={outcome}
-        onRetry={checkout.retryVerification}
+        onPress={checkout.retryVerification}
+      />
+    );
+  }
+  const suspendedPlatform = subscription && findSuspendedPlatform(subscription, platform);
+  if (suspendedPlatform && !currentPlanId) {
+    return (
+      <OutcomePrompt
+        icon={ExternalLink}
+        label={t('subscription.manage.openStore', {
+          store: t(`subscription.stores.${suspendedPlatform}`),
+        })}
+        outcome="suspended"
+        onPress={() => openManagementPage(suspendedPlatform)}
       />
     );
   }
@@ -57,11 +75,11 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   if (!offer) {
     const { error, isFetching, refetch } = offersQuery;
     return (
-      <RetryPrompt
+      <OutcomePrompt
         isLoading={isFetching}
         label={t('common.retry')}
         outcome={outcome ?? (error ? getFailureOutcome(error) : 'offerUnavailable')}
-        onRetry={() => void refetch()}
+        onPress={() => void refetch()}
       />
     );
   }
@@ -100,24 +118,31 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   );
 }
 
-interface RetryPromptProps {
-  isLoading: boolean;
+interface OutcomePromptProps {
+  icon?: IconComponent;
+  isLoading?: boolean;
   label: string;
   outcome: CheckoutOutcome;
-  onRetry: () => void;
+  onPress: () => void;
 }
 
-function RetryPrompt({ isLoading, label, onRetry, outcome }: RetryPromptProps) {
+function OutcomePrompt({
+  icon = RefreshCw,
+  isLoading,
+  label,
+  onPress,
+  outcome,
+}: OutcomePromptProps) {
   return (
     <View style={styles.actions}>
       <OutcomeBanner outcome={outcome} />
       <Button
         variant="premium"
-        icon={RefreshCw}
+        icon={icon}
         label={label}
         loading={isLoading}
         style={styles.button}
-        onPress={onRetry}
+        onPress={onPress}
       />
     </View>
   );

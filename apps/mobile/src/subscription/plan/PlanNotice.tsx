@@ -9,27 +9,26 @@ import { useSubscription } from '../queries';
 import { findPaymentProblem } from './describePlan';
 import { useManagementPage } from './useManagementPage';
 
-export function PaymentProblemBanner() {
+/** Explains why Premium is off or at risk, or can be charged twice. */
+export function PlanNotice() {
   const { t } = useTranslation();
+  const [unverifiedPurchases] = useUserValue(unverifiedPurchasesValue);
   const { data: subscription } = useSubscription();
   const openManagementPage = useManagementPage();
+  if (unverifiedPurchases.length > 0) return <OutcomeBanner outcome="unverified" />;
+
   const problem = subscription && findPaymentProblem(subscription);
-  const platform = subscription?.platform;
-  if (!problem || !platform) return null;
-  const { action, ...texts } = t(`subscription.problems.${problem}`, { returnObjects: true });
+  if (!problem) return null;
+  const { action, ...texts } = t(`subscription.problems.${problem.kind}`, {
+    returnObjects: true,
+    store: t(`subscription.stores.${problem.platform}`),
+  });
   return (
     <Banner
       {...texts}
-      action={{ label: action, onPress: () => openManagementPage(platform) }}
+      action={{ label: action, onPress: () => openManagementPage(problem.platform) }}
       icon={CircleAlert}
       tone="warning"
     />
   );
-}
-
-/** Explains why Premium is off or at risk although the user has subscribed. */
-export function PlanNotice() {
-  const [unverifiedPurchases] = useUserValue(unverifiedPurchasesValue);
-  if (unverifiedPurchases.length > 0) return <OutcomeBanner outcome="unverified" />;
-  return <PaymentProblemBanner />;
 }

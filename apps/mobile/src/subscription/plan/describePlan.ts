@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatFullDate, toLocalDate } from '../../format';
+import type { BillingPlatform } from '../../native';
 import type { Subscription } from '../queries';
 
 export function formatInstantDate(instant: string): string {
@@ -25,8 +26,18 @@ export function describeRenewal(
     : t('subscription.manage.renews', { date });
 }
 
-export function findPaymentProblem({ hasPaymentProblem, status }: Subscription) {
-  if (status === 'paused') return 'paused';
-  if (!hasPaymentProblem) return null;
-  return status === 'billing_retry' ? 'suspended' : 'gracePeriod';
+interface PaymentProblem {
+  kind: 'gracePeriod' | 'paused' | 'secondPlan' | 'suspended';
+  /** The store in which the user resolves it. */
+  platform: BillingPlatform;
+}
+
+export function findPaymentProblem(subscription: Subscription): PaymentProblem | null {
+  const { hasPaymentProblem, platform, status, suspendedPlatforms } = subscription;
+  if (!platform) return null;
+  if (status === 'paused') return { kind: 'paused', platform };
+  if (status === 'billing_retry') return { kind: 'suspended', platform };
+  if (hasPaymentProblem) return { kind: 'gracePeriod', platform };
+  const secondPlatform = suspendedPlatforms.find(candidate => candidate !== platform);
+  return secondPlatform ? { kind: 'secondPlan', platform: secondPlatform } : null;
 }
