@@ -16,7 +16,7 @@ import {
   test,
 } from '../support';
 
-/** `scaleAmount` maps every sample amount, so that one scene can show the maximum. */
+/** `scaleAmount` maps every sample amount, so that one test can show the maximum. */
 async function openSampleAccount(page: Page, scaleAmount: (amount: number) => number) {
   const account = await createAccount();
   const { api } = account;
@@ -151,7 +151,12 @@ test('money cards', async ({ page }) => {
     await expect(page.getByTestId('confirm-card')).toBeHidden();
   }
   await openTab(page, 'money');
-  await captureScreen(page, 'money-segments');
+  for (const segment of ['budgets', 'debts', 'splits'] as const) {
+    await page.getByRole('tab', { name: t(`${segment}.title`) }).click();
+    await page.getByRole('button', { name: t(`${segment}.add`) }).click();
+    await captureScreen(page, `${segment}-add`);
+    await closeSheet(page);
+  }
 });
 
 for (const segment of ['budgets', 'debts', 'splits'] as const) {

@@ -1,5 +1,10 @@
-import { captureScreen, expect, sendMessage, t, test } from '../support';
-import { openPaywall, runStoreCommand, signInWithTransactions } from '../support/premium';
+import { captureScreen, expect, sendMessage, signIn, t, test } from '../support';
+import {
+  createPausedPlayPlan,
+  openPaywall,
+  runStoreCommand,
+  signInWithTransactions,
+} from '../support/premium';
 
 test('transaction limit', async ({ page }) => {
   await signInWithTransactions(page, 1000);
@@ -18,6 +23,11 @@ test('paywall', async ({ page }) => {
   await openPaywall(page);
   await expect(purchaseButton).toBeVisible();
   await captureScreen(page, 'paywall');
+  await page
+    .getByRole('button', { name: t('subscription.restore') })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'paywall-scrolled');
 
   await runStoreCommand(page, 'Fail the next purchase');
   await purchaseButton.click();
@@ -48,4 +58,11 @@ test('paywall', async ({ page }) => {
   await runStoreCommand(page, 'Put on hold');
   await expect(page.getByText(t('subscription.problems.suspended.title'))).toBeVisible();
   await captureScreen(page, 'settings-payment-problem');
+});
+
+test('plan paused in the other store', async ({ page }) => {
+  await createPausedPlayPlan(page, await signIn(page));
+  await openPaywall(page);
+  await page.getByRole('button', { name: /Google Play$/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'paywall-suspended');
 });

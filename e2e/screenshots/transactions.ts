@@ -1,6 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, goOffline, goOnline, openApp, openTab, t, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  goOffline,
+  goOnline,
+  openApp,
+  openTab,
+  sendMessage,
+  signIn,
+  t,
+  test,
+} from '../support';
 import { createAccountWithTransactions, type TransactionRow } from '../support/transactions';
 
 async function openTransactions(page: Page, rows: TransactionRow[]) {
@@ -22,8 +33,19 @@ test('transactions', async ({ page }) => {
   ]);
   await expect(page.getByTestId('balance')).toBeVisible();
   await captureScreen(page, 'transactions');
+  await page.getByTestId('expense-chart').evaluate(chart => chart.scrollIntoView());
+  await captureScreen(page, 'transactions-scrolled');
   await page.getByTestId('transaction-row').first().click();
   await captureScreen(page, 'transaction-edit');
+  await page.getByRole('textbox', { name: t('money.note') }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: t('common.delete') }).click();
+  await captureScreen(page, 'transaction-delete');
+  await page
+    .getByRole('button', { name: t('common.delete') })
+    .last()
+    .click();
+  await expect(page.getByText(t('money.deleted'))).toBeVisible();
+  await captureScreen(page, 'transaction-deleted');
 });
 
 test('transactions with the maximum amount', async ({ page }) => {
@@ -44,7 +66,9 @@ test('transactions empty and offline', async ({ page }) => {
   await captureScreen(page, 'transactions-empty');
   await goOffline(page);
   await page.getByRole('button', { name: t('money.addTransaction') }).click();
-  await page.getByRole('textbox', { name: t('money.amount') }).fill('45000');
+  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await captureScreen(page, 'transaction-add-invalid');
+  await page.getByRole('textbox', { name: t('money.amount') }).fill('45k');
   await captureScreen(page, 'transaction-add');
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -65,4 +89,24 @@ test('transactions loading and failed', async ({ page }) => {
   await page.getByRole('button', { name: t('money.previousMonth') }).click();
   await expect(page.getByText(t('money.loadFailed'))).toBeVisible();
   await captureScreen(page, 'transactions-error');
+});
+
+test('transaction cards', async ({ page }) => {
+  await signIn(page);
+  await sendMessage(page, 'hôm qua mua thịt gà 95k');
+  await expect(page.getByTestId('confirm-card')).toBeVisible();
+  await page.getByTestId('card-amount').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'transaction-card');
+  await page.getByTestId('card-amount').click();
+  await page.getByRole('textbox', { name: t('money.note') }).fill('gà'.repeat(60));
+  await captureScreen(page, 'transaction-card-long-note-form');
+  await page.getByRole('button', { name: t('common.done') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'transaction-card-long-note');
+  await page.getByTestId('card-save').click();
+  await expect(page.getByTestId('saved-card')).toBeVisible();
+  await captureScreen(page, 'transaction-card-saved');
+  await sendMessage(page, 'sáng phở 45k, đổ xăng 70k, mua khăn tặng mẹ 250k');
+  await expect(page.getByTestId('confirm-card')).toBeVisible();
+  await captureScreen(page, 'transaction-card-several');
 });

@@ -31,7 +31,7 @@ export type StoreEvent =
   | 'upgrade'
   | 'downgrade';
 
-/** The latest purchase of the device's store account. Like a real one, it outlasts a sign-out. */
+/** The latest purchase of the device's store account. Like a real one, it persists after a sign-out. */
 interface StoreAccount {
   receipt: string;
   isFinished: boolean;

@@ -6,12 +6,39 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { amountKeyboardProps, buildAmountValidator, formatAmountInput } from './amountInput';
 import type { AmountLimits } from './parseAmount';
 
 const LARGE_FONT_MAX_LENGTH = 11;
+const MAX_FONT_SCALE = 1.2;
+const SYMBOL_WIDTH = 24;
+
+/** Follows the centred input text, which an invisible copy of `text` measures. */
+function CurrencySymbol({ text, variant }: { text: string; variant: 'amount' | 'title' }) {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.symbolRow]}>
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.textCopy}
+      >
+        {text}
+      </Text>
+      <Text
+        variant="title"
+        color="textSubtle"
+        align="right"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.symbol}
+      >
+        ₫
+      </Text>
+    </View>
+  );
+}
 
 interface AmountFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -36,6 +63,7 @@ export function AmountField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name, rules: { validate: validateAmount } });
   const text: string = value;
+  const variant = text.length > LARGE_FONT_MAX_LENGTH ? 'title' : 'amount';
   // Separators are added on blur, because rewriting the text during typing moves the caret.
   const formattedText = formatAmountInput(text, limits);
 
@@ -48,16 +76,14 @@ export function AmountField<Values extends FieldValues>({
       placeholder={label ?? t('money.amount')}
       value={text}
       error={fieldState.error?.message}
-      variant={text.length > LARGE_FONT_MAX_LENGTH ? 'title' : 'amount'}
+      variant={variant}
       autoFocus={text === ''}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       frameStyle={styles.frame}
       style={styles.input}
       trailing={
         <>
-          <Text aria-hidden variant="title" color="textSubtle" maxFontSizeMultiplier={1.2}>
-            ₫
-          </Text>
+          {text !== '' && <CurrencySymbol text={text} variant={variant} />}
           {formattedText !== text && (
             <Text
               variant="micro"
@@ -81,8 +107,16 @@ export function AmountField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   frame: { minHeight: 72 },
-  // The padding balances the currency symbol, so that the digits are centred in the frame.
-  input: { paddingLeft: spacing[5], textAlign: 'center' },
+  input: { paddingRight: SYMBOL_WIDTH, textAlign: 'center' },
+  symbolRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing[4],
+    pointerEvents: 'none',
+  },
+  textCopy: { flexShrink: 1, opacity: 0 },
+  symbol: { width: SYMBOL_WIDTH },
   preview: {
     position: 'absolute',
     left: 0,

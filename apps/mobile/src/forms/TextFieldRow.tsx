@@ -5,6 +5,7 @@ import {
   spacing,
   Text,
   TextField,
+  useIsLargeText,
   type IconComponent,
   type TextFieldProps,
 } from '@xomnho/design';
@@ -28,6 +29,7 @@ interface TextFieldRowProps<Values extends FieldValues>
   icon: IconComponent;
 }
 
+/** Laid out like `FieldRow`: the input is beside the label, or below it at large text sizes. */
 export function TextFieldRow<Values extends FieldValues>({
   control,
   name,
@@ -37,6 +39,7 @@ export function TextFieldRow<Values extends FieldValues>({
   ...inputProps
 }: TextFieldRowProps<Values>) {
   const { t } = useTranslation();
+  const isInline = !useIsLargeText();
   const validateText = buildTextValidator({ maxLength, requiredMessage }, t);
   const {
     field: { ref, value, onChange, onBlur },
@@ -47,22 +50,29 @@ export function TextFieldRow<Values extends FieldValues>({
     <View>
       <View style={styles.row}>
         <Icon icon={icon} color="textSubtle" />
-        <Text aria-hidden variant="footnote" color="textMuted" style={styles.label}>
-          {inputProps.label}
-        </Text>
-        <TextField
-          {...inputProps}
-          ref={ref}
-          hideLabel
-          variant="bodyStrong"
-          returnKeyType="done"
-          value={value}
-          containerStyle={styles.container}
-          frameStyle={styles.frame}
-          style={styles.input}
-          onChangeText={onChange}
-          onBlur={onBlur}
-        />
+        <View style={[styles.body, isInline ? styles.row : styles.stackedBody]}>
+          <Text
+            aria-hidden
+            variant="footnote"
+            color="textMuted"
+            style={isInline && styles.inlineLabel}
+          >
+            {inputProps.label}
+          </Text>
+          <TextField
+            {...inputProps}
+            ref={ref}
+            hideLabel
+            variant="bodyStrong"
+            returnKeyType="done"
+            value={value}
+            containerStyle={isInline && styles.body}
+            frameStyle={styles.frame}
+            style={isInline && styles.inlineInput}
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        </View>
       </View>
       <FieldError message={fieldState.error?.message} />
     </View>
@@ -71,8 +81,9 @@ export function TextFieldRow<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing[3] },
-  label: { maxWidth: '35%' },
-  container: { flex: 1 },
+  body: { flex: 1 },
+  stackedBody: { paddingTop: 6 },
+  inlineLabel: { maxWidth: '42%' },
   frame: { minHeight: size.denseRow, paddingHorizontal: 0, borderWidth: 0 },
-  input: { textAlign: 'right' },
+  inlineInput: { textAlign: 'right' },
 });

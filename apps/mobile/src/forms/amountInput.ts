@@ -27,7 +27,7 @@ export function buildAmountValidator(
   };
 }
 
-/** Writes out a valid amount with separators, and returns any other input unchanged. */
+/** Formats a valid amount with separators, and returns any other input unchanged. */
 export function formatAmountInput(input: string, limits: AmountLimits): string {
   const { amount } = parseAmount(input, limits);
   return amount === undefined ? input : formatNumber(amount);

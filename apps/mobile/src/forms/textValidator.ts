@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 export interface TextRules {
-  /** Longer text is refused with a message. The input's own limit would cut pasted text. */
+  /** Longer text is refused with a message. The input's own limit would truncate pasted text. */
   maxLength: number;
   /** Makes the field required. */
   requiredMessage?: string;

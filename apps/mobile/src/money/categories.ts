@@ -54,3 +54,8 @@ export const categoriesByDirection: Record<Direction, readonly Category[]> = {
   ],
   in: ['salary', 'bonus', 'investment', 'gifts', 'family', 'other'],
 };
+
+/** The category that a transaction has after its direction changes to `direction`. */
+export function adaptCategory(category: Category, direction: Direction): Category {
+  return categoriesByDirection[direction].includes(category) ? category : 'other';
+}

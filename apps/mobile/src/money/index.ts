@@ -4,7 +4,6 @@ import { createTransactionOperation } from './transactions/writes';
 export { BudgetsView } from './budgets/BudgetsView';
 export { moneyChatExtension } from './chat';
 export { MonthSwitcher } from './components/MonthSwitcher';
-export { SearchButton } from './components/SearchButton';
 export { DebtsView } from './debts/DebtsView';
 export { SearchControls, SearchResults, useSearchFilters } from './search';
 export { SplitsView } from './splits/SplitsView';
@@ -13,6 +12,7 @@ export { TransactionEditor } from './transactions/TransactionEditor';
 export { TransactionsView } from './transactions/TransactionsView';
 export type { UnsentTransaction } from './transactions/writes';
 export { useMoneySummary } from './useMoneySummary';
+export type { MoneySegment } from './useOpenMoneyTab';
 
 export const moneyFeature: Feature = {
   outboxOperations: [createTransactionOperation],

@@ -7,7 +7,7 @@ export interface RecordEdit {
   isSelected?: boolean;
 }
 
-/** By record id. Stored on the device, so that edits outlast an unmounted row and a relaunch. */
+/** By record id. Stored on the device, so that edits persist across an unmount and a relaunch. */
 export const recordEditsValue: ValueDefinition<Record<string, RecordEdit>> = {
   key: 'recordEdits',
   defaultValue: {},

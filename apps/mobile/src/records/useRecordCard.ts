@@ -34,7 +34,7 @@ export interface CardControls {
 
 export interface RecordCard<Kind extends RecordKind = RecordKind> extends CardControls {
   rows: RecordRow<Kind>[];
-  /** The ticked rows; on a saved card, the saved rows. */
+  /** The selected rows; on a saved card, the saved rows. */
   selectedRows: RecordRow<Kind>[];
   editRow: (id: string, changes: Partial<RecordPayload<Kind>>) => void;
   setRowSelected: (id: string, isSelected: boolean) => void;

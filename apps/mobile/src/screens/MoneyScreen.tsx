@@ -10,10 +10,10 @@ import {
   BudgetsView,
   DebtsView,
   MonthSwitcher,
-  SearchButton,
   SplitsView,
   TransactionEditor,
   TransactionsView,
+  type MoneySegment,
   type Transaction,
   type UnsentTransaction,
 } from '../money';
@@ -30,7 +30,7 @@ const SEGMENTS = [
 ] as const;
 
 type MoneyScreenProps = BottomTabScreenProps<
-  { money: { month?: LocalMonth; segment?: (typeof SEGMENTS)[number]['value'] } | undefined },
+  { money: { month?: LocalMonth; segment?: MoneySegment } | undefined },
   'money'
 >;
 
@@ -72,7 +72,6 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
           value={segment}
           onChange={value => navigation.setParams({ segment: value })}
         />
-        {segment === 'transactions' && <SearchButton />}
       </View>
       {segment === 'transactions' && (
         <TransactionsView
@@ -106,5 +105,5 @@ export function MoneyScreen({ navigation, route }: MoneyScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing[2], paddingHorizontal: size.screenPadding, paddingBottom: spacing[2] },
+  controls: { paddingHorizontal: size.screenPadding, paddingBottom: spacing[2] },
 });

@@ -25,7 +25,7 @@ describe('buildListItems', () => {
       []
     );
 
-    expect(items.map(item => item.key)).toEqual(['2027-01-28', 'a', 'b', '2027-01-27', 'c']);
+    expect(items.map(item => item.id)).toEqual(['2027-01-28', 'a', 'b', '2027-01-27', 'c']);
   });
 
   it('shows the total of a whole day of which only a part has loaded', () => {

@@ -8,6 +8,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import type { ToneName } from '../theme/tones';
 import { getFraction } from './getFraction';
 import type { ProgressProps } from './ProgressBar';
+import { useGrowthFraction } from './useGrowthFraction';
 
 const SEGMENT_GAP = 3;
 const MINIMUM_DASH_LENGTH = 0.1;
@@ -47,6 +48,7 @@ export function DonutChart({
   children,
 }: DonutChartProps) {
   const { colors, motion, tones } = useTheme();
+  const growthFraction = useGrowthFraction();
   const center = size / 2;
   const circleProps = {
     cx: center,
@@ -61,7 +63,7 @@ export function DonutChart({
   // Round caps extend each dash by half the stroke width at both ends.
   const gapLength = visibleSegments.length > 1 ? strokeWidth + SEGMENT_GAP : 0;
   const getArcLength = (value: number) =>
-    getFraction(value, total ?? sumValues(visibleSegments)) * circumference;
+    getFraction(value, total ?? sumValues(visibleSegments)) * circumference * growthFraction;
 
   return (
     <FadeInView

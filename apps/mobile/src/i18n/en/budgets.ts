@@ -7,6 +7,7 @@ export const budgets: typeof vi = {
   saved: 'Budget saved',
   cardTitle: 'Monthly budget',
   monthlyLimit: 'Monthly limit',
+  preset: '{{millions}}M',
   startMonth: 'Applies from',
   remainingTotal: 'Left to spend',
   exceededTotal: 'Over the plan by',
@@ -25,5 +26,5 @@ export const budgets: typeof vi = {
   deleteTitle: 'Delete this budget?',
   deleteMessage: 'It stops from {{month}}. Earlier months stay as they are.',
   emptyTitle: 'No budgets yet',
-  exampleMessage: 'ngân sách ăn uống 3 triệu',
+  exampleMessage: 'food budget 3m',
 };

@@ -55,5 +55,5 @@ export const debts: typeof vi = {
   deleteMessage: 'The debt with {{name}} and its repayments will be removed.',
   hint: "Once it's paid, tap the circle and Ủn will cross it off.",
   emptyTitle: 'Nobody owes anything',
-  exampleMessage: 'cho Minh mượn 500k',
+  exampleMessage: 'lent Minh 500k',
 };

@@ -46,7 +46,7 @@ export const money: typeof vi = {
   loadFailed: 'Ủn could not open the book',
   emptyTitle: 'A brand-new page',
   emptyOtherMonthTitle: 'Nothing in this month',
-  emptyMessage: 'Just send one line, like\n<strong>“{{example}}”</strong>, and Ủn does the rest.',
+  emptyMessage: 'Send one line and Ủn does the rest:\n<strong>“{{example}}”</strong>',
   exampleMessage: 'coffee 25k',
   openChat: 'Tell Ủn',
   addManually: 'Add it yourself',

@@ -42,5 +42,5 @@ export const splits: typeof vi = {
   deleteTitle: 'Delete this split?',
   deleteMessage: '“{{title}}” will be removed.',
   emptyTitle: 'No splits yet',
-  exampleMessage: 'lẩu 800k chia 4 người',
+  exampleMessage: 'split dinner 800k between 4',
 };

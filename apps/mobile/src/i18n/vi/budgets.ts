@@ -5,6 +5,7 @@ export const budgets = {
   saved: 'Đã lưu ngân sách',
   cardTitle: 'Ngân sách mỗi tháng',
   monthlyLimit: 'Mức mỗi tháng',
+  preset: '{{millions}} triệu',
   startMonth: 'Áp dụng từ',
   remainingTotal: 'Còn có thể chi',
   exceededTotal: 'Đã chi hơn dự tính',

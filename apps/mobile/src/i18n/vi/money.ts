@@ -43,8 +43,7 @@ export const money = {
   loadFailed: 'Ủn chưa mở được sổ',
   emptyTitle: 'Sổ còn mới tinh',
   emptyOtherMonthTitle: 'Tháng này chưa có khoản nào',
-  emptyMessage:
-    'Bạn chỉ cần nhắn một câu, ví dụ\n<strong>“{{example}}”</strong>, phần còn lại để Ủn lo.',
+  emptyMessage: 'Nhắn một câu là Ủn ghi liền, ví dụ\n<strong>“{{example}}”</strong>',
   exampleMessage: 'cà phê 25k',
   openChat: 'Nói với Ủn',
   addManually: 'Tự nhập tay',

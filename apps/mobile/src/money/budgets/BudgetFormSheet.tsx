@@ -55,7 +55,7 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
         {PRESET_AMOUNTS.map(preset => (
           <Chip
             key={preset}
-            label={t('money.shortAmounts.million', { value: preset / 1_000_000 })}
+            label={t('budgets.preset', { millions: preset / 1_000_000 })}
             selected={preset === amount}
             style={styles.preset}
             onPress={() =>
@@ -92,5 +92,5 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2] },
-  preset: { flexGrow: 1, justifyContent: 'center' },
+  preset: { flexGrow: 1, paddingHorizontal: spacing[2] },
 });

@@ -20,7 +20,6 @@ interface BudgetRowProps {
 
 export function BudgetRow({ budget, pace, onPress }: BudgetRowProps) {
   const { t } = useTranslation();
-  const name = t(`category.${budget.category}`);
   return (
     <PressableScale
       role="button"
@@ -32,7 +31,7 @@ export function BudgetRow({ budget, pace, onPress }: BudgetRowProps) {
         <View style={styles.header}>
           <CategoryTile category={budget.category} />
           <View style={styles.title}>
-            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="bodyStrong">{t(`category.${budget.category}`)}</Text>
             <Text variant="caption" color="textSubtle">
               {formatSpentAmount(budget)}
             </Text>
@@ -41,13 +40,14 @@ export function BudgetRow({ budget, pace, onPress }: BudgetRowProps) {
             {formatSpentPercent(budget)}
           </Text>
         </View>
-        <ProgressBar
-          label={name}
-          value={budget.spentAmount}
-          maximum={budget.monthlyLimit}
-          marker={pace ? pace.elapsedFraction * budget.monthlyLimit : undefined}
-          tone={getBudgetTone(budget)}
-        />
+        <View aria-hidden>
+          <ProgressBar
+            value={budget.spentAmount}
+            maximum={budget.monthlyLimit}
+            marker={pace ? pace.elapsedFraction * budget.monthlyLimit : undefined}
+            tone={getBudgetTone(budget)}
+          />
+        </View>
         <Text variant="caption" color={budget.level === 'within' ? 'textMuted' : 'warning'}>
           {describeRemainingAmount(budget, t)}
         </Text>

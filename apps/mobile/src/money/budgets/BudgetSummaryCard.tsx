@@ -15,6 +15,7 @@ export function BudgetSummaryCard({ budgets, pace }: BudgetSummaryCardProps) {
   const { t } = useTranslation();
   const totalLimit = budgets.reduce((sum, budget) => sum + budget.monthlyLimit, 0);
   const totalSpent = budgets.reduce((sum, budget) => sum + budget.spentAmount, 0);
+  const isNearLimit = budgets.some(budget => budget.level !== 'within');
   const details = [t('budgets.ofTotal', { amount: formatCurrency(totalLimit) })];
   if (pace) {
     const count = pace.remainingDayCount;
@@ -34,13 +35,13 @@ export function BudgetSummaryCard({ budgets, pace }: BudgetSummaryCardProps) {
         </Text>
       </View>
       <ProgressRing
-        label={t('money.spent')}
+        label={`${t('money.spent')} ${formatCurrency(totalSpent)}`}
         value={totalSpent}
         maximum={totalLimit}
         tone="money"
         trackColor="surface"
       >
-        <Character assistantKey="money" size={64} />
+        <Character assistantKey="money" expression={isNearLimit ? 'thinking' : 'happy'} size={64} />
       </ProgressRing>
     </Card>
   );

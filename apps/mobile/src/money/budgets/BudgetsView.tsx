@@ -12,7 +12,13 @@ import { BudgetFormSheet } from './BudgetFormSheet';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSummaryCard } from './BudgetSummaryCard';
 import { getMonthPace } from './pace';
-import { budgetsKey, deleteBudget, saveBudget, useBudgets, type BudgetStatus } from './queries';
+import {
+  BUDGETS_QUERY_KEY,
+  deleteBudget,
+  saveBudget,
+  useBudgets,
+  type BudgetStatus,
+} from './queries';
 
 interface BudgetsViewProps extends SegmentProps {
   month: LocalMonth;
@@ -37,7 +43,7 @@ export function BudgetsView({ month, isAdding, onAddingChange, onSaved }: Budget
       <SegmentList
         items={query.data}
         query={query}
-        queryKey={budgetsKey}
+        queryKey={BUDGETS_QUERY_KEY}
         header={<BudgetSummaryCard budgets={budgets} pace={pace} />}
         renderItem={({ item }) => <BudgetRow budget={item} pace={pace} onPress={setEditedBudget} />}
         footer={

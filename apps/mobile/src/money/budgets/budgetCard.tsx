@@ -7,12 +7,12 @@ import { createAmountCard } from '../chat/createAmountCard';
 import { CategoryBadge } from '../components/CategoryBadge';
 import { CategoryTile } from '../components/CategoryTile';
 import { BudgetFormSheet } from './BudgetFormSheet';
-import { budgetsKey } from './queries';
+import { BUDGETS_QUERY_KEY } from './queries';
 
 export const budgetCard = createAmountCard<'budget'>({
   icon: PiggyBank,
   segment: 'budgets',
-  queryKey: budgetsKey,
+  queryKey: BUDGETS_QUERY_KEY,
   Form: BudgetFormSheet,
   describePayload: ({ category, month, monthlyLimit }, t) => ({
     heading: t('budgets.cardTitle'),

@@ -3,17 +3,18 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { ignoreNotFound, readResponse, type Schemas } from '../../api';
 import type { LocalMonth } from '../../format';
 import { useSession, type Session } from '../../session';
+import { TRANSACTIONS_QUERY_KEY } from '../transactions/queries';
 
 export type BudgetStatus = Schemas['BudgetStatus'];
 export type BudgetValues = Schemas['BudgetPayload'];
 
-// Under 'transactions', so that every saved transaction refreshes the spent amounts.
-export const budgetsKey = ['transactions', 'budgets'];
+// The prefix makes every write of a transaction refresh the spent amounts.
+export const BUDGETS_QUERY_KEY = [...TRANSACTIONS_QUERY_KEY, 'budgets'];
 
 export function useBudgets(month: LocalMonth): UseQueryResult<BudgetStatus[]> {
   const { api } = useSession();
   return useQuery({
-    queryKey: [...budgetsKey, month],
+    queryKey: [...BUDGETS_QUERY_KEY, month],
     queryFn: () => readResponse(api.GET('/budgets', { params: { query: { month } } })),
   });
 }
@@ -23,7 +24,7 @@ export async function saveBudget(
   body: Schemas['BudgetRequest']
 ): Promise<void> {
   await readResponse(api.POST('/budgets', { body }));
-  await queryClient.invalidateQueries({ queryKey: budgetsKey });
+  await queryClient.invalidateQueries({ queryKey: BUDGETS_QUERY_KEY });
 }
 
 export async function deleteBudget(
@@ -33,5 +34,5 @@ export async function deleteBudget(
   await ignoreNotFound(
     readResponse(api.DELETE('/budgets/{id}', { params: { path: { id }, query: { month } } }))
   );
-  await queryClient.invalidateQueries({ queryKey: budgetsKey });
+  await queryClient.invalidateQueries({ queryKey: BUDGETS_QUERY_KEY });
 }

@@ -3,8 +3,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatDate, parseLocalDate, toLocalDate, type LocalDate } from '../../format';
+import { parseLocalDate, toLocalDate, type LocalDate } from '../../format';
 import { useDateTimePicker } from '../../forms';
+import { formatShortDay } from './formatShortDay';
 
 interface DateChipProps {
   value: LocalDate;
@@ -19,7 +20,7 @@ export function DateChip({ onChange, value }: DateChipProps) {
     title: t('money.date'),
     value: parseLocalDate(value),
   });
-  const label = formatDate(value);
+  const label = formatShortDay(value);
   return (
     <>
       <Chip

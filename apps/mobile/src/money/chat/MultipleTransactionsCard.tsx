@@ -1,61 +1,25 @@
-import { AmountText, Checkbox, Chip, createThemedStyles, ListRow } from '@xomnho/design';
-import Calendar from 'lucide-react-native/icons/calendar';
+import { AmountText, Checkbox, spacing, useIsLargeText } from '@xomnho/design';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  formatCurrency,
-  formatDate,
-  formatSignedCurrency,
-  getRelativeDayName,
-  parseLocalDate,
-  toLocalDate,
-  type LocalDate,
-} from '../../format';
-import { useDateTimePicker } from '../../forms';
+import { formatCurrency, formatSignedCurrency, type LocalDate } from '../../format';
 import {
   ConfirmCardFrame,
   ConfirmCardTitle,
   type RecordCardProps,
   type RecordRow,
 } from '../../records';
+import { AmountRow } from '../components/AmountRow';
 import { CategoryTile } from '../components/CategoryTile';
-import {
-  getSignedAmount,
-  getTransactionTitle,
-  type TransactionPayload,
-} from './describeTransaction';
+import { getSignedAmount, getTransactionTitle } from '../transactions/describeTransaction';
+import type { TransactionValues } from '../transactions/queries';
+import { DateChip } from './DateChip';
+import { formatShortDay } from './formatShortDay';
 
 /** The value that every item has, or null if they differ. */
 function findSharedValue<Value>(values: Value[]): Value | null {
   return new Set(values).size === 1 ? (values[0] ?? null) : null;
-}
-
-function formatShortDay(date: LocalDate): string {
-  return getRelativeDayName(date) ?? formatDate(date);
-}
-
-function DateChip({ onChange, value }: { value: LocalDate; onChange: (date: LocalDate) => void }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { openPicker, picker } = useDateTimePicker({
-    mode: 'date',
-    title: t('money.date'),
-    value: parseLocalDate(value),
-    onConfirm: date => onChange(toLocalDate(date)),
-  });
-  return (
-    <View>
-      <Chip
-        icon={Calendar}
-        label={formatShortDay(value)}
-        style={styles.dateChip}
-        onPress={openPicker}
-      />
-      {picker}
-    </View>
-  );
 }
 
 interface MultipleTransactionsCardProps extends RecordCardProps<'transaction'> {
@@ -69,7 +33,7 @@ export function MultipleTransactionsCard({
   onOpenForm,
 }: MultipleTransactionsCardProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const sharedDate = findSharedValue(card.rows.map(row => row.payload.occurredOn));
   const sharedDirection = findSharedValue(card.rows.map(row => row.payload.direction));
   const count = card.selectedRows.length;
@@ -81,7 +45,7 @@ export function MultipleTransactionsCard({
       : formatSignedCurrency(signedAmount);
   }
 
-  function buildSubtitle({ category, occurredOn }: TransactionPayload): string {
+  function buildSubtitle({ category, occurredOn }: TransactionValues): string {
     const categoryName = t(`category.${category}`);
     return sharedDate ? categoryName : `${categoryName} · ${formatShortDay(occurredOn)}`;
   }
@@ -113,10 +77,10 @@ export function MultipleTransactionsCard({
       saveLabel={t('records.transaction.saveCount', { count })}
     >
       {card.rows.map(row => (
-        <ListRow
+        <AmountRow
           key={row.id}
           completed={!row.isSelected}
-          leading={<CategoryTile category={row.payload.category} />}
+          leading={!isLargeText && <CategoryTile category={row.payload.category} />}
           leadingControl={
             <Checkbox
               checked={row.isSelected}
@@ -126,11 +90,9 @@ export function MultipleTransactionsCard({
           }
           subtitle={buildSubtitle(row.payload)}
           title={getTransactionTitle(row.payload, t)}
-          trailing={
-            <AmountText variant="button" color={row.isSelected ? 'text' : 'textSubtle'}>
-              {formatAmount(getSignedAmount(row.payload))}
-            </AmountText>
-          }
+          amount={getSignedAmount(row.payload)}
+          amountColor={row.isSelected ? 'text' : 'textSubtle'}
+          formatAmount={formatAmount}
           onPress={() => onOpenForm(row)}
         />
       ))}
@@ -138,8 +100,7 @@ export function MultipleTransactionsCard({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  dateChip: { borderWidth: 0 },
+const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     columnGap: spacing[2],
@@ -148,4 +109,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingBottom: spacing[1],
   },
   total: { flexGrow: 1 },
-}));
+});

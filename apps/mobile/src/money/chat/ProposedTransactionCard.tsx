@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecordCardProps, RecordRow } from '../../records';
 import { LimitSheet, TRANSACTION_LIMIT_CODE, useTransactionLimit } from '../../subscription';
-import { TransactionFormSheet } from '../components/TransactionFormSheet';
+import { TransactionFormSheet } from '../transactions/TransactionFormSheet';
+import { useOpenMoneyTab } from '../useOpenMoneyTab';
 import { MultipleTransactionsCard } from './MultipleTransactionsCard';
 import { SingleTransactionCard } from './SingleTransactionCard';
 
@@ -13,14 +14,15 @@ export function ProposedTransactionCard({ card }: RecordCardProps<'transaction'>
   const [editedRow, setEditedRow] = useState<RecordRow<'transaction'> | null>(null);
   const [firstRow] = card.rows;
   const navigation = useNavigation();
+  const openMoneyTab = useOpenMoneyTab();
   const isFocused = useIsFocused();
   const { isBlocked, wasRefused } = useTransactionLimit(card.error, card.selectedRowCount);
   const [isLimitVisible, setIsLimitVisible] = useState(false);
-  const [hasSeenRefusal, setHasSeenRefusal] = useState(wasRefused);
+  const [previousWasRefused, setPreviousWasRefused] = useState(wasRefused);
 
   // Only a new refusal opens the sheet; one restored at launch shows the banner alone.
-  if (wasRefused !== hasSeenRefusal) {
-    setHasSeenRefusal(wasRefused);
+  if (wasRefused !== previousWasRefused) {
+    setPreviousWasRefused(wasRefused);
     setIsLimitVisible(wasRefused && isFocused && !editedRow);
   }
 
@@ -52,8 +54,7 @@ export function ProposedTransactionCard({ card }: RecordCardProps<'transaction'>
         limit="transactions"
         secondaryAction={{
           label: t('subscription.limit.openTransactions'),
-          onPress: () =>
-            navigation.navigate('tabs', { params: { segment: 'transactions' }, screen: 'money' }),
+          onPress: () => openMoneyTab('transactions'),
         }}
         visible={isLimitVisible}
         onClose={() => setIsLimitVisible(false)}

@@ -1,40 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, formatSignedCurrency, getLocalMonth } from '../../format';
+import { getLocalMonth } from '../../format';
 import { SavedCardFrame, type RecordCardProps } from '../../records';
-import { AmountRow } from '../components/AmountRow';
-import { CategoryTile } from '../components/CategoryTile';
-import { getSignedAmount, getTransactionTitle } from './describeTransaction';
+import { TransactionRow } from '../transactions/TransactionRow';
+import { useOpenMoneyTab } from '../useOpenMoneyTab';
 
 export function SavedTransactionCard({ card }: RecordCardProps<'transaction'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function openTransactions(): void {
-    const date = card.selectedRows[0]?.payload.occurredOn;
-    navigation.navigate('tabs', {
-      params: { month: date && getLocalMonth(date), segment: 'transactions' },
-      screen: 'money',
-    });
-  }
-
+  const openMoneyTab = useOpenMoneyTab();
+  const date = card.selectedRows[0]?.payload.occurredOn;
+  const link = {
+    label: t('records.transaction.openTransactions'),
+    onPress: () => openMoneyTab('transactions', date && getLocalMonth(date)),
+  };
   return (
-    <SavedCardFrame
-      card={card}
-      savedLabel={t('records.transaction.saved')}
-      link={{ label: t('records.transaction.openTransactions'), onPress: openTransactions }}
-    >
+    <SavedCardFrame card={card} savedLabel={t('records.transaction.saved')} link={link}>
       {card.selectedRows.map(({ id, payload }) => (
-        <AmountRow
-          key={id}
-          leading={<CategoryTile category={payload.category} />}
-          title={getTransactionTitle(payload, t)}
-          subtitle={`${t(`category.${payload.category}`)} · ${formatDate(payload.occurredOn)}`}
-          amount={getSignedAmount(payload)}
-          amountColor={payload.direction === 'in' ? 'income' : 'expense'}
-          formatAmount={formatSignedCurrency}
-        />
+        <TransactionRow key={id} testID="saved-transaction" transaction={payload} />
       ))}
     </SavedCardFrame>
   );

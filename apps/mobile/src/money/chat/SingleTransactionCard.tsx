@@ -15,7 +15,7 @@ import {
   type RecordCardProps,
   type RecordRow,
 } from '../../records';
-import { categoriesByDirection, type Direction } from '../categories';
+import { adaptCategory, type Direction } from '../categories';
 import { CategoryBadge } from '../components/CategoryBadge';
 import { CategoryGrid } from '../components/CategoryGrid';
 import { DateChip } from './DateChip';
@@ -48,8 +48,7 @@ export function SingleTransactionCard({
 
   function changeDirection(value: Direction): void {
     if (value === direction) return;
-    const isCategoryOffered = categoriesByDirection[value].includes(category);
-    card.editRow(row.id, { category: isCategoryOffered ? category : 'other', direction: value });
+    card.editRow(row.id, { category: adaptCategory(category, value), direction: value });
   }
 
   const editableAmount = (
@@ -57,7 +56,7 @@ export function SingleTransactionCard({
   );
   const header = receipt ? (
     <>
-      <View style={[styles.titleRow, styles.receiptTitleRow]}>
+      <View style={styles.titleRow}>
         <ConfirmCardTitle
           card={card}
           icon={ReceiptText}
@@ -141,11 +140,11 @@ export function SingleTransactionCard({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  receiptTitleRow: { flexWrap: 'wrap' },
   titleRow: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing[2],
+    flexWrap: 'wrap',
+    columnGap: spacing[2],
     justifyContent: 'space-between',
     zIndex: 1,
   },

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
 import { FieldRow, spacing, type IconComponent } from '@xomnho/design';
 import type { TFunction } from 'i18next';
@@ -17,6 +16,7 @@ import {
   type RecordPayload,
 } from '../../records';
 import { AmountRow } from '../components/AmountRow';
+import { useOpenMoneyTab, type MoneySegment } from '../useOpenMoneyTab';
 import { EditableAmount } from './EditableAmount';
 
 /** The props of a form that edits both a confirm card and a saved row. */
@@ -38,7 +38,7 @@ interface CardContent {
 interface AmountCardOptions<Kind extends RecordKind> {
   icon: IconComponent;
   /** The segment of the Money tab that lists the saved record. */
-  segment: 'budgets' | 'debts' | 'splits';
+  segment: Exclude<MoneySegment, 'transactions'>;
   queryKey: QueryKey;
   Form: ComponentType<PayloadFormProps<RecordPayload<Kind>>>;
   describePayload: (payload: RecordPayload<Kind>, t: TFunction) => CardContent;
@@ -87,10 +87,10 @@ export function createAmountCard<Kind extends RecordKind>({
 
   function SavedCard({ card }: RecordCardProps<Kind>) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const openMoneyTab = useOpenMoneyTab();
     const link = {
       label: t('records.transaction.openTransactions'),
-      onPress: () => navigation.navigate('tabs', { screen: 'money', params: { segment } }),
+      onPress: () => openMoneyTab(segment),
     };
     return (
       <SavedCardFrame card={card} savedLabel={t(`${segment}.saved`)} link={link}>

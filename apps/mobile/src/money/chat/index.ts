@@ -3,9 +3,10 @@ import { budgetCard } from '../budgets/budgetCard';
 import { BudgetNote } from '../budgets/BudgetNote';
 import { debtCard } from '../debts/debtCard';
 import { repaymentCard } from '../debts/repaymentCard';
-import { answerAttachments } from '../questions';
+import { answerAttachments } from '../questions/attachments';
 import { splitCard } from '../splits/splitCard';
-import { summarizeTransaction } from './describeTransaction';
+import { summarizeTransaction } from '../transactions/describeTransaction';
+import { TRANSACTIONS_QUERY_KEY } from '../transactions/queries';
 import { ProposedTransactionCard } from './ProposedTransactionCard';
 import { SavedTransactionCard } from './SavedTransactionCard';
 
@@ -15,7 +16,7 @@ export const moneyChatExtension: ChatExtension = {
       ProposedCard: ProposedTransactionCard,
       SavedCard: SavedTransactionCard,
       summarizeRecord: summarizeTransaction,
-      queryKeys: [['transactions']],
+      queryKeys: [TRANSACTIONS_QUERY_KEY],
     },
     budget: budgetCard,
     debt: debtCard,

@@ -1,4 +1,4 @@
-import { PressableScale, spacing, Text } from '@xomnho/design';
+import { PressableScale, spacing, Text, typography } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +31,7 @@ export function CategoryGrid({ direction, value, onChange }: CategoryGridProps) 
             color={category === value ? 'text' : 'textMuted'}
             align="center"
             maxFontSizeMultiplier={1.3}
+            style={category === value && styles.selectedLabel}
           >
             {t(`category.${category}`)}
           </Text>
@@ -43,4 +44,5 @@ export function CategoryGrid({ direction, value, onChange }: CategoryGridProps) 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing[2] },
   option: { width: '25%', alignItems: 'center', gap: 2 },
+  selectedLabel: { fontFamily: typography.bodyStrong.fontFamily },
 });

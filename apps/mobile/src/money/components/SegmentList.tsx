@@ -1,12 +1,11 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { Button, Card, radius, size, Skeleton, spacing } from '@xomnho/design';
+import { Button, size, spacing } from '@xomnho/design';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
+import { ListSkeleton } from './ListSkeleton';
 import { useListStatus } from './useListStatus';
-
-const SKELETON_ROW_WIDTHS = ['70%', '55%', '80%'] as const;
 
 /** The add button is in the screen's header, so the screen owns this state. */
 export interface SegmentProps {
@@ -21,34 +20,22 @@ interface SegmentListProps<Item> {
     error: unknown;
     isFetching: boolean;
     hasNextPage?: boolean;
+    isFetchNextPageError?: boolean;
     fetchNextPage?: () => unknown;
   };
   /** Invalidated by a pull or a retry. */
   queryKey: QueryKey;
   renderItem: ListRenderItem<Item>;
+  /** Shown in every state, above the header. */
+  toolbar?: ReactNode;
   /** The header and the footer are shown only with items. */
   header?: ReactNode;
   footer?: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
+  skeleton?: ReactElement;
+  offlineMessage?: string;
+  testID?: string;
   ref?: Ref<FlatList<Item>>;
-}
-
-function SegmentSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.column}>
-      <Card style={styles.column}>
-        <Skeleton width="35%" />
-        <Skeleton width="60%" height={32} radius={radius.sm} />
-      </Card>
-      {SKELETON_ROW_WIDTHS.map(width => (
-        <Card key={width} style={styles.column}>
-          <Skeleton width={width} />
-          <Skeleton width="100%" height={10} />
-        </Card>
-      ))}
-    </View>
-  );
 }
 
 /** A list with the loading, empty, error and offline states. */
@@ -56,9 +43,12 @@ export function SegmentList<Item extends { id: string }>({
   items,
   query,
   queryKey,
+  toolbar,
   header,
   footer,
   emptyState,
+  skeleton = <ListSkeleton />,
+  offlineMessage,
   ...listProps
 }: SegmentListProps<Item>) {
   const { t } = useTranslation();
@@ -66,9 +56,12 @@ export function SegmentList<Item extends { id: string }>({
     queryKey,
     isLoaded: items !== undefined,
     error: query.error,
-    offlineMessage: t('money.offlineReadOnly'),
+    offlineMessage: offlineMessage ?? t('money.offlineReadOnly'),
   });
   const hasItems = Boolean(items?.length);
+  const fetchNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  };
 
   return (
     <FlatList
@@ -79,25 +72,30 @@ export function SegmentList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       ListHeaderComponent={
-        <View style={styles.column}>
+        <View style={[styles.column, !items && Boolean(toolbar) && styles.toolbarSpacing]}>
           {banner}
+          {toolbar}
           {hasItems && header}
         </View>
       }
-      ListEmptyComponent={items ? emptyState : (errorState ?? <SegmentSkeleton />)}
+      ListEmptyComponent={items ? emptyState : (errorState ?? skeleton)}
       ListFooterComponent={
         <View style={[styles.column, styles.footer]}>
-          {query.hasNextPage && (
+          {hasItems && query.hasNextPage && (
             <Button
               variant="link"
               label={t('money.loadMore')}
               loading={query.isFetching}
-              onPress={() => query.fetchNextPage?.()}
+              onPress={fetchNextPage}
             />
           )}
           {hasItems && footer}
         </View>
       }
+      onEndReached={() => {
+        // After a failure, the footer's button retries, so that scrolling cannot start a request loop.
+        if (!query.isFetchNextPageError) fetchNextPage();
+      }}
     />
   );
 }
@@ -105,5 +103,6 @@ export function SegmentList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: size.screenPadding, paddingVertical: spacing[1] },
   column: { gap: spacing[3] },
+  toolbarSpacing: { marginBottom: spacing[3] },
   footer: { paddingVertical: spacing[3] },
 });

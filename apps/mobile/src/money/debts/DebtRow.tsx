@@ -5,7 +5,12 @@ import { useToday } from '../../format';
 import { useSession } from '../../session';
 import { AmountRow } from '../components/AmountRow';
 import { useRowMutation } from '../useRowMutation';
-import { describeDebt, getDebtSection, isDueSoon } from './describeDebt';
+import {
+  describeDebtStatus,
+  describeRepaidAmount,
+  getDebtSection,
+  isDueSoon,
+} from './describeDebt';
 import { updateDebt, type Debt } from './queries';
 
 const AMOUNT_COLORS = { owed: 'accentText', owe: 'text', settled: 'textSubtle' } as const;
@@ -27,9 +32,10 @@ export function DebtRow({ debt, onPress }: DebtRowProps) {
       testID="debt-row"
       leading={<InitialAvatar name={debt.counterparty} />}
       title={debt.counterparty}
-      subtitle={describeDebt(debt, today, t)}
+      subtitle={describeDebtStatus(debt, today, t)}
       subtitleTone={isDueSoon(debt, today) ? 'warning' : undefined}
-      completed={debt.settled}
+      isSettled={debt.settled}
+      caption={describeRepaidAmount(debt, t)}
       amount={debt.settled ? debt.amount : debt.remainingAmount}
       amountColor={AMOUNT_COLORS[getDebtSection(debt)]}
       trailingControl={

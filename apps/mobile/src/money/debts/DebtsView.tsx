@@ -1,20 +1,21 @@
 import { Banner, CardListItem, SectionHeader, spacing } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 
 import { ChatInvitation } from '../components/ChatInvitation';
 import { SegmentList, type SegmentProps } from '../components/SegmentList';
 import { DebtEditor } from './DebtEditor';
 import { DebtRow } from './DebtRow';
 import { DebtTotals } from './DebtTotals';
-import { getDebtSection } from './describeDebt';
-import { debtsKey, useDebts, useDebtSummary, type Debt } from './queries';
+import { countDebts, getDebtSection } from './describeDebt';
+import { DEBTS_QUERY_KEY, useDebts, useDebtSummary, type Debt } from './queries';
 
 export function DebtsView({ isAdding, onAddingChange }: SegmentProps) {
   const { t } = useTranslation();
   const debtsQuery = useDebts();
   const summaryQuery = useDebtSummary();
+  const summary = summaryQuery.data;
   const [editedId, setEditedId] = useState<string | null>(null);
   const editedDebt = debtsQuery.data?.find(debt => debt.id === editedId);
   // The server orders the debts by section.
@@ -26,9 +27,15 @@ export function DebtsView({ isAdding, onAddingChange }: SegmentProps) {
     return (
       <>
         {isFirst && (
-          <View style={styles.sectionHeader}>
-            <SectionHeader title={t(`debts.sections.${section}`)} />
-          </View>
+          <SectionHeader
+            title={t(`debts.sections.${section}`)}
+            trailing={
+              summary &&
+              section !== 'settled' &&
+              t('debts.count', { count: countDebts(summary, section) })
+            }
+            style={styles.sectionHeader}
+          />
         )}
         <CardListItem isFirst={isFirst} isLast={sections[index + 1] !== section}>
           <DebtRow debt={item} onPress={setEditedId} />
@@ -42,8 +49,8 @@ export function DebtsView({ isAdding, onAddingChange }: SegmentProps) {
       <SegmentList
         items={debtsQuery.data}
         query={{ ...debtsQuery, error: debtsQuery.error ?? summaryQuery.error }}
-        queryKey={debtsKey}
-        header={summaryQuery.data && <DebtTotals summary={summaryQuery.data} />}
+        queryKey={DEBTS_QUERY_KEY}
+        header={summary && <DebtTotals summary={summary} />}
         renderItem={renderDebt}
         footer={
           <Banner tone="money" character={{ assistantKey: 'money' }} message={t('debts.hint')} />

@@ -39,7 +39,7 @@ export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
   const { t } = useTranslation();
   const session = useSession();
   const [isAdding, setIsAdding] = useState(false);
-  const [deletedId, setDeletedId] = useState<string | null>(null);
+  const [repaymentIdToDelete, setRepaymentIdToDelete] = useState<string | null>(null);
   const deletion = useMutation({ mutationFn: (id: string) => deleteRepayment(session, id) });
 
   return (
@@ -63,7 +63,7 @@ export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
               variant="plain"
               label={t('debts.deleteRepayment', { date: formatDate(paidOn) })}
               loading={deletion.isPending && deletion.variables === id}
-              onPress={() => setDeletedId(id)}
+              onPress={() => setRepaymentIdToDelete(id)}
             />
           }
         />
@@ -79,13 +79,13 @@ export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
       )}
       {isAdding && <NewRepaymentEditor debt={debt} onClose={() => setIsAdding(false)} />}
       <DeleteDialog
-        visible={deletedId !== null}
+        visible={repaymentIdToDelete !== null}
         title={t('debts.deleteRepaymentTitle')}
         message={t('debts.deleteRepaymentMessage')}
-        onCancel={() => setDeletedId(null)}
+        onCancel={() => setRepaymentIdToDelete(null)}
         onDelete={() => {
-          if (deletedId) deletion.mutate(deletedId);
-          setDeletedId(null);
+          if (repaymentIdToDelete) deletion.mutate(repaymentIdToDelete);
+          setRepaymentIdToDelete(null);
         }}
       />
     </View>

@@ -6,12 +6,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { formatDayWithName } from '../../format';
 import { createAmountCard } from '../chat/createAmountCard';
 import { DebtFormSheet } from './DebtFormSheet';
-import { debtsKey } from './queries';
+import { DEBTS_QUERY_KEY } from './queries';
 
 export const debtCard = createAmountCard<'debt'>({
   icon: HandCoins,
   segment: 'debts',
-  queryKey: debtsKey,
+  queryKey: DEBTS_QUERY_KEY,
   Form: DebtFormSheet,
   describePayload: ({ amount, counterparty, direction, dueOn }, t) => ({
     heading: t(`debts.sections.${direction}`),

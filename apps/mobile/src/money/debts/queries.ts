@@ -14,12 +14,12 @@ export type DebtSummary = Schemas['DebtSummary'];
 export type DebtValues = Schemas['DebtPayload'] & { settled?: boolean };
 export type RepaymentValues = Omit<Schemas['DebtRepaymentRequest'], 'id'>;
 
-export const debtsKey = ['debts'];
+export const DEBTS_QUERY_KEY = ['debts'];
 
 export function useDebts(): UseInfiniteQueryResult<Debt[]> {
   const { api } = useSession();
   return useInfiniteQuery({
-    queryKey: [...debtsKey, 'pages'],
+    queryKey: [...DEBTS_QUERY_KEY, 'pages'],
     queryFn: ({ pageParam }) =>
       readResponse(api.GET('/debts', { params: { query: { cursor: pageParam } } })),
     initialPageParam: '',
@@ -31,13 +31,13 @@ export function useDebts(): UseInfiniteQueryResult<Debt[]> {
 export function useDebtSummary(): UseQueryResult<DebtSummary> {
   const { api } = useSession();
   return useQuery({
-    queryKey: [...debtsKey, 'summary'],
+    queryKey: [...DEBTS_QUERY_KEY, 'summary'],
     queryFn: () => readResponse(api.GET('/debts/summary')),
   });
 }
 
 function invalidateDebts({ queryClient }: Session): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: debtsKey });
+  return queryClient.invalidateQueries({ queryKey: DEBTS_QUERY_KEY });
 }
 
 export async function createDebt(session: Session, body: Schemas['DebtRequest']): Promise<void> {

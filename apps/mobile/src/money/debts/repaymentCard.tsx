@@ -4,13 +4,13 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 
 import { formatDayWithName } from '../../format';
 import { createAmountCard } from '../chat/createAmountCard';
-import { debtsKey } from './queries';
+import { DEBTS_QUERY_KEY } from './queries';
 import { RepaymentFormSheet } from './RepaymentFormSheet';
 
 export const repaymentCard = createAmountCard<'debt_repayment'>({
   icon: HandCoins,
   segment: 'debts',
-  queryKey: debtsKey,
+  queryKey: DEBTS_QUERY_KEY,
   Form: RepaymentFormSheet,
   describePayload: ({ amount, counterparty, direction, paidOn }, t) => ({
     heading: t(`debts.repaymentTitles.${direction}`, { name: counterparty }),

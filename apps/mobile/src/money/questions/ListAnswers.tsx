@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Card, InitialAvatar, spacing, Text } from '@xomnho/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,8 @@ import { formatNumber, getLocalMonth } from '../../format';
 import type { AttachmentProps } from '../../records';
 import { BudgetRow } from '../budgets/BudgetRow';
 import { AmountRow } from '../components/AmountRow';
-import { DatedTransactionRow } from '../transactions/DatedTransactionRow';
-
-function useOpenMoneyTab() {
-  const navigation = useNavigation();
-  return (segment: 'transactions' | 'budgets' | 'debts' | 'splits', month?: string) =>
-    navigation.navigate('tabs', { screen: 'money', params: { segment, month } });
-}
+import { TransactionRow } from '../transactions/TransactionRow';
+import { useOpenMoneyTab } from '../useOpenMoneyTab';
 
 function AnswerList({ omittedCount, children }: { omittedCount: number; children: ReactNode }) {
   const { t } = useTranslation();
@@ -35,7 +29,7 @@ export function TransactionsAnswer({ attachment }: AttachmentProps<'moneyTransac
   return (
     <AnswerList omittedCount={attachment.omittedCount}>
       {attachment.transactions.map(transaction => (
-        <DatedTransactionRow
+        <TransactionRow
           key={transaction.id}
           transaction={transaction}
           onPress={() => openMoneyTab('transactions', getLocalMonth(transaction.occurredOn))}

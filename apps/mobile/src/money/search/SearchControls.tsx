@@ -25,7 +25,7 @@ export function SearchControls({ filters, onChange }: SearchControlsProps) {
           onChangeText={search => onChange({ ...filters, search })}
         />
         <SegmentedControl
-          tone="money"
+          label={t('records.transaction.direction')}
           options={[
             { value: 'all', label: t('money.search.allDirections') },
             { value: 'out', label: t('money.expense') },

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber, formatSignedCurrency, getLocalMonth } from '../../format';
 import { SegmentList } from '../components/SegmentList';
-import { DatedTransactionRow } from '../transactions/DatedTransactionRow';
 import type { Transaction } from '../transactions/queries';
 import { TransactionEditor } from '../transactions/TransactionEditor';
+import { TransactionRow } from '../transactions/TransactionRow';
 import { ExportButton } from './ExportButton';
 import { hasFilters, type SearchFilters } from './filters';
 import { SEARCH_QUERY_KEY, useSearchPages, useSearchTotals } from './queries';
@@ -63,7 +63,7 @@ export function SearchResults({ filters, onReset }: SearchResultsProps) {
         header={<TotalsCard filters={filters} />}
         renderItem={({ item, index }) => (
           <CardListItem isFirst={index === 0} isLast={item === transactions?.at(-1)}>
-            <DatedTransactionRow transaction={item} onPress={() => setEditedTransaction(item)} />
+            <TransactionRow transaction={item} onPress={() => setEditedTransaction(item)} />
           </CardListItem>
         )}
         emptyState={

@@ -9,9 +9,10 @@ import {
 
 import { readResponse, type Schemas } from '../../api';
 import { useSession } from '../../session';
+import { TRANSACTIONS_QUERY_KEY } from '../transactions/queries';
 import { hasFilters, type SearchFilters } from './filters';
 
-export const SEARCH_QUERY_KEY = ['transactions', 'search'];
+export const SEARCH_QUERY_KEY = [...TRANSACTIONS_QUERY_KEY, 'search'];
 const RESULT_RETENTION_MS = 60_000;
 
 /** Only the unfiltered list is kept for offline use, so that typing does not fill the cache. */

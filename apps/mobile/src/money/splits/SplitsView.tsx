@@ -2,13 +2,13 @@ import { CardListItem, IconTile, SectionHeader, spacing } from '@xomnho/design';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type FlatList, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, type FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { AmountRow } from '../components/AmountRow';
 import { ChatInvitation } from '../components/ChatInvitation';
 import { SegmentList, type SegmentProps } from '../components/SegmentList';
 import { countPaidMembers, describeGroup, describeProgress } from './describeSplit';
-import { splitsKey, useSplits, type Split } from './queries';
+import { SPLITS_QUERY_KEY, useSplits, type Split } from './queries';
 import { SplitDetailCard } from './SplitDetailCard';
 import { SplitEditor } from './SplitEditor';
 
@@ -32,16 +32,16 @@ export function SplitsView({ isAdding, onAddingChange }: SegmentProps) {
     return (
       <>
         {index === 1 && (
-          <View style={styles.sectionHeader}>
-            <SectionHeader title={t('splits.otherSplits')} />
-          </View>
+          <SectionHeader title={t('splits.otherSplits')} style={styles.sectionHeader} />
         )}
         <CardListItem isFirst={index === 1} isLast={index === splits.length - 1}>
           <AmountRow
             testID="split-row"
             leading={<IconTile icon={UsersRound} tone={isFinished ? 'accent' : 'money'} />}
             title={item.title}
-            subtitle={`${describeGroup(item, t)}\n${describeProgress(item, t)}`}
+            subtitle={describeGroup(item, t)}
+            caption={describeProgress(item, t)}
+            captionTone={isFinished ? 'accent' : undefined}
             amount={item.total}
             onPress={() => selectSplit(item.id)}
           />
@@ -56,7 +56,7 @@ export function SplitsView({ isAdding, onAddingChange }: SegmentProps) {
         ref={listRef}
         items={selectedSplit ? [selectedSplit, ...otherSplits] : query.data}
         query={query}
-        queryKey={splitsKey}
+        queryKey={SPLITS_QUERY_KEY}
         renderItem={renderSplit}
         emptyState={
           <ChatInvitation

@@ -29,7 +29,7 @@ export function buildFormValues({
     members: members.map(({ name, share, paid }, index) => ({
       name,
       share: formatNumber(share),
-      // The payer's mark comes from paying the bill, so it must not outlast a change of payer.
+      // The payer's `paid` is derived from payerIndex, so it must not persist after a change of payer.
       paid: paid && index !== payerIndex,
     })),
   };
@@ -42,8 +42,9 @@ function parseTotal({ total }: SplitFormValues): number {
 /** Previews the shares while the user types. The server computes equal shares again on save. */
 export function listShares(values: SplitFormValues): number[] {
   const { members, mode } = values;
-  if (mode === 'custom')
+  if (mode === 'custom') {
     return members.map(({ share }) => parseAmount(share, memberLimits.share).amount ?? 0);
+  }
   const total = parseTotal(values);
   const remainder = total % members.length;
   const share = (total - remainder) / members.length;

@@ -6,12 +6,12 @@ import { useSession, type Session } from '../../session';
 export type Split = Schemas['Split'];
 export type SplitValues = Schemas['SplitPayload'];
 
-export const splitsKey = ['splits'];
+export const SPLITS_QUERY_KEY = ['splits'];
 
 export function useSplits(): UseInfiniteQueryResult<Split[]> {
   const { api } = useSession();
   return useInfiniteQuery({
-    queryKey: splitsKey,
+    queryKey: SPLITS_QUERY_KEY,
     queryFn: ({ pageParam }) =>
       readResponse(api.GET('/splits', { params: { query: { cursor: pageParam } } })),
     initialPageParam: '',
@@ -21,7 +21,7 @@ export function useSplits(): UseInfiniteQueryResult<Split[]> {
 }
 
 function invalidateSplits({ queryClient }: Session): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: splitsKey });
+  return queryClient.invalidateQueries({ queryKey: SPLITS_QUERY_KEY });
 }
 
 export async function createSplit(session: Session, body: Schemas['SplitRequest']): Promise<void> {

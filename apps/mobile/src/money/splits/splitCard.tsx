@@ -8,20 +8,22 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { formatCurrency } from '../../format';
 import { createAmountCard } from '../chat/createAmountCard';
 import { describeGroup } from './describeSplit';
-import { splitsKey, type SplitValues } from './queries';
+import { SPLITS_QUERY_KEY, type SplitValues } from './queries';
 import { SplitFormSheet } from './SplitFormSheet';
 
-function describeShares({ members }: SplitValues, t: TFunction): string {
+function describeShares({ members, mode }: SplitValues, t: TFunction): string {
   const shares = members.map(member => member.share);
   const minimum = formatCurrency(Math.min(...shares));
   const maximum = formatCurrency(Math.max(...shares));
-  return minimum === maximum ? minimum : t('splits.shareRange', { minimum, maximum });
+  if (minimum === maximum) return minimum;
+  // Equal shares differ only by the remainder.
+  return mode === 'equal' ? `≈\u00a0${minimum}` : t('splits.shareRange', { minimum, maximum });
 }
 
 export const splitCard = createAmountCard<'split'>({
   icon: UsersRound,
   segment: 'splits',
-  queryKey: splitsKey,
+  queryKey: SPLITS_QUERY_KEY,
   Form: SplitFormSheet,
   describePayload: (split, t) => ({
     heading: describeGroup(split, t),

@@ -7,8 +7,8 @@ import { formatCurrency, getLocalMonth, getToday, type LocalMonth } from '../../
 import { useServices } from '../../native';
 import { useSession } from '../../session';
 import { LimitSheet, TRANSACTION_LIMIT_CODE } from '../../subscription';
-import { TransactionFormSheet, type TransactionValues } from '../components/TransactionFormSheet';
-import type { Transaction } from './queries';
+import type { Transaction, TransactionValues } from './queries';
+import { TransactionFormSheet } from './TransactionFormSheet';
 import { useDeleteTransaction } from './useDeleteTransaction';
 import { createTransactionOperation, updateTransaction, type UnsentTransaction } from './writes';
 

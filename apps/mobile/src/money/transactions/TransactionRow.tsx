@@ -1,35 +1,40 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatSignedCurrency } from '../../format';
+import { formatDate, formatSignedCurrency } from '../../format';
 import { AmountRow } from '../components/AmountRow';
 import { CategoryTile } from '../components/CategoryTile';
-import type { TransactionValues } from '../components/TransactionFormSheet';
+import { getSignedAmount, getTransactionTitle } from './describeTransaction';
+import type { TransactionValues } from './queries';
 
 interface TransactionRowProps {
   transaction: TransactionValues;
-  /** Follows the category in the subtitle. */
-  detail: string;
+  /** Follows the category in the subtitle. The default is the date. */
+  detail?: string;
+  testID?: string;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-export function TransactionRow({ transaction, detail, onPress, children }: TransactionRowProps) {
+export function TransactionRow({
+  transaction,
+  detail = formatDate(transaction.occurredOn),
+  testID = 'transaction-row',
+  ...rowProps
+}: TransactionRowProps) {
   const { t } = useTranslation();
-  const { amount, category, direction, note } = transaction;
-  const categoryName = t(`category.${category}`);
+  const { category, direction, note } = transaction;
   return (
     <AmountRow
-      testID="transaction-row"
-      title={note || categoryName}
-      subtitle={`${categoryName} · ${detail}`}
+      {...rowProps}
+      testID={testID}
+      title={getTransactionTitle(transaction, t)}
+      // Without a note, the title is the category.
+      subtitle={note ? `${t(`category.${category}`)} · ${detail}` : detail}
       leading={<CategoryTile category={category} />}
-      amount={direction === 'in' ? amount : -amount}
-      amountColor={direction === 'in' ? 'accentText' : 'text'}
+      amount={getSignedAmount(transaction)}
+      amountColor={direction === 'in' ? 'income' : 'expense'}
       formatAmount={formatSignedCurrency}
-      onPress={onPress}
-    >
-      {children}
-    </AmountRow>
+    />
   );
 }

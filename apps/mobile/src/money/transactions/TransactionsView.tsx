@@ -1,23 +1,22 @@
-import { Button, size, spacing } from '@xomnho/design';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getLocalMonth, useToday, type LocalMonth } from '../../format';
 import { useOutboxItems } from '../../session';
-import { useListStatus } from '../components/useListStatus';
-import { EmptyMonth } from './EmptyMonth';
+import { ChatInvitation } from '../components/ChatInvitation';
+import { ListSkeleton } from '../components/ListSkeleton';
+import { SearchButton } from '../components/SearchButton';
+import { SegmentList } from '../components/SegmentList';
 import { ExpenseChartCard } from './ExpenseChartCard';
 import { buildListItems } from './listItems';
 import {
-  transactionsKey,
+  TRANSACTIONS_QUERY_KEY,
   useTransactionPages,
   useTransactionSummary,
   type Transaction,
 } from './queries';
 import { SummaryCard } from './SummaryCard';
 import { TransactionListItem } from './TransactionListItem';
-import { TransactionsSkeleton } from './TransactionsSkeleton';
 import { UnsentTransactions } from './UnsentTransactions';
 import { createTransactionOperation, type UnsentTransaction } from './writes';
 
@@ -36,84 +35,48 @@ export function TransactionsView({ month, onAdd, onEdit, onEditFailed }: Transac
 
   const summary = summaryQuery.data;
   const pages = pagesQuery.data?.pages;
-  const items = useMemo(
-    () =>
-      pages && summary
-        ? buildListItems(
-            pages.flatMap(page => page.results),
-            summary.dayTotals
-          )
-        : [],
-    [pages, summary]
-  );
+  const items = useMemo(() => {
+    const transactions = pages?.flatMap(page => page.results);
+    return transactions && summary && buildListItems(transactions, summary.dayTotals);
+  }, [pages, summary]);
   // After a lost response, a transaction is both on the server and in the outbox.
   const unsentItems = useOutboxItems(createTransactionOperation).filter(
-    ({ payload }) => !items.some(item => item.key === payload.id)
+    ({ payload }) => !items?.some(item => item.id === payload.id)
   );
-  const isLoaded = pages !== undefined && summary !== undefined;
-  const { refreshControl, banner, errorState } = useListStatus({
-    queryKey: transactionsKey,
-    isLoaded,
-    error: pagesQuery.error ?? summaryQuery.error,
-    offlineMessage: t('money.offlineMessage'),
-  });
-
-  const fetchNextPage = () => {
-    if (pagesQuery.hasNextPage && !pagesQuery.isFetching) void pagesQuery.fetchNextPage();
-  };
-
-  const renderEmptyContent = () => {
-    if (!isLoaded) return errorState ?? <TransactionsSkeleton />;
-    if (unsentItems.length > 0) return null;
-    return <EmptyMonth isCurrentMonth={isCurrentMonth} onAdd={onAdd} />;
-  };
+  const hasUnsentItems = unsentItems.length > 0;
 
   return (
-    <FlatList
+    <SegmentList
       testID="transaction-list"
-      data={items}
+      items={items}
+      query={{ ...pagesQuery, error: pagesQuery.error ?? summaryQuery.error }}
+      queryKey={TRANSACTIONS_QUERY_KEY}
+      offlineMessage={t('money.offlineMessage')}
+      skeleton={<ListSkeleton hasChart />}
+      toolbar={
+        <>
+          <SearchButton />
+          {hasUnsentItems && <UnsentTransactions items={unsentItems} onEdit={onEditFailed} />}
+        </>
+      }
+      header={
+        summary && (
+          <>
+            <SummaryCard summary={summary} isCurrentMonth={isCurrentMonth} />
+            {summary.expense > 0 && <ExpenseChartCard summary={summary} />}
+          </>
+        )
+      }
       renderItem={({ item }) => <TransactionListItem item={item} onEdit={onEdit} />}
-      contentContainerStyle={styles.content}
-      refreshControl={refreshControl}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {banner}
-          {summary && items.length > 0 && (
-            <>
-              <SummaryCard summary={summary} isCurrentMonth={isCurrentMonth} />
-              {summary.expense > 0 && <ExpenseChartCard summary={summary} />}
-            </>
-          )}
-          {unsentItems.length > 0 && (
-            <UnsentTransactions items={unsentItems} onEdit={onEditFailed} />
-          )}
-        </View>
-      }
-      ListEmptyComponent={renderEmptyContent()}
-      ListFooterComponent={
-        isLoaded && pagesQuery.hasNextPage ? (
-          <Button
-            variant="link"
-            label={t('money.loadMore')}
-            loading={pagesQuery.isFetching}
-            onPress={fetchNextPage}
+      emptyState={
+        hasUnsentItems ? null : (
+          <ChatInvitation
+            title={t(isCurrentMonth ? 'money.emptyTitle' : 'money.emptyOtherMonthTitle')}
+            draft={t('money.exampleMessage')}
+            onAdd={onAdd}
           />
-        ) : null
+        )
       }
-      onEndReached={() => {
-        // After a failure, the footer's button retries, so that scrolling cannot start a request loop.
-        if (!pagesQuery.isFetchNextPageError) fetchNextPage();
-      }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: size.screenPadding,
-    paddingTop: spacing[1],
-    paddingBottom: spacing[5],
-  },
-  header: { gap: spacing[3] },
-});

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCurrency, formatDate } from '../../format';
+import { formatCurrency } from '../../format';
 import { DeleteDialog } from '../../forms';
 import { useSession } from '../../session';
 import { useTransactionLimit } from '../../subscription';
@@ -68,7 +68,7 @@ function UnsentItem({ item, onEdit }: UnsentItemProps) {
   const hasFailed = item.status === 'failed';
   return (
     <View>
-      <TransactionRow transaction={item.payload} detail={formatDate(item.payload.occurredOn)}>
+      <TransactionRow transaction={item.payload}>
         <Badge
           icon={hasFailed ? CircleAlert : Clock}
           tone={hasFailed ? 'danger' : 'neutral'}

@@ -2,10 +2,10 @@ import type { LocalDate } from '../../format';
 import type { Transaction, TransactionSummary } from './queries';
 
 export type ListItem =
-  | { type: 'day'; key: string; date: LocalDate; netAmount: number | undefined }
+  | { type: 'day'; id: string; date: LocalDate; netAmount: number | undefined }
   | {
       type: 'transaction';
-      key: string;
+      id: string;
       transaction: Transaction;
       isFirst: boolean;
       isLast: boolean;
@@ -23,13 +23,13 @@ export function buildListItems(
     const isLast = transactions[index + 1]?.occurredOn !== date;
     const row: ListItem = {
       type: 'transaction',
-      key: transaction.id,
+      id: transaction.id,
       transaction,
       isFirst,
       isLast,
     };
     return isFirst
-      ? [{ type: 'day', key: date, date, netAmount: netAmounts.get(date) }, row]
+      ? [{ type: 'day', id: date, date, netAmount: netAmounts.get(date) }, row]
       : [row];
   });
 }

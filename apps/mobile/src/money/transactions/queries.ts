@@ -12,16 +12,17 @@ import type { LocalMonth } from '../../format';
 import { useSession } from '../../session';
 
 export type Transaction = Schemas['Transaction'];
+export type TransactionValues = Schemas['TransactionPayload'];
 export type TransactionSummary = Schemas['TransactionSummary'];
 
-export const transactionsKey = ['transactions'];
+export const TRANSACTIONS_QUERY_KEY = ['transactions'];
 
 export function useTransactionPages(
   month: LocalMonth
 ): UseInfiniteQueryResult<InfiniteData<Schemas['PaginatedTransactionList']>> {
   const { api } = useSession();
   return useInfiniteQuery({
-    queryKey: [...transactionsKey, month, 'pages'],
+    queryKey: [...TRANSACTIONS_QUERY_KEY, month, 'pages'],
     queryFn: ({ pageParam }) =>
       readResponse(api.GET('/transactions', { params: { query: { month, cursor: pageParam } } })),
     initialPageParam: '',
@@ -32,11 +33,11 @@ export function useTransactionPages(
 export function useTransactionSummary(month: LocalMonth): UseQueryResult<TransactionSummary> {
   const { api } = useSession();
   return useQuery({
-    queryKey: [...transactionsKey, month, 'summary'],
+    queryKey: [...TRANSACTIONS_QUERY_KEY, month, 'summary'],
     queryFn: () => readResponse(api.GET('/transactions/summary', { params: { query: { month } } })),
   });
 }
 
 export function invalidateTransactions(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: transactionsKey });
+  return queryClient.invalidateQueries({ queryKey: TRANSACTIONS_QUERY_KEY });
 }

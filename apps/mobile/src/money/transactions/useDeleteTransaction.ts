@@ -2,8 +2,8 @@ import { useToast } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, isRetryableError } from '../../api';
-import { formatCurrency } from '../../format';
 import { useSession } from '../../session';
+import { summarizeTransaction } from './describeTransaction';
 import type { Transaction } from './queries';
 import { deleteTransaction, restoreTransaction } from './writes';
 
@@ -28,12 +28,12 @@ export function useDeleteTransaction(): (transaction: Transaction) => Promise<vo
     }
   }
 
-  return async ({ id, amount, category, note }) => {
-    await deleteTransaction(session, id);
+  return async transaction => {
+    await deleteTransaction(session, transaction.id);
     showToast({
       title: t('money.deleted'),
-      message: `${formatCurrency(amount)} · ${note || t(`category.${category}`)}`,
-      action: { label: t('common.undo'), onPress: () => void undoDeletion(id) },
+      message: summarizeTransaction(transaction, t),
+      action: { label: t('common.undo'), onPress: () => void undoDeletion(transaction.id) },
     });
   };
 }

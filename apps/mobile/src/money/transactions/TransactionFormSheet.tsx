@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { constraints, type Schemas } from '../../api';
+import { constraints } from '../../api';
 import { formatNumber } from '../../format';
 import {
   AmountField,
@@ -15,10 +15,9 @@ import {
   TextFieldRow,
   type FormDeletion,
 } from '../../forms';
-import { categoriesByDirection, type Direction } from '../categories';
-import { CategoryGrid } from './CategoryGrid';
-
-export type TransactionValues = Schemas['TransactionPayload'];
+import { adaptCategory, type Direction } from '../categories';
+import { CategoryGrid } from '../components/CategoryGrid';
+import type { TransactionValues } from './queries';
 
 interface TransactionFormSheetProps {
   title: string;
@@ -61,7 +60,7 @@ export function TransactionFormSheet({
   const changeDirection = (value: Direction) => {
     if (value === direction.value) return;
     direction.onChange(value);
-    if (!categoriesByDirection[value].includes(category.value)) category.onChange('other');
+    category.onChange(adaptCategory(category.value, value));
   };
 
   return (
@@ -77,6 +76,7 @@ export function TransactionFormSheet({
       }
     >
       <SegmentedControl
+        label={t('records.transaction.direction')}
         options={[
           { value: 'out', label: t('money.directions.out') },
           { value: 'in', label: t('money.directions.in') },

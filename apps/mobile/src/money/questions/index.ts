@@ -1,1 +1,0 @@
-export { answerAttachments } from './attachments';
