@@ -4,8 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 import * as vi from './vi';
 
-export const LOCALES = ['vi', 'en'] as const;
-export type Locale = (typeof LOCALES)[number];
+export type Locale = 'vi' | 'en';
 export const DEFAULT_LOCALE: Locale = 'vi';
 
 declare module 'i18next' {

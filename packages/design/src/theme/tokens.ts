@@ -28,7 +28,6 @@ export const size = {
   input: 56,
   listRow: 60,
   categoryIcon: 40,
-  avatar: 40,
   header: 56,
   tabBar: 56,
   screenPadding: 16,
