@@ -75,6 +75,6 @@ test('history loading and failed', async ({ page }) => {
 
   await page.route(MESSAGES_URL, route => route.abort());
   await page.reload();
-  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await expect(page.getByText(t('chat.loadFailed'))).toBeVisible();
   await captureScreen(page, 'chat-error');
 });

@@ -16,7 +16,7 @@ export function CrashScreen({ onRetry }: CrashScreenProps) {
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <ThemeProvider colorScheme={colorScheme} Gradient={Gradient}>
-      <Screen scroll edges={['top', 'bottom']}>
+      <Screen scroll tone="leisure" edges={['top', 'bottom']}>
         <EmptyState
           assistantKey="leisure"
           expression="concerned"

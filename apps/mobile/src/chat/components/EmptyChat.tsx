@@ -5,6 +5,7 @@ import {
   createThemedStyles,
   Icon,
   Text,
+  useIsLargeText,
   type AssistantKey,
 } from '@xomnho/design';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -14,6 +15,8 @@ import { ScrollView, View } from 'react-native';
 import { useUser } from '../../session';
 import { listExtensionValues } from '../registry';
 import { selectSuggestions } from '../suggestions';
+
+const LEADING_SIZE = 36;
 
 function WelcomeScene({ assistantKeys }: { assistantKeys: AssistantKey[] }) {
   const styles = useStyles();
@@ -35,6 +38,7 @@ export function EmptyChat({ onSend }: { onSend: (text: string) => Promise<void> 
   const { t } = useTranslation();
   const styles = useStyles();
   const { assistantKeys } = useUser();
+  const sentenceSeparator = useIsLargeText() ? ' ' : '\n';
   const suggestions = selectSuggestions(listExtensionValues('suggestions').flat(), assistantKeys);
 
   return (
@@ -48,8 +52,7 @@ export function EmptyChat({ onSend }: { onSend: (text: string) => Promise<void> 
         {t('chat.welcomeTitle')}
       </Text>
       <Text color="textMuted" align="center">
-        {t('chat.welcomeMessage')}
-        {suggestions.length > 0 && `\n${t('chat.suggestionsIntro')}`}
+        {[t('chat.welcomeMessage'), t('chat.suggestionsIntro')].join(sentenceSeparator)}
       </Text>
       <View style={styles.suggestions}>
         {suggestions.map(({ assistantKey, getText, icon }) => (
@@ -58,19 +61,15 @@ export function EmptyChat({ onSend }: { onSend: (text: string) => Promise<void> 
             label={getText(t)}
             leading={
               assistantKey ? (
-                <Avatar assistantKey={assistantKey} size={36} />
+                <Avatar assistantKey={assistantKey} size={LEADING_SIZE} />
               ) : (
-                icon && <Icon icon={icon} size={18} color="accentText" />
-              )
-            }
-            trailing={
-              assistantKey && (
-                <View style={styles.arrow}>
-                  <Icon icon={ArrowUpRight} size={18} color="textSubtle" />
+                <View style={styles.iconCircle}>
+                  {icon && <Icon icon={icon} size={18} color="accentText" />}
                 </View>
               )
             }
-            style={assistantKey ? styles.assistantSuggestion : styles.sharedSuggestion}
+            trailing={<Icon icon={ArrowUpRight} size={18} color="textSubtle" />}
+            style={styles.suggestion}
             onPress={() => void onSend(getText(t))}
           />
         ))}
@@ -90,8 +89,6 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
     position: 'absolute',
     width: 260,
   },
-  arrow: { marginLeft: 'auto' },
-  assistantSuggestion: { minHeight: 48, paddingLeft: 5, paddingRight: 14, width: '100%' },
   characters: { alignItems: 'flex-end', flexDirection: 'row', justifyContent: 'center' },
   content: {
     alignItems: 'center',
@@ -107,6 +104,14 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
     position: 'absolute',
     width: '100%',
   },
+  iconCircle: {
+    alignItems: 'center',
+    backgroundColor: colors.accentSurface,
+    borderRadius: radius.full,
+    height: LEADING_SIZE,
+    justifyContent: 'center',
+    width: LEADING_SIZE,
+  },
   leftCharacter: { marginRight: -spacing[2] },
   scene: {
     height: 140,
@@ -115,10 +120,8 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
     maxWidth: 326,
     width: '100%',
   },
-  sharedSuggestion: { flexGrow: 1, justifyContent: 'center' },
+  suggestion: { minHeight: 48, paddingLeft: 5 },
   suggestions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: spacing[2],
     marginTop: spacing[4],
     maxWidth: 326,

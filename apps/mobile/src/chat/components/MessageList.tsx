@@ -66,7 +66,8 @@ export function MessageList({ onCardArrival, onEdit, onSend, ref }: MessageListP
     [outboxItems, query.data]
   );
   const lastReply = findLastReply(timeline);
-  const typingKey = assistantKeys.find(key => key === lastReply?.assistantKey) ?? assistantKeys[0];
+  const speakerKey =
+    assistantKeys.find(key => key === lastReply?.assistantKey) ?? assistantKeys[0] ?? 'money';
   const isAwaitingReply =
     !isDelayed &&
     outboxItems.some(
@@ -95,10 +96,10 @@ export function MessageList({ onCardArrival, onEdit, onSend, ref }: MessageListP
     return (
       <View style={styles.fill}>
         {query.data && <EmptyChat onSend={onSend} />}
-        {query.isPending && <ChatSkeleton />}
+        {query.isPending && <ChatSkeleton assistantKey={speakerKey} />}
         {query.isLoadingError && (
           <ScrollView contentContainerStyle={styles.errorContent}>
-            <LoadErrorState assistantKey={typingKey ?? 'money'} query={query} />
+            <LoadErrorState assistantKey={speakerKey} title={t('chat.loadFailed')} query={query} />
           </ScrollView>
         )}
       </View>
@@ -121,7 +122,7 @@ export function MessageList({ onCardArrival, onEdit, onSend, ref }: MessageListP
         ListHeaderComponent={
           <View>
             {pendingMessages}
-            {isAwaitingReply && typingKey && <TypingIndicator assistantKey={typingKey} />}
+            {isAwaitingReply && <TypingIndicator assistantKey={speakerKey} />}
           </View>
         }
         ListFooterComponent={

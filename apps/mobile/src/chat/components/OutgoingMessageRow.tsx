@@ -30,7 +30,7 @@ export function OutgoingMessageRow({ item, onEdit }: OutgoingMessageRowProps) {
       <UserBubble isQueued={isWaiting} text={item.payload.text} />
       {isWaiting && <StatusNote status="waiting" text={t('records.waitingToSend')} />}
       {item.status === 'failed' && (
-        <>
+        <View style={styles.failure}>
           <StatusNote status="failed" text={item.error?.message ?? t('common.unexpectedError')} />
           <View style={styles.actions}>
             <Button
@@ -48,7 +48,7 @@ export function OutgoingMessageRow({ item, onEdit }: OutgoingMessageRowProps) {
             )}
             <Button variant="link" label={t('chat.editAgain')} onPress={editMessage} />
           </View>
-        </>
+        </View>
       )}
     </View>
   );
@@ -61,6 +61,13 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     justifyContent: 'flex-end',
     marginRight: -spacing[2],
     marginVertical: -spacing[2],
+  },
+  failure: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing[1],
   },
   row: { alignItems: 'flex-end', gap: spacing[1] },
 }));

@@ -23,7 +23,7 @@ export function AssistantOffer({ attachment, message }: AttachmentProps<'assista
   const styles = useStyles();
   const { assistantKeys } = useUser();
   const setAssistants = useSetAssistants();
-  const { isQueued, reroute, statusNote } = useReroute(message.id);
+  const { isQueued, rerouteMessage, statusNote } = useReroute(message.id);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const offeredKey = attachment.assistantKey;
   const name = t(`assistants.${offeredKey}.name`);
@@ -32,12 +32,12 @@ export function AssistantOffer({ attachment, message }: AttachmentProps<'assista
   function activateAssistant(replacedKey?: AssistantKey): void {
     setIsSheetVisible(false);
     setAssistants.mutate([...assistantKeys.filter(key => key !== replacedKey), offeredKey], {
-      onSuccess: () => void reroute(),
+      onSuccess: () => void rerouteMessage(),
     });
   }
 
   function acceptOffer(): void {
-    if (isActive) void reroute();
+    if (isActive) void rerouteMessage();
     else if (assistantKeys.length < MAX_ACTIVE_ASSISTANT_COUNT) activateAssistant();
     else setIsSheetVisible(true);
   }
@@ -71,7 +71,7 @@ export function AssistantOffer({ attachment, message }: AttachmentProps<'assista
         <Text color="textMuted">
           {t('chat.replaceMessage', { limit: MAX_ACTIVE_ASSISTANT_COUNT })}
         </Text>
-        <Card variant="list">
+        <Card variant="list" shadow="none" style={styles.assistantList}>
           {assistantKeys.map(key => (
             <ListRow
               key={key}
@@ -89,6 +89,7 @@ export function AssistantOffer({ attachment, message }: AttachmentProps<'assista
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  assistantList: { paddingHorizontal: 0 },
   button: { flex: 1 },
   offer: { gap: spacing[1], marginBottom: spacing[1], marginTop: spacing[2] },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing[2] },

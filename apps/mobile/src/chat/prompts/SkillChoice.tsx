@@ -6,7 +6,7 @@ import { useReroute } from './useReroute';
 
 export function SkillChoice({ attachment, message }: AttachmentProps<'skillChoice'>) {
   const styles = useStyles();
-  const { isQueued, reroute, statusNote } = useReroute(message.id);
+  const { isQueued, rerouteMessage, statusNote } = useReroute(message.id);
   if (attachment.isUsed) return null;
   return (
     <View style={styles.options} testID="skill-choice">
@@ -17,7 +17,7 @@ export function SkillChoice({ attachment, message }: AttachmentProps<'skillChoic
           variant="secondary"
           label={label}
           disabled={isQueued}
-          onPress={() => void reroute(skill)}
+          onPress={() => void rerouteMessage(skill)}
         />
       ))}
       {statusNote}

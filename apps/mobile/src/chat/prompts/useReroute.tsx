@@ -10,7 +10,7 @@ interface Rerouting {
   isQueued: boolean;
   /** Says that the request is waiting or was refused. */
   statusNote: ReactNode;
-  reroute: (skill?: Schemas['RerouteRequest']['skill']) => Promise<void>;
+  rerouteMessage: (skill?: Schemas['RerouteRequest']['skill']) => Promise<void>;
 }
 
 /** Asks the server to answer again the sentence that the reply `promptId` asked about. */
@@ -31,7 +31,7 @@ export function useReroute(promptId: string): Rerouting {
       ) : (
         isQueued && isDelayed && <StatusNote status="waiting" text={t('records.waitingToSend')} />
       ),
-    async reroute(skill) {
+    async rerouteMessage(skill) {
       if (item) await outbox.discard(item.id);
       await outbox.enqueue(rerouteOperation, {
         body: { id: services.generateId(), skill },

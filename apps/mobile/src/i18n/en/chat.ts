@@ -15,6 +15,7 @@ export const chat: typeof vi = {
   editAgain: 'Edit',
   typing: '{{name}} is replying',
   jumpToLatest: 'Jump to the latest message',
+  loadFailed: 'Couldn’t load your messages',
   loadOlder: 'Couldn’t load older messages. Try again',
   unsupportedContent: 'Update the app to see this.',
   activateAssistant: 'Switch on {{name}}',

@@ -13,6 +13,7 @@ export const chat = {
   editAgain: 'Sửa lại',
   typing: '{{name}} đang trả lời',
   jumpToLatest: 'Xuống tin mới nhất',
+  loadFailed: 'Chưa tải được tin nhắn',
   loadOlder: 'Chưa tải được tin cũ. Thử lại',
   unsupportedContent: 'Bạn cập nhật ứng dụng để xem phần này nhé.',
   activateAssistant: 'Bật {{name}}',
