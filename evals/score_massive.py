@@ -22,11 +22,19 @@ def main() -> None:
     outcomes = route_rows(read_rows(parser.parse_args().file, {"text", "intent", "scope"}))
 
     flags_by_intent = {
-        intent: [o.actual["skill"] == skill for o in outcomes if o.expected["intent"] == intent]
+        intent: [
+            outcome.actual["skill"] == skill
+            for outcome in outcomes
+            if outcome.expected["intent"] == intent
+        ]
         for intent, skill in SKILL_BY_INTENT.items()
     }
     in_scope_flags = [flag for flags in flags_by_intent.values() for flag in flags]
-    record_flags = [bool(o.actual["records"]) for o in outcomes if o.expected["scope"] == "out"]
+    record_flags = [
+        bool(outcome.actual["records"])
+        for outcome in outcomes
+        if outcome.expected["scope"] == "out"
+    ]
     write_section("Per intent", [format_rate(*item) for item in flags_by_intent.items()])
     write_section(
         "Measures",

@@ -52,17 +52,25 @@ def read_receipt(path: Path) -> Receipt | None:
 
 
 def format_measures(results: list[tuple[JsonObject, Receipt | None]]) -> list[str]:
-    exact_flags = [r is not None and r.total == label["total"] for label, r in results]
-    wrong_flags = [r is not None and r.total != label["total"] for label, r in results]
+    exact_flags = [
+        receipt is not None and receipt.total == label["total"] for label, receipt in results
+    ]
+    wrong_flags = [
+        receipt is not None and receipt.total != label["total"] for label, receipt in results
+    ]
     date_flags = [
-        r is not None and str(r.date) == label["date"] for label, r in results if label.get("date")
+        receipt is not None and str(receipt.date) == label["date"]
+        for label, receipt in results
+        if label.get("date")
     ]
     receipts = [receipt for _, receipt in results if receipt]
-    item_sum_flags = [sum(item.amount for item in r.items) == r.total for r in receipts]
+    item_sum_flags = [
+        sum(item.amount for item in receipt.items) == receipt.total for receipt in receipts
+    ]
     return [
         format_rate("Exact total", exact_flags, "target >= 92%"),
         format_rate("Wrong total", wrong_flags, "target <= 3%"),
-        format_rate("Total marked uncertain", [r.is_total_uncertain for r in receipts]),
+        format_rate("Total marked uncertain", [receipt.is_total_uncertain for receipt in receipts]),
         format_rate("Exact date", date_flags),
         format_rate("Items that add up to the total", item_sum_flags),
     ]

@@ -22,8 +22,8 @@ DEVELOPMENT_FILES = sorted((Path(__file__).parent / "routing").glob("development
 
 
 def format_measures(outcomes: Sequence[Outcome]) -> Iterator[str]:
-    money = [o for o in outcomes if o.expected["skill"] == Skill.MONEY_RECORD]
-    others = [o for o in outcomes if o.expected["skill"] != Skill.MONEY_RECORD]
+    money = [outcome for outcome in outcomes if outcome.expected["skill"] == Skill.MONEY_RECORD]
+    others = [outcome for outcome in outcomes if outcome.expected["skill"] != Skill.MONEY_RECORD]
     yield format_rate(
         "money.record: amounts, directions, dates right",
         [has_expected_records(outcome, TRANSACTION_FIELDS) for outcome in money],
@@ -34,7 +34,9 @@ def format_measures(outcomes: Sequence[Outcome]) -> Iterator[str]:
         [flag for outcome in money for flag in compare_categories(outcome)],
         "target >= 92%",
     )
-    yield format_rate("Skill right", [has_expected_skill(o) for o in outcomes], "target >= 95%")
+    yield format_rate(
+        "Skill right", [has_expected_skill(outcome) for outcome in outcomes], "target >= 95%"
+    )
     yield format_rate(
         "Other record kinds: every field right",
         [has_expected_records(outcome) for outcome in others if outcome.expected["records"]],
@@ -85,7 +87,9 @@ def main() -> None:
         for path in parser.parse_args().files
         for row in read_rows(path, {"text", "skill", "records"})
     )
-    write_section("Failing rows", [format_failure(o) for o in outcomes if not is_correct(o)])
+    write_section(
+        "Failing rows", [format_failure(outcome) for outcome in outcomes if not is_correct(outcome)]
+    )
     write_section("Rows fully right, per tag", format_groups(outcomes, _get_tags))
     write_section("Rows fully right, per skill", format_groups(outcomes, _get_skills))
     write_section("Measures", format_measures(outcomes))

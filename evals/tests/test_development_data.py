@@ -24,7 +24,9 @@ def test_row_is_fully_right_on_95_percent(outcomes):
 
 
 def test_no_development_sentence_is_in_training_data(outcomes):
-    training_keys = {build_item_key(e.text) for e in read_training_examples(TRAINING_DIRECTORY)}
+    training_keys = {
+        build_item_key(example.text) for example in read_training_examples(TRAINING_DIRECTORY)
+    }
     development_keys = {build_item_key(outcome.expected["text"]) for outcome in outcomes}
 
     assert training_keys & development_keys <= {""}

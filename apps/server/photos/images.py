@@ -1,4 +1,4 @@
-"""Converts an uploaded file into the JPEG that is stored and analyzed."""
+"""Convert an uploaded file into the JPEG that is stored and analyzed."""
 
 from io import BytesIO
 from typing import IO

@@ -33,7 +33,7 @@ class FetchResult:
 def get_or_fetch(
     *, key: str, fetch: Callable[[], FetchResult], retry_delay: timedelta = DEFAULT_RETRY_DELAY
 ) -> SourceCacheEntry:
-    """Returns the entry of `key`, after calling `fetch` if it has expired.
+    """Return the entry of `key`, after calling `fetch` if it has expired.
 
     If `fetch` raises SourceError, `value` and `fetched_at` stay as they were (None if no fetch
     has succeeded), `has_fetch_failed` is set, and no fetch is tried for `retry_delay`.
@@ -51,7 +51,7 @@ def get_or_fetch(
 
 
 def get_cached_value(*, key: str) -> Any:
-    """Returns the last good value of `key`, or None. It never fetches."""
+    """Return the last good value of `key`, or None. It never fetches."""
     return SourceCacheEntry.objects.filter(key=key).values_list("value", flat=True).first()
 
 
@@ -92,6 +92,6 @@ def _wait_for_unlock(key: str) -> None:
 
 
 def _release_connection() -> None:
-    """Returns the connection to the pool, so that a slow source cannot block other requests."""
+    """Return the connection to the pool, so that a slow source cannot block other requests."""
     if not connection.in_atomic_block:
         connection.close()

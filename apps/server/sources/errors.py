@@ -13,7 +13,7 @@ class SourceError(Exception):
 
 @contextmanager
 def reject_unexpected_shape(source_name: str) -> Iterator[None]:
-    """Converts the errors of parsing a response with an unexpected shape to SourceError."""
+    """Convert the errors of parsing a response with an unexpected shape to SourceError."""
     try:
         yield
     except (

@@ -37,7 +37,7 @@ def fetch_url(
     headers: Mapping[str, str] | None = None,
     timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
 ) -> SourceResponse:
-    """Sends a GET. Raises SourceError for a timeout, a status >= 400 or an oversized body."""
+    """Send a GET. Raise SourceError for a timeout, a status >= 400 or an oversized body."""
     host = urlsplit(url).netloc
     deadline = time.monotonic() + timeout_seconds
     try:

@@ -10,7 +10,7 @@ logger = logging.getLogger(__name__)
 
 
 def call_sources(kind: str, **arguments: object) -> Any:
-    """Returns the result of the first function of DATA_SOURCES[kind] that succeeds."""
+    """Return the result of the first function of DATA_SOURCES[kind] that succeeds."""
     *preferred_paths, last_path = settings.DATA_SOURCES[kind]
     for path in preferred_paths:
         try:

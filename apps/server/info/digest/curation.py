@@ -19,13 +19,13 @@ MIN_DUPLICATE_OVERLAP = 0.6
 
 
 def curate_articles(articles: Iterable[Article]) -> list[Article]:
-    """Returns one article per suitable story, the most widely reported first."""
+    """Return one article per suitable story, the most widely reported first."""
     stories = _merge_duplicates(filter(_is_suitable, articles))
     return sorted(stories, key=lambda story: len(story["sources"]), reverse=True)
 
 
 def balance_topics(articles: Sequence[Article], topics: Collection[str]) -> list[Article]:
-    """Takes ITEM_COUNT articles, one from each of `topics` in turn."""
+    """Take ITEM_COUNT articles, one from each of `topics` in turn."""
     articles_by_topic = [
         [article for article in articles if article["topic"] == topic]
         for topic in NewsTopic

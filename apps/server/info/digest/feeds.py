@@ -38,7 +38,7 @@ class DatedArticle(NamedTuple):
 
 
 def fetch_articles(*, start: datetime, end: datetime) -> list[Article]:
-    """Returns the articles of NEWS_FEEDS from start to end, newest first. Skips a failed feed."""
+    """Return the articles of NEWS_FEEDS from start to end, newest first. Skip a failed feed."""
     feeds = [Feed(name, NewsTopic(topic), url) for name, topic, url in settings.NEWS_FEEDS]
     with ThreadPoolExecutor(MAX_CONCURRENT_FETCHES) as executor:
         items = [item for feed_items in executor.map(_fetch_feed, feeds) for item in feed_items]

@@ -26,7 +26,7 @@ class Digest:
 
 
 def refresh_digest() -> SourceCacheEntry:
-    """Builds the latest edition, unless it is built already."""
+    """Build the latest edition, unless it is built already."""
     return get_or_fetch(key="digest", fetch=_build_edition, retry_delay=RETRY_DELAY)
 
 

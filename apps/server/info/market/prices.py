@@ -23,7 +23,7 @@ class PriceList:
 
 
 def parse_price(code: str, buy: object, sell: object, *, scale: int = 1) -> Price | None:
-    """Returns None when the dealer does not quote both sides."""
+    """Return None when the dealer does not quote both sides."""
     buy_value, sell_value = _parse_number(buy), _parse_number(sell)
     if not buy_value or not sell_value:
         return None

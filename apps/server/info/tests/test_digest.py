@@ -45,7 +45,7 @@ def test_item_has_plain_text_a_source_and_a_link(api_client, upstream):
     ]
 
 
-def test_long_summary_is_cut_at_a_word(api_client, upstream):
+def test_long_summary_is_truncated_at_a_word_boundary(api_client, upstream):
     upstream.get(FIRST_URL, body=build_feed(build_feed_item(description="hoa " * 100)))
 
     assert get_items(api_client)[0]["summary"] == "hoa " * 49 + "hoa…"
@@ -86,7 +86,7 @@ def test_unsuitable_item_is_dropped_alone(api_client, upstream, fields):
     assert get_headlines(api_client) == ["Chợ hoa mở sớm"]
 
 
-def test_one_story_from_two_publishers_is_merged_and_leads(api_client, upstream):
+def test_one_story_from_two_publishers_is_merged_and_ranked_first(api_client, upstream):
     story = build_feed_item("Giá xăng giảm 500 đồng từ chiều nay", "https://first.test/xang")
     copy = build_feed_item("Từ chiều nay, giá xăng giảm 500 đồng/lít", "https://second.test/xang")
     upstream.get(FIRST_URL, body=build_feed(build_feed_item(), story))
@@ -105,14 +105,14 @@ def test_links_that_differ_only_in_their_query_are_merged(api_client, upstream):
     assert get_headlines(api_client) == ["Chợ hoa mở sớm"]
 
 
-def test_topics_take_turns(api_client, upstream):
+def test_topics_are_interleaved(api_client, upstream):
     upstream.get(FIRST_URL, body=build_numbered_feed("A", 20))
     upstream.get(SECOND_URL, body=build_numbered_feed("B", 2))
 
     assert get_headlines(api_client) == ["A 0", "B 0", "A 1", "B 1", "A 2", "A 3", "A 4", "A 5"]
 
 
-def test_only_the_picked_topics_are_listed(api_client, upstream):
+def test_only_the_selected_topics_are_listed(api_client, upstream):
     upstream.get(FIRST_URL, body=build_numbered_feed("A", 2))
     upstream.get(SECOND_URL, body=build_numbered_feed("B", 2))
 

@@ -22,7 +22,7 @@ class City:
 
 @cache
 def load_cities() -> Mapping[str, City]:
-    """Returns the cities by id, with the six centrally governed cities first."""
+    """Return the cities by id, with the six centrally governed cities first."""
     rows = csv.DictReader(CITIES_PATH.read_text(encoding="utf-8").splitlines())
     cities = (
         City(
@@ -39,7 +39,7 @@ def load_cities() -> Mapping[str, City]:
 
 
 def find_city(text: str) -> City | None:
-    """Returns the city with the longest name in text, so that "Trà Vinh" is not "Vinh"."""
+    """Return the city with the longest name in text, so that "Trà Vinh" is not "Vinh"."""
     padded_words = f" {build_item_key(text)} "
     cities_by_name = _index_cities_by_name()
     names = [name for name in cities_by_name if f" {name} " in padded_words]

@@ -11,6 +11,7 @@ from leisure.sentences import extract_query
             "tìm giúp mình bộ phim Tôi thấy hoa vàng trên cỏ xanh nhé",
             "Tôi thấy hoa vàng trên cỏ xanh",
         ),
+        ("mở phim Bố Già cho mình xem", "Bố Già"),
         ("sach cua to hoai", "to hoai"),
         ("Hoàng tử bé nói về gì", "Hoàng tử bé"),
         ("ai đóng vai chính trong Hai Phượng?", "Hai Phượng"),

@@ -40,7 +40,7 @@ class Backbone:
         )
 
     def extract_features(self, image: Image.Image) -> FloatArray:
-        """Returns one row for the whole photo and one for a mirrored close-up."""
+        """Return one row for the whole photo and one for a mirrored close-up."""
         thumbnail = create_thumbnail(image)
         views = [crop_center(thumbnail, 1), ImageOps.mirror(crop_center(thumbnail, CLOSE_UP_SCALE))]
         return np.stack([self.run_inference(np.asarray(view, np.float32)) for view in views])

@@ -21,9 +21,9 @@ class MealModels:
 
 
 def recognize_meal(image: Image.Image) -> list[DishPrediction]:
-    """Returns three dishes, likeliest first, or none if `image` shows no recognizable dish.
+    """Return three dishes, likeliest first, or none if `image` shows no recognizable dish.
 
-    Raises BackboneUnavailableError if the backbone is missing or is the wrong one.
+    Raise BackboneUnavailableError if the backbone is missing or is the wrong one.
     """
     models = get_models()
     return models.classifier.predict_dishes(models.backbone.extract_features(image))

@@ -58,7 +58,9 @@ def test_failed_analysis_uses_no_quota(api_client, set_recognized_text):
 @pytest.mark.parametrize(
     ("error_code", "expected_status"), [("receipt_unreadable", 429), ("photo_analysis_failed", 200)]
 )
-def test_only_unrecognized_photos_reach_the_cap(api_client, user, error_code, expected_status):
+def test_only_unrecognized_photos_count_toward_the_attempt_limit(
+    api_client, user, error_code, expected_status
+):
     PhotoUploadFactory.create_batch(10, user=user, state=PhotoState.FAILED, error_code=error_code)
 
     assert upload_photo(api_client).status_code == expected_status

@@ -27,10 +27,12 @@ def parse_text(text):
         ("Kiwi 90.000/KG\n0,5 KG | 45.000", [("Kiwi 90.000/KG", 45_000)]),
         ("Cold brew with\norange | 55.000", [("Cold brew with orange", 55_000)]),
         ("Oreo | 15.000\nKM Oreo | -3.000", [("Oreo", 15_000)]),
+        ("MST: | 3601200\nOreo | 15.000", [("Oreo", 15_000)]),
+        ("Ma so thue: 0312345678\noreo | 15.000", [("oreo", 15_000)]),
         ("So du 120.000 xu\nTen hang | Thanh tien\nOreo | 15.000", [("Oreo", 15_000)]),
     ],
 )
-def test_items(text, expected_items):
+def test_item_names_and_amounts_are_read(text, expected_items):
     assert [(item.name, item.amount) for item in parse_text(text).items] == expected_items
 
 
@@ -46,7 +48,7 @@ def test_items(text, expected_items):
         ("31/02/2026", None),
     ],
 )
-def test_date(text, expected_date):
+def test_first_past_date_is_read(text, expected_date):
     assert parse_text(text).date == expected_date
 
 
@@ -59,7 +61,7 @@ def test_date(text, expected_date):
         ("25 Le Loi, P.1, Da Lat\nPHIEU TINH TIEN\nBan 4", None),
     ],
 )
-def test_merchant(text, expected_merchant):
+def test_merchant_is_read_from_the_heading(text, expected_merchant):
     assert parse_text(text).merchant == expected_merchant
 
 

@@ -62,14 +62,14 @@ def parse_total(text):
 
 
 @pytest.mark.parametrize("name", CONFIRMED_TOTALS)
-def test_confirmed_total(name):
+def test_total_with_a_confirmation_is_certain(name):
     summary, expected_total = CONFIRMED_TOTALS[name]
 
     assert parse_total(ITEMS + summary) == (expected_total, False)
 
 
 @pytest.mark.parametrize("name", UNCERTAIN_TOTALS)
-def test_uncertain_total(name):
+def test_total_with_weak_evidence_is_uncertain(name):
     text, expected_total = UNCERTAIN_TOTALS[name]
 
     assert parse_total(text) == (expected_total, True)
