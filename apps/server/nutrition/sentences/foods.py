@@ -45,15 +45,15 @@ def _join_unknown_names(segments: Iterator[Segment]) -> Iterator[Segment]:
 
 
 def _drop_negated_names(segments: Iterator[Segment]) -> Iterator[Segment]:
-    """Remove each negation, and the name that follows it directly or after a verb."""
+    """Remove each negation, and the unit and the name that follow it directly or after a verb."""
     is_negated = False
     for segment in segments:
         if segment.role is Role.NEGATION:
             is_negated = True
             continue
-        if not (is_negated and segment.role in _NAME_ROLES):
+        if not (is_negated and segment.role in (*_NAME_ROLES, Role.UNIT, Role.MEASURE)):
             yield segment
-        is_negated &= segment.role is Role.VERB
+        is_negated &= segment.role in (Role.VERB, Role.UNIT, Role.MEASURE)
 
 
 def _drop_remarks(clause: Sequence[Segment]) -> list[Segment]:

@@ -158,4 +158,7 @@ def _match_number(sentence: Sentence, start: int) -> Segment | None:
         return Segment(Role.FILLER, start, end + 1)
     if value is None or (not has_unit and value >= 1000):
         return Segment(Role.FILLER, start, end)
+    # "0 tô phở" and the teencode "0 đường" both mean "không".
+    if value == 0 and not (unit and unit.role is Role.ENERGY):
+        return Segment(Role.NEGATION, start, end)
     return Segment(Role.COUNT, start, end, float(value))

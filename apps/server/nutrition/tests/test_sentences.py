@@ -68,7 +68,8 @@ def test_people_and_locations_are_not_dishes(text):
 
 
 @pytest.mark.parametrize(
-    "text", ["ăn phở không quẩy", "an pho khong an quay", "không ăn cơm mà ăn phở"]
+    "text",
+    ["ăn phở không quẩy", "an pho khong an quay", "không ăn cơm mà ăn phở", "1 tô phở, 0 chén cơm"],
 )
 def test_negated_dish_is_left_out(text):
     assert list_portions(text) == [("pho", 1)]
