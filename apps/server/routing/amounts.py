@@ -12,6 +12,7 @@ from routing.tokens import TokenKind
 MAXIMUM_AMOUNT = 10**12
 _MAXIMUM_ORDINAL = 24
 _DESCRIPTION_DISTANCE = 5
+_LIST_MARKERS = (".", ")", "/")
 _YEARS = range(1950, 2100)
 _MINIMUM_IDENTIFIER_LENGTH = 8
 # The smallest plausible salary or rent, and the smallest plausible bill.
@@ -87,6 +88,15 @@ def _is_dimension(sentence: Sentence, amount: Amount) -> bool:
     return sentence.is_at("metre", amount.start + 1) and (is_length or is_width)
 
 
+def _has_priced_unit(sentence: Sentence, amount: Amount) -> bool:
+    """Return whether amount is the "3 lít" of "21k/lít đổ 3 lít"."""
+    unit = sentence[amount.end - 1].folded
+    return any(
+        sentence[index].text == "/" and sentence[index + 1].folded == unit
+        for index in range(max(amount.start - _DESCRIPTION_DISTANCE, 0), amount.start)
+    )
+
+
 def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
     start, end, value = numeral.start, numeral.end, round(numeral.value)
     if sentence.is_at("digit_0", start) and value == 0:
@@ -103,13 +113,15 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
         return Amount(value, foreign_start, end, Notation.EXPLICIT, is_foreign=True)
     # The "D" of "3D" and the "dong" of "thang sau dong hoc" are not currencies.
     if (dong_end := sentence.match_cue("dong", end)) and not (
-        value < 10 and sentence[end].text.isascii()
+        0 < value < 10 and sentence[end].text.isascii()
     ):
         return Amount(value, start, dong_end, Notation.EXPLICIT)
     if sentence.is_at("not_money_unit", end) or sentence.is_at("product_number", start):
         return None
     if value < 10_000 and sentence.is_before("display", start):
         return None
+    if _has_redundant_scale(sentence, numeral):
+        return Amount(value // 1000, start, end, Notation.EXPLICIT)
     if numeral.scale_index is not None:
         is_slang = sentence.is_at("slang_scale", numeral.scale_index)
         return Amount(value, start, end, Notation.SLANG if is_slang else Notation.EXPLICIT)
@@ -121,6 +133,16 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
     return Amount(value, start, end, Notation.EXPLICIT if is_round else Notation.BARE)
 
 
+def _has_redundant_scale(sentence: Sentence, numeral: Numeral) -> bool:
+    """Return whether the "k" only repeats the zeros, as in "phở 45.000k" but not in a salary."""
+    return (
+        numeral.value >= 10_000 * 1000
+        and numeral.end == numeral.start + 2
+        and sentence.is_before("scale_1000", numeral.end)
+        and not sentence.contains_cue("priced_in_millions")
+    )
+
+
 def _is_count_or_name(sentence: Sentence, numeral: Numeral) -> bool:
     start, end = numeral.start, numeral.end
     token = sentence[start]
@@ -128,12 +150,8 @@ def _is_count_or_name(sentence: Sentence, numeral: Numeral) -> bool:
         return True
     if token.kind is TokenKind.WORD and numeral.value < 10:
         return True
-    is_list_marker = sentence[start - 1].text in ("", "\n") and sentence[end].text in (
-        ".",
-        ")",
-        "/",
-    )
-    if is_list_marker and numeral.value < 100:
+    opens_line = sentence[start - 1].text in ("", "\n")
+    if opens_line and sentence[end].text in _LIST_MARKERS and numeral.value < 100:
         return True
     if token.text.isdigit() and _is_identifier(token.text):
         return True
@@ -186,7 +204,7 @@ def _precedes_noun(sentence: Sentence, amount: Amount) -> bool:
 def _measures_goods(sentence: Sentence, amount: Amount, following: Amount | None) -> bool:
     if sentence.is_at("measured_goods", amount.end) or _is_priced_by(sentence, amount, following):
         return True
-    if _is_dimension(sentence, amount):
+    if _is_dimension(sentence, amount) or _has_priced_unit(sentence, amount):
         return True
     if sentence.is_before("price_verb", amount.start):
         return False
@@ -205,9 +223,21 @@ def _measures_goods(sentence: Sentence, amount: Amount, following: Amount | None
     )
 
 
+def _is_summand(sentence: Sentence, amount: Amount, following: Amount) -> bool:
+    """Return whether amount is the 45 of "45+10k", and not the 8 of "iPhone 8+ 5tr"."""
+    return (
+        sentence[amount.end].text == "+"
+        and following.start == amount.end + 1
+        and following.notation is not Notation.BARE
+        and sentence[amount.end].is_attached == sentence[following.start].is_attached
+    )
+
+
 def _is_price(
     sentence: Sentence, amount: Amount, previous: Amount | None, following: Amount | None
 ) -> bool:
+    if following is not None and _is_summand(sentence, amount, following):
+        return True
     if amount.value == 0 or _is_priced_by(sentence, amount, following):
         return False
     if sentence.is_before("times", amount.start) or sentence.is_at("times", amount.end):

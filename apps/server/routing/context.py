@@ -10,7 +10,7 @@ from routing.skills import Skill
 
 
 class Problem(StrEnum):
-    """The reason why a sentence of a known skill yields no record."""
+    """The reason why a sentence yields no record."""
 
     MISSING_AMOUNT = "missing_amount"
     FOREIGN_CURRENCY = "foreign_currency"
@@ -23,6 +23,12 @@ class Problem(StrEnum):
     MISSING_CATEGORY = "missing_category"
     MISSING_MEMBER_COUNT = "missing_member_count"
     MISSING_DATE = "missing_date"
+    SEVERAL_RECORDS = "several_records"
+    UNSUPPORTED_PERIOD = "unsupported_period"
+    NOT_A_PAYMENT = "not_a_payment"
+    # The sentence asks to list, change or delete what is already saved.
+    ABOUT_SAVED_RECORD = "about_saved_record"
+    ABOUT_SAVED_REMINDERS = "about_saved_reminders"
 
 
 @dataclass(frozen=True)

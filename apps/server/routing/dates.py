@@ -1,20 +1,18 @@
 """Finds the days that a sentence about money names. An incomplete date resolves to the past."""
 
-import calendar
 import re
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
 
+from routing.calendar_math import ENGLISH_MONTH_CUES, WEEKDAY_CUES, add_months, split_date
 from routing.numerals import FIRST_WORD_CUES, Numeral, match_scale, match_value, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
 _DAY_OFFSET_CUES = {"three_days_ago": -3, "two_days_ago": -2, "yesterday": -1, "today": 0}
 _WEEK_OFFSET_CUES = {"two_weeks_ago": -2, "last_week": -1, "this_week": 0, "next_week": 1}
-_WEEKDAY_CUES = {f"weekday_{index}": index for index in range(7)}
-_ENGLISH_MONTH_CUES = {f"english_month_{month}": month for month in range(1, 13)}
 _HOLIDAY_CUES = {"new_year": (1, 1), "christmas_eve": (24, 12), "christmas": (25, 12)}
 # Stands for a number or date token among the cues of a token.
 _DIGITS = "<digits>"
@@ -36,7 +34,7 @@ def find_dates(sentence: Sentence, today: date) -> list[DateMention]:
     index = 0
     while index < len(sentence.tokens):
         mention = _parse_date(sentence, index, today)
-        if mention is not None and not _dates_something_else(sentence, mention, today):
+        if mention is not None and not _is_unrelated_date(sentence, mention, today):
             mentions.append(mention)
         index = mention.end if mention else index + 1
     return mentions
@@ -56,8 +54,13 @@ def list_date_indexes(mentions: Iterable[DateMention]) -> set[int]:
     return {index for mention in mentions for index in range(mention.start, mention.end)}
 
 
-def _dates_something_else(sentence: Sentence, mention: DateMention, today: date) -> bool:
-    """Return whether the date is a deadline or an occasion, as in "quà 20/11"."""
+def _is_unrelated_date(sentence: Sentence, mention: DateMention, today: date) -> bool:
+    """Return whether the date is lunar, a deadline or an occasion, as in "quà 20/11"."""
+    is_numbered = sentence[mention.end - 1].kind is TokenKind.DATE or parse_small_number(
+        sentence, mention.end - 1
+    )
+    if is_numbered and sentence.is_at("lunar_suffix", mention.end):
+        return True
     if sentence.is_before("before_occasion", mention.start) and not sentence.is_at(
         "past_day_prefix", mention.start
     ):
@@ -79,15 +82,9 @@ def _build_date(year: int, month: int, day: int) -> date | None:
 
 def _resolve_date(day: int, month: int, year: int | None, today: date) -> date | None:
     if year is not None:
-        return _build_date(year + 2000 if year < 100 else year, month, day)
+        return _build_date(year, month, day)
     candidates = (_build_date(today.year - age, month, day) for age in range(_LEAP_CYCLE_YEARS + 1))
     return next((candidate for candidate in candidates if candidate and candidate <= today), None)
-
-
-def _subtract_months(today: date, month_count: int) -> date:
-    year, month_index = divmod(today.year * 12 + today.month - 1 - month_count, 12)
-    last_day = calendar.monthrange(year, month_index + 1)[1]
-    return date(year, month_index + 1, min(today.day, last_day))
 
 
 def _parse_calendar_number(sentence: Sentence, start: int) -> Numeral | None:
@@ -138,15 +135,14 @@ def _parse_numeric_date(sentence: Sentence, start: int, today: date) -> DateMent
             return None
     elif token.kind is not TokenKind.DATE or sentence.is_at("not_a_date", index):
         return None
-    parts = [int(part) for part in re.split("[-./]", text)]
-    if len(parts) == 2 and index == start:
-        is_fraction = parts[0] < parts[1] <= 4 and sentence.is_at("fraction_measure", end)
-        if is_fraction or parts[1] > 31 or sentence.is_before("number_label", index):
+    day, month, year = split_date(text)
+    if year is None and index == start:
+        is_fraction = day < month <= 4 and sentence.is_at("fraction_measure", end)
+        if is_fraction or month > 31 or sentence.is_before("number_label", index):
             return None
     if sentence.is_before("month", index):
         return None
-    day, month, *year = reversed(parts) if parts[0] > 1000 else parts
-    return DateMention(_resolve_date(day, month, year[0] if year else None, today), start, end)
+    return DateMention(_resolve_date(day, month, year, today), start, end)
 
 
 def _parse_day_of_month(sentence: Sentence, start: int, today: date) -> DateMention | None:
@@ -165,7 +161,7 @@ def _parse_day_of_month(sentence: Sentence, start: int, today: date) -> DateMent
         return None
     if sentence[start - 1].kind is TokenKind.NUMBER and len(sentence[start - 1].text) == 1:
         return None
-    previous_month = _subtract_months(today, 1)
+    previous_month = add_months(today, -1)
     for cue, month_date in (("last_month", previous_month), ("this_month", today)):
         if month_end := sentence.match_cue(cue, number.end):
             return DateMention(
@@ -188,35 +184,31 @@ def _parse_month_number(sentence: Sentence, start: int) -> Numeral | None:
 def _parse_english_date(sentence: Sentence, start: int, today: date) -> DateMention | None:
     """Parse "13 Jan 2027", "the 5th of January" and "Jan 5"."""
     index = sentence.skip_cue("day_prefix", start)
-    if month := match_value(sentence, index, _ENGLISH_MONTH_CUES):
+    if month := match_value(sentence, index, ENGLISH_MONTH_CUES):
         day = _parse_calendar_number(sentence, index + 1)
         end = sentence.skip_cue("ordinal_suffix", index + 2)
     else:
         day = parse_small_number(sentence, index)
         month_index = sentence.skip_cue("ordinal_suffix", index + 1)
-        month, end = match_value(sentence, month_index, _ENGLISH_MONTH_CUES), month_index + 1
+        month, end = match_value(sentence, month_index, ENGLISH_MONTH_CUES), month_index + 1
     if day is None or month is None or day.value > 31 or sentence.is_word(day.start):
         return None
     year, end = _parse_year(sentence, end, today)
     return DateMention(_resolve_date(int(day.value), month, year, today), start, end)
 
 
-def _match_cue(sentence: Sentence, start: int, values: dict[str, int]) -> tuple[int, int] | None:
-    """Return the value and the end of the first cue of values that matches at start."""
-    matches = ((value, sentence.match_cue(cue, start)) for cue, value in values.items())
-    return next(((value, end) for value, end in matches if end), None)
-
-
 def _parse_weekday(sentence: Sentence, start: int, today: date) -> DateMention | None:
-    leading_week = _match_cue(sentence, start, _WEEK_OFFSET_CUES)
+    leading_week = sentence.match_longest_cue(start, _WEEK_OFFSET_CUES)
     index = sentence.skip_cue("weekday_prefix", leading_week[1] if leading_week else start)
-    weekday_match = _match_cue(sentence, index, _WEEKDAY_CUES)
+    weekday_match = sentence.match_longest_cue(index, WEEKDAY_CUES)
     if weekday_match is None or sentence.is_before("before_ordinal", index):
         return None
     weekday, end = weekday_match
     if parse_small_number(sentence, end - 1) and not _parse_calendar_number(sentence, end - 1):
         return None
-    trailing_week = _match_cue(sentence, sentence.skip_cue("week_part", end), _WEEK_OFFSET_CUES)
+    trailing_week = sentence.match_longest_cue(
+        sentence.skip_cue("week_part", end), _WEEK_OFFSET_CUES
+    )
     if week := leading_week or trailing_week:
         day = today + timedelta(weeks=week[0], days=weekday - today.weekday())
         return DateMention(day, start, trailing_week[1] if trailing_week else end)
@@ -243,7 +235,7 @@ def _parse_elapsed_time(sentence: Sentence, start: int, today: date) -> DateMent
         return DateMention(today - timedelta(weeks=count), start, end)
     is_billing_period = index == start and not sentence.is_punctuation(start - 1)
     if sentence.is_at("month", number.end) and not is_billing_period:
-        return DateMention(_subtract_months(today, count), start, end)
+        return DateMention(add_months(today, -count), start, end)
     return None
 
 
@@ -261,7 +253,7 @@ def _parse_period(sentence: Sentence, start: int, today: date) -> DateMention | 
     if end := sentence.match_cue("end_of_last_month", start):
         return DateMention(today - timedelta(days=today.day), start, end)
     if end := sentence.match_cue("last_month", start):
-        return DateMention(_subtract_months(today, 1), start, end)
+        return DateMention(add_months(today, -1), start, end)
     if end := sentence.match_cue("start_of_week", start):
         return DateMention(today - timedelta(days=today.weekday()), start, end)
     if end := sentence.match_cue("start_of_month", start):
@@ -275,8 +267,8 @@ _PARSERS: dict[Callable[[Sentence, int, date], DateMention | None], set[str]] = 
     _parse_elapsed_time: {"ago_prefix", _DIGITS, *FIRST_WORD_CUES},
     _parse_relative_day: {"short_yesterday", "short_today", *_DAY_OFFSET_CUES},
     _parse_numeric_date: {"day_prefix", _DIGITS},
-    _parse_english_date: {"day_prefix", _DIGITS, *_ENGLISH_MONTH_CUES},
-    _parse_weekday: {"weekday_prefix", *_WEEKDAY_CUES, *_WEEK_OFFSET_CUES},
+    _parse_english_date: {"day_prefix", _DIGITS, *ENGLISH_MONTH_CUES},
+    _parse_weekday: {"weekday_prefix", *WEEKDAY_CUES, *_WEEK_OFFSET_CUES},
     _parse_day_of_month: {"day_prefix", _DIGITS, *FIRST_WORD_CUES},
     _parse_period: {"start_of_week", "start_of_month", *_PERIOD_CUES, *_HOLIDAY_CUES},
 }

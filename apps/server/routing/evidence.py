@@ -32,7 +32,7 @@ _UNPRICED_SKILLS = (
 )
 
 
-def weigh_skills(
+def rank_skills(
     probabilities: Mapping[Skill, float], sentence: Sentence, extraction: Extraction
 ) -> list[tuple[Skill, float]]:
     """Return the skills with their combined probabilities, most likely first."""
@@ -40,7 +40,7 @@ def weigh_skills(
     if extraction.is_unpaid or extraction.is_lone_amount:
         _move_weight(weights, Skill.MONEY_RECORD, Skill.UNKNOWN)
     elif extraction.problem is Problem.MISSING_AMOUNT:
-        if _reports_payment(sentence):
+        if _reports_payment(sentence) or _has_vague_price(sentence):
             _move_weight(weights, Skill.NUTRITION_RECORD, Skill.MONEY_RECORD)
             weights[Skill.MONEY_RECORD] *= _MISSING_AMOUNT_RATIO
         elif _is_meal(sentence):
@@ -78,6 +78,12 @@ def _reports_payment(sentence: Sentence) -> bool:
         sentence.is_before("question_particle", len(sentence.tokens)) or "?" in sentence.text
     )
     return not is_question and not any(sentence.contains_cue(cue) for cue in _NON_REPORT_CUES)
+
+
+def _has_vague_price(sentence: Sentence) -> bool:
+    """Tell the price in "ăn trưa mấy chục" from the count in "ăn mấy chục con ốc"."""
+    ends = (sentence.match_cue("vague_price", start) for start in sentence.span)
+    return any(end and not sentence.is_word(end) for end in ends)
 
 
 def _is_meal(sentence: Sentence) -> bool:

@@ -120,6 +120,9 @@ def _add_remainder(sentence: Sentence, numeral: Numeral, scale: int) -> Numeral:
         value = numeral.value + remainder.value * next_scale
         extended = replace(numeral, value=value, end=remainder.end + 1)
         return _add_remainder(sentence, extended, next_scale)
+    # Dictation writes "một triệu hai trăm nghìn" as "1 triệu 200.000".
+    if 10_000 <= remainder.value < scale and sentence.is_before("standalone_scale", numeral.end):
+        return replace(numeral, value=numeral.value + remainder.value, end=remainder.end)
     if remainder.value >= 1000 or not _is_fraction(sentence, remainder, scale):
         return numeral
     fraction = (

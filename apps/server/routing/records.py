@@ -46,6 +46,7 @@ class BudgetRecord:
 
     category: str
     monthly_limit: int
+    starts_next_month: bool = False
 
 
 @dataclass(frozen=True)
@@ -72,6 +73,8 @@ class ReminderRecord:
     lunar_day: int | None = None
     # None with lunar_day set means the next month that has that day.
     lunar_month: int | None = None
+    # True when the sentence asks for a solar yearly or a lunar monthly repeat.
+    is_repeat_dropped: bool = False
 
 
 @dataclass(frozen=True)

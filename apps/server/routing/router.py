@@ -4,8 +4,9 @@ from collections.abc import Sequence
 
 from routing.classifier import classify_sentence
 from routing.classifier.features import parse_sentence
-from routing.context import RoutingContext, RoutingResult
-from routing.evidence import weigh_skills
+from routing.commands import is_about_saved_record, is_about_saved_reminders
+from routing.context import Problem, RoutingContext, RoutingResult
+from routing.evidence import rank_skills
 from routing.kinds import extract_records
 from routing.kinds.follow_ups import DATED_SKILLS, complete_date
 from routing.money.follow_ups import complete_text, correct_records
@@ -38,12 +39,20 @@ def _route_completed_sentence(sentence: Sentence, context: RoutingContext) -> Ro
 
 def _route_sentence(sentence: Sentence, context: RoutingContext) -> RoutingResult:
     extraction = extract_transactions(sentence, context)
-    ranking = weigh_skills(classify_sentence(sentence), sentence, extraction)
+    ranking = rank_skills(classify_sentence(sentence), sentence, extraction)
     skill, confidence = ranking[0]
+    # A look-up can ask about any word: "delete nghĩa là gì".
+    if skill is not Skill.ENGLISH_LOOKUP:
+        if is_about_saved_reminders(sentence):
+            return RoutingResult(Skill.REMINDER_CREATE, 1.0, problem=Problem.ABOUT_SAVED_REMINDERS)
+        if is_about_saved_record(sentence):
+            return RoutingResult(Skill.UNKNOWN, 1.0, problem=Problem.ABOUT_SAVED_RECORD)
     if confidence < CONFIDENCE_THRESHOLD:
         return RoutingResult(Skill.UNKNOWN, confidence, candidate_skills=_list_candidates(ranking))
     if skill is Skill.MONEY_RECORD:
         return RoutingResult(skill, confidence, extraction.records, problem=extraction.problem)
+    if skill is Skill.UNKNOWN and extraction.records and not extraction.has_only_bare_amounts:
+        return RoutingResult(skill, confidence, problem=Problem.NOT_A_PAYMENT)
     return _extract_result(skill, confidence, sentence, context)
 
 

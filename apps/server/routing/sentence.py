@@ -1,7 +1,8 @@
 """A tokenised message, indexed by the cue phrases that the grammars test for."""
 
 from collections import defaultdict
-from collections.abc import KeysView
+from collections.abc import KeysView, Mapping
+from typing import TypeVar
 
 from routing.lexicon import Lexicon, PhraseMatch, load_lexicon
 from routing.spelling import CUE_FILE_NAMES
@@ -11,6 +12,8 @@ from routing.tokens import BOUNDARY_TOKEN, Token, TokenKind, tokenize_text
 _CLAUSE_PUNCTUATION = frozenset(",.;!?\n|…•")
 # Keeps the time linear in the length of a text that repeats one cue.
 _MAXIMUM_SKIP_COUNT = 8
+
+ValueT = TypeVar("ValueT")
 
 
 class Sentence:
@@ -57,6 +60,14 @@ class Sentence:
     def match_cue_before(self, cue: str, end: int) -> int | None:
         """Return the start of the longest phrase of cue that ends just before end."""
         return self._starts_by_end[end].get(cue)
+
+    def match_longest_cue(
+        self, start: int, values_by_cue: Mapping[str, ValueT]
+    ) -> tuple[ValueT, int] | None:
+        """Return the value and the end of the longest phrase of values_by_cue at start."""
+        ends = self._ends_by_start[start]
+        matches = [(value, ends[cue]) for cue, value in values_by_cue.items() if cue in ends]
+        return max(matches, key=lambda match: match[1], default=None)
 
     def is_at(self, cue: str, start: int) -> bool:
         return cue in self._ends_by_start[start]

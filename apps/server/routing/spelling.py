@@ -15,6 +15,14 @@ _TELEX_LETTERS = str.maketrans(
 _TELEX_TONES = {"\u0301": "s", "\u0300": "f", "\u0309": "r", "\u0303": "x", "\u0323": "j", "": ""}
 _FINAL_CONSONANTS = re.compile(r"(?:ch|ng|nh|[cmnpt])?$")
 _STRETCHED_ENDING = re.compile(r"(.)\1+$")
+_SYLLABLE = re.compile(
+    r"(?:ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx])?[aeiouy]{1,3}(?:ch|n[gh]|[cmnpt])?"
+)
+
+
+def is_syllable(folded_word: str) -> bool:
+    """Return whether folded_word has the form of a Vietnamese syllable."""
+    return _SYLLABLE.fullmatch(folded_word) is not None
 
 
 @cache

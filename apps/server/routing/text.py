@@ -9,12 +9,15 @@ _HORIZONTAL_WHITESPACE = re.compile(r"[^\S\n]+")
 _WORD = re.compile(r"[^\W_]+")
 # U+00D0 (eth) looks like U+0110 and is what some keyboards produce for it.
 _ETH_TO_D_WITH_STROKE = str.maketrans("Ðð", "Đđ")
+# Japanese and Chinese keyboards type ASCII in its full-width forms.
+_FULL_WIDTH_FORMS = re.compile("[\uff01-\uff5e]+")
 
 
 def normalize_text(text: str) -> str:
     """Return text in NFC, trimmed, with single spaces and no invisible character or empty line."""
     visible_text = _INVISIBLE_CHARACTERS.sub("", text).translate(_ETH_TO_D_WITH_STROKE)
-    lines = unicodedata.normalize("NFC", visible_text).splitlines()
+    narrow_text = _FULL_WIDTH_FORMS.sub(lambda m: unicodedata.normalize("NFKC", m[0]), visible_text)
+    lines = unicodedata.normalize("NFC", narrow_text).splitlines()
     trimmed_lines = (_HORIZONTAL_WHITESPACE.sub(" ", line).strip() for line in lines)
     return "\n".join(line for line in trimmed_lines if line)
 

@@ -24,6 +24,7 @@ _TOKEN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+_LETTER_FOR_ZERO = re.compile(r"(?<=[0-9])o+(?=0*(?:k|tr)\b)", re.IGNORECASE)
 _CLAUSE = re.compile(r"[^,.:;|\n]+")
 _LONG_WORD = re.compile(r"[^\W\d_]{2,}")
 # Below this share of words with diacritics, the writer is taken to omit them.
@@ -56,6 +57,7 @@ BOUNDARY_TOKEN = Token("", "", True, TokenKind.BOUNDARY, "", 0, False)
 @lru_cache(maxsize=1)
 def tokenize_text(text: str) -> tuple[Token, ...]:
     """Return the tokens of text, which must be the output of normalize_text."""
+    text = _LETTER_FOR_ZERO.sub(lambda match: "0" * len(match[0]), text)
     uses_diacritics = _compute_accented_share(text) > _MINIMUM_ACCENTED_SHARE
     # A bank's memo has no diacritics even when the rest of its notification does.
     unaccented_offsets = {

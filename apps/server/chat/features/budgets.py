@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import asdict
+from datetime import date, timedelta
 from uuid import UUID
 
 from accounts.models import User
@@ -11,24 +12,38 @@ from messaging.drafts import ReplyDraft
 from money.budgets.models import Budget
 from money.budgets.serializers import BudgetNoteAttachmentSerializer, BudgetPayloadSerializer
 from money.budgets.services import claim_budget_notes
+from money.months import get_month_range
 from money.transactions.models import Transaction
 from routing.context import Problem
 from routing.records import BudgetRecord, TransactionRecord
 from routing.skills import Skill
 
-PROBLEM_REPLY_KEYS = {Problem.MISSING_CATEGORY: "budgets.missing_category"}
+PROBLEM_REPLY_KEYS = {
+    Problem.MISSING_CATEGORY: "budgets.missing_category",
+    Problem.SEVERAL_RECORDS: "budgets.several",
+    Problem.UNSUPPORTED_PERIOD: "budgets.not_monthly",
+}
 
 
 def handle_money_budget(request: SkillRequest) -> list[ReplyDraft]:
     match request.result.records:
         case [BudgetRecord() as record]:
-            payload = {**asdict(record), "month": request.local_time.date()}
-            return [ReplyDraft("budgets.proposed", records=[BUDGET_KIND.propose_record(payload)])]
+            return [_propose_budget(record, request.local_time.date())]
     return [
         build_problem_reply(
             request, reply_keys=PROBLEM_REPLY_KEYS, missing_amount_key="budgets.missing_amount"
         )
     ]
+
+
+def _propose_budget(record: BudgetRecord, today: date) -> ReplyDraft:
+    key, month = "budgets.proposed", today
+    if record.starts_next_month:
+        key, month = (
+            "budgets.proposed_for_next_month",
+            get_month_range(today)[1] + timedelta(days=1),
+        )
+    return ReplyDraft(key, records=[BUDGET_KIND.propose_record({**asdict(record), "month": month})])
 
 
 def save_budgets(user: User, records: Sequence[ConfirmedRecord]) -> None:

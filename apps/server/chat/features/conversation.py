@@ -2,6 +2,7 @@
 
 import re
 import tomllib
+from dataclasses import replace
 from functools import cache
 from pathlib import Path
 from typing import Literal
@@ -15,10 +16,14 @@ from chat.prompts import (
 )
 from messaging.catalogue import render_text
 from messaging.drafts import ReplyDraft
+from routing.context import Problem
 from routing.skills import Skill
 from routing.text import fold_text
 
 TopicGroup = Literal["guidance", "smalltalk"]
+
+# After an open card, these replies would suggest that it has been saved or cancelled.
+_CARD_RESPONSE_KEYS = ("smalltalk.acknowledgement", "smalltalk.complaint")
 
 
 def handle_smalltalk(request: SkillRequest) -> list[ReplyDraft]:
@@ -27,16 +32,24 @@ def handle_smalltalk(request: SkillRequest) -> list[ReplyDraft]:
         or find_reply_key(request.text, "smalltalk")
         or "smalltalk.other"
     )
+    if request.context.open_records and key in _CARD_RESPONSE_KEYS:
+        key = "guidance.open_card"
     return [ReplyDraft(key, _build_parameters(request))]
 
 
 def handle_unknown(request: SkillRequest) -> list[ReplyDraft]:
+    has_open_card = bool(request.context.open_records)
+    if request.result.problem is Problem.ABOUT_SAVED_RECORD:
+        return [ReplyDraft("guidance.open_card" if has_open_card else "guidance.saved_record")]
     if guidance_key := find_reply_key(request.text, "guidance"):
         return [ReplyDraft(guidance_key)]
     if request.result.candidate_skills:
         return [build_clarifying_question(request, request.result.candidate_skills)]
     if request.context.selected_skill is None and _is_lone_amount(request):
         return [build_clarifying_question(request, [Skill.MONEY_RECORD])]
+    if request.result.problem is Problem.NOT_A_PAYMENT:
+        question = build_clarifying_question(request, [Skill.MONEY_RECORD])
+        return [replace(question, key="routing.not_a_payment")]
     return [ReplyDraft("routing.out_of_scope", _build_parameters(request))]
 
 

@@ -16,7 +16,10 @@ from routing.context import Problem
 from routing.records import DebtRecord, DebtRepaymentRecord
 from routing.skills import Skill
 
-PROBLEM_REPLY_KEYS = {Problem.MISSING_COUNTERPARTY: "debts.missing_counterparty"}
+PROBLEM_REPLY_KEYS = {
+    Problem.MISSING_COUNTERPARTY: "debts.missing_counterparty",
+    Problem.SEVERAL_RECORDS: "debts.several",
+}
 
 
 def handle_money_debt(request: SkillRequest) -> list[ReplyDraft]:

@@ -15,7 +15,8 @@ def list_field_values(reply, field_name):
 
 
 def list_variants(key, locale="vi"):
-    return load_catalogue()[key].list_templates(locale, "money")
+    templates = load_catalogue()[key].list_templates(locale, "money")
+    return [template.replace("{assistant}", "Ủn") for template in templates]
 
 
 def test_missing_amount_is_asked_for(api_client):
@@ -112,6 +113,22 @@ def test_new_purchase_leaves_the_open_card_alone(api_client):
     assert response.json()["updatedMessages"] == []
 
 
+@pytest.mark.parametrize("text", ["ok", "lưu đi", "xoá đi"])
+def test_decision_by_message_says_that_the_card_is_still_open(api_client, text):
+    card = get_reply(api_client, "phở 45k")
+
+    reply = get_reply(api_client, text, previousMessageId=card["id"])
+
+    assert "vẫn chưa lưu" in reply["text"]
+
+
+def test_planned_payment_gets_a_button_to_record_it(api_client):
+    reply = get_reply(api_client, "mai đóng tiền nhà 4tr")
+
+    assert "chưa giống khoản bạn đã chi" in reply["text"]
+    assert reply["attachment"]["options"][0]["skill"] == "money.record"
+
+
 def test_changed_category_is_remembered_for_that_user_and_item(api_client, other_client):
     card = get_reply(api_client, "cà phê 30k")
 
@@ -196,7 +213,7 @@ def test_idiom_is_not_a_crisis(text):
         ("làm sao nâng cấp premium", "guidance.premium"),
         ("đổi trợ lý", "guidance.assistants"),
         ("xoá khoản vừa rồi", "guidance.saved_record"),
-        ("mai mình có lịch gì", "guidance.schedule"),
+        ("tử vi tuổi dần", "guidance.horoscope"),
     ],
 )
 def test_request_without_a_skill_gets_guidance(api_client, text, expected_key):

@@ -34,6 +34,10 @@ def test_budget_month_is_the_local_month(api_client):
     }
 
 
+def test_budget_for_next_month_starts_then(api_client):
+    assert get_payload(api_client, "ngân sách tháng sau ăn uống 4tr")["month"] == "2027-03"
+
+
 def test_undoing_a_budget_restores_the_previous_limit(api_client):
     save_sentence(api_client, "ngân sách ăn uống 1 triệu")
 
@@ -106,7 +110,11 @@ def test_split_sentence_saves_equal_shares(api_client, user):
     ("text", "expected_text"),
     [
         ("đặt ngân sách 3 triệu", "mục nào"),
+        ("ngân sách ăn uống 3tr, đi lại 1tr", "một ngân sách"),
+        ("ngân sách ăn uống 500k một tuần", "theo tháng"),
         ("cho mượn 500k", "với ai"),
+        ("cho Lan mượn 500k, Hùng 300k", "một người"),
+        ("cho Lan và Hùng mượn mỗi người 200k", "một người"),
         ("Minh trả mình 500k", "chưa có khoản nào Minh"),
         ("chia tiền lẩu 800k", "mấy người"),
         ("lẩu 800k chia 60 người", "tối đa 50"),

@@ -1,9 +1,10 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 
 import pytest
 
 from chat.tests.api import get_reply, post_save, post_undo
 from reminders.models import Reminder
+from reminders.tests.factories import ReminderFactory
 
 SENTENCE = "nhắc tôi gọi mẹ lúc 20:00"
 
@@ -78,6 +79,43 @@ def test_cancellation_request_points_to_the_list(api_client, text):
 
     assert reply["pendingRecords"] == []
     assert "Lịch > Nhắc việc" in reply["text"]
+
+
+def list_upcoming_lines(client):
+    return get_reply(client, "mai mình có lịch gì")["text"].splitlines()[1:-1]
+
+
+def test_upcoming_reminders_are_listed_by_time_before_repeats(api_client, user):
+    ReminderFactory(user=user, text="Uống thuốc", due_time=time(7), repeat="daily")
+    ReminderFactory(user=user, text="Họp", due_date=date(2027, 1, 29), due_time=time(9))
+    ReminderFactory(user=user, text="Gọi mẹ", due_time=time(20))
+
+    assert list_upcoming_lines(api_client) == [
+        "• 20:00 ngày 28/01: Gọi mẹ",
+        "• 09:00 ngày 29/01: Họp",
+        "• 07:00 mỗi ngày: Uống thuốc",
+    ]
+
+
+def test_past_done_and_other_users_reminders_are_not_upcoming(api_client, user):
+    ReminderFactory(user=user, due_time=time(8))
+    ReminderFactory(user=user, completed_on=date(2027, 1, 28))
+    ReminderFactory()
+
+    assert "không có lời nhắc nào" in get_reply(api_client, "mai mình có lịch gì")["text"]
+
+
+@pytest.mark.parametrize("repeat", ["none", "weekly", "monthly", "yearly-lunar"])
+def test_list_of_long_reminders_is_under_120_words(api_client, user, repeat):
+    ReminderFactory.create_batch(6, user=user, text="đi " * 60, repeat=repeat)
+
+    assert len(get_reply(api_client, "xem lời nhắc")["text"].split()) < 120
+
+
+def test_solar_yearly_repeat_is_said_to_be_a_single_reminder(api_client):
+    reply = get_reply(api_client, "nhắc mình sinh nhật vợ 20/3 hằng năm")
+
+    assert "chỉ nhắc **một lần**" in reply["text"]
 
 
 def test_reminder_to_cancel_something_is_proposed(api_client):

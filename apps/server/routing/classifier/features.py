@@ -1,6 +1,5 @@
 """Turns a sentence into named features. Training and inference share this module."""
 
-import re
 from collections.abc import Sequence
 from functools import cache, lru_cache
 from itertools import pairwise
@@ -10,6 +9,7 @@ from routing.lexicon import load_phrase_lists
 from routing.money.categories import match_longest_phrase
 from routing.numerals import Numeral
 from routing.sentence import Sentence
+from routing.spelling import is_syllable
 from routing.tokens import Token, TokenKind
 
 # Each group is normalized separately, so that the many words of a long sentence do not outweigh
@@ -17,7 +17,7 @@ from routing.tokens import Token, TokenKind
 FeatureGroups = tuple[set[str], ...]
 
 _TOPIC_FILE_NAME = "topics"
-_CUE_FILE_NAMES = (_TOPIC_FILE_NAME, "debts", "splits")
+_CUE_FILE_NAMES = (_TOPIC_FILE_NAME, "debts", "splits", "commands")
 _GRAMMAR_CUES = (
     *("debt_borrow", "debt_lend", "debt_repay", "debt_collect", "split_verb"),
     *("debt", "budget", "split", "reminder", "journal", "foreign_currency", "notification"),
@@ -26,14 +26,10 @@ _GRAMMAR_CUES = (
     *("doubt", "statement", "loan_instalment", "command"),
 )
 _CHARACTER_NGRAM_SIZES = (3, 4)
-# A Vietnamese syllable without diacritics.
-_SYLLABLE = re.compile(
-    r"(?:ngh?|[cgknpt]h|tr|qu|[bcdghklmnprstvx])?[aeiouy]{1,3}(?:ch|n[gh]|[cmnpt])?"
-)
 
 
 def parse_sentence(text: str) -> Sentence:
-    """Return text indexed by the cues that the features and the money grammar test for."""
+    """Return text indexed by the cues that the features and the router test for."""
     return Sentence(text, _CUE_FILE_NAMES)
 
 
@@ -98,7 +94,7 @@ def _extract_classes(
     goods = filter(None, (match_longest_phrase(sentence.tokens, start) for start in sentence.span))
     classes |= {"food" if match.label == "food" else "goods" for match in goods}
     words = [term for term in terms if term.isalpha()]
-    foreign_count = sum(len(word) > 3 and not _SYLLABLE.fullmatch(word) for word in words)
+    foreign_count = sum(len(word) > 3 and not is_syllable(word) for word in words)
     conditions = {
         "final_question": _ends_with_question(sentence),
         "fragment": len(words) <= 1,

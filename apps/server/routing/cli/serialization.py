@@ -17,7 +17,10 @@ def serialize_result(result: RoutingResult) -> dict[str, Any]:
 
 
 def serialize_record(record: Record) -> dict[str, Any]:
-    fields = {_convert_to_camel_case(k): _serialize_value(v) for k, v in asdict(record).items()}
+    fields = {
+        _convert_to_camel_case(name): _serialize_value(value)
+        for name, value in asdict(record).items()
+    }
     return {"kind": record.kind, **fields}
 
 

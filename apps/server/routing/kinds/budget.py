@@ -1,5 +1,7 @@
 """Extracts a category's monthly limit."""
 
+from collections.abc import Sequence
+
 from routing.context import Problem
 from routing.kinds.fields import (
     FieldError,
@@ -17,6 +19,8 @@ _NAMED_CATEGORIES = ("investment", "gifts", "housing", "family", "other")
 
 
 def extract_budget(sentence: Sentence) -> BudgetRecord:
+    if sentence.contains_cue("non_monthly_period") and not sentence.contains_cue("month"):
+        raise FieldError(Problem.UNSUPPORTED_PERIOD)
     amounts = require_amounts(sentence)
     # "từ 5tr xuống 3tr" and "3tr thay vì 5tr" both name the old limit too.
     new_amounts = [
@@ -26,8 +30,14 @@ def extract_budget(sentence: Sentence) -> BudgetRecord:
     # "ngân sách" contains "sách" (books), so the command's own words are left out.
     excluded_indexes = list_indexes([*amounts, *find_cue_mentions(sentence, "budget_term")])
     phrases = list_phrases(sentence, excluded_indexes, "budget_filler")
+    if len(new_amounts) > 1 and _count_categories(sentence, phrases) > 1:
+        raise FieldError(Problem.SEVERAL_RECORDS)
     named = (key for key in _NAMED_CATEGORIES if sentence.contains_cue(f"budget_for_{key}"))
     category = next(named, None) or find_category(sentence, phrases)
     if category is None:
         raise FieldError(Problem.MISSING_CATEGORY)
-    return BudgetRecord(category, monthly_limit)
+    return BudgetRecord(category, monthly_limit, sentence.contains_cue("next_month"))
+
+
+def _count_categories(sentence: Sentence, phrases: Sequence[range]) -> int:
+    return len({find_category(sentence, [phrase]) for phrase in phrases} - {None})

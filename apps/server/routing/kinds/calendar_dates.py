@@ -2,8 +2,9 @@
 
 from dataclasses import dataclass
 
+from routing.calendar_math import ENGLISH_MONTH_CUES, split_date
 from routing.context import Problem
-from routing.kinds.fields import FieldError, Mention, match_longest_cue, skip_prefixes
+from routing.kinds.fields import FieldError, Mention
 from routing.numerals import match_scale, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
@@ -23,9 +24,9 @@ class DayAndMonth(Mention):
 
 def parse_day_and_month(sentence: Sentence, start: int) -> DayAndMonth | None:
     """Parse "20/10", "mùng 6 tháng 8", "rằm tháng giêng", "ngày 25" and English equivalents."""
-    index = skip_prefixes(sentence, "calendar_day_prefix", start)
+    index = sentence.skip_cue("calendar_day_prefix", start)
     if sentence[index].kind is TokenKind.DATE:
-        return _parse_date_token(sentence, start, index)
+        return DayAndMonth(start, index + 1, *split_date(sentence[index].text))
     if reversed_date := _parse_month_then_day(sentence, start, index):
         return reversed_date
     day_match = _match_day(sentence, index)
@@ -53,7 +54,9 @@ def find_lunar_date(sentence: Sentence, *, requires_month: bool) -> DayAndMonth 
         raise FieldError(Problem.INVALID_DATE)
     # "mất 5/3/2010, tức 20 tháng giêng âm" gives the solar date too.
     marked_dates = [parsed for parsed in valid_dates if is_marked_lunar(sentence, parsed)]
-    unmarked_dates = [d for d in valid_dates if not sentence.is_at("solar_marker", d.end)]
+    unmarked_dates = [
+        parsed for parsed in valid_dates if not sentence.is_at("solar_marker", parsed.end)
+    ]
     return next(iter(marked_dates + unmarked_dates), None)
 
 
@@ -65,17 +68,8 @@ def is_marked_lunar(sentence: Sentence, parsed: DayAndMonth) -> bool:
     )
 
 
-def _parse_date_token(sentence: Sentence, start: int, index: int) -> DayAndMonth:
-    parts = [
-        int(part) for part in sentence[index].text.replace("-", "/").replace(".", "/").split("/")
-    ]
-    day, month, *year = reversed(parts) if parts[0] > 1000 else parts
-    full_year = (year[0] if year[0] >= 100 else 2000 + year[0]) if year else None
-    return DayAndMonth(start, index + 1, day, month, full_year)
-
-
 def _match_day(sentence: Sentence, start: int) -> tuple[int, int] | None:
-    if named_day := match_longest_cue(sentence, start, _NAMED_DAY_CUES):
+    if named_day := sentence.match_longest_cue(start, _NAMED_DAY_CUES):
         return named_day
     number = parse_small_number(sentence, start)
     if number is None or match_scale(sentence, number.end):
@@ -87,34 +81,33 @@ def _match_month(sentence: Sentence, start: int, day: int) -> tuple[int, int] | 
     if end := sentence.match_cue("tet", start):
         return (1 if day <= _LAST_DAY_OF_TET else 12), end
     if sentence[start].text == "-" and sentence[start].is_attached:
-        return match_longest_cue(sentence, start + 1, _MONTH_CUES)
+        return sentence.match_longest_cue(start + 1, _MONTH_CUES)
     index = sentence.skip_cue("month_link", start)
     if sentence.is_at("month", index):
         if sentence[index + 1].kind is TokenKind.NUMBER:
             number = parse_small_number(sentence, index + 1)
             return (int(number.value), number.end) if number else None
-        return match_longest_cue(sentence, index + 1, _MONTH_CUES)
+        return sentence.match_longest_cue(index + 1, _MONTH_CUES)
     if english_month := _match_english_month(sentence, index):
         return english_month
     # "of the 9th lunar month"
-    month_match = match_longest_cue(sentence, index, _MONTH_CUES) if index > start else None
+    month_match = sentence.match_longest_cue(index, _MONTH_CUES) if index > start else None
     end = month_match and sentence.match_cue("ordinal_month_suffix", month_match[1])
     return (month_match[0], end) if month_match and end else None
 
 
 def _match_english_month(sentence: Sentence, start: int) -> tuple[int, int] | None:
-    cues = {f"english_month_{month}": month for month in range(1, 13)}
-    return match_longest_cue(sentence, start, {**cues, "english_may": 5})
+    return sentence.match_longest_cue(start, {**ENGLISH_MONTH_CUES, "english_may": 5})
 
 
 def _parse_month_then_day(sentence: Sentence, start: int, index: int) -> DayAndMonth | None:
     """Parse "March 5" and "month 11 day 2"."""
     month_match = _match_english_month(sentence, index)
     if month_match is None and (number_start := sentence.match_cue("english_month_word", index)):
-        month_match = match_longest_cue(sentence, number_start, _MONTH_CUES)
+        month_match = sentence.match_longest_cue(number_start, _MONTH_CUES)
     if month_match is None:
         return None
-    day_match = _match_day(sentence, skip_prefixes(sentence, "calendar_day_prefix", month_match[1]))
+    day_match = _match_day(sentence, sentence.skip_cue("calendar_day_prefix", month_match[1]))
     return DayAndMonth(start, day_match[1], day_match[0], month_match[0]) if day_match else None
 
 

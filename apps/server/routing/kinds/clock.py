@@ -7,12 +7,13 @@ from enum import IntEnum
 from fractions import Fraction
 
 from routing.context import Problem
-from routing.kinds.fields import FieldError, Mention, match_longest_cue, skip_prefixes
+from routing.kinds.fields import FieldError, Mention
 from routing.numerals import match_scale, parse_numeral, parse_small_number
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
 _MINUTES_BY_UNIT_CUE = {"duration_minute": 1, "duration_hour": 60}
+_MINUTES_BY_LEAD_UNIT_CUE = {**_MINUTES_BY_UNIT_CUE, "day_unit": 1440, "week_unit": 7 * 1440}
 _MAXIMUM_DELAY = timedelta(days=366)
 _DIGITAL_TIME = re.compile(r"([0-9]{1,2})[:.]([0-5][0-9])(?::[0-9]{2})?")
 
@@ -50,13 +51,13 @@ class DelayMention(Mention):
 
 
 def parse_day_part(sentence: Sentence, start: int) -> DayPartMention | None:
-    match = match_longest_cue(sentence, start, _DAY_PARTS_BY_CUE)
+    match = sentence.match_longest_cue(start, _DAY_PARTS_BY_CUE)
     return DayPartMention(start, match[1], match[0]) if match else None
 
 
 def parse_clock(sentence: Sentence, start: int) -> ClockMention | None:
     """Parse "20:00", "7h30", "sáu rưỡi", "8 giờ kém 15", "3pm" and "lúc 7"."""
-    index = skip_prefixes(sentence, "clock_prefix", start)
+    index = sentence.skip_cue("clock_prefix", start)
     token = sentence[index]
     digital_time = _DIGITAL_TIME.fullmatch(token.text)
     if digital_time and (token.kind is TokenKind.TIME or parse_day_part(sentence, index + 1)):
@@ -116,7 +117,7 @@ def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
     """Parse "15p nữa", "sau 1 tiếng rưỡi", "in half an hour" and "hẹn giờ 10 phút"."""
     if sentence.is_before("before_delay_homonym", start):
         return None
-    index = skip_prefixes(sentence, "delay_prefix", start)
+    index = sentence.skip_cue("delay_prefix", start)
     duration = _match_duration(sentence, index)
     if duration is None:
         return None
@@ -135,13 +136,23 @@ def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
     return DelayMention(start, suffix_end or end, timedelta(minutes=max(round(minutes), 1)))
 
 
+def parse_lead_time(sentence: Sentence, start: int) -> DelayMention | None:
+    """Parse "trước 15 phút" and "trước 2 ngày", but not the time of day in "trước 5 giờ"."""
+    index = sentence.match_cue("lead_prefix", start)
+    count = parse_small_number(sentence, index) if index else None
+    unit = count and sentence.match_longest_cue(count.end, _MINUTES_BY_LEAD_UNIT_CUE)
+    if not count or not unit or sentence.is_at("clock_hour", count.end):
+        return None
+    return DelayMention(start, unit[1], timedelta(minutes=int(count.value) * unit[0]))
+
+
 def _match_duration(sentence: Sentence, start: int) -> tuple[Fraction, int] | None:
     numeral = parse_numeral(sentence, start)
     count, index = (numeral.value, numeral.end) if numeral else (Fraction(1), start)
     # Compared as typed, because the tokenizer reads "in an" as "in ấn" (printing).
     if sentence[index].text.lower() in ("a", "an"):
         index += 1
-    unit = match_longest_cue(sentence, index, _MINUTES_BY_UNIT_CUE) if index > start else None
+    unit = sentence.match_longest_cue(index, _MINUTES_BY_UNIT_CUE) if index > start else None
     if unit is None:
         return None
     unit_minutes, end = unit

@@ -1,20 +1,20 @@
 """Finds the solar days that a sentence names. An incomplete date resolves to the future."""
 
-import calendar
 from collections.abc import Collection
 from contextlib import suppress
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 
+from routing.calendar_math import WEEKDAY_CUES, add_months
 from routing.kinds.calendar_dates import parse_day_and_month
-from routing.kinds.fields import Mention, find_mentions, match_longest_cue, skip_prefixes
+from routing.kinds.fields import Mention, find_mentions
 from routing.numerals import parse_small_number
 from routing.sentence import Sentence
 
 _DAY_OFFSET_CUES = {"yesterday": -1, "same_day": 0, "tomorrow": 1, "day_after_tomorrow": 2}
 _WEEK_CUES = {"this_week": 0, "next_week": 1, "week_after_next": 2}
 _MONTH_OFFSET_CUES = {"this_month": 0, "next_month": 1}
-_WEEKDAYS_BY_CUE = {**{f"weekday_{index}": index for index in range(7)}, "weekend": 5}
+_WEEKDAYS_BY_CUE = {**WEEKDAY_CUES, "weekend": 5}
 _DAY_COUNT_CUES = {"day_unit": 1, "week_unit": 7}
 _MONTH_EDGE_CUES = {"month_start": 1, "month_end": 31}
 _DELAY_SUFFIX_CUES = ("delay_suffix", "weak_delay_suffix")
@@ -41,15 +41,8 @@ def contains_weekday(sentence: Sentence, span: range) -> bool:
     return any(sentence.contains_cue(cue, span) for cue in _WEEKDAYS_BY_CUE)
 
 
-def _build_month_day(today: date, month_offset: int, day: int) -> date:
-    """Return the day of a later month, or that month's last day when it is shorter."""
-    year_offset, month_index = divmod(today.month - 1 + month_offset, 12)
-    year, month = today.year + year_offset, month_index + 1
-    return date(year, month, min(day, calendar.monthrange(year, month)[1]))
-
-
 def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DayMention | None:
-    match = match_longest_cue(sentence, start, _DAY_OFFSET_CUES)
+    match = sentence.match_longest_cue(start, _DAY_OFFSET_CUES)
     is_name = sentence[start].text == "Mai" and not sentence.is_punctuation(start - 1)
     if match is None or is_name or sentence.is_before("before_day_homonym", start):
         return None
@@ -57,9 +50,9 @@ def _parse_relative_day(sentence: Sentence, start: int, today: date) -> DayMenti
 
 
 def _parse_weekday(sentence: Sentence, start: int, today: date) -> DayMention | None:
-    leading_week = match_longest_cue(sentence, start, _WEEK_CUES)
-    index = skip_prefixes(sentence, "upcoming_prefix", leading_week[1] if leading_week else start)
-    match = match_longest_cue(sentence, index, _WEEKDAYS_BY_CUE)
+    leading_week = sentence.match_longest_cue(start, _WEEK_CUES)
+    index = sentence.skip_cue("upcoming_prefix", leading_week[1] if leading_week else start)
+    match = sentence.match_longest_cue(index, _WEEKDAYS_BY_CUE)
     if match is None or sentence.is_before("before_weekday_homonym", index):
         return None
     weekday, end = match
@@ -67,7 +60,7 @@ def _parse_weekday(sentence: Sentence, start: int, today: date) -> DayMention | 
     week_start = (
         end - 1 if sentence.is_at("weekend", index) else sentence.skip_cue("month_link", end)
     )
-    trailing_week = match_longest_cue(sentence, week_start, _WEEK_CUES)
+    trailing_week = sentence.match_longest_cue(week_start, _WEEK_CUES)
     if week := trailing_week or leading_week:
         day = today + timedelta(days=weekday - today.weekday() + 7 * week[0])
         return DayMention(start, trailing_week[1] if trailing_week else end, (day,))
@@ -85,12 +78,12 @@ def _parse_calendar_date(sentence: Sentence, start: int, today: date) -> DayMent
         return None
     if parsed.month is None:
         is_count = any(sentence.is_at(cue, parsed.end) for cue in ("clock_hour", "counted_unit"))
-        if is_count or sentence.is_before("before_duration", start):
+        is_monthly = sentence.is_at("repeat_monthly", parsed.end)
+        if is_count or (sentence.is_before("before_duration", start) and not is_monthly):
             return None
         mention = _resolve_day_of_month(sentence, start, parsed.end, parsed.day, today)
-        return replace(
-            mention, candidates=tuple(c for c in mention.candidates if c.day == parsed.day)
-        )
+        exact_days = tuple(day for day in mention.candidates if day.day == parsed.day)
+        return replace(mention, candidates=exact_days)
     years = [parsed.year] if parsed.year else range(today.year, today.year + _YEAR_COUNT)
     candidates = []
     for year in years:
@@ -101,26 +94,26 @@ def _parse_calendar_date(sentence: Sentence, start: int, today: date) -> DayMent
 
 def _parse_month_edge(sentence: Sentence, start: int, today: date) -> DayMention | None:
     """Parse "cuối tháng" and "đầu tháng sau"."""
-    match = match_longest_cue(sentence, start, _MONTH_EDGE_CUES)
+    match = sentence.match_longest_cue(start, _MONTH_EDGE_CUES)
     if match is None:
         return None
     day, end = match
-    has_month = match_longest_cue(sentence, end - 1, _MONTH_OFFSET_CUES) is not None
+    has_month = sentence.match_longest_cue(end - 1, _MONTH_OFFSET_CUES) is not None
     return _resolve_day_of_month(sentence, start, end - 1 if has_month else end, day, today)
 
 
 def _resolve_day_of_month(
     sentence: Sentence, start: int, end: int, day: int, today: date
 ) -> DayMention:
-    month = match_longest_cue(sentence, end, _MONTH_OFFSET_CUES)
+    month = sentence.match_longest_cue(end, _MONTH_OFFSET_CUES)
     offsets = [month[0]] if month else [0, 1, 2]
-    candidates = [_build_month_day(today, offset, day) for offset in offsets if day >= 1]
+    candidates = [add_months(today, offset, day=day) for offset in offsets if day >= 1]
     return DayMention(start, month[1] if month else end, tuple(candidates))
 
 
 def _parse_day_count(sentence: Sentence, start: int, today: date) -> DayMention | None:
     """Parse "3 ngày nữa", "sau 2 tuần" and "in 2 months"."""
-    index = skip_prefixes(sentence, "delay_prefix", start)
+    index = sentence.skip_cue("delay_prefix", start)
     number = parse_small_number(sentence, index)
     if number is None:
         return None
@@ -129,10 +122,10 @@ def _parse_day_count(sentence: Sentence, start: int, today: date) -> DayMention 
     if not suffix_end and index == start:
         return None
     count, end = int(number.value), suffix_end or number.end + 1
-    if unit := match_longest_cue(sentence, number.end, _DAY_COUNT_CUES):
+    if unit := sentence.match_longest_cue(number.end, _DAY_COUNT_CUES):
         return DayMention(start, end, (today + timedelta(days=count * unit[0]),))
     if sentence.is_at("month", number.end):
-        return DayMention(start, end, (_build_month_day(today, count, today.day),))
+        return DayMention(start, end, (add_months(today, count),))
     return None
 
 
@@ -140,7 +133,7 @@ def _parse_next_period(sentence: Sentence, start: int, today: date) -> DayMentio
     if end := sentence.match_cue("next_week", start):
         return DayMention(start, end, (today + timedelta(weeks=1),))
     if end := sentence.match_cue("next_month", start):
-        return DayMention(start, end, (_build_month_day(today, 1, today.day),))
+        return DayMention(start, end, (add_months(today, 1),))
     return None
 
 

@@ -1,6 +1,6 @@
 """Extracts a debt or a repayment: who owes whom, how much, and by when."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
 from enum import Enum, auto
@@ -14,7 +14,6 @@ from routing.kinds.fields import (
     Mention,
     find_mentions,
     list_indexes,
-    match_longest_cue,
     require_amounts,
     validate_amount,
 )
@@ -53,7 +52,7 @@ class _Verb(Mention):
 
 def extract_debt(sentence: Sentence, today: date) -> DebtRecord | DebtRepaymentRecord:
     date_indexes = list_date_indexes(find_dates(sentence, today))
-    amount = require_amounts(sentence, date_indexes)[0]
+    amount, *other_amounts = require_amounts(sentence, date_indexes)
     value = validate_amount(amount.value)
     verbs = find_mentions(sentence, lambda start: _parse_verb(sentence, start))
     excluded_indexes = list_indexes([amount, *verbs]) | date_indexes
@@ -64,15 +63,19 @@ def extract_debt(sentence: Sentence, today: date) -> DebtRecord | DebtRepaymentR
         direction: DebtDirection = "owe" if debtor.reference > creditor.reference else "owed"
         other = creditor if direction == "owe" else debtor
         name = _resolve_name(sentence, other, excluded_indexes)
-        if name and verb.action in _REPAYMENT_ACTIONS:
+        if not name:
+            continue
+        later_names = _list_later_names(sentence, amount, other_amounts) - {name}
+        if later_names or sentence.contains_cue("each_person"):
+            raise FieldError(Problem.SEVERAL_RECORDS)
+        if verb.action in _REPAYMENT_ACTIONS:
             return DebtRepaymentRecord(value, direction, name)
-        if name:
-            return DebtRecord(value, direction, name, _find_due_date(sentence, amount, today))
+        return DebtRecord(value, direction, name, _find_due_date(sentence, amount, today))
     raise FieldError(Problem.MISSING_COUNTERPARTY)
 
 
 def _parse_verb(sentence: Sentence, start: int) -> _Verb | None:
-    match = match_longest_cue(sentence, start, _ACTIONS_BY_CUE)
+    match = sentence.match_longest_cue(start, _ACTIONS_BY_CUE)
     is_name = sentence[start].text.istitle() and sentence.is_before("title", start)
     return _Verb(start, match[1], match[0]) if match and not is_name else None
 
@@ -140,8 +143,18 @@ def _resolve_name(sentence: Sentence, person: Person, excluded_indexes: Collecti
     if person.reference not in (Reference.OMITTED, Reference.THIRD_PERSON):
         return person.name
     people = find_mentions(sentence, lambda start: parse_person(sentence, start, excluded_indexes))
-    named = [p for p in people if p.reference in (Reference.NAME, Reference.INITIAL_CAPITAL)]
+    named = [
+        other for other in people if other.reference in (Reference.NAME, Reference.INITIAL_CAPITAL)
+    ]
     return min(named, key=lambda other: other.reference, default=_OMITTED_PERSON).name
+
+
+def _list_later_names(sentence: Sentence, first: Amount, others: Sequence[Amount]) -> set[str]:
+    """Return the names between two amounts: the "Hùng" of "cho Lan mượn 500k, Hùng 300k"."""
+    if not others or sentence.text.isupper():
+        return set()
+    people = (parse_person(sentence, start, ()) for start in range(first.end, others[-1].start))
+    return {person.name for person in people if person and person.name.istitle()}
 
 
 def _find_due_date(sentence: Sentence, amount: Amount, today: date) -> date | None:

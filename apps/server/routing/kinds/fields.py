@@ -1,6 +1,6 @@
 """What the extractors share: amounts, cue scanning and the words left over for a title."""
 
-from collections.abc import Callable, Collection, Iterable, Mapping
+from collections.abc import Callable, Collection, Iterable
 from dataclasses import dataclass
 from itertools import groupby, pairwise
 from typing import TypeVar
@@ -10,8 +10,6 @@ from routing.context import Problem
 from routing.money.transactions import find_amount_problem
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
-
-_MAXIMUM_PREFIX_COUNT = 3
 
 
 class FieldError(Exception):
@@ -29,7 +27,6 @@ class Mention:
 
 
 MentionT = TypeVar("MentionT", bound=Mention)
-ValueT = TypeVar("ValueT")
 
 
 def find_mentions(
@@ -54,25 +51,6 @@ def find_cue_mentions(sentence: Sentence, cue: str) -> list[Mention]:
 
 def list_indexes(mentions: Iterable[Mention | Amount]) -> set[int]:
     return {index for mention in mentions for index in range(mention.start, mention.end)}
-
-
-def skip_prefixes(sentence: Sentence, cue: str, start: int) -> int:
-    """Like Sentence.skip_cue, but bounded, so that a parser tried at every index stays linear."""
-    for _ in range(_MAXIMUM_PREFIX_COUNT):
-        start = sentence.match_cue(cue, start) or start
-    return start
-
-
-def match_longest_cue(
-    sentence: Sentence, start: int, values_by_cue: Mapping[str, ValueT]
-) -> tuple[ValueT, int] | None:
-    """Return the value and the end of the longest phrase of values_by_cue at start."""
-    matches = [
-        (value, end)
-        for cue, value in values_by_cue.items()
-        if (end := sentence.match_cue(cue, start))
-    ]
-    return max(matches, key=lambda match: match[1], default=None)
 
 
 def require_amounts(sentence: Sentence, excluded_indexes: Collection[int] = ()) -> list[Amount]:

@@ -1,8 +1,9 @@
 """Extracts a reminder: its text, its first occurrence and its repeat."""
 
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from dataclasses import replace
 from datetime import date, datetime, time, timedelta
+from itertools import pairwise
 
 from routing.context import Problem
 from routing.kinds.calendar_dates import (
@@ -18,8 +19,9 @@ from routing.kinds.clock import (
     parse_clock,
     parse_day_part,
     parse_delay,
+    parse_lead_time,
 )
-from routing.kinds.days import DayMention, contains_weekday, find_days
+from routing.kinds.days import DayMention, find_days
 from routing.kinds.fields import (
     FieldError,
     Mention,
@@ -27,44 +29,38 @@ from routing.kinds.fields import (
     find_mentions,
     list_indexes,
     list_phrases,
-    match_longest_cue,
-    skip_prefixes,
 )
+from routing.kinds.repeats import has_unsupported_repeat, parse_repeat
 from routing.money.notes import format_note
 from routing.records import ReminderRecord, Repeat
 from routing.sentence import Sentence
 
-_REPEATS_BY_CUE: dict[str, Repeat] = {
-    "repeat_daily": "daily",
-    "repeat_weekly": "weekly",
-    "repeat_monthly": "monthly",
-    "repeat_yearly": "yearly-lunar",
-}
 _DEFAULT_TIME_OF_DAY = timedelta(hours=9)
 # Without a part of the day, an earlier hour is in the afternoon, except for a wake-up call.
 _FIRST_MORNING_HOUR = 6
 _FIRST_WAKE_UP_HOUR = 3
 
 
-@dataclass(frozen=True)
-class _RepeatMention(Mention):
-    repeat: Repeat
-
-
 def extract_reminder(sentence: Sentence, now: datetime) -> ReminderRecord:
+    if has_unsupported_repeat(sentence):
+        raise FieldError(Problem.UNSUPPORTED_PERIOD)
     commands = _find_commands(sentence)
-    used_indexes = list_indexes(commands)
+    leads = find_mentions(sentence, lambda start: parse_lead_time(sentence, start))[:1]
+    used_indexes = list_indexes([*commands, *leads])
     delays = find_mentions(sentence, lambda start: parse_delay(sentence, start), used_indexes)
     if delays:
         text = _build_text(sentence, [*commands, delays[0]], commands)
         return ReminderRecord(text, now + delays[0].delay, "none")
 
-    repeats = find_mentions(sentence, lambda start: _parse_repeat(sentence, start))[:1]
+    repeats = find_mentions(sentence, lambda start: parse_repeat(sentence, start))[:1]
     repeat = repeats[0].repeat if repeats else "none"
     days = find_days(sentence, now.date(), used_indexes | list_indexes(repeats))
     clocks = find_mentions(
         sentence, lambda start: parse_clock(sentence, start), used_indexes | list_indexes(days)
-    )[:1]
+    )
+    if _is_enumeration(sentence, days) or _is_enumeration(sentence, clocks):
+        raise FieldError(Problem.SEVERAL_RECORDS)
+    clocks = clocks[:1]
     lunar_date = _find_marked_lunar_date(sentence, repeat)
     days = [] if lunar_date else _select_days(sentence, days, clocks)
     schedule: list[Mention] = [*repeats, *days, *clocks, *filter(None, [lunar_date])]
@@ -77,41 +73,36 @@ def extract_reminder(sentence: Sentence, now: datetime) -> ReminderRecord:
     )
     times = _list_times(sentence, clocks, parts, is_today=is_today)
     removed_parts = [part for part in parts if not sentence.is_before("meal_verb", part.start)]
-    text = _build_text(sentence, [*commands, *schedule, *removed_parts], commands)
+    text = _build_text(sentence, [*commands, *leads, *schedule, *removed_parts], commands)
     due_at = _resolve_due_time(days, times, now, repeat)
     if lunar_date:
-        repeat = "yearly-lunar" if repeat == "yearly-lunar" and lunar_date.month else "none"
-        return ReminderRecord(text, due_at, repeat, lunar_date.day, lunar_date.month)
-    return ReminderRecord(text, due_at, "none" if repeat == "yearly-lunar" else repeat)
+        record = ReminderRecord(text, due_at, repeat, lunar_date.day, lunar_date.month)
+        is_supported = repeat == "none" or (repeat == "yearly-lunar" and bool(lunar_date.month))
+    else:
+        record = ReminderRecord(text, due_at - leads[0].delay if leads else due_at, repeat)
+        is_supported = repeat != "yearly-lunar"
+    return record if is_supported else replace(record, repeat="none", is_repeat_dropped=True)
+
+
+def _is_enumeration(sentence: Sentence, mentions: Sequence[Mention]) -> bool:
+    """Return whether "và" joins two of mentions, as in "8h sáng và 8h tối"."""
+    for left, right in pairwise(mentions):
+        gap = [i for i in range(left.end, right.start) if not parse_day_part(sentence, i)]
+        if len(gap) == 1 and sentence.is_at("schedule_conjunction", gap[0]):
+            return True
+    return False
 
 
 def _find_commands(sentence: Sentence) -> list[Mention]:
     """Return the phrases such as "nhắc mình", which are not part of the reminder's text."""
     commands = []
     for verb in find_cue_mentions(sentence, "reminder_command"):
-        end = skip_prefixes(sentence, "reminder_favor", verb.end)
+        end = sentence.skip_cue("reminder_favor", verb.end)
         # One pronoun only: the second "toi" of "nhac toi toi mai" is "tối".
         has_recipient = sentence.is_before("reminder_recipient", end)
         end = end if has_recipient else sentence.match_cue("reminder_recipient", end) or end
         commands.append(Mention(sentence.skip_cue_backward("command_prefix", verb.start), end))
     return commands
-
-
-def _parse_repeat(sentence: Sentence, start: int) -> _RepeatMention | None:
-    # "mỗi thứ 3", "mỗi sáng thứ 3" and "thứ 3 nào cũng"
-    if sentence.is_at("each", start) and contains_weekday(sentence, range(start + 1, start + 4)):
-        return _RepeatMention(start, start + 1, "weekly")
-    end = sentence.match_cue("each_suffix", start)
-    if end and contains_weekday(sentence, range(start - 2, start)):
-        return _RepeatMention(start, end, "weekly")
-    if match := match_longest_cue(sentence, start, _REPEATS_BY_CUE):
-        return _RepeatMention(start, match[1], match[0])
-    end = sentence.match_cue("recurring_day", start)
-    if end and sentence.contains_cue(
-        "recurrence_adverb", range(end, sentence.find_clause(end).stop)
-    ):
-        return _RepeatMention(start, end, "daily")
-    return None
 
 
 def _find_marked_lunar_date(sentence: Sentence, repeat: Repeat) -> DayAndMonth | None:
@@ -137,7 +128,9 @@ def _select_days(
 
     Adjacent mentions describe one day, and the last is the most specific: "thứ 2 ngày 6/2".
     """
-    beside_clock = [day for day in days if any(_is_adjacent(sentence, day, c) for c in clocks)]
+    beside_clock = [
+        day for day in days if any(_is_adjacent(sentence, day, clock) for clock in clocks)
+    ]
     return [
         day
         for anchor in (beside_clock or days)[:1]
@@ -151,7 +144,7 @@ def _find_day_parts(
 ) -> list[DayPartMention]:
     """Return the parts of the day, those beside the earliest mentions of schedule first."""
     parts = find_mentions(sentence, lambda start: parse_day_part(sentence, start), used_indexes)
-    adjacent = [part for m in schedule for part in parts if _is_adjacent(sentence, part, m)]
+    adjacent = [part for other in schedule for part in parts if _is_adjacent(sentence, part, other)]
     # Without diacritics, "toi" and "sang" elsewhere in the sentence are usually other words.
     found = adjacent or [
         part
@@ -237,4 +230,4 @@ def _build_text(sentence: Sentence, removed: Sequence[Mention], commands: Sequen
     ]
     phrases = list_phrases(sentence, list_indexes(removed), "reminder_filler")
     # A bare alarm has no other words than its command.
-    return format_note(sentence, phrases or [range(c.start, c.end) for c in commands[:1]])
+    return format_note(sentence, phrases or [range(verb.start, verb.end) for verb in commands[:1]])

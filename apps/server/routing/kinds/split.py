@@ -35,7 +35,8 @@ class _Count(Mention):
 
 def extract_split(sentence: Sentence) -> SplitRecord:
     counts = find_mentions(sentence, lambda start: _parse_count(sentence, start))
-    count = next((c for c in reversed(counts) if c.is_divisor), counts[0] if counts else None)
+    divisors = [count for count in counts if count.is_divisor]
+    count = next(iter([*divisors[-1:], *counts]), None)
     count_indexes = list_indexes([count] if count else [])
     amounts = require_amounts(sentence, count_indexes)
     total = validate_amount(_compute_total(sentence, amounts))
@@ -125,7 +126,7 @@ def _find_member_list(sentence: Sentence, excluded_indexes: Collection[int]) -> 
 
 def _drop_ordinary_words(sentence: Sentence, people: list[Person]) -> list[Person]:
     """A writer who capitalizes one name capitalizes all of them."""
-    has_capitals = any(p.name.istitle() and p.start > 0 for p in people)
+    has_capitals = any(person.name.istitle() and person.start > 0 for person in people)
     return [
         person
         for person in people

@@ -60,10 +60,10 @@ def _choose_match(
         for match in _load_lexicon(direction).find_longest_phrases(words)
     )
     matches = [
-        weighed
+        ranked_match
         for match in phrases
         if match.label != _NEUTRAL_LABEL
-        and (weighed := _weigh_guess(sentence, match, span.start + match.start))
+        and (ranked_match := _demote_ambiguous_match(sentence, match, span.start + match.start))
     ]
 
     def rank_match(match: PhraseMatch) -> tuple[int, bool]:
@@ -82,7 +82,9 @@ def _prefer_object(
     return following if following and following.end > match.end else match
 
 
-def _weigh_guess(sentence: Sentence, match: PhraseMatch, index: int) -> PhraseMatch | None:
+def _demote_ambiguous_match(
+    sentence: Sentence, match: PhraseMatch, index: int
+) -> PhraseMatch | None:
     """Demote a word without diacritics that may be a function word, as "cua" and "cai" may.
 
     It names goods only in a noun's position: before the price, or after a verb or a measure.

@@ -67,6 +67,10 @@ def _find_boundary(
             return index
     if (index := next((i for i in gap if sentence.is_punctuation(i)), None)) is not None:
         return index
+    # The "/" of "15k/ổ" belongs to the first price.
+    has_unit = sentence[gap.start].text == "/" and sentence.is_at("measure", gap.start + 1)
+    if has_unit and len(gap) > 2:
+        gap = gap[2:]
     for cue in ("item_connector", "weak_connector"):
         if (index := sentence.find_cue(cue, gap)) is not None:
             return index

@@ -114,8 +114,8 @@ def _is_quotation(sentence: Sentence, item: Item) -> bool:
     is_notice = sentence.contains_cue("non_payment_notice") and not sentence.is_at(
         "billing_verb", 0
     )
-    lead = range(max(item.span.start, item.price.start - _CUE_DISTANCE), item.price.start)
-    if is_notice or sentence.contains_cue("statement", lead):
+    cue_window = range(max(item.span.start, item.price.start - _CUE_DISTANCE), item.price.start)
+    if is_notice or sentence.contains_cue("statement", cue_window):
         return True
     if sentence.contains_cue("expense", range(item.span.start, item.price.start)):
         return False

@@ -1,4 +1,4 @@
-"""Builds a transaction's note from the user's own words."""
+"""Build a transaction's note from the user's own words."""
 
 from collections.abc import Collection, Iterable
 from itertools import groupby

@@ -103,7 +103,7 @@ def _converts_currency(sentence: Sentence, previous: Price, price: Price, gap: r
     return previous.is_foreign != price.is_foreign and not names_goods(sentence, gap)
 
 
-def _find_lead(sentence: Sentence, before: range) -> range:
+def _find_cue_window(sentence: Sentence, before: range) -> range:
     """Return the last few tokens of before that are in the amount's own clause."""
     start = before.stop
     limit = max(before.start, before.stop - _CUE_DISTANCE)
@@ -114,9 +114,13 @@ def _find_lead(sentence: Sentence, before: range) -> range:
 
 def _has_direct_cue(sentence: Sentence, cue: str, before: range) -> bool:
     """Return whether cue introduces the amount, with no other goods named after it."""
-    lead = _find_lead(sentence, before)
-    ends = [end for index in lead if (end := sentence.match_cue(cue, index)) and end <= lead.stop]
-    return bool(ends) and not names_goods(sentence, range(max(ends), lead.stop))
+    cue_window = _find_cue_window(sentence, before)
+    ends = [
+        end
+        for index in cue_window
+        if (end := sentence.match_cue(cue, index)) and end <= cue_window.stop
+    ]
+    return bool(ends) and not names_goods(sentence, range(max(ends), cue_window.stop))
 
 
 def _find_role(
@@ -130,7 +134,7 @@ def _find_role(
 ) -> Role:
     if is_last and not has_price:
         return Role.PRICE
-    if _is_aside(sentence, amount, before, has_price=has_price):
+    if _is_unpaid_amount(sentence, amount, before, has_price=has_price):
         return Role.IGNORED
     is_discount = not sentence.is_before("final_price", amount.start) and (
         _has_direct_cue(sentence, "discount", before)
@@ -155,7 +159,7 @@ def _find_role(
         return Role.REPLACEMENT if sentence.contains_cue("no_change", after) else Role.TENDERED
     if _is_final_price(sentence, before):
         return Role.REDUCED_PRICE
-    is_deduction = sentence.contains_cue("deduction_verb", _find_lead(sentence, before))
+    is_deduction = sentence.contains_cue("deduction_verb", _find_cue_window(sentence, before))
     if is_deduction or (is_discount and not names_goods(sentence, before)):
         return Role.DISCOUNT
     if _has_direct_cue(sentence, "total", before) or _names_price(sentence, before):
@@ -163,16 +167,18 @@ def _find_role(
     return Role.PRICE
 
 
-def _is_aside(sentence: Sentence, amount: Amount, before: range, *, has_price: bool) -> bool:
+def _is_unpaid_amount(
+    sentence: Sentence, amount: Amount, before: range, *, has_price: bool
+) -> bool:
     """Return whether the amount was not paid: a balance, a list price or a comparison."""
     if sentence.is_before("final_price", amount.start) and not _has_direct_cue(
         sentence, "balance", before
     ):
         return sentence.is_at("balance_suffix", amount.end)
-    lead = _find_lead(sentence, before)
+    cue_window = _find_cue_window(sentence, before)
     if (
         has_price
-        and sentence.contains_cue("comparison", lead)
+        and sentence.contains_cue("comparison", cue_window)
         and not names_goods(sentence, before)
     ):
         return True
@@ -255,14 +261,14 @@ def _apply_percentages(
             continue
         if not earlier and not sentence.contains_cue("list_price", range(end, price.start)):
             continue
-        lead = _find_lead(sentence, range(price.end if earlier else 0, count.start))
-        if sentence.contains_cue("inclusion", lead):
+        cue_window = _find_cue_window(sentence, range(price.end if earlier else 0, count.start))
+        if sentence.contains_cue("inclusion", cue_window):
             continue
-        if sentence.contains_cue("discount", lead) or sentence.is_at("discount_suffix", end):
+        if sentence.contains_cue("discount", cue_window) or sentence.is_at("discount_suffix", end):
             factor = 1 - share
-        elif sentence.contains_cue("surcharge", lead) or sentence.is_at("surcharge", end):
+        elif sentence.contains_cue("surcharge", cue_window) or sentence.is_at("surcharge", end):
             factor = 1 + share
-        elif sentence.contains_cue("final_price", lead):
+        elif sentence.contains_cue("final_price", cue_window):
             factor = share
         else:
             continue

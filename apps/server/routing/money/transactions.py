@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 
 from routing.amounts import MAXIMUM_AMOUNT, Amount, Notation, find_amounts, find_numerals
 from routing.context import Problem, RoutingContext
@@ -29,6 +30,8 @@ MAXIMUM_ITEM_COUNT = 20
 # Each item can have a list price, a discount and a final price.
 _MAXIMUM_AMOUNT_COUNT = 3 * MAXIMUM_ITEM_COUNT
 _MINIMUM_WATER_BILL = 60_000
+# In days. On 13 January, "20/1" resolves to the previous year but means the next week.
+_UPCOMING_DATE_AGES = range(335, 365)
 
 
 @dataclass(frozen=True)
@@ -62,7 +65,7 @@ def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extract
     paid_items = [
         (item, mention)
         for item, mention in dated_items
-        if not is_unpaid(sentence, item) and not (mention and mention.day and mention.day > today)
+        if not is_unpaid(sentence, item) and not _is_upcoming(mention, today)
     ]
     # The user's choice of skill overrides the wording.
     dated_items = paid_items or dated_items
@@ -89,6 +92,12 @@ def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extract
         is_lone_amount=all(_is_lone_amount(sentence, item) for item in items),
         has_only_bare_amounts=all(amount.notation is Notation.BARE for amount in amounts),
     )
+
+
+def _is_upcoming(mention: DateMention | None, today: date) -> bool:
+    if mention is None or mention.day is None:
+        return False
+    return mention.day > today or (today - mention.day).days in _UPCOMING_DATE_AGES
 
 
 def _is_described(sentence: Sentence, item: Item) -> bool:
@@ -133,9 +142,8 @@ def _classify_item(
     inherited = previous[1].category if previous and previous[1].direction == direction else None
     if direction == "out" and _is_water_bill(sentence, item, inherited):
         return direction, "bills"
-    return direction, _find_item_category(
-        sentence, item, direction
-    ) or inherited or DEFAULT_CATEGORY
+    category = _find_item_category(sentence, item, direction)
+    return direction, category or inherited or DEFAULT_CATEGORY
 
 
 def _is_parallel(sentence: Sentence, item: Item, previous: Item) -> bool:

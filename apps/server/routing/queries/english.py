@@ -2,7 +2,9 @@
 
 import re
 from dataclasses import dataclass
+from itertools import groupby
 
+from routing.spelling import is_syllable
 from routing.text import fold_text, normalize_text
 
 _QUOTED_TERM = re.compile(r"""["“]([^"”]+)["”]|(?<!\w)['‘](.+?)['’](?!\w)""")
@@ -32,6 +34,7 @@ _PREFIX = re.compile(
     r"|(?:what(?:'s| is) )?(?:the )?(?:(?:meaning|definition|pronunciation|opposite|past tense) of"
     r"|(?:english|vietnamese)(?: word)? for|synonyms? (?:for|of)|difference between"
     r"|(?:another )?word for)"
+    r"|.*\bwhat(?: does)?(?= .+ mean)|.* the (?:word|phrase)|tieng anh(?= tu )"
     r"|what(?:'s| is| does)|noi(?= .+ bang tieng)"
     r"):? (?:the (?:word|phrase) )?|^(?:(?:\w+ oi|cho (?:\w+ )?hoi),? )+"
 )
@@ -44,7 +47,11 @@ _SUFFIX = re.compile(
     r"|khac nhau|(?:doc|phat am|dich|dung) (?:la |nhu )?(?:sao|(?:the )?nao|gi)|the nao"
     r"|tren (?:bien|hop)|nguoi ta (?:ghi|viet)|co may nghia"
     r"|(?:giup|gium|dum) (?:minh|em|toi|tui)|(?:nhe|nha|please)\W*$"
-    r"|means?|meaning|in a sentence|(?:in|into|to) (?:english|vietnamese))(?!\w)"
+    r"|means?|meaning|in a sentence|(?:to|for) me\W*$|(?:in|into|to) (?:english|vietnamese))(?!\w)"
+)
+# Words of a question that has no diacritics to tell them from the English term.
+_QUESTION_WORDS = frozenset(
+    ("tu", "chu", "nghia", "dich", "hoi", "biet", "oi", "di", "voi", "duoc", "khong", "vay", "thi")
 )
 _PUNCTUATION = re.compile(r"^\W+|\W+$")
 
@@ -77,6 +84,8 @@ def parse_lookup(text: str) -> LookupQuery:
             terms = [reported_term]
         if _COMPARISON.search(folded_sentence):
             terms = _CONJUNCTION.split(terms[0])
+        if not is_to_english:
+            terms = [_extract_english_words(term) for term in terms]
     trimmed_terms = (_PUNCTUATION.sub("", term) for term in terms)
     return LookupQuery(
         terms=tuple(term for term in trimmed_terms if term),
@@ -85,6 +94,14 @@ def parse_lookup(text: str) -> LookupQuery:
         has_diacritics=sentence != folded_sentence,
         asks_for_detail=bool(_DICTIONARY_DETAIL.search(folded_sentence)),
     )
+
+
+def _extract_english_words(term: str) -> str:
+    """Return the "take off" of "cho mình biết từ take off đi", or term if it has no English."""
+    groups = groupby(term.split(), lambda word: word.isascii() and word not in _QUESTION_WORDS)
+    runs = [" ".join(words) for is_candidate, words in groups if is_candidate]
+    english_runs = [run for run in runs if not all(map(is_syllable, re.findall("[a-z]+", run)))]
+    return english_runs[-1] if english_runs else term
 
 
 def _remove_prefix(pattern: re.Pattern[str], text: str) -> str:

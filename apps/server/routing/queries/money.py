@@ -69,7 +69,7 @@ class MoneyQuestion:
 
 
 def parse_money_question(text: str, today: date) -> MoneyQuestion:
-    """Raises InvalidPeriodError if text names a date that does not exist."""
+    """Raise InvalidPeriodError if text names a date that does not exist."""
     sentence = Sentence(text, (LEXICON_NAME,))
     mentions = find_periods(sentence, today)
     used_indexes = {index for item in mentions for index in range(item.start, item.end)}

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from typing import Literal
 
+from routing.calendar_math import add_months
 from routing.dates import DateMention, find_dates
 from routing.numerals import match_scale, parse_small_number
 from routing.sentence import Sentence
@@ -86,6 +87,9 @@ def find_periods(sentence: Sentence, today: date) -> list[PeriodMention]:
         return mentions
     last_day = today if last is first else last.period.last_day
     first_day = first.period.first_day
+    if last_day.year < first_day.year:
+        # On 13 January, the end of "từ 1/1 đến 31/1" has resolved to the previous year.
+        last_day = add_months(last_day, 12)
     if first_day > last_day:
         first_day, last_day = last.period.first_day, first.period.last_day
     return [PeriodMention(Period(first_day, last_day), first.start, last.end)]
@@ -155,8 +159,7 @@ def _build_recent_period(unit: Unit, count: int, today: date) -> Period:
     """Return count units up to today. Months are calendar months, including the current one."""
     if unit in ("day", "week"):
         return Period(today - timedelta(days=count * (7 if unit == "week" else 1) - 1), today)
-    year, month_index = divmod(today.year * 12 + today.month - count * _MONTH_COUNTS[unit], 12)
-    return Period(date(year, month_index + 1, 1), today)
+    return Period(add_months(today, 1 - count * _MONTH_COUNTS[unit], day=1), today)
 
 
 def _parse_year(sentence: Sentence, start: int, today: date) -> PeriodMention | None:

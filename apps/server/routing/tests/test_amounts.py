@@ -124,3 +124,25 @@ def test_zero_amount_is_a_problem():
 
 def test_scale_without_diacritics_is_read_in_an_accented_sentence():
     assert extract_field("ăn phở bò 50 ngan", "amount") == [50_000]
+
+
+@pytest.mark.parametrize("text", ["áo ５００k", "áo 5OOk", "áo 500.000k", "áo 500000 nghìn"])
+def test_mistyped_amount_is_read_as_intended(text):
+    assert extract_field(text, "amount") == [500_000]
+
+
+def test_salary_can_be_tens_of_thousands_of_k():
+    assert extract_field("lương 15.000k", "amount") == [15_000_000]
+
+
+def test_dictated_remainder_in_digits_is_added():
+    assert extract_field("tiền điện 1 triệu 200.000", "amount") == [1_200_000]
+
+
+def test_plus_between_two_prices_is_not_an_income_sign():
+    records = extract_from_text("ăn trưa 45+10k").records
+
+    assert [(record.amount, record.direction) for record in records] == [
+        (45_000, "out"),
+        (10_000, "out"),
+    ]

@@ -59,6 +59,8 @@ def test_calendar_date_is_the_latest_past_one(text, expected):
         "mua 1/2 con gà 120k",
         "quà 20/11 cho cô 120k",
         "tiền nước tháng trước 120k",
+        "mùng 2 tết lì xì 120k",
+        "15/7 âm cúng chùa 120k",
         "tiêm mũi thứ 2 120k",
         "mua vé tàu ngày 2/2 hết 120k",
     ],
@@ -73,7 +75,7 @@ def test_leading_date_covers_later_items_until_another():
     assert [day.day for day in days] == [12, 12, 13]
 
 
-def test_corrected_date_wins():
+def test_corrected_date_replaces_the_first():
     assert extract_field("hôm nay, à không, hôm qua mua thuốc 40k", "occurred_on") == [
         date(2027, 1, 12)
     ]

@@ -68,5 +68,9 @@ def test_note_keeps_only_the_description(text, expected):
     assert extract_field(text, "note") == [expected]
 
 
-def test_long_note_is_cut_at_a_word():
+def test_long_note_is_truncated_at_a_word_boundary():
     assert extract_field("bánh " * 40 + "50k", "note") == ["Bánh" + " bánh" * 15]
+
+
+def test_item_after_a_unit_price_keeps_its_note():
+    assert extract_field("3 bánh mì 15k/ổ với trà đá 5k", "note") == ["3 bánh mì", "Trà đá"]

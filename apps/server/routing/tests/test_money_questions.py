@@ -23,13 +23,14 @@ TODAY = date(2027, 1, 14)
         ("3 tháng qua", "2026-11-01 2027-01-14"),
         ("năm nay", "2027-01-01 2027-12-31"),
         ("từ 1/1 đến 10/1", "2027-01-01 2027-01-10"),
+        ("từ 1/1 đến 31/1", "2027-01-01 2027-01-31"),
         ("từ tháng 10 đến tháng 12", "2026-10-01 2026-12-31"),
         ("từ thứ hai", "2027-01-11 2027-01-14"),
         ("in the last 7 days", "2027-01-08 2027-01-14"),
         ("in May 2025", "2025-05-01 2025-05-31"),
     ],
 )
-def test_period(words, expected):
+def test_words_resolve_to_their_period(words, expected):
     period = parse_money_question(f"tổng chi {words}", TODAY).period
 
     assert f"{period.first_day} {period.last_day}" == expected
@@ -53,7 +54,7 @@ def test_nonexistent_period_raises(words):
         ("cháu xem giúp bà tiêu hết bao nhiêu rồi", None, ""),
     ],
 )
-def test_subject(text, category, keyword):
+def test_subject_is_a_category_or_a_keyword(text, category, keyword):
     subject = parse_money_question(text, TODAY).subject
 
     assert (subject.category, subject.keyword) == (category, keyword)
@@ -69,5 +70,5 @@ def test_subject(text, category, keyword):
         ("what do I owe Anna", "Anna"),
     ],
 )
-def test_person(text, person):
+def test_person_of_a_debt_question_is_extracted(text, person):
     assert parse_money_question(text, TODAY).person == person

@@ -12,6 +12,7 @@ from routing.tests.money_helpers import extract_field, extract_from_text
         ("4 chai bia mỗi chai 15k", 60_000),
         ("2 cân rưỡi cam, 40k một cân", 100_000),
         ("3 lạng thịt bò 250k một ký", 75_000),
+        ("xăng 21.500/lít đổ 3 lít", 64_500),
         ("2 coffees 45k each", 90_000),
         ("thuê xe 3 ngày, ngày 120k", 360_000),
     ],
@@ -54,7 +55,7 @@ def test_change_is_subtracted_from_the_banknote():
     assert extract_field("đưa 500k mua thuốc được thối lại 120k", "amount") == [380_000]
 
 
-def test_stated_price_wins_over_banknote_and_change():
+def test_stated_price_overrides_banknote_and_change():
     assert extract_field("mua rau 35k đưa 50k thối 15k", "amount") == [35_000]
 
 

@@ -26,6 +26,7 @@ def test_purchase_gives_a_transaction():
     "text",
     [
         "mai đóng tiền nhà 4tr",
+        "20/1 đóng học 2tr",
         "định mua iphone 20tr",
         "áo 300k có đắt không",
         "nếu mua xe 500tr thì sao",
@@ -67,11 +68,17 @@ def test_lone_amount_is_unknown(text):
     assert route_text(text).skill is Skill.UNKNOWN
 
 
+def test_laughter_after_a_price_is_not_a_question():
+    assert route_text("ăn trưa 45k kkk").skill is Skill.MONEY_RECORD
+
+
 def test_food_without_a_price_is_a_meal():
     assert route_text("ăn 2 trứng").skill is Skill.NUTRITION_RECORD
 
 
-@pytest.mark.parametrize("text", ["mua thịt gà", "hôm qua mua cái áo khoác", "nạp điện thoại"])
+@pytest.mark.parametrize(
+    "text", ["mua thịt gà", "hôm qua mua cái áo khoác", "nạp điện thoại", "ăn trưa mấy chục."]
+)
 def test_purchase_without_a_price_asks_for_the_amount(text):
     assert route_text(text).problem is Problem.MISSING_AMOUNT
 

@@ -26,7 +26,7 @@ def extract_due_time(text, context=CONTEXT):
         ("remind me at 4:15 pm to call", "2027-01-13T16:15"),
     ],
 )
-def test_time_of_day(text, expected):
+def test_time_of_day_resolves_to_its_next_occurrence(text, expected):
     assert extract_due_time(text) == expected
 
 
@@ -58,6 +58,18 @@ def test_delay_counts_from_now(text, expected):
     ],
 )
 def test_incomplete_day_resolves_to_future(text, expected):
+    assert extract_due_time(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("nhắc trước 15 phút cuộc họp 3h chiều", "2027-01-13T14:45"),
+        ("nhắc tôi trước 2 ngày sinh nhật mẹ 20/3", "2027-03-18T09:00"),
+        ("nhắc nộp bài trước 5h chiều", "2027-01-13T17:00"),
+    ],
+)
+def test_only_a_duration_after_truoc_is_a_lead_time(text, expected):
     assert extract_due_time(text) == expected
 
 
@@ -93,6 +105,7 @@ def test_name_mai_is_not_tomorrow():
         ("sáng nào cũng nhắc chạy bộ lúc 6h", "daily", "2027-01-14T06:00"),
         ("mỗi sáng thứ 3 nhắc họp 8h", "weekly", "2027-01-19T08:00"),
         ("thứ 6 nào cũng nhắc họp 15h", "weekly", "2027-01-15T15:00"),
+        ("nhắc đóng tiền mỗi ngày 15 hàng tháng", "monthly", "2027-01-15T09:00"),
         ("mùng 10 hàng tháng 8h nhắc trả góp", "monthly", "2027-02-10T08:00"),
     ],
 )
@@ -108,7 +121,7 @@ def test_monthly_repeat_on_31st_starts_in_month_that_has_it():
     assert extract_due_time("ngày 31 hàng tháng 8h nhắc chốt sổ", context) == "2027-03-31T08:00"
 
 
-def test_lunar_date_travels_as_lunar_fields():
+def test_lunar_date_is_returned_in_lunar_fields():
     record = extract_record(Skill.REMINDER_CREATE, "hằng năm 23 tháng chạp 7h nhắc cúng ông Táo")
 
     assert (record.lunar_day, record.lunar_month, record.repeat) == (23, 12, "yearly-lunar")
@@ -135,6 +148,10 @@ def test_text_omits_command_and_schedule(text, expected):
         ("nhắc mình gọi thợ điện", Problem.MISSING_DATE),
         ("nhắc mình 31/2 đóng tiền", Problem.INVALID_DATE),
         ("nhắc 25h đi ngủ", Problem.INVALID_DATE),
+        ("nhắc 8h sáng và 8h tối uống thuốc", Problem.SEVERAL_RECORDS),
+        ("nhắc thứ 2 và thứ 5 lúc 18h đi bơi", Problem.SEVERAL_RECORDS),
+        ("nhắc uống nước mỗi 2 tiếng", Problem.UNSUPPORTED_PERIOD),
+        ("thứ 2 đến thứ 6 nhắc dậy lúc 6h", Problem.UNSUPPORTED_PERIOD),
     ],
 )
 def test_unusable_time_names_its_problem(text, expected_problem):
