@@ -30,8 +30,9 @@ def anonymous_client(db):
 
 
 @pytest.fixture(autouse=True)
-def isolate_media(settings, tmp_path):
+def isolate_stored_files(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path
+    settings.FAKE_STORE_DIRECTORY = tmp_path / "fake-store"
 
 
 @pytest.fixture(autouse=True)

@@ -2,7 +2,6 @@
 
 ROW_FACTORIES maps a path that ends in an id parameter to a callable that takes `user=` and returns
 that user's row; it also covers longer paths. PUBLIC_OPERATIONS lists those that need no token.
-REQUEST_BODIES maps an operation that validates its body before the id to a valid body.
 """
 
 import re
@@ -29,7 +28,6 @@ def collect_declarations(name):
 
 PUBLIC_OPERATIONS = set().union(*collect_declarations("PUBLIC_OPERATIONS"))
 ROW_FACTORIES = ChainMap(*collect_declarations("ROW_FACTORIES"))
-REQUEST_BODIES = ChainMap(*collect_declarations("REQUEST_BODIES"))
 
 
 def resolve_schema(schema):

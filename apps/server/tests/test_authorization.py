@@ -1,9 +1,10 @@
 import json
-from uuid import uuid4
 
 import pytest
+from rest_framework.status import is_success
 
-from tests.operations import OPERATIONS, PUBLIC_OPERATIONS, REQUEST_BODIES
+from tests.examples import create_example_body
+from tests.operations import OPERATIONS, PUBLIC_OPERATIONS
 
 PRIVATE_OPERATIONS = [item for item in OPERATIONS if str(item) not in PUBLIC_OPERATIONS]
 ROW_OPERATIONS = [item for item in PRIVATE_OPERATIONS if item.row_path]
@@ -26,9 +27,10 @@ def test_anonymous_request_returns_401(anonymous_client, operation):
 
 @pytest.mark.parametrize("operation", ROW_OPERATIONS, ids=str)
 def test_only_another_users_id_returns_404(api_client, user, other_user, operation):
+    body = json.dumps(create_example_body(operation, user=user))
+
     def request_row_of(owner):
-        body = json.dumps({"id": str(uuid4()), **REQUEST_BODIES.get(str(operation), {})})
         return operation.send_request(api_client, operation.build_url(owner=owner), body)
 
     assert request_row_of(other_user).status_code == 404
-    assert request_row_of(user).status_code != 404
+    assert is_success(request_row_of(user).status_code)

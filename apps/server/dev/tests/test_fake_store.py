@@ -4,8 +4,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @pytest.fixture(autouse=True)
-def use_temporary_store(settings, tmp_path):
-    settings.FAKE_STORE_DIRECTORY = tmp_path
+def run_tasks_inline(settings):
     settings.CELERY_TASK_ALWAYS_EAGER = True
 
 
