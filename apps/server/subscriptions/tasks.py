@@ -10,7 +10,7 @@ from accounts.models import User
 from core.jobs import enqueue_task, periodic_task
 from subscriptions.entitlements import apply_snapshot
 from subscriptions.errors import InvalidReceiptError, StoreError, StoreUnavailableError
-from subscriptions.models import StoreNotification, StoreReference, Subscription
+from subscriptions.models import StoreNotification, StoreReference, Subscription, SubscriptionStatus
 from subscriptions.schedule import DEFAULT_INTERVAL, RETENTION_PERIOD, RETRY_INTERVAL
 from subscriptions.stores.base import PurchaseKey, Snapshot, get_store
 
@@ -73,7 +73,7 @@ def refresh_subscription(subscription_id: int) -> None:
     except StoreError as error:
         logger.warning("Refreshing %s failed: %s", subscription, error.reason)
         if isinstance(error, InvalidReceiptError):
-            _schedule_refresh(subscription, DEFAULT_INTERVAL)
+            _postpone_or_expire(subscription)
 
 
 @periodic_task(timedelta(minutes=1))
@@ -95,6 +95,17 @@ def reconcile_subscriptions() -> None:
 def _refresh_purchase(reference: StoreReference, cause: str) -> Subscription:
     snapshot = get_store(reference.platform).fetch_snapshot(_build_key(reference))
     return apply_and_acknowledge(snapshot=snapshot, cause=cause)
+
+
+def _postpone_or_expire(subscription: Subscription) -> None:
+    """Handles a purchase that its store refuses, which would otherwise stay suspended forever."""
+    now = timezone.now()
+    if subscription.is_entitled or now < subscription.observed_at + RETENTION_PERIOD:
+        _schedule_refresh(subscription, DEFAULT_INTERVAL)
+    else:
+        key = _build_key(subscription)
+        snapshot = Snapshot(key=key, observed_at=now, status=SubscriptionStatus.EXPIRED)
+        apply_snapshot(snapshot=snapshot, cause="reconciliation")
 
 
 def _schedule_refresh(subscription: Subscription, delay: timedelta) -> None:

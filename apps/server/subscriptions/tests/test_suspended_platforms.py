@@ -1,7 +1,10 @@
 """The clock is at 2027-01-10, and the first period ends on 2027-02-01."""
 
+from datetime import timedelta
+
 import pytest
 
+from subscriptions.tasks import reconcile_subscriptions
 from subscriptions.tests.apple import BILLING_RETRY
 
 
@@ -61,3 +64,17 @@ def test_both_stores_are_listed(apple, google, api_client):
     google.submit_receipt(api_client)
 
     assert get_suspended_platforms(api_client) == ["android", "ios"]
+
+
+@pytest.mark.parametrize(("day_count", "expected"), [(59, ["android"]), (61, [])])
+def test_purchase_that_the_store_refuses_is_listed_for_60_days(
+    google, api_client, clock, day_count, expected
+):
+    google.set_state("PENDING", expiry=None)
+    google.submit_receipt(api_client)
+    google.set_error(404, "notFound")
+    clock.shift(timedelta(days=day_count))
+
+    reconcile_subscriptions()
+
+    assert get_suspended_platforms(api_client) == expected
