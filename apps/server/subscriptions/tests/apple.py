@@ -76,10 +76,10 @@ class SigningChain:
 
 
 class AppStoreFixture:
-    def __init__(self, directory, user, http_mock=None):
+    def __init__(self, directory, billing_account_id, http_mock=None):
         self.chain = SigningChain()
         self.api_key = ec.generate_private_key(ec.SECP256R1())
-        self.billing_account_id = str(user.billing_account_id)
+        self.billing_account_id = str(billing_account_id)
         self.http_mock = http_mock
         (directory / "root.cer").write_bytes(self.chain.certificates[2])
         (directory / "key.p8").write_bytes(encode_private_key(self.api_key))

@@ -36,9 +36,11 @@ def configure_store(store, settings):
 
 @pytest.fixture
 def apple(user, http_mock, tmp_path, settings):
-    return configure_store(AppStoreFixture(tmp_path, user, http_mock), settings)
+    return configure_store(AppStoreFixture(tmp_path, user.billing_account_id, http_mock), settings)
 
 
 @pytest.fixture
 def google(user, http_mock, tmp_path, settings):
-    return configure_store(GooglePlayFixture(tmp_path, user, http_mock), settings)
+    return configure_store(
+        GooglePlayFixture(tmp_path, user.billing_account_id, http_mock), settings
+    )

@@ -51,8 +51,8 @@ def create_push_token(key_name="google", **claims):
 
 
 class GooglePlayFixture:
-    def __init__(self, directory, user, http_mock):
-        self.billing_account_id = str(user.billing_account_id)
+    def __init__(self, directory, billing_account_id, http_mock):
+        self.billing_account_id = str(billing_account_id)
         self.http_mock = http_mock
         service_account = {
             "client_email": f"{uuid4()}@example.iam.gserviceaccount.com",

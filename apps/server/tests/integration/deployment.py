@@ -67,13 +67,17 @@ class Deployment:
             env={"PATH": os.environ["PATH"], **self.environment, **variables},
         )
 
-    def create_api_server(self, port):
+    def create_api_server(self, port, **variables):
         command = f"uvicorn config.asgi:application --port {port} --no-proxy-headers"
-        return self.create_python_service(f"api-{port}", command, ready_text="Uvicorn running")
+        return self.create_python_service(
+            f"api-{port}", command, ready_text="Uvicorn running", **variables
+        )
 
-    def create_worker(self, queue):
+    def create_worker(self, queue, *, name=None, **variables):
         command = f"celery --app config worker --queues {queue} --hostname {queue}@%h"
-        return self.create_python_service(queue, f"{command} --concurrency 1", ready_text=" ready.")
+        return self.create_python_service(
+            name or queue, f"{command} --concurrency 1", ready_text=" ready.", **variables
+        )
 
     def execute_sql(self, query, *parameters, database="postgres"):
         """Returns the first column of the result's rows."""

@@ -7,6 +7,7 @@ import signal
 import socket
 import subprocess
 import time
+from contextlib import contextmanager
 from pathlib import Path
 
 TIMEOUT_SECONDS = 90
@@ -68,6 +69,15 @@ class Service:
             os.killpg(self.process.pid, self.stop_signal)
             self.process.wait(TIMEOUT_SECONDS)
         self.process = None
+
+
+@contextmanager
+def run_service(service):
+    try:
+        service.start()
+        yield service
+    finally:
+        service.stop()
 
 
 def create_postgresql(*, directory, port):

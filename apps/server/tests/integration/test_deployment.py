@@ -1,6 +1,5 @@
 import re
 import subprocess
-from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
@@ -8,19 +7,15 @@ import pytest
 from money.tests.factories import build_transaction_payload
 from photos.tests.images import draw_receipt, encode_image
 from tests.integration.device import Device
-from tests.integration.services import TIMEOUT_SECONDS, find_postgresql_tool, wait_until
+from tests.integration.services import (
+    TIMEOUT_SECONDS,
+    find_postgresql_tool,
+    run_service,
+    wait_until,
+)
 from tests.processes import run_manage
 
 pytestmark = pytest.mark.integration
-
-
-@contextmanager
-def run_service(service):
-    try:
-        service.start()
-        yield service
-    finally:
-        service.stop()
 
 
 def run_postgresql_tool(name, *arguments):
