@@ -13,7 +13,7 @@
   <ul>
     <li>Your email address, display name, language, time zone and chosen assistants.</li>
     <li>Your chat messages and the assistants’ replies.</li>
-    <li>Transactions, budgets, debts and split bills, with any names of other people that you type.</li>
+    <li>Transactions, budgets, debts and split bills, with any names of other people that you type, and the categories that you choose for items.</li>
     <li>Meals and their estimates, journal entries and moods, reminders and anniversaries.</li>
     <li>Vocabulary progress, card draws and your flower-shop game.</li>
     <li>Receipt and meal photos that you upload, without their location or camera details. Only your account can open them, and a photo that we can’t read is deleted at once.</li>
@@ -40,7 +40,7 @@
 </section>
 <section>
   <h2>Keeping and deleting</h2>
-  <p>We keep your data while your account exists. A record that you delete leaves your lists at once. A deleted transaction is kept for about a day so that you can undo. Chat messages and replies that mention a record, and a technical copy that prevents duplicate saves, can remain until you delete your account.</p>
+  <p>We keep your data while your account exists. A record that you delete leaves your lists at once. A deleted transaction is kept for about a day so that you can undo. Uploaded photos, chat messages and replies that mention a record, your category choices, and a technical copy that prevents duplicate saves, can remain until you delete your account.</p>
   <p>Delete your account in Settings or on the <a href="delete-account?locale=en">account deletion page</a>. Access ends at once, and we erase all your records and photos, backups included, within 30 days. This doesn’t cancel a store subscription.</p>
   <p>Afterwards we keep a random account number, so that restoring a backup can’t bring the account back, and the store’s purchase record with no link to you, so that you can restore the purchase. Notifications from the store are kept for 60 days.</p>
 </section>

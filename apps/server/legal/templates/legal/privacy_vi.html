@@ -13,7 +13,7 @@
   <ul>
     <li>Địa chỉ email, tên hiển thị, ngôn ngữ, múi giờ và các trợ lý bạn chọn.</li>
     <li>Tin nhắn của bạn và câu trả lời của các trợ lý.</li>
-    <li>Thu chi, ngân sách, khoản nợ và các lần chia tiền, kể cả tên người khác mà bạn nhập.</li>
+    <li>Thu chi, ngân sách, khoản nợ và các lần chia tiền, kể cả tên người khác mà bạn nhập và danh mục bạn chọn cho từng khoản.</li>
     <li>Bữa ăn và số liệu ước tính, nhật ký và tâm trạng, lời nhắc và ngày giỗ.</li>
     <li>Tiến độ học từ vựng, lượt rút bài và trò chơi tiệm hoa.</li>
     <li>Ảnh hóa đơn và món ăn bạn tải lên, không kèm vị trí hay thông tin máy ảnh. Chỉ tài khoản của bạn mở được ảnh; ảnh không đọc được sẽ bị xóa ngay.</li>
@@ -40,7 +40,7 @@
 </section>
 <section>
   <h2>Lưu giữ và xóa</h2>
-  <p>Dữ liệu được giữ trong thời gian tài khoản tồn tại. Mục bạn xóa sẽ rời khỏi danh sách ngay. Giao dịch đã xóa được giữ khoảng một ngày để bạn hoàn tác. Tin nhắn, câu trả lời có nhắc đến một mục và một bản sao kỹ thuật dùng để tránh lưu trùng có thể còn đến khi bạn xóa tài khoản.</p>
+  <p>Dữ liệu được giữ trong thời gian tài khoản tồn tại. Mục bạn xóa sẽ rời khỏi danh sách ngay. Giao dịch đã xóa được giữ khoảng một ngày để bạn hoàn tác. Ảnh đã tải lên, tin nhắn, câu trả lời có nhắc đến một mục, các danh mục bạn đã chọn và một bản sao kỹ thuật dùng để tránh lưu trùng có thể còn đến khi bạn xóa tài khoản.</p>
   <p>Bạn có thể xóa tài khoản trong Cài đặt hoặc tại <a href="delete-account?locale=vi">trang xóa tài khoản</a>. Tài khoản ngừng hoạt động ngay; mọi ghi chép và ảnh, kể cả trong bản sao lưu, được xóa trong vòng 30 ngày. Việc này không hủy gói đăng ký ở cửa hàng.</p>
   <p>Sau đó chúng tôi giữ một mã tài khoản ngẫu nhiên, để tài khoản không xuất hiện lại khi khôi phục bản sao lưu, và thông tin giao dịch mua không còn gắn với bạn, để bạn khôi phục được gói. Thông báo từ cửa hàng được giữ 60 ngày.</p>
 </section>
