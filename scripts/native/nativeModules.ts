@@ -6,7 +6,7 @@ import { type Platform, resolvePackageFile, runCommand, withTemporaryDirectory }
 import { listPaths } from './sourceFiles';
 
 interface MobilePackage {
-  codegenConfig?: { name: string };
+  codegenConfig: { name: string };
   dependencies: Record<string, string>;
 }
 
@@ -59,10 +59,6 @@ export async function checkAutolinking(platform: Platform): Promise<string[]> {
 
 /** Generates the app's Turbo Module interfaces; rejects if a spec uses an unsupported type. */
 export async function checkCodegen(): Promise<string[]> {
-  const { codegenConfig } = mobilePackage;
-  if (!codegenConfig) {
-    return [];
-  }
   return withTemporaryDirectory(async outputDirectory => {
     await runCommand(process.execPath, [
       resolvePackageFile('react-native', 'scripts/generate-codegen-artifacts.js'),
@@ -70,7 +66,7 @@ export async function checkCodegen(): Promise<string[]> {
       ...['--targetPlatform', 'all'],
       ...['--outputPath', outputDirectory],
     ]);
-    const header = `${codegenConfig.name}.h`;
+    const header = `${mobilePackage.codegenConfig.name}.h`;
     const isGenerated = listPaths(outputDirectory).some(file => path.basename(file) === header);
     return isGenerated ? [] : [`React Native codegen did not write ${header}`];
   });

@@ -53,14 +53,17 @@ class DeletionPageView(PublicApiView):
         return render_page(request, TEMPLATE_NAME, context | {"step": next_step})
 
     def _submit_step(self, request: Request, step: str) -> str:
-        client = {"locale": get_page_locale(request), "client_address": get_client_address(request)}
+        client_fields = {
+            "locale": get_page_locale(request),
+            "client_address": get_client_address(request),
+        }
         if step == "email":
-            send_sign_in_code(**validate_body(SendCodeSerializer, request), **client)
+            send_sign_in_code(**validate_body(SendCodeSerializer, request), **client_fields)
             return "code"
         credentials = validate_body(VerifyCodeSerializer, request)
         # A correct code creates a missing account, whose deletion must not be reported as success.
         had_account = User.objects.filter(email=credentials["email"]).exists()
-        delete_account(user=verify_sign_in_code(**credentials, **client))
+        delete_account(user=verify_sign_in_code(**credentials, **client_fields))
         return "done" if had_account else "no_account"
 
     def _describe_error(self, error: ApiError | ValidationError, step: str, locale: str) -> str:

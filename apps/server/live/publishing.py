@@ -14,7 +14,7 @@ def build_group_name(user_id: UUID) -> str:
 
 
 def publish_change(*, user_id: UUID, resource: str, origin_session_id: str | None = None) -> None:
-    """After the commit, tell the user's devices, except the origin, that resource changed."""
+    """After the commit, tells the user's devices, except the origin, that resource changed."""
     event = {"type": "send_change", "resource": resource, "origin_session_id": origin_session_id}
 
     def send_event() -> None:

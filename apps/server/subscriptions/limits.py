@@ -13,7 +13,7 @@ class TransactionLimitError(ApiError):
     code = "transaction_limit_reached"
     messages = {
         "vi": "Gói Miễn phí lưu được tối đa {limit} giao dịch. "
-        "Bạn nâng cấp Premium hoặc xoá bớt giao dịch cũ để lưu tiếp nhé.",
+        "Bạn nâng cấp Premium hoặc xóa bớt giao dịch cũ để lưu tiếp nhé.",
         "en": "The Free plan holds up to {limit} transactions. "
         "Upgrade to Premium or delete older ones to save more.",
     }

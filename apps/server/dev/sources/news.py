@@ -16,16 +16,16 @@ STORIES = {
         "Đàn sếu trở về đông nhất trong mười năm": (
             "Các khu bảo tồn dọc sông Mekong cùng ghi nhận tin vui."
         ),
-        "Thư viện nổi cập bến ở châu Âu": ("Con tàu chở năm nghìn đầu sách sẽ ghé mười hai cảng."),
+        "Thư viện nổi cập bến ở châu Âu": "Con tàu chở năm nghìn đầu sách sẽ ghé mười hai cảng.",
     },
     NewsTopic.BUSINESS: {
-        "Làng hoa vào vụ, giá ổn định": ("Trời ấm giúp hoa ra nụ đều, nhà vườn chuyển hàng sớm."),
+        "Làng hoa vào vụ, giá ổn định": "Trời ấm giúp hoa ra nụ đều, nhà vườn chuyển hàng sớm.",
         "Cà phê đặc sản tìm được thị trường mới": (
             "Nhiều hợp tác xã Tây Nguyên ký đơn hàng dài hạn."
         ),
     },
     NewsTopic.HEALTH: {
-        "Trạm y tế phường khám cả cuối tuần": ("Người dân có thể đặt giờ trước để khỏi phải chờ."),
+        "Trạm y tế phường khám cả cuối tuần": "Người dân có thể đặt giờ trước để khỏi phải chờ.",
     },
     NewsTopic.EDUCATION: {
         "Học sinh vùng cao có thêm tủ sách": (

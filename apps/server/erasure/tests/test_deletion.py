@@ -41,7 +41,8 @@ def is_deleted_with_user(model):
 
 
 @pytest.fixture
-def run_jobs(django_capture_on_commit_callbacks):
+def run_jobs(django_capture_on_commit_callbacks, settings):
+    settings.CELERY_TASK_ALWAYS_EAGER = True
     return lambda: django_capture_on_commit_callbacks(execute=True)
 
 

@@ -1,3 +1,3 @@
 from reminders.tests.factories import ReminderFactory
 
-ROW_FACTORIES = {"/reminders/{id}": ReminderFactory, "/reminders/{id}/fire": ReminderFactory}
+ROW_FACTORIES = {"/reminders/{id}": ReminderFactory}

@@ -6,6 +6,7 @@ from accounts.tests.clients import SignedInClient
 from subscriptions.models import StoreNotification
 from subscriptions.tests.api import get_access
 from subscriptions.tests.apple import (
+    ACTIVE,
     BILLING_RETRY,
     EXPIRED,
     GRACE_PERIOD,
@@ -144,7 +145,7 @@ def test_cancellation_gets_no_grace_period(apple, subscriber, clock):
         ("EXPIRED/PRODUCT_NOT_FOR_SALE", EXPIRED, {}, "expired"),
         ("REVOKE", REVOKED, REFUND, "revoked"),
         ("REFUND", REVOKED, REFUND, "revoked"),
-        ("REFUND", 1, REFUND, "revoked"),
+        ("REFUND", ACTIVE, REFUND, "revoked"),
     ],
 )
 def test_unpaid_status_ends_premium(apple, subscriber, name, status, fields, expected_status):
