@@ -38,7 +38,7 @@ async function submitWithLostResponse(page: Page, path: string) {
   await expect(page.getByText(t('common.connectionRequired'))).toBeVisible();
 }
 
-test('a budget from a sentence gets its note and its bar', async ({ page }) => {
+test('a budget from a sentence shows a threshold note and a progress bar', async ({ page }) => {
   await signIn(page);
   await saveSentence(page, 'ngân sách ăn uống 50k');
   await saveSentence(page, 'phở 45k');

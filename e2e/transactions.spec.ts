@@ -1,37 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { getToday } from '../apps/mobile/src/format/localDate';
-import {
-  createAccount,
-  expect,
-  goOffline,
-  goOnline,
-  openApp,
-  openTab,
-  requireData,
-  t,
-  test,
-} from './support';
+import { expect, goOffline, goOnline, openApp, openTab, requireData, t, test } from './support';
+import { createAccountWithTransactions } from './support/transactions';
 
 /** Opens the Money tab of an account that has `transactionCount` expenses of 95,000 ₫ today. */
 async function openTransactions(page: Page, transactionCount = 0) {
-  const account = await createAccount();
-  for (let index = 0; index < transactionCount; index += 1) {
-    await requireData(
-      account.api.POST('/transactions', {
-        body: {
-          id: randomUUID(),
-          amount: 95_000,
-          direction: 'out',
-          category: 'food',
-          note: `Thịt gà #${index}`,
-          occurredOn: getToday(),
-        },
-      })
-    );
-  }
+  const account = await createAccountWithTransactions(
+    Array.from({ length: transactionCount }, (_, index) => [
+      'out',
+      'food',
+      95_000,
+      `Thịt gà #${index}`,
+    ])
+  );
   await openApp(page, account);
   await openTab(page, 'money');
   await expect(

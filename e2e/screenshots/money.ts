@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page, Route } from '@playwright/test';
 
 import { addLocalDays, getLocalMonth, getToday } from '../../apps/mobile/src/format/localDate';
+import { getLocale } from '../../apps/mobile/src/i18n';
 import {
   captureScreen,
   createAccount,
@@ -21,6 +22,8 @@ async function openSampleAccount(page: Page, scaleAmount: (amount: number) => nu
   const account = await createAccount();
   const { api } = account;
   const today = getToday();
+  // The server writes the budget notes before the app launches.
+  await requireData(api.PATCH('/me', { body: { locale: getLocale() } }));
   for (const [category, limit, spent] of [
     ['shopping', 2_000_000, 2_150_000],
     ['food', 4_000_000, 3_200_000],
@@ -122,6 +125,10 @@ for (const [suffix, scaleAmount] of [
     await captureScreen(page, `debts${suffix}`);
     await page.getByTestId('debt-row').first().click();
     await captureScreen(page, `debt-edit${suffix}`);
+    await page.getByRole('button', { name: t('debts.addRepayment') }).click();
+    await captureScreen(page, `repayment-add${suffix}`);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('textbox', { name: t('debts.repaymentAmount') })).toBeHidden();
     await closeSheet(page);
 
     await page.getByRole('tab', { name: t('splits.title') }).click();

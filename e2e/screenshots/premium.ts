@@ -1,5 +1,6 @@
 import { captureScreen, expect, sendMessage, signIn, t, test } from '../support';
 import {
+  buyMonthlyPlan,
   createPausedPlayPlan,
   openPaywall,
   runStoreCommand,
@@ -43,12 +44,16 @@ test('paywall', async ({ page }) => {
   await checkButton.click();
   await expect(page.getByText(t('subscription.activated.title'))).toBeVisible();
   await captureScreen(page, 'premium-activated');
+});
 
-  await page.getByRole('button', { name: t('subscription.activated.continue') }).click();
+test('plan management', async ({ page }) => {
+  await signInWithTransactions(page, 642);
+  await openPaywall(page);
+  await buyMonthlyPlan(page);
   await captureScreen(page, 'settings-premium');
   await page.getByTestId('plan-card').click();
   await captureScreen(page, 'settings-manage-plan');
-  await page.getByRole('button', { name: t('subscription.manage.changeFrom.yearly') }).click();
+  await page.getByRole('button', { name: t('subscription.manage.changeFrom.monthly') }).click();
   await captureScreen(page, 'paywall-change-plan');
 
   await page
@@ -65,4 +70,13 @@ test('plan paused in the other store', async ({ page }) => {
   await openPaywall(page);
   await page.getByRole('button', { name: /Google Play$/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'paywall-suspended');
+});
+
+test('second plan in the other store', async ({ page }) => {
+  const account = await signIn(page);
+  await openPaywall(page);
+  await buyMonthlyPlan(page);
+  await createPausedPlayPlan(page, account);
+  await page.getByText(t('subscription.problems.secondPlan.title')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-second-plan');
 });

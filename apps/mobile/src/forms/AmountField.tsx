@@ -13,6 +13,7 @@ import type { AmountLimits } from './parseAmount';
 
 const LARGE_FONT_MAX_LENGTH = 11;
 const MAX_FONT_SCALE = 1.2;
+const PLACEHOLDER = '0';
 const SYMBOL_WIDTH = 24;
 
 /** Follows the centred input text, which an invisible copy of `text` measures. */
@@ -66,14 +67,16 @@ export function AmountField<Values extends FieldValues>({
   const variant = text.length > LARGE_FONT_MAX_LENGTH ? 'title' : 'amount';
   // Separators are added on blur, because rewriting the text during typing moves the caret.
   const formattedText = formatAmountInput(text, limits);
+  const fieldLabel = label ?? t('money.amount');
+  const caption = text === '' ? fieldLabel : formattedText;
 
   return (
     <TextField
       {...amountKeyboardProps}
       ref={ref}
-      label={label ?? t('money.amount')}
+      label={fieldLabel}
       hideLabel
-      placeholder={label ?? t('money.amount')}
+      placeholder={PLACEHOLDER}
       value={text}
       error={fieldState.error?.message}
       variant={variant}
@@ -83,15 +86,16 @@ export function AmountField<Values extends FieldValues>({
       style={styles.input}
       trailing={
         <>
-          {text !== '' && <CurrencySymbol text={text} variant={variant} />}
-          {formattedText !== text && (
+          <CurrencySymbol text={text || PLACEHOLDER} variant={variant} />
+          {caption !== text && (
             <Text
+              aria-hidden={text === ''}
               variant="micro"
               color="textSubtle"
-              maxFontSizeMultiplier={1}
-              style={styles.preview}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.caption}
             >
-              {formattedText}
+              {caption}
             </Text>
           )}
         </>
@@ -106,7 +110,7 @@ export function AmountField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: 72 },
+  frame: { minHeight: 76 },
   input: { paddingRight: SYMBOL_WIDTH, textAlign: 'center' },
   symbolRow: {
     flexDirection: 'row',
@@ -117,11 +121,11 @@ const styles = StyleSheet.create({
   },
   textCopy: { flexShrink: 1, opacity: 0 },
   symbol: { width: SYMBOL_WIDTH },
-  preview: {
+  caption: {
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
+    bottom: 1,
     textAlign: 'center',
     pointerEvents: 'none',
   },

@@ -16,9 +16,6 @@ import {
   VERIFY_ROUTE,
 } from './support';
 
-// The first launch also transforms the modules that React Native loads lazily.
-const LAUNCH_TIMEOUT_MS = 45_000;
-
 const UNSENT_TRANSACTION = {
   id: 'transaction-1',
   amount: 45_000,
@@ -30,7 +27,7 @@ const UNSENT_TRANSACTION = {
 
 async function pressPlanCard({ services }: ReturnType<typeof createBillingServices>) {
   renderApp(services);
-  fireEvent.press(await screen.findByTestId('tab-settings', {}, { timeout: LAUNCH_TIMEOUT_MS }));
+  fireEvent.press(await screen.findByTestId('tab-settings'));
   fireEvent.press(await screen.findByTestId('plan-card'));
 }
 
@@ -113,7 +110,7 @@ test('an unsent transaction that the limit refused is saved with one tap after a
   session.close();
   await session.outbox.enqueue(createTransactionOperation, UNSENT_TRANSACTION);
   renderApp(services);
-  fireEvent.press(await screen.findByTestId('tab-money', {}, { timeout: LAUNCH_TIMEOUT_MS }));
+  fireEvent.press(await screen.findByTestId('tab-money'));
 
   fireEvent.press(await screen.findByRole('button', { name: i18n.t('subscription.viewPremium') }));
   fireEvent.press(await screen.findByTestId('purchase-button'));

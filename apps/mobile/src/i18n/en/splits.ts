@@ -6,7 +6,7 @@ export const splits: typeof vi = {
   edit: 'Edit split',
   saved: 'Split saved',
   name: 'Title',
-  titlePlaceholder: 'Such as Team dinner',
+  titlePlaceholder: 'e.g. Team dinner',
   titleRequired: 'Please give the split a title.',
   total: 'Total',
   mode: 'How to split',

@@ -51,9 +51,9 @@ export const subscription: typeof vi = {
     saving: 'Save {{percent}}%',
     checkAgain: 'Check again',
     actions: {
-      subscribe: 'Subscribe · {{price}}',
-      change: 'Switch · {{price}}',
-      retry: 'Try again · {{price}}',
+      subscribe: 'Subscribe',
+      change: 'Switch',
+      retry: 'Try again',
     },
     terms: {
       monthly:
@@ -86,6 +86,7 @@ export const subscription: typeof vi = {
     explanation: 'Cancel or change how you pay in {{store}}. Your records stay when Premium ends.',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}} and will not renew',
+    suspendedIn: 'On hold in {{store}}',
     activeUntil: 'Active until {{date}}',
     changesTo: {
       monthly: 'Switches to monthly on {{date}}',

@@ -65,7 +65,7 @@ export const money = {
   },
   export: {
     all: 'Xuất tệp CSV',
-    results: 'Xuất kết quả ra tệp CSV',
+    results: 'Xuất kết quả (CSV)',
     failed: 'Chưa xuất được tệp',
   },
   answers: {

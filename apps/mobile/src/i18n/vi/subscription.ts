@@ -49,9 +49,9 @@ export const subscription = {
     saving: 'Tiết kiệm {{percent}}%',
     checkAgain: 'Kiểm tra lại',
     actions: {
-      subscribe: 'Đăng ký · {{price}}',
-      change: 'Đổi gói · {{price}}',
-      retry: 'Thử lại · {{price}}',
+      subscribe: 'Đăng ký',
+      change: 'Đổi gói',
+      retry: 'Thử lại',
     },
     terms: {
       monthly:
@@ -81,6 +81,7 @@ export const subscription = {
       'Bạn hủy gia hạn hoặc đổi cách thanh toán trong {{store}}. Hết Premium, sổ sách vẫn còn nguyên.',
     renews: 'Gia hạn ngày {{date}}',
     ends: 'Dùng đến {{date}}, không gia hạn',
+    suspendedIn: 'Gói đang tạm ngưng trong {{store}}',
     activeUntil: 'Dùng đến {{date}}',
     changesTo: {
       monthly: 'Chuyển sang gói tháng ngày {{date}}',
@@ -140,7 +141,7 @@ export const subscription = {
     suspended: {
       title: 'Bạn đã có một gói đang tạm ngưng',
       message:
-        'Gói đó vẫn có thể được tính tiền. Bạn bật lại hoặc hủy gói trong cửa hàng, để không phải trả hai lần nhé.',
+        'Gói đó vẫn có thể được tính tiền. Bạn bật lại hoặc hủy gói trong cửa hàng, để khỏi trả hai lần nhé.',
     },
     rejected: {
       title: 'Biên nhận chưa hợp lệ',

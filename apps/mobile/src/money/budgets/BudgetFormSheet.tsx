@@ -1,4 +1,4 @@
-import { Banner, Chip, Divider, FieldRow, spacing } from '@xomnho/design';
+import { Banner, Chip, Divider, FieldRow, spacing, useIsLargeText } from '@xomnho/design';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Tag from 'lucide-react-native/icons/tag';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -25,6 +25,7 @@ interface BudgetFormSheetProps extends Omit<PayloadFormProps<BudgetValues>, 'ini
 
 export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: BudgetFormSheetProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const form = useForm({
     defaultValues: {
       monthlyLimit: formatNumber(initialValues.monthlyLimit ?? ''),
@@ -57,7 +58,7 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
             key={preset}
             label={t('budgets.preset', { millions: preset / 1_000_000 })}
             selected={preset === amount}
-            style={styles.preset}
+            style={[styles.preset, isLargeText && styles.widePreset]}
             onPress={() =>
               form.setValue('monthlyLimit', formatNumber(preset), {
                 shouldDirty: true,
@@ -93,4 +94,5 @@ export function BudgetFormSheet({ initialValues, onSubmit, ...sheetProps }: Budg
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[2] },
   preset: { flexGrow: 1, paddingHorizontal: spacing[2] },
+  widePreset: { minWidth: '40%' },
 });

@@ -27,7 +27,7 @@ export function BudgetNote({ attachment: { budget } }: AttachmentProps<'budgetNo
         tone={getBudgetTone(budget)}
         trackColor="surface"
       />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
         {formatSpentAmount(budget)}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { Card, PressableScale, ProgressBar, spacing, Text } from '@xomnho/design';
+import { Card, PressableScale, ProgressBar, spacing, Text, useIsLargeText } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,12 @@ interface BudgetRowProps {
 
 export function BudgetRow({ budget, pace, onPress }: BudgetRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const spentText = (
+    <Text variant="caption" color="textSubtle">
+      {formatSpentAmount(budget)}
+    </Text>
+  );
   return (
     <PressableScale
       role="button"
@@ -32,14 +38,13 @@ export function BudgetRow({ budget, pace, onPress }: BudgetRowProps) {
           <CategoryTile category={budget.category} />
           <View style={styles.title}>
             <Text variant="bodyStrong">{t(`category.${budget.category}`)}</Text>
-            <Text variant="caption" color="textSubtle">
-              {formatSpentAmount(budget)}
-            </Text>
+            {!isLargeText && spentText}
           </View>
-          <Text variant="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant="heading" maxFontSizeMultiplier={1.6}>
             {formatSpentPercent(budget)}
           </Text>
         </View>
+        {isLargeText && spentText}
         <View aria-hidden>
           <ProgressBar
             value={budget.spentAmount}

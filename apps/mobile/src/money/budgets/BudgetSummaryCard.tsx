@@ -1,4 +1,12 @@
-import { AmountText, Card, Character, ProgressRing, spacing, Text } from '@xomnho/design';
+import {
+  AmountText,
+  Card,
+  Character,
+  ProgressRing,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +21,7 @@ interface BudgetSummaryCardProps {
 
 export function BudgetSummaryCard({ budgets, pace }: BudgetSummaryCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const totalLimit = budgets.reduce((sum, budget) => sum + budget.monthlyLimit, 0);
   const totalSpent = budgets.reduce((sum, budget) => sum + budget.spentAmount, 0);
   const isNearLimit = budgets.some(budget => budget.level !== 'within');
@@ -27,22 +36,28 @@ export function BudgetSummaryCard({ budgets, pace }: BudgetSummaryCardProps) {
         <Text variant="label" tone="money">
           {t(totalSpent > totalLimit ? 'budgets.exceededTotal' : 'budgets.remainingTotal')}
         </Text>
-        <AmountText variant="amount" maxWidth={190} maxFontSizeMultiplier={1}>
+        <AmountText variant="amount" maxWidth={isLargeText ? 290 : 190}>
           {formatCurrency(Math.abs(totalLimit - totalSpent))}
         </AmountText>
         <Text variant="caption" color="textMuted">
-          {details.join(' · ')}
+          {details.join(isLargeText ? '\n' : ' · ')}
         </Text>
       </View>
-      <ProgressRing
-        label={`${t('money.spent')} ${formatCurrency(totalSpent)}`}
-        value={totalSpent}
-        maximum={totalLimit}
-        tone="money"
-        trackColor="surface"
-      >
-        <Character assistantKey="money" expression={isNearLimit ? 'thinking' : 'happy'} size={64} />
-      </ProgressRing>
+      {!isLargeText && (
+        <ProgressRing
+          label={`${t('money.spent')} ${formatCurrency(totalSpent)}`}
+          value={totalSpent}
+          maximum={totalLimit}
+          tone="money"
+          trackColor="surface"
+        >
+          <Character
+            assistantKey="money"
+            expression={isNearLimit ? 'thinking' : 'happy'}
+            size={64}
+          />
+        </ProgressRing>
+      )}
     </Card>
   );
 }

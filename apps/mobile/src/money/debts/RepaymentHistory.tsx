@@ -4,7 +4,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api';
 import { formatCurrency, formatDate, formatDayWithName, getToday } from '../../format';
@@ -48,6 +48,7 @@ export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
         <SectionHeader
           title={t('debts.history')}
           trailing={t('debts.remaining', { amount: formatCurrency(debt.remainingAmount) })}
+          style={styles.header}
         />
       )}
       {debt.repayments.map(({ id, amount, paidOn }) => (
@@ -91,3 +92,5 @@ export function RepaymentHistory({ debt }: RepaymentHistoryProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: 0 } });

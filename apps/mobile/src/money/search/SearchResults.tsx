@@ -1,4 +1,12 @@
-import { AmountText, Card, CardListItem, EmptyState, spacing, Text } from '@xomnho/design';
+import {
+  AmountText,
+  Card,
+  CardListItem,
+  EmptyState,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +22,8 @@ import { SEARCH_QUERY_KEY, useSearchPages, useSearchTotals } from './queries';
 
 function TotalsCard({ filters }: { filters: SearchFilters }) {
   const { t } = useTranslation();
+  // Large text moves the amounts below the count.
+  const align = useIsLargeText() ? 'left' : 'right';
   const totals = useSearchTotals(filters).data;
   return (
     <Card style={styles.totals}>
@@ -27,12 +37,12 @@ function TotalsCard({ filters }: { filters: SearchFilters }) {
           </Text>
           <View>
             {totals.income > 0 && (
-              <AmountText color="accentText" align="right" maxWidth={280}>
+              <AmountText color="income" align={align} maxWidth={280}>
                 {formatSignedCurrency(totals.income)}
               </AmountText>
             )}
             {totals.expense > 0 && (
-              <AmountText align="right" maxWidth={280}>
+              <AmountText align={align} maxWidth={280}>
                 {formatSignedCurrency(-totals.expense)}
               </AmountText>
             )}

@@ -44,6 +44,7 @@ export function MemberFields({
 }: MemberFieldsProps) {
   const { t } = useTranslation();
   const isStacked = useIsLargeText() || share >= MIN_STACKED_SHARE;
+  const maxShareFontScale = isStacked ? 1.5 : 1.1;
   const validateAmount = buildAmountValidator(memberLimits.share, t);
   const validateShare = (input: string, { mode }: SplitFormValues) =>
     mode === 'equal' || validateAmount(input);
@@ -92,14 +93,14 @@ export function MemberFields({
               label={t('splits.shareOf', { name })}
               variant="bodyStrong"
               selectTextOnFocus
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={maxShareFontScale}
               value={shareField.value}
               trailing={
                 <Text
                   aria-hidden
                   variant="bodyStrong"
                   color="textSubtle"
-                  maxFontSizeMultiplier={1.1}
+                  maxFontSizeMultiplier={maxShareFontScale}
                 >
                   ₫
                 </Text>

@@ -54,7 +54,7 @@ export function SummaryCard({ summary, isCurrentMonth }: SummaryCardProps) {
         <Text variant="label" tone="money">
           {hasIncome ? balanceLabel : expenseLabel}
         </Text>
-        <AmountText variant="amount" maxFontSizeMultiplier={1}>
+        <AmountText variant="amount">
           {formatCurrency(hasIncome ? summary.income - summary.expense : summary.expense)}
         </AmountText>
       </View>

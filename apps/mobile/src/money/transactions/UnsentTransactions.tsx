@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Badge, Button, Card, DecisionRow, SectionHeader, spacing, Text } from '@xomnho/design';
+import { Badge, Button, Card, SectionHeader, spacing, Text } from '@xomnho/design';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Crown from 'lucide-react-native/icons/crown';
@@ -33,15 +33,22 @@ function FailureActions({ item, onEdit }: UnsentItemProps) {
           ? t('subscription.limit.readyToSave')
           : (item.error?.message ?? t('common.unexpectedError'))}
       </Text>
-      <DecisionRow>
+      <View style={styles.actions}>
         <Button
           compact
           variant="secondary"
           label={t('common.delete')}
+          style={styles.action}
           onPress={() => setIsDialogOpen(true)}
         />
-        <Button compact variant="secondary" label={t('common.edit')} onPress={() => onEdit(item)} />
-      </DecisionRow>
+        <Button
+          compact
+          variant="secondary"
+          label={t('common.edit')}
+          style={styles.action}
+          onPress={() => onEdit(item)}
+        />
+      </View>
       <Button compact label={t('common.retry')} onPress={() => void outbox.retry(item.id)} />
       {isBlocked && (
         <Button
@@ -103,5 +110,7 @@ export function UnsentTransactions({ items, onEdit }: UnsentTransactionsProps) {
 const styles = StyleSheet.create({
   section: { gap: spacing[2] },
   badge: { alignSelf: 'flex-start', marginVertical: spacing[1] },
+  actions: { flexDirection: 'row', gap: spacing[2] },
+  action: { flex: 1 },
   failure: { gap: spacing[2], paddingBottom: spacing[3] },
 });

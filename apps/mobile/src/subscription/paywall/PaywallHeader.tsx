@@ -8,19 +8,21 @@ const MIN_HEIGHT = 64;
 const MIN_CROPPED_HEIGHT = 120;
 const MAX_HEIGHT = 186;
 const CONTENT_HEIGHT = 575;
-const BANNER_HEIGHT = 70;
+// A banner replaces the tagline, and is taller by this much.
+const EXTRA_BANNER_HEIGHT = 46;
 
-/** The stores require the price and the terms to be visible, so decoration yields its space. */
+/** The stores require the price and the terms to be visible, so the decoration shrinks first. */
 export function usePaywallLayout(hasBanner: boolean): {
   headerHeight: number;
   hasTagline: boolean;
 } {
   const insets = useSafeAreaInsets();
   const { fontScale, height } = useWindowDimensions();
-  const contentHeight = (CONTENT_HEIGHT + (hasBanner ? BANNER_HEIGHT : 0)) * Math.max(fontScale, 1);
+  const contentHeight =
+    (CONTENT_HEIGHT + (hasBanner ? EXTRA_BANNER_HEIGHT : 0)) * Math.max(fontScale, 1);
   const freeHeight = height - insets.top - insets.bottom - contentHeight;
   return {
-    hasTagline: freeHeight >= MIN_HEIGHT,
+    hasTagline: !hasBanner && freeHeight >= MIN_HEIGHT,
     headerHeight: Math.min(Math.max(freeHeight, MIN_HEIGHT), MAX_HEIGHT),
   };
 }

@@ -5,16 +5,20 @@ import { View } from 'react-native';
 
 import { TIER_LIMITS } from '../limits/tierLimits';
 
+const MAX_FONT_SCALE = 1.3;
+
 export function PaywallTitle({ hasTagline }: { hasTagline: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View>
       <View accessible role="heading" style={styles.title}>
-        <Text variant="display">{t('common.appName')}</Text>
+        <Text variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('common.appName')}
+        </Text>
         <View style={styles.badge}>
           <Icon icon={Crown} size={18} strokeWidth={2.4} color="onPremium" />
-          <Text variant="heading" color="onPremium">
+          <Text variant="heading" color="onPremium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('subscription.premium')}
           </Text>
         </View>

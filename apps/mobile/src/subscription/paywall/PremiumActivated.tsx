@@ -36,7 +36,7 @@ export function PremiumActivated({ onClose }: { onClose: () => void }) {
         <Illustration name="street-celebrating" width="100%" />
       </View>
       <View role="alert">
-        <Text role="heading" variant="display" align="center">
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} align="center">
           {t('subscription.activated.title')}
         </Text>
         {premiumUntil && (

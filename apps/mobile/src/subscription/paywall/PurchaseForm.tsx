@@ -1,4 +1,11 @@
-import { Button, Skeleton, spacing, Text, type IconComponent } from '@xomnho/design';
+import {
+  Button,
+  Skeleton,
+  spacing,
+  Text,
+  useIsLargeText,
+  type IconComponent,
+} from '@xomnho/design';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
@@ -9,8 +16,8 @@ import { useServices, type PlanId } from '../../native';
 import { getFailureOutcome, type CheckoutOutcome } from '../checkout';
 import { OutcomeBanner } from '../OutcomeBanner';
 import { useManagementPage } from '../plan/useManagementPage';
-import { useOffers, useSubscription } from '../queries';
-import { findSuspendedPlatform } from '../suspension';
+import { useOffers } from '../queries';
+import { useSuspendedPlatform } from '../suspension';
 import type { Checkout } from '../useCheckout';
 import { PlanOptions } from './PlanOptions';
 
@@ -30,8 +37,9 @@ interface PurchaseFormProps {
 export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   const { t } = useTranslation();
   const { platform } = useServices().billing;
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const offersQuery = useOffers();
-  const { data: subscription } = useSubscription();
+  const suspendedPlatform = useSuspendedPlatform();
   const openManagementPage = useManagementPage();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
   const { outcome, runningAction } = checkout;
@@ -51,7 +59,6 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
       />
     );
   }
-  const suspendedPlatform = subscription && findSuspendedPlatform(subscription, platform);
   if (suspendedPlatform && !currentPlanId) {
     return (
       <OutcomePrompt
@@ -103,7 +110,7 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
           variant="premium"
           disabled={runningAction === 'restore'}
           icon={isRetry ? RefreshCw : undefined}
-          label={t(`subscription.paywall.actions.${action}`, { price })}
+          label={[t(`subscription.paywall.actions.${action}`), price].join(separator)}
           loading={runningAction === 'purchase'}
           style={styles.button}
           testID="purchase-button"

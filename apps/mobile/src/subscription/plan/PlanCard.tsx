@@ -15,6 +15,7 @@ import { View } from 'react-native';
 
 import { useUser } from '../../session';
 import { useOffers, useSubscription } from '../queries';
+import { useSuspendedPlatform } from '../suspension';
 import { describeRenewal } from './describePlan';
 import { ManagePlanSheet } from './ManagePlanSheet';
 
@@ -52,11 +53,23 @@ export function PlanCard() {
   const { premiumUntil, tier } = useUser();
   const { data: offers = [] } = useOffers();
   const { data: subscription } = useSubscription();
+  const suspendedPlatform = useSuspendedPlatform();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const renewalText = describeRenewal(subscription, premiumUntil, t);
   const prices = offers.map(({ planId, priceText }) =>
     t(`subscription.price.${planId}`, { price: priceText })
   );
+  const freeTexts = suspendedPlatform
+    ? {
+        title: t('subscription.manage.titles.unknown'),
+        caption: t('subscription.manage.suspendedIn', {
+          store: t(`subscription.stores.${suspendedPlatform}`),
+        }),
+      }
+    : {
+        title: t('subscription.upgrade'),
+        caption: prices.join(' · ') || t('subscription.activated.transactions'),
+      };
   return (
     <>
       {tier === 'premium' ? (
@@ -66,11 +79,7 @@ export function PlanCard() {
           onPress={() => setIsSheetVisible(true)}
         />
       ) : (
-        <PremiumCard
-          caption={prices.join(' · ') || t('subscription.activated.transactions')}
-          title={t('subscription.upgrade')}
-          onPress={() => navigation.navigate('paywall')}
-        />
+        <PremiumCard {...freeTexts} onPress={() => navigation.navigate('paywall')} />
       )}
       <ManagePlanSheet
         renewalText={renewalText}
