@@ -141,7 +141,8 @@ const styles = StyleSheet.create({
   nameFrame: { minHeight: size.touchTarget, paddingHorizontal: 0, borderWidth: 0 },
   share: { width: 136 },
   stackedShare: { width: '100%' },
-  shareFrame: { minHeight: size.touchTarget, paddingHorizontal: spacing[2], gap: spacing[1] },
+  // The border is outside the input's touch target.
+  shareFrame: { minHeight: size.touchTarget + 4, paddingHorizontal: spacing[2], gap: spacing[1] },
   shareInput: { textAlign: 'right' },
   remove: { marginLeft: -spacing[2], marginRight: -spacing[2] },
 });
