@@ -1,19 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, goOffline, openTab, sendMessage, signIn, t, test } from './support';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function openCardsScreen(page: Page) {
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-cards').click();
-}
+import { expect, goOffline, sendMessage, signIn, t, test } from './support';
+import { getButton, openAssistantScreen } from './support/assistants';
 
 async function drawThreeCards(page: Page) {
   const account = await signIn(page, { assistantKeys: ['cards'] });
-  await openCardsScreen(page);
+  await openAssistantScreen(page, 'cards');
   await getButton(page, t('cards.drawThree')).click();
   await expect(page.getByTestId('drawn-card')).toHaveCount(3);
   return account;
@@ -27,7 +19,7 @@ test("acceptance check 12: reopening Cards shows today's draw with the disclaime
   const reading = await page.getByTestId('card-reading').innerText();
 
   await page.reload();
-  await openCardsScreen(page);
+  await openAssistantScreen(page, 'cards');
 
   await expect(page.getByTestId('drawn-card')).toHaveText(cardNames);
   await expect(page.getByTestId('card-reading')).toHaveText(reading, { useInnerText: true });
@@ -72,4 +64,22 @@ test('a draw from chat is the draw on the Cards screen', async ({ page }) => {
   await getButton(page, t('cards.open')).click();
 
   await expect(page.getByTestId('cards-screen').getByTestId('drawn-card')).toHaveText(cardNames);
+});
+
+test('the draw button is in the viewport of a 360 x 640 phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, { assistantKeys: ['cards'] });
+
+  await openAssistantScreen(page, 'cards');
+
+  await expect(getButton(page, t('cards.drawThree'))).toBeInViewport({ ratio: 1 });
+});
+
+test('pressing a face-down card draws the spread', async ({ page }) => {
+  await signIn(page, { assistantKeys: ['cards'] });
+  await openAssistantScreen(page, 'cards');
+
+  await getButton(page, t('cards.faceDown', { position: t('cards.position.past') })).click();
+
+  await expect(page.getByTestId('drawn-card')).toHaveCount(3);
 });

@@ -4,14 +4,15 @@ import {
   captureScreen,
   createAccount,
   expect,
+  goOffline,
   openApp,
-  openTab,
   requireData,
   sendMessage,
   signIn,
   t,
   test,
 } from '../support';
+import { getButton, openAssistantScreen, suspendRequests } from '../support/assistants';
 
 const DAY_MS = 86_400_000;
 
@@ -22,8 +23,7 @@ test('cards screen', async ({ page }) => {
     account.api.POST('/messages', { body: { id: randomUUID(), text: 'rút bài tarot', sentAt } })
   );
   await openApp(page, account);
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-cards').click();
+  await openAssistantScreen(page, 'cards');
   await expect(page.getByTestId('card-draw-row')).toBeAttached();
   await captureScreen(page, 'cards-undrawn');
 
@@ -53,4 +53,23 @@ test('cards in chat', async ({ page }) => {
   await page.getByRole('button', { name: t('cards.open') }).click();
   await expect(page.getByTestId('card-reading')).toBeAttached();
   await captureScreen(page, 'cards-lenormand');
+});
+
+test('cards while loading, without history and offline', async ({ page }) => {
+  const resumeRequests = await suspendRequests(page, '/card-draws/today');
+  await signIn(page, { assistantKeys: ['cards'] });
+  await openAssistantScreen(page, 'cards');
+  await captureScreen(page, 'cards-loading');
+
+  resumeRequests();
+  await getButton(page, t('cards.history.open')).click();
+  await expect(page.getByText(t('cards.history.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'cards-history-empty');
+
+  await getButton(page, t('common.close')).click();
+  await page.getByRole('tab', { name: t('cards.spread.tarot_one') }).click();
+  await goOffline(page);
+  await getButton(page, t('cards.drawOne')).click();
+  await expect(page.getByText(t('common.networkError'))).toBeVisible();
+  await captureScreen(page, 'cards-offline');
 });

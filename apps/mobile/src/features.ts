@@ -1,9 +1,7 @@
 import { calendarFeature } from './calendar';
-import { cardsFeature } from './cards';
 import { chatFeature } from './chat';
 import { deviceSkillsFeature } from './deviceSkills';
 import { flowerShopFeature } from './flowerShop';
-import { infoFeature } from './info';
 import { journalFeature } from './journal';
 import { liveFeature } from './live';
 import { moneyFeature } from './money';
@@ -17,11 +15,9 @@ import { vocabularyFeature } from './vocabulary';
 
 export const features: Feature[] = [
   calendarFeature,
-  cardsFeature,
   chatFeature,
   deviceSkillsFeature,
   flowerShopFeature,
-  infoFeature,
   journalFeature,
   liveFeature,
   moneyFeature,

@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { Disclaimer, IconButton, Screen, ScreenHeader } from '@xomnho/design';
+import { Disclaimer, IconButton, Screen, ScreenHeader, useIsLargeText } from '@xomnho/design';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,9 @@ type CardsScreenProps = NativeStackScreenProps<{ cards: CardsScreenParams }, 'ca
 export function CardsScreen({ navigation, route }: CardsScreenProps) {
   const { t } = useTranslation();
   const [isHistoryVisible, setIsHistoryVisible] = useState(false);
+  // Pinned at large text sizes, the disclaimer would take a quarter of the screen.
+  const isDisclaimerPinned = !useIsLargeText();
+  const disclaimer = <Disclaimer message={t('cards.disclaimer')} />;
   return (
     <Screen
       scroll
@@ -32,12 +35,13 @@ export function CardsScreen({ navigation, route }: CardsScreenProps) {
           }
         />
       }
-      footer={<Disclaimer message={t('cards.disclaimer')} />}
+      footer={isDisclaimerPinned && disclaimer}
     >
       <DailyDraw
         selectedSpread={route.params?.spread}
         onSelectSpread={spread => navigation.setParams({ spread })}
       />
+      {!isDisclaimerPinned && disclaimer}
       <RecentDraws />
       <DrawHistorySheet visible={isHistoryVisible} onClose={() => setIsHistoryVisible(false)} />
     </Screen>

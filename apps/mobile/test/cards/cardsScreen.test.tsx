@@ -4,8 +4,6 @@ import { buildErrorResponse } from '../support/FakeServer';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
 
-const WAIT_OPTIONS = { timeout: 45_000 };
-
 const DRAW = {
   id: 'draw-1',
   deck: 'tarot',
@@ -31,18 +29,14 @@ async function openAssistantsTab(draws?: object[]) {
   server.setResponse('GET /card-draws', { next: null, results: [] });
   if (draws) server.setResponse('GET /card-draws/today', { draws });
   renderApp(services);
-  fireEvent.press(await screen.findByText('Trợ lý', {}, WAIT_OPTIONS));
+  fireEvent.press(await screen.findByText('Trợ lý'));
   return server;
 }
 
 async function openCardsScreen(draws?: object[]) {
   const server = await openAssistantsTab(draws);
-  fireEvent.press(await screen.findByTestId('assistant-tile-cards', {}, WAIT_OPTIONS));
+  fireEvent.press(await screen.findByTestId('assistant-tile-cards'));
   return server;
-}
-
-function findText(text: string | RegExp) {
-  return screen.findByText(text, {}, WAIT_OPTIONS);
 }
 
 test.each([
@@ -51,36 +45,36 @@ test.each([
 ])('the tile reads "%s"', async (expectedSummary, draws) => {
   await openAssistantsTab(draws);
 
-  expect(await findText(expectedSummary)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedSummary)).toBeOnTheScreen();
 });
 
 test('a failed load keeps the disclaimer and recovers on retry', async () => {
   const server = await openCardsScreen();
-  const retryButton = await findText('Thử lại');
+  const retryButton = await screen.findByText('Thử lại');
   expect(screen.getByText(/Bài không đoán tương lai/)).toBeOnTheScreen();
   server.setResponse('GET /card-draws/today', { draws: [DRAW] });
 
   fireEvent.press(retryButton);
 
-  expect(await findText(DRAW.reading)).toBeOnTheScreen();
+  expect(await screen.findByText(DRAW.reading)).toBeOnTheScreen();
 });
 
-test('an empty history says how it fills', async () => {
+test('an empty history shows its empty state', async () => {
   await openCardsScreen([]);
 
-  fireEvent.press(await screen.findByLabelText('Lịch sử rút bài', {}, WAIT_OPTIONS));
+  fireEvent.press(await screen.findByLabelText('Lịch sử rút bài'));
 
-  expect(await findText('Chưa có lần rút nào')).toBeOnTheScreen();
+  expect(await screen.findByText('Chưa có lần rút nào')).toBeOnTheScreen();
 });
 
 test('a failed redraw shows the error and keeps the reading', async () => {
   const server = await openCardsScreen([DRAW]);
   server.setHandler('POST /card-draws', () => buildErrorResponse(400, 'invalid', 'Chưa rút được.'));
-  fireEvent.press(await findText('Rút lại'));
-  await findText('Rút lại bài hôm nay?');
+  fireEvent.press(await screen.findByText('Rút lại'));
+  await screen.findByText('Rút lại bài hôm nay?');
 
-  fireEvent.press(screen.getAllByText('Rút lại').at(-1)!);
+  fireEvent.press(screen.getByTestId('confirm-redraw'));
 
-  expect(await findText('Chưa rút được.')).toBeOnTheScreen();
+  expect(await screen.findByText('Chưa rút được.')).toBeOnTheScreen();
   expect(screen.getByText(DRAW.reading)).toBeOnTheScreen();
 });

@@ -8,7 +8,9 @@ import { lucideGlyphs } from './lucideGlyphs';
 export type CardGlyphName = keyof typeof customGlyphs | keyof typeof lucideGlyphs;
 
 const GRID_SIZE = 24;
-const OUTLINE_WIDTH = 1.9;
+const MAX_OUTLINE_WIDTH = 1.9;
+/** In grid units. A wider stroke covers the fill of a small glyph. */
+const MAX_STROKE_WIDTH = 1.4;
 
 interface CardGlyphProps {
   name: CardGlyphName;
@@ -23,11 +25,11 @@ function isCustomGlyph(name: CardGlyphName): name is keyof typeof customGlyphs {
   return name in customGlyphs;
 }
 
-/** A gold glyph centred on `x`, `y`, with the same outline width at any size. */
+/** A gold glyph centred on `x`, `y`. */
 export function CardGlyph({ name, x, y, size, scale }: CardGlyphProps) {
   const { cardInk, gold } = sceneColors;
   const length = size * scale;
-  const strokeWidth = (OUTLINE_WIDTH * GRID_SIZE) / size;
+  const strokeWidth = Math.min(MAX_STROKE_WIDTH, (MAX_OUTLINE_WIDTH * GRID_SIZE) / size);
 
   function renderGlyph() {
     if (!isCustomGlyph(name)) {

@@ -18,7 +18,6 @@ export function CardMeaningSheet({ card, visible, onClose }: CardMeaningSheetPro
       onClose={onClose}
       closeLabel={t('common.close')}
       title={formatCardName(card, t)}
-      footer={<Disclaimer message={t('cards.disclaimer')} />}
     >
       <Card tone="cards" style={styles.card}>
         <CardFace {...card.face} name={card.name} reversed={card.reversed} width={140} />
@@ -27,6 +26,7 @@ export function CardMeaningSheet({ card, visible, onClose }: CardMeaningSheetPro
         </Text>
         <Text align="center">{card.reflection}</Text>
       </Card>
+      <Disclaimer message={t('cards.disclaimer')} />
     </Sheet>
   );
 }

@@ -1,18 +1,12 @@
-import { Banner, Button, radius, SegmentedControl, Skeleton } from '@xomnho/design';
-import Shuffle from 'lucide-react-native/icons/shuffle';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
+import { SegmentedControl } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api';
 import { LoadErrorState, OfflineBanner } from '../../feedback';
 import { useIsOnline } from '../../session';
-import { useDrawCards, useTodayDraws } from '../queries';
-import { SPREADS, type CardDraw, type CardSpread } from '../spreads';
-import { DrawPrompt } from './DrawPrompt';
-import { ReadingCard } from './ReadingCard';
-import { RedrawDialog } from './RedrawDialog';
-import { SpreadView } from './SpreadView';
+import { useTodayDraws } from '../queries';
+import { SPREADS, type CardSpread } from '../spreads';
+import { DrawSkeleton } from './DrawSkeleton';
+import { SpreadPanel } from './SpreadPanel';
 
 const SPREAD_KEYS = Object.keys(SPREADS) as CardSpread[];
 
@@ -29,9 +23,7 @@ export function DailyDraw({ selectedSpread, onSelectSpread }: DailyDrawProps) {
 
   if (!query.data) {
     if (query.isError) return <LoadErrorState assistantKey="cards" query={query} />;
-    return [44, 246, 140].map(height => (
-      <Skeleton key={height} height={height} radius={radius.lg} />
-    ));
+    return <DrawSkeleton />;
   }
 
   const spread = selectedSpread ?? query.data[0]?.spread ?? 'tarot_three';
@@ -49,77 +41,6 @@ export function DailyDraw({ selectedSpread, onSelectSpread }: DailyDrawProps) {
         deckDraw={query.data.find(draw => draw.deck === SPREADS[spread].deck)}
         onSelectSpread={onSelectSpread}
       />
-    </>
-  );
-}
-
-interface SpreadPanelProps extends Pick<DailyDrawProps, 'onSelectSpread'> {
-  spread: CardSpread;
-  /** Today's draw of the spread's deck, which may have another spread. */
-  deckDraw?: CardDraw;
-}
-
-function SpreadPanel({ spread, deckDraw, onSelectSpread }: SpreadPanelProps) {
-  const { t } = useTranslation();
-  const mutation = useDrawCards();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const draw = deckDraw?.spread === spread ? deckDraw : undefined;
-
-  function drawCards() {
-    setIsDialogVisible(false);
-    // If another device drew first, the response is that draw, possibly of another spread.
-    mutation.mutate(
-      { spread, replacedDrawId: deckDraw?.id },
-      { onSuccess: result => onSelectSpread(result.spread) }
-    );
-  }
-
-  const buttonProps = {
-    loading: mutation.isPending,
-    onPress: deckDraw ? () => setIsDialogVisible(true) : drawCards,
-  };
-
-  return (
-    <>
-      <SpreadView spread={spread} draw={draw} isFlipAnimated={!mutation.isIdle} />
-      {mutation.isError && <Banner tone="danger" message={getErrorMessage(mutation.error, t)} />}
-      {draw ? (
-        <ReadingCard
-          reading={draw.reading}
-          action={
-            <Button
-              {...buttonProps}
-              variant="link"
-              tone="cards"
-              icon={Shuffle}
-              label={t('cards.redraw.action')}
-            />
-          }
-        />
-      ) : (
-        <>
-          <DrawPrompt
-            message={
-              deckDraw
-                ? t('cards.otherSpreadPrompt', { spread: t(`cards.spread.${deckDraw.spread}`) })
-                : t('cards.prompt')
-            }
-          />
-          <Button
-            {...buttonProps}
-            icon={Sparkles}
-            label={t(spread === 'tarot_one' ? 'cards.drawOne' : 'cards.drawThree')}
-          />
-        </>
-      )}
-      {deckDraw && (
-        <RedrawDialog
-          draw={deckDraw}
-          visible={isDialogVisible}
-          onConfirm={drawCards}
-          onClose={() => setIsDialogVisible(false)}
-        />
-      )}
     </>
   );
 }

@@ -38,10 +38,10 @@ export function DrawList({ draws }: { draws: CardDraw[] }) {
           onClose={() => setIsSheetVisible(false)}
           closeLabel={t('common.close')}
           title={formatDayWithName(selectedDraw.drawnOn)}
-          footer={<Disclaimer message={t('cards.disclaimer')} />}
         >
           <SpreadView spread={selectedDraw.spread} draw={selectedDraw} />
           <ReadingCard reading={selectedDraw.reading} />
+          <Disclaimer message={t('cards.disclaimer')} />
         </Sheet>
       )}
     </>

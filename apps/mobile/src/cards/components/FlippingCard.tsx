@@ -2,6 +2,7 @@ import {
   CardFace,
   createTiming,
   Illustration,
+  interpolateProgress,
   motion,
   useAnimatedValue,
   useReducedMotion,
@@ -22,22 +23,19 @@ interface FlippingCardProps {
 
 export function FlippingCard({ card, width, flipDelayMs }: FlippingCardProps) {
   const isReducedMotion = useReducedMotion();
-  const isAnimated = flipDelayMs !== undefined && !isReducedMotion;
-  const progress = useAnimatedValue(isAnimated ? 0 : 1);
+  const progress = useAnimatedValue(flipDelayMs === undefined ? 1 : 0);
+  const duration = isReducedMotion ? motion.duration.fast : motion.duration.slow;
 
   useEffect(() => {
-    const timer = setTimeout(
-      () => createTiming(progress, 1, motion.duration.slow).start(),
-      flipDelayMs
-    );
+    if (flipDelayMs === undefined) return undefined;
+    const timer = setTimeout(() => createTiming(progress, 1, duration).start(), flipDelayMs);
     return () => clearTimeout(timer);
-  }, [flipDelayMs, progress]);
+  }, [duration, flipDelayMs, progress]);
 
-  // Opacity swaps the sides halfway, when both are edge-on.
-  function buildSideStyle(angles: string[], opacities: number[]) {
-    const inputRange = [0, 0.5, 0.5, 1];
+  // The opacity changes at a progress of 0.5, where the side is rotated by 90 degrees.
+  function buildFlipStyle(angles: string[], opacities: number[]) {
     return {
-      opacity: progress.interpolate({ inputRange, outputRange: opacities }),
+      opacity: progress.interpolate({ inputRange: [0, 0.5, 0.5, 1], outputRange: opacities }),
       transform: [
         { perspective: PERSPECTIVE },
         { rotateY: progress.interpolate({ inputRange: [0, 1], outputRange: angles }) },
@@ -45,14 +43,17 @@ export function FlippingCard({ card, width, flipDelayMs }: FlippingCardProps) {
     };
   }
 
+  const faceStyle = isReducedMotion ? null : buildFlipStyle(['-180deg', '0deg'], [0, 0, 1, 1]);
+  const backStyle = isReducedMotion
+    ? { opacity: interpolateProgress(progress, 1, 0) }
+    : buildFlipStyle(['0deg', '180deg'], [1, 1, 0, 0]);
+
   return (
     <View>
-      <Animated.View style={buildSideStyle(['-180deg', '0deg'], [0, 0, 1, 1])}>
+      <Animated.View style={faceStyle}>
         <CardFace {...card.face} name={card.name} reversed={card.reversed} width={width} />
       </Animated.View>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, buildSideStyle(['0deg', '180deg'], [1, 1, 0, 0])]}
-      >
+      <Animated.View style={[StyleSheet.absoluteFill, backStyle]}>
         <Illustration name="card-back" width={width} />
       </Animated.View>
     </View>

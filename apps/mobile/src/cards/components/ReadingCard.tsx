@@ -14,7 +14,7 @@ export function ReadingCard({ reading, action }: ReadingCardProps) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Character assistantKey="cards" size={44} />
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" maxFontSizeMultiplier={1.5} variant="heading" style={styles.title}>
           {t('cards.readingTitle')}
         </Text>
         {action}

@@ -22,6 +22,9 @@ import { CardMeaningSheet } from './CardMeaningSheet';
 import { FlippingCard } from './FlippingCard';
 
 const MAX_CARD_WIDTH = 108;
+const SINGLE_CARD_WIDTH = 132;
+/** A label must fit the width of its card. */
+const LABEL_FONT_SCALE = 1.3;
 const CARD_GAP = 7;
 const FLIP_INTERVAL_MS = 240;
 const STAR_POSITIONS: [left: DimensionValue, top: DimensionValue][] = [
@@ -40,9 +43,11 @@ interface SpreadViewProps {
   /** Without a draw, the cards are face down. */
   draw?: CardDraw;
   isFlipAnimated?: boolean;
+  /** Called by a press on a face-down card. */
+  onDraw?: () => void;
 }
 
-export function SpreadView({ spread, draw, isFlipAnimated }: SpreadViewProps) {
+export function SpreadView({ spread, draw, isFlipAnimated, onDraw }: SpreadViewProps) {
   const { t } = useTranslation();
   const { gradients, scene } = useTheme();
   const windowWidth = useWindowDimensions().width;
@@ -51,8 +56,11 @@ export function SpreadView({ spread, draw, isFlipAnimated }: SpreadViewProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   // A screen that is hidden behind another one measures 0.
   const panelWidth = measuredWidth || windowWidth - 2 * spacing[4];
-  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.floor((panelWidth - 4 * CARD_GAP) / 3));
   const { positions } = SPREADS[spread];
+  const isSingleCard = positions.length === 1;
+  const cardWidth = isSingleCard
+    ? SINGLE_CARD_WIDTH
+    : Math.min(MAX_CARD_WIDTH, Math.floor((panelWidth - 4 * CARD_GAP) / 3));
 
   function selectCard(card: DrawnCard) {
     setSelectedCard(card);
@@ -69,12 +77,11 @@ export function SpreadView({ spread, draw, isFlipAnimated }: SpreadViewProps) {
         {positions.map((position, index) => {
           const card = draw?.cards[index];
           const label = t(`cards.position.${position}`);
-          const isSideCard = positions.length > 1 && index !== 1;
+          const isSideCard = !isSingleCard && index !== 1;
           return (
             <View key={position} style={[{ width: cardWidth }, isSideCard && styles.sideCard]}>
               {draw && card ? (
                 <PressableScale
-                  role="button"
                   aria-label={`${label}: ${formatCardName(card, t)}`}
                   testID="drawn-card"
                   onPress={() => selectCard(card)}
@@ -87,13 +94,31 @@ export function SpreadView({ spread, draw, isFlipAnimated }: SpreadViewProps) {
                   />
                 </PressableScale>
               ) : (
-                <Illustration name="card-back" width={cardWidth} />
+                <PressableScale
+                  aria-label={t('cards.faceDown', { position: label })}
+                  disabled={!onDraw}
+                  onPress={onDraw}
+                >
+                  <Illustration name="card-back" width={cardWidth} />
+                </PressableScale>
               )}
-              <Text variant="label" align="center" style={[styles.label, { color: scene.onNight }]}>
+              <Text
+                aria-hidden
+                maxFontSizeMultiplier={LABEL_FONT_SCALE}
+                variant="label"
+                align="center"
+                style={[styles.label, { color: scene.onNight }]}
+              >
                 {label}
               </Text>
               {card?.reversed && (
-                <Text variant="micro" align="center" style={{ color: scene.onNightMuted }}>
+                <Text
+                  aria-hidden
+                  maxFontSizeMultiplier={LABEL_FONT_SCALE}
+                  variant="micro"
+                  align="center"
+                  style={{ color: scene.onNightMuted }}
+                >
                   {t('cards.reversed')}
                 </Text>
               )}

@@ -14,6 +14,7 @@ export const cards: typeof vi = {
     middle: 'Card 2',
     right: 'Card 3',
   },
+  faceDown: '{{position}}: face down, tap to draw',
   reversed: 'Reversed',
   reversedName: '{{name}} (reversed)',
   prompt: "Take a slow breath, think about your day, and we'll turn the cards together.",

@@ -12,6 +12,7 @@ export const cards = {
     middle: 'Lá 2',
     right: 'Lá 3',
   },
+  faceDown: '{{position}}: lá úp, chạm để rút',
   reversed: 'Lá ngược',
   reversedName: '{{name}} (ngược)',
   prompt: 'Hít một hơi thật chậm, nghĩ về hôm nay, rồi mình cùng lật nhé.',
