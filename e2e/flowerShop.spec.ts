@@ -1,19 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { expect, goOffline, goOnline, openApp, requireData, signIn, t, test } from './support';
-import {
-  addStems,
-  getFlowerButton,
-  openFlowerShop,
-  pressButton,
-  sellStems,
-} from './support/flowerShop';
+import { getButton } from './support/assistants';
+import { addStems, getFlowerButton, openFlowerShop, sellStems } from './support/flowerShop';
 
 async function startFirstNight(page: Page) {
   const account = await signIn(page, { assistantKeys: ['leisure'] });
   await openFlowerShop(page);
-  await pressButton(page, t('flowerShop.tutorial.skip'));
-  await pressButton(page, t('flowerShop.forecast.start'));
+  await getButton(page, t('flowerShop.tutorial.skip')).click();
+  await getButton(page, t('flowerShop.forecast.start')).click();
   return account;
 }
 
@@ -32,14 +27,14 @@ test('a game night survives a reload', async ({ page }) => {
   await expect(getBouquet(page, 2)).toBeVisible();
 
   await page.reload();
-  await pressButton(page, t('flowerShop.open'));
+  await getButton(page, t('flowerShop.open')).click();
 
   await expect(getCoinCount(page, 193)).toBeVisible();
   await expect(getBouquet(page, 2)).toBeVisible();
   await sellStems(page, ['tulip']);
   await sellStems(page, ['rose', 'daisy', 'tulip']);
   await sellStems(page, ['rose', 'rose', 'daisy', 'daisy', 'daisy']);
-  await pressButton(page, t('flowerShop.levelUp.close'));
+  await getButton(page, t('flowerShop.levelUp.close')).click();
   await expect(
     page.getByText(t('flowerShop.result.stars', { earned: 12, total: 12 }))
   ).toBeVisible();
@@ -57,7 +52,7 @@ test('offline moves reach another device', async ({ browser, page }) => {
   const otherContext = await browser.newContext();
   const otherPage = await otherContext.newPage();
   await openApp(otherPage, account);
-  await pressButton(otherPage, t('flowerShop.open'));
+  await getButton(otherPage, t('flowerShop.open')).click();
   await expect(getCoinCount(otherPage, 193)).toBeVisible();
   await otherContext.close();
 });

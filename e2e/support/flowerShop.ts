@@ -1,16 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { sendMessage, t } from '.';
+import { getButton } from './assistants';
 
 type Flower = 'daisy' | 'rose' | 'tulip';
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
 export async function openFlowerShop(page: Page): Promise<void> {
   await sendMessage(page, t('flowerShop.suggestedSentence'));
-  await pressButton(page, t('flowerShop.open'));
+  await getButton(page, t('flowerShop.open')).click();
 }
 
 export function getFlowerButton(page: Page, flower: Flower): Locator {

@@ -1,6 +1,6 @@
 import type { ChatExtension } from '../records';
 import type { Feature } from '../session';
-import { OpenGameButton } from './components/FlowerShopTile';
+import { OpenGameButton } from './components/OpenGameButton';
 import { GameUploadEffects } from './GameUploadEffects';
 import { uploadOperation } from './saves';
 

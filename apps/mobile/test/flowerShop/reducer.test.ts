@@ -1,4 +1,5 @@
 import { mapFlowers, type Flower } from '../../src/flowerShop/rules/catalog';
+import { isStockLow } from '../../src/flowerShop/rules/nights';
 import { evaluateSale } from '../../src/flowerShop/rules/pricing';
 import { reduceGame, type GameAction } from '../../src/flowerShop/rules/reducer';
 import { NEW_GAME, type Game, type Order } from '../../src/flowerShop/rules/state';
@@ -51,4 +52,13 @@ test('a player without coins or stock starts the next night with 100 coins', () 
   const game = { ...CLOSED_GAME, coins: 0, inventory: mapFlowers(() => 0) };
 
   expect(applyAction(game, { type: 'startNight' }).coins).toBe(100);
+});
+
+test.each([
+  [7, true],
+  [8, false],
+])('a stock of %i stems is low for four orders: %s', (stemCount, expected) => {
+  const inventory = { ...mapFlowers(() => 0), rose: stemCount };
+
+  expect(isStockLow({ ...NEW_GAME, inventory })).toBe(expected);
 });

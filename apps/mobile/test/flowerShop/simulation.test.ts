@@ -44,7 +44,7 @@ class Simulation {
   }
 
   /** Uses only what the screen shows: the forecast, and then one order at a time. */
-  playSensibleNight() {
+  playGreedyNight() {
     this.applyAction({ type: 'startNight' });
     const { night, starCount } = this.game;
     const flowers = listUnlockedFlowers(starCount);
@@ -78,11 +78,11 @@ class Simulation {
   }
 }
 
-test('a sensible player reaches level 8 within 25 nights in each of 1,000 games', () => {
+test('a greedy strategy reaches level 8 within 25 nights in each of 1,000 games', () => {
   const failedSeeds = SEEDS.filter(seed => {
     const simulation = new Simulation(seed);
     while (getLevel(simulation.game.starCount) < 8 && simulation.game.night.number < 25) {
-      simulation.playSensibleNight();
+      simulation.playGreedyNight();
     }
     return getLevel(simulation.game.starCount) < 8;
   });
@@ -96,7 +96,7 @@ test('a sale is still possible after 150 random moves in each of 1,000 games', (
     for (let moveIndex = 0; moveIndex < 150; moveIndex += 1) simulation.playRandomMove();
     simulation.applyAction({ type: 'openShop' });
     while (getCurrentOrder(simulation.game)) simulation.applyAction({ type: 'skipOrder' });
-    simulation.playSensibleNight();
+    simulation.playGreedyNight();
     return simulation.game.night.revenue === 0;
   });
 

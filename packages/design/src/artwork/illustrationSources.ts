@@ -18,6 +18,8 @@ import flowerOrchid from '../../assets/illustrations/flower-orchid.svg';
 import flowerRose from '../../assets/illustrations/flower-rose.svg';
 import flowerTulip from '../../assets/illustrations/flower-tulip.svg';
 import gameBanner from '../../assets/illustrations/game-banner.svg';
+import marketLanterns from '../../assets/illustrations/market-lanterns.svg';
+import marketStall from '../../assets/illustrations/market-stall.svg';
 import mood0 from '../../assets/illustrations/mood-0.svg';
 import mood1 from '../../assets/illustrations/mood-1.svg';
 import mood2 from '../../assets/illustrations/mood-2.svg';
@@ -53,6 +55,8 @@ export const illustrationSources = {
   'flower-rose': { source: flowerRose, width: 40, height: 40 },
   'flower-tulip': { source: flowerTulip, width: 40, height: 40 },
   'game-banner': { source: gameBanner, width: 358, height: 168 },
+  'market-lanterns': { source: marketLanterns, width: 390, height: 92 },
+  'market-stall': { source: marketStall, width: 264, height: 304 },
   'mood-0': { source: mood0, width: 40, height: 40 },
   'mood-1': { source: mood1, width: 40, height: 40 },
   'mood-2': { source: mood2, width: 40, height: 40 },

@@ -1,4 +1,4 @@
-import { Badge, createThemedStyles, Illustration, PressableScale, Text } from '@xomnho/design';
+import { createThemedStyles, Illustration, PressableScale, Text } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
@@ -56,7 +56,11 @@ export function FlowerButton({ dispatch, flower, game }: GameProps & { flower: F
             {t('flowerShop.stock', { stock })}
           </Text>
           {selectedCount > 0 && (
-            <Badge label={`${selectedCount}`} style={styles.count} tone="accent" variant="filled" />
+            <View style={styles.count}>
+              <Text color="surface" maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="micro">
+                {selectedCount}
+              </Text>
+            </View>
           )}
         </PressableScale>
       </View>
@@ -77,5 +81,15 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   selected: { borderColor: colors.focus, backgroundColor: colors.accentSurface },
   flower: { pointerEvents: 'none' },
   unavailable: { opacity: 0.4 },
-  count: { position: 'absolute', right: -4, top: -8 },
+  count: {
+    position: 'absolute',
+    right: -5,
+    top: -9,
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.accentText,
+  },
 }));

@@ -6,20 +6,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getLevel } from '../rules/catalog';
 import type { Sale } from '../rules/pricing';
 import { useGame } from '../useGame';
-import { LevelUpDialog, TutorialDialog } from './GameDialogs';
 import { GameHeader } from './GameHeader';
 import { GamePanel, type SheetName } from './GamePanel';
+import { layoutStyles } from './layoutStyles';
+import { LevelUpDialog } from './LevelUpDialog';
 import { MarketScene } from './MarketScene';
-import { QueueBar } from './QueueBar';
 import { RestockSheet } from './RestockSheet';
 import { SaleFeedback } from './SaleFeedback';
 import { StallSheet } from './StallSheet';
+import { TutorialDialog } from './TutorialDialog';
 
 const SALE_FEEDBACK_DURATION_MS = 3_000;
 
 export function FlowerShopGame({ onBack }: { onBack: () => void }) {
   const styles = useStyles();
-  const { scene } = useTheme();
+  const { nightTop } = useTheme().scene;
   const insets = useSafeAreaInsets();
   const { dispatch, game, isRestoring } = useGame();
   const [overlay, setOverlay] = useState<SheetName | 'levelUp' | null>(null);
@@ -42,16 +43,15 @@ export function FlowerShopGame({ onBack }: { onBack: () => void }) {
 
   return (
     <View style={styles.screen}>
-      <View style={styles.stage}>
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        <GradientFill colors={[nightTop, nightTop, `${nightTop}00`]} />
+        <GameHeader game={game} onBack={onBack} onOpenStall={() => setOverlay('stall')} />
+      </View>
+      <View style={layoutStyles.fill}>
         <MarketScene game={game} />
-        <View style={{ paddingTop: insets.top }}>
-          <GradientFill
-            colors={[scene.nightTop, scene.nightTop, scene.nightTop, `${scene.nightTop}00`]}
-          />
-          <GameHeader game={game} onBack={onBack} onOpenStall={() => setOverlay('stall')} />
-        </View>
-        {game.night.phase === 'open' && <QueueBar {...gameProps} />}
-        {lastSale && <SaleFeedback key={game.starCount} sale={lastSale} />}
+        {lastSale && game.night.phase !== 'preparing' && (
+          <SaleFeedback key={game.starCount} sale={lastSale} />
+        )}
       </View>
       <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing[3]) }]}>
         {isRestoring ? (
@@ -76,9 +76,10 @@ export function FlowerShopGame({ onBack }: { onBack: () => void }) {
 
 const useStyles = createThemedStyles(({ colors, radius, scene }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: scene.nightTop },
-  stage: { flex: 1 },
+  // The scene's backdrop extends under the header.
+  header: { zIndex: 1 },
   panel: {
-    maxHeight: '54%',
+    maxHeight: '56%',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.surface,

@@ -1,31 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button, createThemedStyles, Illustration, Text } from '@xomnho/design';
+import { createThemedStyles, Illustration, Text, useIsLargeText } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFlowerShopSummary } from '../useGame';
 import { SCENE_FONT_SCALE } from './layoutStyles';
-
-export function OpenGameButton() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      compact
-      label={t('flowerShop.open')}
-      variant="premium"
-      onPress={() => navigation.navigate('flowerShop')}
-    />
-  );
-}
+import { OpenGameButton } from './OpenGameButton';
 
 export function FlowerShopTile() {
   const { t } = useTranslation();
   const styles = useStyles();
   const summary = useFlowerShopSummary();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.tile}>
-      <Illustration name="game-banner" style={styles.banner} />
+      <Illustration
+        name="game-banner"
+        style={styles.banner}
+        width={isLargeText ? '76%' : undefined}
+      />
       <View style={styles.content}>
         <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} style={styles.title} variant="title">
           {t('flowerShop.title')}

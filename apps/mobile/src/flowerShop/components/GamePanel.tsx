@@ -7,8 +7,9 @@ import { evaluateSale, type Sale } from '../rules/pricing';
 import { getCurrentOrder } from '../rules/state';
 import { uploadOperation } from '../saves';
 import type { GameProps } from '../useGame';
-import { ForecastPanel, ResultPanel } from './NightPanels';
+import { ForecastPanel } from './ForecastPanel';
 import { OrderPanel } from './OrderPanel';
+import { ResultPanel } from './ResultPanel';
 
 export type SheetName = 'restock' | 'stall';
 
@@ -23,7 +24,14 @@ function UploadFailureBanner() {
   const item = useOutboxItems(uploadOperation).find(({ status }) => status === 'failed');
   if (!item) return null;
   const action = { label: t('common.retry'), onPress: () => void outbox.retry(item.id) };
-  return <Banner action={action} message={t('flowerShop.uploadFailed')} tone="warning" />;
+  return (
+    <Banner
+      action={action}
+      message={t('flowerShop.uploadFailed')}
+      style={styles.banner}
+      tone="warning"
+    />
+  );
 }
 
 export function GamePanel({ dispatch, game, onOpenSheet, onSell }: GamePanelProps) {
@@ -32,7 +40,7 @@ export function GamePanel({ dispatch, game, onOpenSheet, onSell }: GamePanelProp
   const isClosed = game.night.phase === 'closed';
   const sheetName = isClosed ? 'stall' : 'restock';
 
-  function getMainButton(): ButtonProps {
+  function getPrimaryButtonProps(): ButtonProps {
     if (isClosed) {
       return {
         label: t('flowerShop.result.next'),
@@ -67,13 +75,14 @@ export function GamePanel({ dispatch, game, onOpenSheet, onSell }: GamePanelProp
           variant="secondary"
           onPress={() => onOpenSheet(sheetName)}
         />
-        <Button variant="premium" {...getMainButton()} />
+        <Button variant="premium" {...getPrimaryButtonProps()} />
       </DecisionRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing[3], padding: spacing[4], paddingBottom: spacing[3] },
-  buttons: { marginHorizontal: spacing[4] },
+  content: { padding: spacing[4], paddingTop: spacing[1], paddingBottom: spacing[2] },
+  banner: { marginTop: spacing[3] },
+  buttons: { marginHorizontal: spacing[4], marginTop: spacing[1] },
 });

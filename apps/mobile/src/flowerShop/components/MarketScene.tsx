@@ -1,90 +1,75 @@
-import { createThemedStyles, FadeInView, Illustration, Text } from '@xomnho/design';
-import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { FadeInView, Illustration, motion, radius, spacing } from '@xomnho/design';
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle, type ViewStyle } from 'react-native';
 
-import { countFlower, type Decoration } from '../rules/catalog';
-import { getCurrentOrder, type Game, type Order } from '../rules/state';
-import { layoutStyles, SCENE_FONT_SCALE } from './layoutStyles';
+import type { Decoration } from '../rules/catalog';
+import { getCurrentOrder, type Game } from '../rules/state';
+import { OrderBubble } from './OrderBubble';
 
+/** The area in which the artwork has a scale of 1. It includes the lanterns. */
+const FULL_SIZE = { width: 390, height: 384 };
+const STALL_WIDTH = 264;
+const CUSTOMER_WIDTH = 120;
+
+/** Relative to the stall. */
 const DECORATION_POSITIONS: Record<Decoration, ViewStyle> = {
-  chime: { left: '8%', top: '50%' },
-  jar: { left: '0%', top: '85%' },
-  star: { left: '47%', top: '51%' },
-  cat: { left: '10%', top: '29%' },
+  chime: { left: '12%', top: '20%' },
+  jar: { left: '0%', top: '82%' },
+  star: { left: '70%', top: '22%' },
+  cat: { left: '15%', top: '-17%' },
 };
 
-function OrderBubble({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
+/** Fills the height that the header and the panel leave, and scales the artwork to fit it. */
+export function MarketScene({ game }: { game: Game }) {
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const order = getCurrentOrder(game);
+  const scale = layout
+    ? Math.min(layout.width / FULL_SIZE.width, layout.height / FULL_SIZE.height)
+    : 0;
+
   return (
-    <View style={styles.bubble}>
-      <View style={styles.bubbleTail} />
-      <Text align="center" maxFontSizeMultiplier={SCENE_FONT_SCALE} tone="leisure" variant="micro">
-        {t('flowerShop.order.title', { name: t(`flowerShop.customers.${order.customer}`) })}
-      </Text>
-      <View aria-hidden style={layoutStyles.badges}>
-        {[...new Set(order.stems)].map(flower => (
-          <View key={flower} style={layoutStyles.badges}>
-            <Illustration name={`flower-${flower}`} width={28} />
-            <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="button">
-              {countFlower(order.stems, flower)}
-            </Text>
-          </View>
+    <View style={styles.scene} onLayout={event => setLayout(event.nativeEvent.layout)}>
+      <Illustration name="night-market" style={styles.backdrop} width="100%" />
+      <Illustration name="market-lanterns" style={styles.lanterns} width="100%" />
+      <View style={styles.stall}>
+        <Illustration name="market-stall" width={STALL_WIDTH * scale} />
+        {game.decorations.map(decoration => (
+          <Illustration
+            key={decoration}
+            name={`decoration-${decoration}`}
+            style={[styles.decoration, DECORATION_POSITIONS[decoration]]}
+            width="18%"
+          />
         ))}
       </View>
-      <View style={layoutStyles.badges}>
-        <Illustration name="coin" width={16} />
-        <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} tone="premium" variant="label">
-          {t('flowerShop.order.budget', { coins: order.budget })}
-        </Text>
+      <View style={styles.customerColumn}>
+        {order && (
+          <FadeInView
+            key={game.night.orderIndex}
+            duration={motion.duration.slow}
+            style={styles.customer}
+          >
+            <OrderBubble order={order} />
+            <Illustration name={`customer-${order.customer}`} width={CUSTOMER_WIDTH * scale} />
+          </FadeInView>
+        )}
       </View>
     </View>
   );
 }
 
-export function MarketScene({ game }: { game: Game }) {
-  const styles = useStyles();
-  const order = getCurrentOrder(game);
-  return (
-    <View style={styles.scene}>
-      <Illustration name="night-market" width="100%" />
-      {game.decorations.map(decoration => (
-        <Illustration
-          key={decoration}
-          name={`decoration-${decoration}`}
-          style={[styles.decoration, DECORATION_POSITIONS[decoration]]}
-          width="12%"
-        />
-      ))}
-      {order && (
-        <FadeInView key={game.night.orderIndex} duration={600} style={styles.customer}>
-          <OrderBubble order={order} />
-          <Illustration name={`customer-${order.customer}`} width="100%" />
-        </FadeInView>
-      )}
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  // The scene extends under the rounded corners of the panel.
-  scene: { position: 'absolute', left: 0, right: 0, bottom: -radius.lg },
+const styles = StyleSheet.create({
+  scene: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingBottom: spacing[2],
+  },
+  // The backdrop extends under the rounded corners of the panel.
+  backdrop: { position: 'absolute', left: 0, bottom: -radius.lg },
+  lanterns: { position: 'absolute', left: 0, top: 0 },
+  stall: { marginHorizontal: 'auto' },
   decoration: { position: 'absolute' },
-  customer: { position: 'absolute', right: '2%', bottom: '5.5%', width: '31%', gap: spacing[1] },
-  bubble: {
-    alignItems: 'center',
-    padding: spacing[1],
-    paddingVertical: spacing[2],
-    borderRadius: radius.md,
-    backgroundColor: colors.surface,
-  },
-  bubbleTail: {
-    position: 'absolute',
-    bottom: -6,
-    width: 14,
-    height: 14,
-    borderRadius: 2,
-    backgroundColor: colors.surface,
-    transform: [{ rotate: '45deg' }],
-  },
-}));
+  customerColumn: { width: '32%', paddingRight: spacing[1] },
+  customer: { alignItems: 'center', gap: spacing[1] },
+});

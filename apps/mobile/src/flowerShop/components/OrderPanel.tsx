@@ -1,11 +1,17 @@
-import { Badge, IconButton, Text } from '@xomnho/design';
+import { Badge, Icon, IconButton, PressableScale, size, spacing, Text } from '@xomnho/design';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { countFlower, FAVORITE_FLOWERS, listUnlockedFlowers } from '../rules/catalog';
+import {
+  countFlower,
+  FAVORITE_FLOWERS,
+  listDistinctFlowers,
+  listUnlockedFlowers,
+} from '../rules/catalog';
 import { getBouquetPrice } from '../rules/pricing';
 import type { Game, Order } from '../rules/state';
 import type { GameProps } from '../useGame';
@@ -18,8 +24,8 @@ function OrderBadges({ game, order }: { game: Game; order: Order }) {
   const excessPrice = getBouquetPrice(game.bouquet) - order.budget;
   const favorite = t(`flowerShop.flowers.${FAVORITE_FLOWERS[order.customer]}`);
   return (
-    <View style={layoutStyles.badges}>
-      {[...new Set(order.stems)].map(flower => {
+    <View style={layoutStyles.wrappingRow}>
+      {listDistinctFlowers(order.stems).map(flower => {
         const requiredCount = countFlower(order.stems, flower);
         const count = Math.min(countFlower(game.bouquet, flower), requiredCount);
         return (
@@ -47,11 +53,27 @@ function OrderBadges({ game, order }: { game: Game; order: Order }) {
 
 export function OrderPanel({ dispatch, game, order }: GameProps & { order: Order }) {
   const { t } = useTranslation();
+  const { night, streak } = game;
+  const position = { position: night.orderIndex + 1, total: night.orders.length };
   return (
     <>
+      <View style={layoutStyles.headingRow}>
+        <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} role="heading" variant="button">
+          {t('flowerShop.order.position', position)}
+          {streak > 1 && (
+            <Text tone="premium">{` · ${t('flowerShop.order.streak', { streak })}`}</Text>
+          )}
+        </Text>
+        <PressableScale style={styles.skipButton} onPress={() => dispatch({ type: 'skipOrder' })}>
+          <Text color="textMuted" maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="label">
+            {t('flowerShop.order.skip')}
+          </Text>
+          <Icon color="textMuted" icon={SkipForward} size={16} />
+        </PressableScale>
+      </View>
       <View style={layoutStyles.row}>
         <BouquetPreview bouquet={game.bouquet} />
-        <View style={layoutStyles.fill}>
+        <View style={styles.request}>
           <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="label">
             “{t(`flowerShop.preferences.${order.preference}`)}”
           </Text>
@@ -65,7 +87,7 @@ export function OrderPanel({ dispatch, game, order }: GameProps & { order: Order
           onPress={() => dispatch({ type: 'removeStem' })}
         />
       </View>
-      <View style={layoutStyles.row}>
+      <View style={styles.flowers}>
         {listUnlockedFlowers(game.starCount).map(flower => (
           <FlowerButton key={flower} dispatch={dispatch} flower={flower} game={game} />
         ))}
@@ -73,3 +95,14 @@ export function OrderPanel({ dispatch, game, order }: GameProps & { order: Order
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skipButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[1],
+    minHeight: size.touchTarget,
+  },
+  request: { flex: 1, gap: spacing[1] },
+  flowers: { flexDirection: 'row', gap: 6, marginTop: spacing[3] },
+});

@@ -3,6 +3,7 @@ import {
   Banner,
   Button,
   DecisionRow,
+  Divider,
   IconButton,
   Illustration,
   ListRow,
@@ -11,10 +12,11 @@ import {
 } from '@xomnho/design';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../format';
 import { FLOWER_DETAILS, listUnlockedFlowers, mapFlowers } from '../rules/catalog';
 import type { Flower, FlowerCounts } from '../rules/catalog';
 import { getPurchaseCost, getUnitCost } from '../rules/pricing';
@@ -22,7 +24,7 @@ import { canBuyFlowers } from '../rules/reducer';
 import type { Game } from '../rules/state';
 import type { GameSheetProps } from '../useGame';
 import { CoinCount } from './CoinCount';
-import { layoutStyles } from './layoutStyles';
+import { layoutStyles, SCENE_FONT_SCALE } from './layoutStyles';
 
 const EMPTY_QUANTITIES = mapFlowers(() => 0);
 const NOTABLE_COST_DEVIATION = 0.15;
@@ -55,7 +57,13 @@ function RestockRow({ flower, game, quantities, onChange }: RestockRowProps) {
             variant="muted"
             onPress={() => onChange({ ...quantities, [flower]: quantities[flower] - 1 })}
           />
-          <Text align="center" aria-live="polite" style={styles.quantity} variant="heading">
+          <Text
+            align="center"
+            aria-live="polite"
+            maxFontSizeMultiplier={SCENE_FONT_SCALE}
+            style={styles.quantity}
+            variant="heading"
+          >
             {quantities[flower]}
           </Text>
           <IconButton
@@ -68,7 +76,7 @@ function RestockRow({ flower, game, quantities, onChange }: RestockRowProps) {
         </View>
       }
     >
-      <View style={layoutStyles.badges}>
+      <View style={layoutStyles.wrappingRow}>
         {flower === game.night.popularFlower && (
           <Badge label={t('flowerShop.restock.popular')} tone="leisure" />
         )}
@@ -92,6 +100,11 @@ export function RestockSheet({ dispatch, game, visible, onClose }: GameSheetProp
     onClose();
   }
 
+  function buyFlowers() {
+    dispatch({ type: 'buyFlowers', quantities });
+    closeSheet();
+  }
+
   return (
     <Sheet
       closeLabel={t('common.close')}
@@ -104,12 +117,11 @@ export function RestockSheet({ dispatch, game, visible, onClose }: GameSheetProp
           <Button label={t('flowerShop.restock.later')} variant="secondary" onPress={closeSheet} />
           <Button
             disabled={!canBuyFlowers(game, quantities)}
-            label={t('flowerShop.restock.buy', { coins: getPurchaseCost(game, quantities) })}
+            label={t('flowerShop.restock.buy', {
+              coins: formatNumber(getPurchaseCost(game, quantities)),
+            })}
             variant="premium"
-            onPress={() => {
-              dispatch({ type: 'buyFlowers', quantities });
-              closeSheet();
-            }}
+            onPress={buyFlowers}
           />
         </DecisionRow>
       }
@@ -118,14 +130,16 @@ export function RestockSheet({ dispatch, game, visible, onClose }: GameSheetProp
         <Banner message={t('flowerShop.restock.delivery')} tone="warning" />
       )}
       <View>
-        {listUnlockedFlowers(game.starCount).map(flower => (
-          <RestockRow
-            key={flower}
-            flower={flower}
-            game={game}
-            quantities={quantities}
-            onChange={setQuantities}
-          />
+        {listUnlockedFlowers(game.starCount).map((flower, index) => (
+          <Fragment key={flower}>
+            {index > 0 && <Divider />}
+            <RestockRow
+              flower={flower}
+              game={game}
+              quantities={quantities}
+              onChange={setQuantities}
+            />
+          </Fragment>
         ))}
       </View>
     </Sheet>

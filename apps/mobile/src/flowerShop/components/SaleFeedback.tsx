@@ -2,6 +2,7 @@ import {
   Badge,
   createThemedStyles,
   FadeInView,
+  motion,
   Text,
   useAnnouncement,
   useTheme,
@@ -14,32 +15,36 @@ import { View } from 'react-native';
 import type { Sale } from '../rules/pricing';
 import { layoutStyles, SCENE_FONT_SCALE } from './layoutStyles';
 
+const { fast, base, slow } = motion.duration;
+const STAR_FADE_DURATIONS_MS = [fast, base, slow];
+
 export function SaleFeedback({ sale }: { sale: Sale }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const message = t(`flowerShop.sale.stars${sale.starCount}`);
-  useAnnouncement(message);
+  const coins = sale.payment + sale.tip;
+  useAnnouncement(t('flowerShop.sale.announcement', { coins, count: sale.starCount, message }));
   return (
     <FadeInView style={styles.card}>
-      <View style={layoutStyles.badges}>
-        {[1, 2, 3].map(rank => (
-          <FadeInView key={rank} duration={rank * 400}>
+      <View style={layoutStyles.wrappingRow}>
+        {STAR_FADE_DURATIONS_MS.map((duration, index) => (
+          <FadeInView key={index} duration={duration}>
             <Star
               color={colors.premiumEdge}
-              fill={rank <= sale.starCount ? colors.premium : colors.surface}
+              fill={index < sale.starCount ? colors.premium : colors.surface}
               size={28}
             />
           </FadeInView>
         ))}
         <Text maxFontSizeMultiplier={SCENE_FONT_SCALE} tone="premium" variant="title">
-          +{sale.payment + sale.tip}
+          +{coins}
         </Text>
       </View>
       <Text align="center" maxFontSizeMultiplier={SCENE_FONT_SCALE} variant="label">
         {message}
       </Text>
-      <View style={layoutStyles.badges}>
+      <View style={[layoutStyles.wrappingRow, styles.badges]}>
         {sale.tip > 0 && (
           <Badge label={t('flowerShop.sale.tip', { coins: sale.tip })} tone="premium" />
         )}
@@ -64,4 +69,5 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     backgroundColor: colors.surface,
     boxShadow: shadows.md.boxShadow,
   },
+  badges: { justifyContent: 'center' },
 }));

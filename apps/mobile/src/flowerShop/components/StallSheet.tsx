@@ -1,8 +1,17 @@
-import { Badge, Banner, Button, Illustration, ListRow, SectionHeader, Sheet } from '@xomnho/design';
+import {
+  Badge,
+  Banner,
+  Button,
+  Illustration,
+  ListRow,
+  SectionHeader,
+  Sheet,
+  useIsLargeText,
+} from '@xomnho/design';
 import Lock from 'lucide-react-native/icons/lock';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../format';
 import {
@@ -26,7 +35,11 @@ function LockBadge({ level }: { level: number }) {
   return <Badge icon={Lock} label={t('flowerShop.level', { level })} tone="neutral" />;
 }
 
-function DecorationControl({ decoration, dispatch, game }: GameProps & { decoration: Decoration }) {
+interface DecorationProps extends GameProps {
+  decoration: Decoration;
+}
+
+function DecorationControl({ decoration, dispatch, game }: DecorationProps) {
   const { t } = useTranslation();
   const { cost, level } = DECORATION_DETAILS[decoration];
   if (game.decorations.includes(decoration)) {
@@ -44,6 +57,27 @@ function DecorationControl({ decoration, dispatch, game }: GameProps & { decorat
       variant="premium"
       onPress={() => dispatch({ type: 'buyDecoration', decoration })}
     />
+  );
+}
+
+function DecorationRow(props: DecorationProps) {
+  const { decoration } = props;
+  const { t } = useTranslation();
+  const isStacked = useIsLargeText();
+  const control = (
+    <View style={isStacked && styles.stackedControl}>
+      <DecorationControl {...props} />
+    </View>
+  );
+  return (
+    <ListRow
+      leading={<Illustration name={`decoration-${decoration}`} width={40} />}
+      title={t(`flowerShop.decorations.${decoration}.name`)}
+      subtitle={t(`flowerShop.decorations.${decoration}.effect`)}
+      trailingControl={!isStacked && control}
+    >
+      {isStacked && control}
+    </ListRow>
   );
 }
 
@@ -89,17 +123,7 @@ export function StallSheet({ dispatch, game, visible, onClose }: GameSheetProps)
       <View>
         <SectionHeader title={t('flowerShop.stall.decorations')} />
         {DECORATIONS.map(decoration => (
-          <ListRow
-            key={decoration}
-            leading={<Illustration name={`decoration-${decoration}`} width={40} />}
-            title={t(`flowerShop.decorations.${decoration}.name`)}
-            subtitle={t(`flowerShop.decorations.${decoration}.effect`)}
-            trailingControl={
-              <View>
-                <DecorationControl decoration={decoration} dispatch={dispatch} game={game} />
-              </View>
-            }
-          />
+          <DecorationRow key={decoration} decoration={decoration} dispatch={dispatch} game={game} />
         ))}
       </View>
       <View>
@@ -111,3 +135,5 @@ export function StallSheet({ dispatch, game, visible, onClose }: GameSheetProps)
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ stackedControl: { alignItems: 'flex-start' } });

@@ -60,6 +60,10 @@ export function countFlower(stems: Flower[], flower: Flower): number {
   return stems.filter(stem => stem === flower).length;
 }
 
+export function listDistinctFlowers(stems: Flower[]): Flower[] {
+  return [...new Set(stems)];
+}
+
 export function sumFlowers(getValue: (flower: Flower) => number): number {
   return FLOWERS.reduce((total, flower) => total + getValue(flower), 0);
 }

@@ -4,46 +4,51 @@ import {
   FAVORITE_FLOWERS,
   FLOWER_DETAILS,
   getLevel,
+  listDistinctFlowers,
   listUnlockedFlowers,
   mapFlowers,
   sumFlowers,
   type Customer,
   type Flower,
 } from './catalog';
-import { getBouquetPrice, LARGE_BOUQUET_SIZE } from './pricing';
+import { getBouquetPrice, LARGE_BOUQUET_SIZE, VARIED_FLOWER_COUNT } from './pricing';
 import { EMPTY_NIGHT_TOTALS } from './state';
 import type { Game, Order, Preference, RandomSource } from './state';
 
 const BASE_ORDER_COUNT = 5;
+const MIN_ORDER_STEM_COUNT = 2;
+const STAR_EXTRA_ORDER_COUNT = 2;
+const RAIN_LOST_ORDER_COUNT = 2;
 const RAIN_PROBABILITY = 0.2;
 const POPULAR_FLOWER_PROBABILITY = 0.4;
 const MAX_COST_DEVIATION = 0.35;
 const MAX_BUDGET_MARGIN = 40;
+const BUDGET_STEP = 5;
 const CAT_BUDGET_FACTOR = 1.2;
 const WILTED_FRACTION = 1 / 3;
-/** Coins plus stock at base cost are topped up to this value, so that no state is a dead end. */
+/** Coins plus stock at base cost are topped up to this value, so that a sale is always possible. */
 const MIN_ASSET_VALUE = 100;
 
-function pickItem<Item>(items: readonly Item[], random: RandomSource): Item {
-  const item = items[Math.floor(random() * items.length)];
+function pickItem<Item>(items: readonly Item[], getRandom: RandomSource): Item {
+  const item = items[Math.floor(getRandom() * items.length)];
   if (item === undefined) throw new Error('items must not be empty');
   return item;
 }
 
 /** Stems that satisfy `preference` when added to `stems`. The budget always covers them. */
 export function listPreferredStems(stems: Flower[], preference: Preference): Flower[] {
-  const kinds = [...new Set(stems)];
+  const flowers = listDistinctFlowers(stems);
   switch (preference) {
     case 'large':
       return Array<Flower>(LARGE_BOUQUET_SIZE - stems.length).fill('daisy');
     case 'varied':
       return listUnlockedFlowers(0)
-        .filter(flower => !kinds.includes(flower))
-        .slice(0, 3 - kinds.length);
+        .filter(flower => !flowers.includes(flower))
+        .slice(0, VARIED_FLOWER_COUNT - flowers.length);
     case 'paired':
-      return kinds.filter(flower => countFlower(stems, flower) % 2 === 1);
+      return flowers.filter(flower => countFlower(stems, flower) % 2 === 1);
     default:
-      return kinds.includes(preference) ? [] : [preference];
+      return flowers.includes(preference) ? [] : [preference];
   }
 }
 
@@ -51,46 +56,60 @@ function createOrder(
   game: Game,
   customer: Customer,
   popularFlower: Flower,
-  random: RandomSource
+  getRandom: RandomSource
 ): Order {
   const flowers = listUnlockedFlowers(game.starCount);
   const pickStem = () =>
-    random() < POPULAR_FLOWER_PROBABILITY ? popularFlower : pickItem(flowers, random);
-  const stems = [pickStem(), pickStem()];
-  if (random() < 0.5) stems.push(pickItem(stems, random));
+    getRandom() < POPULAR_FLOWER_PROBABILITY ? popularFlower : pickItem(flowers, getRandom);
+  const stems = Array.from({ length: MIN_ORDER_STEM_COUNT }, pickStem);
+  if (getRandom() < 0.5) stems.push(pickItem(stems, getRandom));
   const otherFlowers = flowers.filter(flower => !stems.includes(flower));
-  const preference = pickItem<Preference>([...otherFlowers, 'large', 'varied', 'paired'], random);
+  const preference = pickItem<Preference>(
+    [...otherFlowers, 'large', 'varied', 'paired'],
+    getRandom
+  );
   const price = getBouquetPrice([...stems, ...listPreferredStems(stems, preference)]);
   const budgetFactor = game.decorations.includes('cat') ? CAT_BUDGET_FACTOR : 1;
-  const budget = Math.ceil(((price + random() * MAX_BUDGET_MARGIN) * budgetFactor) / 5) * 5;
+  const unroundedBudget = (price + getRandom() * MAX_BUDGET_MARGIN) * budgetFactor;
+  const budget = Math.ceil(unroundedBudget / BUDGET_STEP) * BUDGET_STEP;
   return { customer, stems, preference, budget };
 }
 
-function createOrders(game: Game, count: number, popular: Flower, random: RandomSource): Order[] {
+function createOrders(
+  game: Game,
+  orderCount: number,
+  popularFlower: Flower,
+  getRandom: RandomSource
+): Order[] {
   const flowers = listUnlockedFlowers(game.starCount);
   const customers = CUSTOMERS.filter(customer => flowers.includes(FAVORITE_FLOWERS[customer]));
   const orders: Order[] = [];
-  while (orders.length < count) {
+  while (orders.length < orderCount) {
     const candidates = customers.filter(customer => customer !== orders.at(-1)?.customer);
-    orders.push(createOrder(game, pickItem(candidates, random), popular, random));
+    orders.push(createOrder(game, pickItem(candidates, getRandom), popularFlower, getRandom));
   }
   return orders;
 }
 
-export function startNextNight(game: Game, random: RandomSource): Game {
+/** True when the stock cannot fill the night's orders even at their minimum size. */
+export function isStockLow({ inventory, night }: Game): boolean {
+  return sumFlowers(flower => inventory[flower]) < night.orders.length * MIN_ORDER_STEM_COUNT;
+}
+
+export function startNextNight(game: Game, getRandom: RandomSource): Game {
   const wiltedFraction = game.decorations.includes('jar') ? 0 : WILTED_FRACTION;
   const inventory = mapFlowers(
     flower => game.inventory[flower] - Math.floor(game.inventory[flower] * wiltedFraction)
   );
   const stockValue = sumFlowers(flower => inventory[flower] * FLOWER_DETAILS[flower].baseCost);
   const giftCoins = Math.max(0, MIN_ASSET_VALUE - game.coins - stockValue);
-  const popularFlower = pickItem(listUnlockedFlowers(game.starCount), random);
-  const isRainy = random() < RAIN_PROBABILITY;
+  const popularFlower = pickItem(listUnlockedFlowers(game.starCount), getRandom);
+  const isRainy = getRandom() < RAIN_PROBABILITY;
   const orderCount =
     BASE_ORDER_COUNT +
     Math.floor(getLevel(game.starCount) / 2) +
-    (game.decorations.includes('star') ? 2 : 0) -
-    (isRainy ? 2 : 0);
+    (game.decorations.includes('star') ? STAR_EXTRA_ORDER_COUNT : 0) -
+    (isRainy ? RAIN_LOST_ORDER_COUNT : 0);
   return {
     ...game,
     coins: game.coins + giftCoins,
@@ -102,9 +121,11 @@ export function startNextNight(game: Game, random: RandomSource): Game {
       popularFlower,
       isRainy,
       costs: mapFlowers(flower =>
-        Math.round(FLOWER_DETAILS[flower].baseCost * (1 + (random() * 2 - 1) * MAX_COST_DEVIATION))
+        Math.round(
+          FLOWER_DETAILS[flower].baseCost * (1 + (getRandom() * 2 - 1) * MAX_COST_DEVIATION)
+        )
       ),
-      orders: createOrders(game, orderCount, popularFlower, random),
+      orders: createOrders(game, orderCount, popularFlower, getRandom),
       wiltedCount: sumFlowers(flower => game.inventory[flower] - inventory[flower]),
       giftCoins,
     },

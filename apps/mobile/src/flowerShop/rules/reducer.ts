@@ -12,7 +12,7 @@ import {
   type FlowerCounts,
 } from './catalog';
 import { startNextNight } from './nights';
-import { evaluateSale, getPurchaseCost } from './pricing';
+import { evaluateSale, getPurchaseCost, MAX_SALE_STAR_COUNT } from './pricing';
 import { getCurrentOrder, getProfit, type Game, type RandomSource } from './state';
 
 export type GameAction =
@@ -84,7 +84,7 @@ function sellBouquet(game: Game): Game {
     ...game,
     coins: game.coins + payment + tip,
     starCount: game.starCount + starCount,
-    streak: starCount === 3 ? game.streak + 1 : 0,
+    streak: starCount === MAX_SALE_STAR_COUNT ? game.streak + 1 : 0,
     inventory: mapFlowers(flower => getAvailableCount(game, flower)),
     knownFavorites: isDiscovery ? [...knownFavorites, order.customer] : knownFavorites,
     night: {
@@ -96,7 +96,7 @@ function sellBouquet(game: Game): Game {
   });
 }
 
-function applyAction(game: Game, action: GameAction, random: RandomSource): Game {
+function applyAction(game: Game, action: GameAction, getRandom: RandomSource): Game {
   const { bouquet, night } = game;
   switch (action.type) {
     case 'finishTutorial':
@@ -120,12 +120,12 @@ function applyAction(game: Game, action: GameAction, random: RandomSource): Game
     case 'skipOrder':
       return night.phase === 'open' ? advanceOrder({ ...game, streak: 0 }) : game;
     case 'startNight':
-      return night.phase === 'closed' ? startNextNight(game, random) : game;
+      return night.phase === 'closed' ? startNextNight(game, getRandom) : game;
   }
 }
 
 /** Returns `game` itself for an action that the rules do not allow. */
-export function reduceGame(game: Game, action: GameAction, random: RandomSource): Game {
-  const nextGame = applyAction(game, action, random);
+export function reduceGame(game: Game, action: GameAction, getRandom: RandomSource): Game {
+  const nextGame = applyAction(game, action, getRandom);
   return nextGame === game ? game : { ...nextGame, moveCount: game.moveCount + 1 };
 }

@@ -1,43 +1,16 @@
-import { Button, DecisionRow, Dialog, Illustration } from '@xomnho/design';
-import { useState } from 'react';
+import { Button, Dialog, Illustration } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DECORATION_DETAILS, DECORATIONS, FLOWER_DETAILS, FLOWERS } from '../rules/catalog';
 
-const TUTORIAL_STEPS = ['stock', 'arrange', 'tips'] as const;
-
-interface GameDialogProps {
+interface LevelUpDialogProps {
+  level: number;
   visible: boolean;
   onClose: () => void;
 }
 
-export function TutorialDialog({ visible, onClose }: GameDialogProps) {
-  const { t } = useTranslation();
-  const [step, setStep] = useState<(typeof TUTORIAL_STEPS)[number]>('stock');
-  const nextStep = TUTORIAL_STEPS[TUTORIAL_STEPS.indexOf(step) + 1];
-  return (
-    <Dialog
-      character={{ assistantKey: 'leisure', expression: 'happy' }}
-      message={t(`flowerShop.tutorial.${step}.message`)}
-      title={t(`flowerShop.tutorial.${step}.title`)}
-      visible={visible}
-      onClose={onClose}
-      actions={
-        nextStep ? (
-          <DecisionRow>
-            <Button label={t('flowerShop.tutorial.skip')} variant="secondary" onPress={onClose} />
-            <Button label={t('flowerShop.tutorial.next')} onPress={() => setStep(nextStep)} />
-          </DecisionRow>
-        ) : (
-          <Button label={t('flowerShop.tutorial.finish')} onPress={onClose} />
-        )
-      }
-    />
-  );
-}
-
-export function LevelUpDialog({ level, visible, onClose }: GameDialogProps & { level: number }) {
+export function LevelUpDialog({ level, visible, onClose }: LevelUpDialogProps) {
   const { t } = useTranslation();
   const flower = FLOWERS.find(name => FLOWER_DETAILS[name].level === level);
   const decoration = DECORATIONS.find(name => DECORATION_DETAILS[name].level === level);
