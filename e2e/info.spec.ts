@@ -1,24 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import {
-  type Account,
-  API_URL,
-  expect,
-  goOffline,
-  openTab,
-  sendMessage,
-  signIn,
-  t,
-  test,
-} from './support';
+import { type Account, API_URL, expect, goOffline, sendMessage, signIn, t, test } from './support';
+import { getButton, openAssistantScreen } from './support/assistants';
 
 // The market cache is shared by all users, so an outage must not overlap another test.
 test.describe.configure({ mode: 'default' });
-
-async function openInfoScreen(page: Page) {
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-info').click();
-}
 
 async function setRatesOutage(page: Page, { tokens }: Account, isFailing: boolean) {
   await page.request.post(`${API_URL}/dev/market-outage`, {
@@ -33,7 +19,7 @@ test('acceptance check 11: when the rates fetch fails, the card shows the cached
 }) => {
   const account = await signIn(page, { assistantKeys: ['info'] });
   await setRatesOutage(page, account, false);
-  await openInfoScreen(page);
+  await openAssistantScreen(page, 'info');
   const ratesCard = page.getByTestId('fx-card');
   const updateText = await ratesCard.getByText(/^Cập nhật \d\d:\d\d$/).innerText();
 
@@ -53,16 +39,16 @@ test('the chosen city and every card are still there after an offline restart', 
   page,
 }) => {
   await signIn(page, { assistantKeys: ['info'] });
-  await openInfoScreen(page);
+  await openAssistantScreen(page, 'info');
   await page.getByRole('button', { name: 'Đổi nơi xem thời tiết' }).click();
   await page.getByPlaceholder(t('info.weather.searchCity')).fill('da lat');
-  await page.getByRole('button', { name: 'Đà Lạt' }).click();
+  await page.getByRole('radio', { name: 'Đà Lạt' }).click();
   await expect(page.getByTestId('weather-card')).toContainText(/Đà Lạt.*Cập nhật/);
   await expect(page.getByTestId('digest-item')).toHaveCount(8);
 
   await goOffline(page);
   await page.reload();
-  await openInfoScreen(page);
+  await openAssistantScreen(page, 'info');
 
   await expect(page.getByTestId('weather-card')).toContainText(/Đà Lạt.*\d+°/);
   await expect(page.getByTestId('gold-card')).toContainText('158.500.000');
@@ -72,7 +58,7 @@ test('the chosen city and every card are still there after an offline restart', 
 
 test('the digest leaves out a topic that the user turns off', async ({ page }) => {
   await signIn(page, { assistantKeys: ['info'] });
-  await openInfoScreen(page);
+  await openAssistantScreen(page, 'info');
   const digestCard = page.getByTestId('digest-card');
   await expect(digestCard).toContainText('Giải chạy ven biển');
 
@@ -98,4 +84,25 @@ test('questions in the chat are answered with cards', async ({ page }) => {
 
   await sendMessage(page, 'điểm tin');
   await expect(page.getByTestId('digest-answer').getByRole('link')).toHaveCount(3);
+});
+
+test('the digest in the chat opens with every item and its summary', async ({ page }) => {
+  await signIn(page, { assistantKeys: ['info'] });
+  await sendMessage(page, 'điểm tin');
+
+  await getButton(page, t('info.digest.openAll')).click();
+
+  const items = page.getByRole('dialog').getByTestId('digest-item');
+  await expect(items).toHaveCount(8);
+  await expect(items.first()).toContainText('Xe buýt điện');
+});
+
+test('the default city of a forecast can be changed from the chat', async ({ page }) => {
+  await signIn(page, { assistantKeys: ['info'] });
+  await sendMessage(page, 'thời tiết hôm nay');
+
+  await getButton(page, t('info.weather.chooseOtherCity')).click();
+  await page.getByRole('radio', { name: 'Hà Nội' }).click();
+
+  await expect(page.getByTestId('weather-answer').getByRole('heading')).toHaveText('Hà Nội');
 });

@@ -1,15 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { API_URL, captureScreen, expect, openTab, sendMessage, signIn, t, test } from '../support';
+import { API_URL, captureScreen, expect, sendMessage, signIn, t, test } from '../support';
+import { getButton, openAssistantScreen, suspendRequests } from '../support/assistants';
 
 async function openInfoScreen(page: Page) {
   await signIn(page, { assistantKeys: ['info'] });
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-info').click();
+  await openAssistantScreen(page, 'info');
 }
 
 test('info screen', async ({ page }) => {
+  const resumeRequests = await suspendRequests(page, '/market');
   await openInfoScreen(page);
+  await captureScreen(page, 'info-loading');
+
+  resumeRequests();
+  await expect(page.getByTestId('gold-card')).toContainText(t('info.market.buy'));
   await expect(page.getByTestId('digest-item')).toHaveCount(8);
   await captureScreen(page, 'info');
 
@@ -36,7 +41,7 @@ test('info city picker after a failed forecast', async ({ page }) => {
   await captureScreen(page, 'info-card-error');
 
   await page.getByText('TP. Hồ Chí Minh').click();
-  await page.getByRole('button', { name: 'Hà Nội' }).waitFor();
+  await page.getByText('Hà Nội', { exact: true }).waitFor();
   await captureScreen(page, 'info-cities');
 });
 
@@ -53,9 +58,14 @@ test('info in the chat', async ({ page }) => {
   await page.getByText('USD', { exact: true }).waitFor();
   await captureScreen(page, 'info-chat-rates');
 
-  await sendMessage(page, 'mai Đà Lạt có mưa không');
-  await page.getByTestId('forecast-day').waitFor();
+  await sendMessage(page, 'thời tiết hôm nay');
+  await page.getByTestId('forecast-day').first().waitFor();
+  await captureScreen(page, 'info-chat-weather');
+
   await sendMessage(page, 'điểm tin');
   await expect(page.getByTestId('digest-item')).toHaveCount(3);
   await captureScreen(page, 'info-chat-digest');
+
+  await getButton(page, t('info.digest.openAll')).click();
+  await captureScreen(page, 'info-chat-digest-sheet');
 });

@@ -16,7 +16,10 @@ export interface Freshness {
   hasRequestFailed: boolean;
 }
 
-export function isOutdated({ resource, value, hasRequestFailed }: Freshness, nowMs: number) {
+export function isOutdated(
+  { resource, value, hasRequestFailed }: Freshness,
+  nowMs: number
+): boolean {
   const ageMs = nowMs - Date.parse(value.fetchedAt);
   return hasRequestFailed || value.hasFetchFailed || ageMs > MAX_AGES_MS[resource];
 }

@@ -1,15 +1,15 @@
 import type { ChatExtension } from '../records';
-import type { Feature } from '../session';
 import { DigestAnswer } from './chat/DigestAnswer';
 import { MarketAnswer } from './chat/MarketAnswer';
 import { WeatherAnswer } from './chat/WeatherAnswer';
 
-export * from './components/FreshnessLabel';
-export * from './digest/DigestSection';
-export * from './market/MarketCard';
-export * from './useInfoOverview';
-export * from './useInfoSummary';
-export * from './weather/WeatherCard';
+export { FreshnessLabel } from './components/FreshnessLabel';
+export { DigestSection } from './digest/DigestSection';
+export { MarketCard } from './market/MarketCard';
+export { useInfoOverview } from './useInfoOverview';
+export { useInfoSummary } from './useInfoSummary';
+export { useOpenLink } from './useOpenLink';
+export { WeatherCard } from './weather/WeatherCard';
 
 export const infoChatExtension: ChatExtension = {
   attachments: {
@@ -19,5 +19,3 @@ export const infoChatExtension: ChatExtension = {
   },
   suggestions: [{ assistantKey: 'info', getText: t => t('info.suggestion') }],
 };
-
-export const infoFeature: Feature = {};

@@ -16,12 +16,12 @@ export function useInfoOverview() {
     useDigest(topics),
   ];
 
-  async function refresh() {
+  async function refetchAll() {
     setIsRefreshing(true);
     await Promise.all(queries.map(query => query.refetch()));
     setIsRefreshing(false);
   }
 
   const hasEveryCardFailed = queries.every(query => query.isError && !query.data);
-  return { error: hasEveryCardFailed ? queries[0]?.error : null, isRefreshing, refresh };
+  return { error: hasEveryCardFailed ? queries[0]?.error : null, isRefreshing, refetchAll };
 }

@@ -13,7 +13,7 @@ export function InfoScreen() {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { error, isRefreshing, refresh } = useInfoOverview();
+  const { error, isRefreshing, refetchAll } = useInfoOverview();
 
   const header = (
     <ScreenHeader
@@ -25,7 +25,7 @@ export function InfoScreen() {
             icon={RefreshCw}
             label={t('info.refresh')}
             loading={isRefreshing}
-            onPress={() => void refresh()}
+            onPress={() => void refetchAll()}
           />
         )
       }
@@ -37,7 +37,7 @@ export function InfoScreen() {
       colors={[colors.info]}
       tintColor={colors.info}
       progressBackgroundColor={colors.surface}
-      onRefresh={() => void refresh()}
+      onRefresh={() => void refetchAll()}
     />
   );
 
@@ -47,7 +47,7 @@ export function InfoScreen() {
         <LoadErrorState
           assistantKey="info"
           title={t('info.loadFailed')}
-          query={{ error, isFetching: isRefreshing, refetch: refresh }}
+          query={{ error, isFetching: isRefreshing, refetch: refetchAll }}
           link={{
             label: t('info.backToChat'),
             onPress: () => navigation.navigate('tabs', { screen: 'chat' }),

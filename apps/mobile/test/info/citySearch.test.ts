@@ -1,6 +1,6 @@
 import { searchCities } from '../../src/info/weather/citySearch';
 
-const cities = [
+const CITIES = [
   {
     id: 'tp-ho-chi-minh',
     name: 'TP. Hồ Chí Minh',
@@ -19,5 +19,5 @@ test.each([
   ['Đà Nẵng', ['da-nang', 'hoi-an']],
   ['tokyo', []],
 ])('"%s" finds %j', (query, expectedIds) => {
-  expect(searchCities(cities, query).map(city => city.id)).toEqual(expectedIds);
+  expect(searchCities(CITIES, query).map(city => city.id)).toEqual(expectedIds);
 });

@@ -1,7 +1,7 @@
 import { formatFetchTime, isOutdated } from '../../src/info/freshness';
 
 const FETCHED_AT = '2027-01-28T02:00:00Z';
-const freshValue = { fetchedAt: FETCHED_AT, hasFetchFailed: false };
+const FRESH_VALUE = { fetchedAt: FETCHED_AT, hasFetchFailed: false };
 
 function getTimeAfter(minuteCount: number) {
   return Date.parse(FETCHED_AT) + minuteCount * 60_000;
@@ -15,13 +15,13 @@ test.each([
   ['weather', 60, false],
   ['weather', 61, true],
 ] as const)('a %s value aged %i minutes is outdated: %s', (resource, minuteCount, expected) => {
-  const freshness = { resource, value: freshValue, hasRequestFailed: false };
+  const freshness = { resource, value: FRESH_VALUE, hasRequestFailed: false };
 
   expect(isOutdated(freshness, getTimeAfter(minuteCount))).toBe(expected);
 });
 
 test("a recent value is outdated when the server's fetch failed", () => {
-  const value = { ...freshValue, hasFetchFailed: true };
+  const value = { ...FRESH_VALUE, hasFetchFailed: true };
 
   expect(isOutdated({ resource: 'market', value, hasRequestFailed: false }, getTimeAfter(1))).toBe(
     true
@@ -29,7 +29,7 @@ test("a recent value is outdated when the server's fetch failed", () => {
 });
 
 test("a recent value is outdated when the app's request failed", () => {
-  const freshness = { resource: 'market', value: freshValue, hasRequestFailed: true } as const;
+  const freshness = { resource: 'market', value: FRESH_VALUE, hasRequestFailed: true } as const;
 
   expect(isOutdated(freshness, getTimeAfter(1))).toBe(true);
 });

@@ -30,7 +30,9 @@ export function MarketAnswer({ attachment }: AttachmentProps<'market'>) {
         {conversion && (
           <View accessible style={styles.panel}>
             <Text variant="caption">{conversion.caption}</Text>
-            <Text variant="title">{conversion.result}</Text>
+            <Text variant="title" maxFontSizeMultiplier={1.5}>
+              {conversion.result}
+            </Text>
             {conversion.note !== undefined && (
               <Text variant="caption" color="textMuted">
                 {conversion.note}

@@ -1,5 +1,6 @@
-import { Text } from '@xomnho/design';
+import { Button, Divider, Text } from '@xomnho/design';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../api';
@@ -13,6 +14,7 @@ import { FreshnessLabel } from '../components/FreshnessLabel';
 import { InfoCard } from '../components/InfoCard';
 import { cityPreference } from '../preferences';
 import { useWeather } from '../queries';
+import { CitySheet } from '../weather/CitySheet';
 import { CurrentWeather } from '../weather/CurrentWeather';
 import { DailyForecast } from '../weather/DailyForecast';
 import { HourlyForecast } from '../weather/HourlyForecast';
@@ -21,8 +23,9 @@ const DEFAULT_DAY_COUNT = 3;
 
 export function WeatherAnswer({ attachment }: AttachmentProps<'weather'>) {
   const { t } = useTranslation();
-  const [ownCity] = useUserValue(cityPreference);
-  const query = useWeather(attachment.cityId ?? ownCity.id);
+  const [preferredCity] = useUserValue(cityPreference);
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
+  const query = useWeather(attachment.cityId ?? preferredCity.id);
   const weather = query.data;
   return (
     <InfoCard testID="weather-answer">
@@ -38,6 +41,18 @@ export function WeatherAnswer({ attachment }: AttachmentProps<'weather'>) {
         </>
       ) : (
         <CardPlaceholder query={query} />
+      )}
+      {attachment.cityId === null && (
+        <>
+          <Divider />
+          <Button
+            variant="link"
+            tone="info"
+            label={t('info.weather.chooseOtherCity')}
+            onPress={() => setIsChoosingCity(true)}
+          />
+          <CitySheet visible={isChoosingCity} onClose={() => setIsChoosingCity(false)} />
+        </>
       )}
     </InfoCard>
   );

@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-export interface Expander {
+interface Expander {
   label: string;
   isExpanded: boolean;
   onChange: (isExpanded: boolean) => void;
@@ -24,7 +24,6 @@ export function CardFooter({ source, expander }: CardFooterProps) {
       </Text>
       {expander && (
         <PressableScale
-          role="button"
           aria-expanded={expander.isExpanded}
           style={styles.button}
           onPress={() => expander.onChange(!expander.isExpanded)}

@@ -15,7 +15,7 @@ export function CardHeader({ icon, tone, title, children }: CardHeaderProps) {
     <View style={styles.header}>
       <View style={styles.titleGroup}>
         <IconTile icon={icon} tone={tone} size={32} />
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.6} style={styles.title}>
           {title}
         </Text>
       </View>

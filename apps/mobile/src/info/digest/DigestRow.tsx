@@ -1,8 +1,9 @@
-import { createThemedStyles, PressableScale, Text, useToast } from '@xomnho/design';
+import { createThemedStyles, PressableScale, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../api';
+import { useOpenLink } from '../useOpenLink';
 
 interface DigestRowProps {
   item: Schemas['DigestItem'];
@@ -13,14 +14,16 @@ interface DigestRowProps {
 export function DigestRow({ item, index, hasSummary }: DigestRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { showToast } = useToast();
-
-  function openArticle() {
-    Linking.openURL(item.url).catch(() => showToast({ title: t('info.digest.openFailed') }));
-  }
+  const openLink = useOpenLink();
 
   return (
-    <PressableScale role="link" style={styles.row} testID="digest-item" onPress={openArticle}>
+    <PressableScale
+      role="link"
+      accessibilityLanguage="vi"
+      style={styles.row}
+      testID="digest-item"
+      onPress={() => openLink(item.url)}
+    >
       <View style={styles.number}>
         <Text variant="label" tone="info" maxFontSizeMultiplier={1.2}>
           {index + 1}

@@ -48,6 +48,7 @@ export function DigestSection() {
       )}
       <Button
         variant="link"
+        tone="info"
         icon={SlidersHorizontal}
         label={t('info.digest.chooseTopics')}
         onPress={() => setIsChoosingTopics(true)}

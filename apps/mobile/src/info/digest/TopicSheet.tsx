@@ -1,10 +1,33 @@
-import { Button, Checkbox, ListRow, Sheet, Text } from '@xomnho/design';
+import {
+  Button,
+  CheckIndicator,
+  IconTile,
+  ListRow,
+  Sheet,
+  Text,
+  type IconComponent,
+} from '@xomnho/design';
+import Globe from 'lucide-react-native/icons/globe';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Landmark from 'lucide-react-native/icons/landmark';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '../../api';
 import { useUserValue } from '../../session';
 import { NEWS_TOPICS, topicsPreference } from '../preferences';
+
+const TOPIC_ICONS: Record<Schemas['NewsTopic'], IconComponent> = {
+  society: Landmark,
+  world: Globe,
+  business: TrendingUp,
+  health: HeartPulse,
+  education: GraduationCap,
+  sports: Trophy,
+};
 
 interface TopicSheetProps {
   visible: boolean;
@@ -32,24 +55,18 @@ export function TopicSheet({ visible, onClose }: TopicSheetProps) {
       </Text>
       <View>
         {NEWS_TOPICS.map(topic => {
-          const label = t(`info.digest.topics.${topic}`);
           const isSelected = topics.includes(topic);
-          const isLocked = isSelected && topics.length === 1;
           return (
             <ListRow
               key={topic}
               dense
-              title={label}
-              onPress={isLocked ? undefined : () => setTopicSelected(topic, !isSelected)}
-              trailingControl={
-                <Checkbox
-                  tone="info"
-                  label={label}
-                  checked={isSelected}
-                  disabled={isLocked}
-                  onChange={checked => setTopicSelected(topic, checked)}
-                />
-              }
+              role="checkbox"
+              aria-checked={isSelected}
+              disabled={isSelected && topics.length === 1}
+              leading={<IconTile icon={TOPIC_ICONS[topic]} tone="info" />}
+              title={t(`info.digest.topics.${topic}`)}
+              trailing={<CheckIndicator tone="info" checked={isSelected} />}
+              onPress={() => setTopicSelected(topic, !isSelected)}
             />
           );
         })}

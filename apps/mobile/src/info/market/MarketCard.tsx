@@ -15,8 +15,8 @@ export function MarketCard({ kind }: MarketCardProps) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   function renderBoard({ quotes, source }: Schemas['MarketBoard']) {
-    const quoteCount = quotes.length - LEADING_QUOTE_COUNT;
-    const label = t('info.market.showMore', { quoteCount });
+    const hiddenCount = quotes.length - LEADING_QUOTE_COUNT;
+    const label = t('info.market.showMore', { hiddenCount });
     return (
       <>
         <QuoteTable
@@ -25,7 +25,7 @@ export function MarketCard({ kind }: MarketCardProps) {
         />
         <CardFooter
           source={source}
-          expander={quoteCount > 0 ? { label, isExpanded, onChange: setIsExpanded } : undefined}
+          expander={hiddenCount > 0 ? { label, isExpanded, onChange: setIsExpanded } : undefined}
         />
       </>
     );

@@ -16,10 +16,18 @@ interface QuoteTableProps {
 
 export function QuoteTable({ kind, quotes }: QuoteTableProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  // An exchange rate fits the unscaled column at any text size.
+  const minWidth = COLUMN_WIDTH * (kind === 'gold' ? Math.min(fontScale, MAX_FONT_SCALE) : 1);
   return (
     <View>
       <View style={styles.row}>
-        <Text variant="caption" color="textSubtle" style={styles.name}>
+        <Text
+          variant="caption"
+          color="textSubtle"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.name}
+        >
           {t(`info.market.${kind}.unit`)}
         </Text>
         <PriceColumns
@@ -27,6 +35,7 @@ export function QuoteTable({ kind, quotes }: QuoteTableProps) {
           color="textSubtle"
           buy={t('info.market.buy')}
           sell={t('info.market.sell')}
+          minWidth={minWidth}
         />
       </View>
       {quotes.map(quote => {
@@ -36,10 +45,10 @@ export function QuoteTable({ kind, quotes }: QuoteTableProps) {
         const label = t('info.market.row', { name, buy, sell });
         return (
           <View key={quote.code} accessible aria-label={label} style={styles.row}>
-            <Text variant="label" style={styles.name}>
+            <Text variant="label" maxFontSizeMultiplier={1.6} style={styles.name}>
               {name}
             </Text>
-            <PriceColumns variant="button" buy={buy} sell={sell} />
+            <PriceColumns variant="button" buy={buy} sell={sell} minWidth={minWidth} />
           </View>
         );
       })}
@@ -50,11 +59,10 @@ export function QuoteTable({ kind, quotes }: QuoteTableProps) {
 interface PriceColumnsProps extends Pick<TextProps, 'variant' | 'color'> {
   buy: string;
   sell: string;
+  minWidth: number;
 }
 
-function PriceColumns({ buy, sell, ...textProps }: PriceColumnsProps) {
-  const { fontScale } = useWindowDimensions();
-  const minWidth = COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+function PriceColumns({ buy, sell, minWidth, ...textProps }: PriceColumnsProps) {
   return (
     <View style={styles.prices}>
       {[buy, sell].map((text, index) => (

@@ -8,7 +8,7 @@ type Quote = Schemas['MarketQuote'];
 const GOLD_CODES = ['bar', 'ring', 'jewellery24k', 'jewellery18k'] as const;
 const CHI_PER_LUONG = 10;
 
-export interface Conversion {
+interface Conversion {
   caption: string;
   result: string;
   note?: string;

@@ -10,13 +10,33 @@ import { cityPreference } from '../preferences';
 import { useCities } from '../queries';
 import { searchCities } from './citySearch';
 
+const HEIGHT_FRACTION = 0.7;
+
 interface CitySheetProps {
+  visible: boolean;
   onClose: () => void;
 }
 
-export function CitySheet({ onClose }: CitySheetProps) {
+export function CitySheet({ visible, onClose }: CitySheetProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  return (
+    <Sheet
+      visible={visible}
+      scroll={false}
+      title={t('info.weather.chooseCity')}
+      closeLabel={t('common.close')}
+      // A constant height keeps the field stationary while the results change.
+      contentStyle={{ height: height * HEIGHT_FRACTION }}
+      onClose={onClose}
+    >
+      <CityPicker onSelected={onClose} />
+    </Sheet>
+  );
+}
+
+function CityPicker({ onSelected }: { onSelected: () => void }) {
+  const { t } = useTranslation();
   const [selectedCity, setSelectedCity] = useUserValue(cityPreference);
   const [searchText, setSearchText] = useState('');
   const query = useCities();
@@ -33,18 +53,9 @@ export function CitySheet({ onClose }: CitySheetProps) {
   );
 
   return (
-    <Sheet
-      visible
-      scroll={false}
-      title={t('info.weather.chooseCity')}
-      closeLabel={t('common.close')}
-      // A constant height keeps the field in place while the results change.
-      contentStyle={{ height: height * 0.7 }}
-      onClose={onClose}
-    >
+    <>
       <SearchField
         label={t('info.weather.searchCity')}
-        placeholder={t('info.weather.searchCity')}
         clearLabel={t('info.weather.clearSearch')}
         value={searchText}
         onChangeText={setSearchText}
@@ -57,16 +68,18 @@ export function CitySheet({ onClose }: CitySheetProps) {
         renderItem={({ item: { id, name, province } }) => (
           <ListRow
             dense
+            role="radio"
+            aria-checked={id === selectedCity.id}
             title={name}
             subtitle={province === name ? undefined : province}
             trailing={id === selectedCity.id && <Icon icon={Check} tone="info" />}
             onPress={() => {
               setSelectedCity({ id, name });
-              onClose();
+              onSelected();
             }}
           />
         )}
       />
-    </Sheet>
+    </>
   );
 }

@@ -18,7 +18,7 @@ export function CurrentWeather({ weather: { current, days }, color }: CurrentWea
   ];
   return (
     <View accessible style={styles.row}>
-      <Text variant="amountLarge" color={color}>
+      <Text variant="amountLarge" color={color} maxFontSizeMultiplier={1.3}>
         {formatTemperature(current.temperature)}
       </Text>
       <View style={styles.description}>

@@ -1,4 +1,4 @@
-import { Icon, spacing, Text } from '@xomnho/design';
+import { Icon, spacing, Text, useIsLargeText } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +12,7 @@ interface DailyForecastProps {
 
 export function DailyForecast({ days }: DailyForecastProps) {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   return days.map(day => (
     <View key={day.date} accessible style={styles.day} testID="forecast-day">
       <Icon icon={getConditionIcon(day.condition)} size={24} tone="info" />
@@ -22,8 +23,9 @@ export function DailyForecast({ days }: DailyForecastProps) {
           {day.precipitation > 0 &&
             ` · ${t('info.weather.rainfall', { millimetres: formatNumber(day.precipitation) })}`}
         </Text>
+        {isStacked && <Text variant="button">{formatTemperatureRange(day)}</Text>}
       </View>
-      <Text variant="button">{formatTemperatureRange(day)}</Text>
+      {!isStacked && <Text variant="button">{formatTemperatureRange(day)}</Text>}
     </View>
   ));
 }

@@ -16,6 +16,7 @@ export function HourlyForecast({ hours }: HourlyForecastProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
       contentContainerStyle={styles.hours}
     >
       {hours.map(hour => {
@@ -37,6 +38,8 @@ export function HourlyForecast({ hours }: HourlyForecastProps) {
 }
 
 const styles = StyleSheet.create({
-  hours: { gap: spacing[4], paddingTop: spacing[2] },
+  // The row scrolls through the padding of its card.
+  scrollView: { marginHorizontal: -spacing[4] },
+  hours: { gap: spacing[4], paddingHorizontal: spacing[4], paddingTop: spacing[2] },
   hour: { alignItems: 'center', gap: 2, minWidth: 36 },
 });

@@ -1,12 +1,15 @@
 import {
   Card,
   Character,
+  Divider,
+  FadeInView,
   GradientFill,
   Icon,
   PressableScale,
   size,
   spacing,
   Text,
+  useIsLargeText,
   useTheme,
 } from '@xomnho/design';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -30,6 +33,7 @@ import { HourlyForecast } from './HourlyForecast';
 export function WeatherCard() {
   const { t } = useTranslation();
   const { gradients } = useTheme();
+  const isLargeText = useIsLargeText();
   const [city] = useUserValue(cityPreference);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isChoosingCity, setIsChoosingCity] = useState(false);
@@ -39,7 +43,7 @@ export function WeatherCard() {
 
   return (
     <Card variant="flush" testID="weather-card">
-      <View style={styles.banner}>
+      <View style={[styles.banner, isLargeText && styles.largeTextBanner]}>
         <GradientFill
           colors={gradients.weatherCard}
           start={{ x: 0, y: 0 }}
@@ -47,7 +51,6 @@ export function WeatherCard() {
         />
         <View style={styles.summary}>
           <PressableScale
-            role="button"
             aria-label={t('info.weather.changeCity', { city: city.name })}
             style={styles.cityButton}
             onPress={() => setIsChoosingCity(true)}
@@ -58,7 +61,7 @@ export function WeatherCard() {
             </Text>
             <Icon icon={ChevronDown} size={16} color="onFill" />
           </PressableScale>
-          {weather && (
+          {weather ? (
             <View style={styles.current}>
               <CurrentWeather weather={weather} color="onFill" />
               <View style={styles.freshness}>
@@ -70,15 +73,28 @@ export function WeatherCard() {
                 />
               </View>
             </View>
+          ) : (
+            <Text aria-hidden variant="amountLarge" color="onFill">
+              --°
+            </Text>
           )}
         </View>
-        <Character assistantKey="info" expression={isConcerned ? 'concerned' : 'happy'} size={96} />
+        <Character
+          assistantKey="info"
+          expression={isConcerned ? 'concerned' : 'happy'}
+          size={isLargeText ? 56 : 96}
+        />
       </View>
       <View style={styles.forecast}>
         {weather ? (
           <>
             <HourlyForecast hours={weather.hours} />
-            {isExpanded && <DailyForecast days={weather.days} />}
+            {isExpanded && (
+              <FadeInView style={styles.days}>
+                <Divider />
+                <DailyForecast days={weather.days} />
+              </FadeInView>
+            )}
             <CardFooter
               source={weather.source}
               expander={{ label: t('info.weather.nextDays'), isExpanded, onChange: setIsExpanded }}
@@ -88,7 +104,7 @@ export function WeatherCard() {
           <CardPlaceholder query={query} />
         )}
       </View>
-      {isChoosingCity && <CitySheet onClose={() => setIsChoosingCity(false)} />}
+      <CitySheet visible={isChoosingCity} onClose={() => setIsChoosingCity(false)} />
     </Card>
   );
 }
@@ -101,6 +117,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing[4],
     paddingRight: spacing[3],
   },
+  largeTextBanner: { gap: spacing[1], paddingTop: spacing[2] },
   summary: { flex: 1, alignSelf: 'stretch' },
   cityButton: {
     flexDirection: 'row',
@@ -114,5 +131,6 @@ const styles = StyleSheet.create({
   // The negative margin offsets the padding of the button's touch target, which stays on top.
   current: { marginTop: -spacing[3], paddingBottom: spacing[3], pointerEvents: 'none' },
   freshness: { flexDirection: 'row' },
+  days: { marginTop: spacing[2] },
   forecast: { paddingHorizontal: spacing[4], paddingBottom: 2 },
 });

@@ -42,5 +42,7 @@ export function formatTemperature(celsius: number): string {
 }
 
 export function formatTemperatureRange(day: Schemas['WeatherDay']): string {
-  return `${formatTemperature(day.minTemperature)} – ${formatTemperature(day.maxTemperature)}`;
+  const minimum = formatTemperature(day.minTemperature);
+  const maximum = formatTemperature(day.maxTemperature);
+  return minimum === maximum ? minimum : `${minimum} – ${maximum}`;
 }
