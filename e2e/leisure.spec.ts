@@ -1,4 +1,5 @@
-import { expect, goOffline, openTab, sendMessage, signIn, test } from './support';
+import { expect, goOffline, sendMessage, signIn, t, test } from './support';
+import { openAssistantScreen } from './support/assistants';
 
 test('a film asked for in chat is shown with its source and the notice', async ({ page }) => {
   await signIn(page, { assistantKeys: ['leisure'] });
@@ -12,8 +13,7 @@ test('a film asked for in chat is shown with its source and the notice', async (
 
 test('a book search can be repeated offline after a relaunch', async ({ page }) => {
   async function searchBooks() {
-    await openTab(page, 'assistants');
-    await page.getByTestId('assistant-tile-leisure').click();
+    await openAssistantScreen(page, 'leisure');
     await page.getByRole('tab', { name: 'Sách' }).click();
     await page.getByRole('searchbox').fill('to hoai');
     await page.keyboard.press('Enter');
@@ -27,4 +27,15 @@ test('a book search can be repeated offline after a relaunch', async ({ page }) 
   await searchBooks();
 
   await expect(page.getByText('Có thể đã cũ')).toBeVisible();
+});
+
+test('a search scrolls its outcome into the viewport of a 360 x 640 phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, { assistantKeys: ['leisure'] });
+  await openAssistantScreen(page, 'leisure');
+
+  await page.getByRole('searchbox').fill('xyz');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText(t('leisure.noResultTitle'))).toBeInViewport({ ratio: 1 });
 });

@@ -3,9 +3,9 @@ import type { leisure as vi } from '../vi/leisure';
 export const leisure: typeof vi = {
   title: 'Leisure',
   catalogs: { films: 'Films', books: 'Books' },
-  searchLabel: { films: 'Film title or genre', books: 'Book title, author or genre' },
+  searchLabel: { films: 'Film title or genre', books: 'Book title or author' },
   clearSearch: 'Clear the search',
-  notice: 'Information only. No films are played and no book content is shown.',
+  notice: 'Information only: no playback or book content.',
   suggestions: 'Bông’s picks today',
   noRating: 'No rating',
   noSynopsis: 'No synopsis yet.',

@@ -1,7 +1,7 @@
 export const leisure = {
   title: 'Giải trí',
   catalogs: { films: 'Phim', books: 'Sách' },
-  searchLabel: { films: 'Tên phim hoặc thể loại', books: 'Tên sách, tác giả, thể loại' },
+  searchLabel: { films: 'Tên phim, thể loại', books: 'Tên sách, tác giả' },
   clearSearch: 'Xóa từ khóa',
   notice: 'Chỉ tra thông tin, không phát phim hay nội dung sách.',
   suggestions: 'Bông gợi ý hôm nay',

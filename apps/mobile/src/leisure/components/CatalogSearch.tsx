@@ -4,23 +4,34 @@ import {
   SearchField,
   SectionHeader,
   SegmentedControl,
+  spacing,
 } from '@xomnho/design';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { LoadErrorState } from '../../feedback';
 import { useCatalogSearch, type Catalog } from '../queries';
 import { Attribution } from './Attribution';
 import { WorkList, WorkListSkeleton } from './WorkList';
 
+/** The API's limit for the `q` parameter. */
+const MAX_QUERY_LENGTH = 100;
+
 interface CatalogSearchProps {
   initialCatalog?: Catalog;
   initialQuery?: string;
+  /** Called with this view's offset in its parent when the outcome of a search is laid out. */
+  onResultsLayout: (offsetY: number) => void;
 }
 
-export function CatalogSearch({ initialCatalog = 'films', initialQuery = '' }: CatalogSearchProps) {
+export function CatalogSearch({
+  initialCatalog = 'films',
+  initialQuery = '',
+  onResultsLayout,
+}: CatalogSearchProps) {
   const { t } = useTranslation();
   const [catalog, setCatalog] = useState(initialCatalog);
   const [text, setText] = useState(initialQuery);
@@ -33,7 +44,12 @@ export function CatalogSearch({ initialCatalog = 'films', initialQuery = '' }: C
   }
 
   return (
-    <>
+    <View
+      style={styles.container}
+      onLayout={event => {
+        if (query !== '') onResultsLayout(event.nativeEvent.layout.y);
+      }}
+    >
       <SegmentedControl
         options={[
           { icon: Clapperboard, label: t('leisure.catalogs.films'), value: 'films' },
@@ -45,13 +61,14 @@ export function CatalogSearch({ initialCatalog = 'films', initialQuery = '' }: C
       <SearchField
         clearLabel={t('leisure.clearSearch')}
         label={t(`leisure.searchLabel.${catalog}`)}
+        maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={changeText}
         onSubmitEditing={() => setQuery(text.trim())}
       />
       <Disclaimer message={t('leisure.notice')} />
       <SearchResults catalog={catalog} query={query} onClear={() => changeText('')} />
-    </>
+    </View>
   );
 }
 
@@ -92,3 +109,5 @@ function SearchResults({ catalog, query, onClear }: SearchResultsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: spacing[3] } });

@@ -9,7 +9,7 @@ import { useCatalogSearch } from '../queries';
 import { Attribution } from './Attribution';
 import { WorkList, WorkListSkeleton } from './WorkList';
 
-const WORK_COUNT = 3;
+const PREVIEW_WORK_COUNT = 3;
 
 export function CatalogSearchAttachment({ attachment }: AttachmentProps<'catalogSearch'>) {
   const { catalog, query } = attachment;
@@ -33,13 +33,14 @@ export function CatalogSearchAttachment({ attachment }: AttachmentProps<'catalog
       <WorkList
         isSuggestion={result.isSuggestion}
         size="compact"
-        works={result.works.slice(0, WORK_COUNT)}
+        works={result.works.slice(0, PREVIEW_WORK_COUNT)}
       />
       <Attribution hasRefetchFailed={error !== null} result={result} />
       <Disclaimer message={t('leisure.notice')} />
-      {result.works.length > WORK_COUNT && (
+      {result.works.length > PREVIEW_WORK_COUNT && (
         <Button
           label={t('leisure.showAll')}
+          tone="leisure"
           variant="link"
           onPress={() => openScreen({ screen: 'leisure', params: { catalog, query } })}
         />

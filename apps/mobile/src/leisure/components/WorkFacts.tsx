@@ -8,7 +8,7 @@ import type { Work } from '../queries';
 
 interface WorkFactsProps {
   work: Work;
-  /** A suggestion is not looked up, so its missing rating says nothing about the work. */
+  /** A suggestion is not looked up, so its missing rating is not labelled. */
   isSuggestion: boolean;
 }
 
@@ -21,7 +21,7 @@ export function WorkFacts({ work, isSuggestion }: WorkFactsProps) {
         <Badge icon={Star} label={`${formatNumber(rating.value)}/${rating.scale}`} tone="premium" />
       )}
       {!rating && !isSuggestion && <Badge label={t('leisure.noRating')} tone="neutral" />}
-      <Text variant="caption" color="textSubtle" style={styles.details}>
+      <Text variant="caption" color="textMuted" style={styles.details}>
         {[year, author].filter(Boolean).join(' · ')}
       </Text>
     </View>

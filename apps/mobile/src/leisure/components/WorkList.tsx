@@ -1,95 +1,87 @@
 import {
-  Button,
   Card,
-  Illustration,
   PressableScale,
   radius,
-  Sheet,
   Skeleton,
   spacing,
   Text,
+  useIsLargeText,
 } from '@xomnho/design';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Work } from '../queries';
+import { Poster, POSTER_SIZES, type PosterSize } from './Poster';
 import { WorkFacts } from './WorkFacts';
-
-// Real posters and covers are rarely free to show, so each row gets a drawn one.
-const POSTERS = ['poster-0', 'poster-1', 'poster-2'] as const;
-const POSTER_SIZES = { compact: { height: 61, width: 44 }, regular: { height: 92, width: 66 } };
+import { WorkSheet } from './WorkSheet';
 
 interface WorkListProps {
   isSuggestion: boolean;
-  size?: keyof typeof POSTER_SIZES;
+  size?: PosterSize;
   works: Work[];
 }
 
 export function WorkList({ isSuggestion, size = 'regular', works }: WorkListProps) {
   const { t } = useTranslation();
-  const [openWork, setOpenWork] = useState<Work | null>(null);
+  const isLargeText = useIsLargeText();
+  const [selection, setSelection] = useState<{ work: Work; posterIndex: number }>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const maxLineCount = isLargeText ? 3 : 2;
+
+  function selectWork(work: Work, posterIndex: number) {
+    setSelection({ work, posterIndex });
+    setIsSheetVisible(true);
+  }
+
   return (
     <>
       <Card variant="list" style={styles.card}>
         {works.map((work, index) => (
           <PressableScale
             key={work.id}
-            role="button"
-            style={styles.row}
-            onPress={() => setOpenWork(work)}
+            style={[styles.row, isLargeText && styles.topAlignedRow]}
+            onPress={() => selectWork(work, index)}
           >
-            <Illustration
-              name={POSTERS[index % POSTERS.length] ?? 'poster-0'}
-              style={styles.poster}
-              {...POSTER_SIZES[size]}
-            />
-            <View style={styles.texts}>
-              <Text variant="bodyStrong" numberOfLines={2}>
+            <Poster index={index} size={isLargeText ? 'compact' : size} />
+            <View style={styles.body}>
+              <Text variant="bodyStrong" numberOfLines={maxLineCount}>
                 {work.title}
               </Text>
               <WorkFacts isSuggestion={isSuggestion} work={work} />
-              <Text variant="footnote" color="textMuted" numberOfLines={2}>
+              <Text variant="footnote" color="textMuted" numberOfLines={maxLineCount}>
                 {work.synopsis || t('leisure.noSynopsis')}
               </Text>
             </View>
           </PressableScale>
         ))}
       </Card>
-      {openWork && (
-        <Sheet
-          visible
-          closeLabel={t('common.close')}
-          title={openWork.title}
-          onClose={() => setOpenWork(null)}
-        >
-          <WorkFacts isSuggestion={isSuggestion} work={openWork} />
-          <Text selectable>{openWork.synopsis || t('leisure.noSynopsis')}</Text>
-          <Text variant="caption" color="textSubtle">
-            {t('leisure.source', { names: openWork.sourceName })}
-          </Text>
-          {openWork.url !== '' && (
-            <Button
-              icon={ExternalLink}
-              label={t('leisure.openSource')}
-              variant="secondary"
-              onPress={() => void Linking.openURL(openWork.url)}
-            />
-          )}
-        </Sheet>
+      {selection && (
+        <WorkSheet
+          {...selection}
+          isSuggestion={isSuggestion}
+          visible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
       )}
     </>
   );
 }
 
 export function WorkListSkeleton({ size = 'regular' }: Pick<WorkListProps, 'size'>) {
+  const { t } = useTranslation();
   return (
-    <Card variant="list" style={styles.card}>
-      {POSTERS.map(name => (
-        <View key={name} style={styles.row}>
+    <Card
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      variant="list"
+      style={styles.card}
+    >
+      {[0, 1, 2].map(index => (
+        <View key={index} style={styles.row}>
           <Skeleton radius={radius.sm} {...POSTER_SIZES[size]} />
-          <View style={[styles.texts, styles.skeletonLines]}>
+          <View style={[styles.body, styles.skeletonLines]}>
             <Skeleton height={16} width="60%" />
             <Skeleton height={14} width="35%" />
             <Skeleton height={14} width="90%" />
@@ -101,9 +93,9 @@ export function WorkListSkeleton({ size = 'regular' }: Pick<WorkListProps, 'size
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   card: { paddingLeft: spacing[3] },
-  poster: { borderRadius: radius.sm, overflow: 'hidden' },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing[3], paddingVertical: 10 },
   skeletonLines: { gap: spacing[2] },
-  texts: { flex: 1 },
+  topAlignedRow: { alignItems: 'flex-start' },
 });
