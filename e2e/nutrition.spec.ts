@@ -1,21 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { expect, goOffline, goOnline, openTab, sendMessage, signIn, t, test } from './support';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { API_URL, expect, goOffline, goOnline, sendMessage, signIn, t, test } from './support';
+import { getButton, openAssistantScreen } from './support/assistants';
 
 async function pickDish(page: Page, query: string) {
-  await getButton(page, t('nutrition.dish.add')).click();
   await page.getByPlaceholder(t('nutrition.dish.search')).fill(query);
   await page.getByTestId('dish-result').first().click();
 }
 
 async function openNutritionScreen(page: Page) {
   await signIn(page, { assistantKeys: ['nutrition'] });
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-nutrition').click();
+  await openAssistantScreen(page, 'nutrition');
 }
 
 test('a meal sentence with an edited portion reaches the daily total', async ({ page }) => {
@@ -53,6 +48,7 @@ test('a meal is added, edited and deleted on the Nutrition screen', async ({ pag
   await expect(page.getByTestId('day-kcal')).toContainText('≈ 600');
 
   await page.getByTestId('meal-row').click();
+  await getButton(page, t('nutrition.dish.add')).click();
   await pickDish(page, 'nuoc mia');
   await getButton(page, t('common.saveChanges')).click();
   await expect(page.getByTestId('day-kcal')).toContainText('≈ 810');
@@ -60,20 +56,32 @@ test('a meal is added, edited and deleted on the Nutrition screen', async ({ pag
   await page.getByTestId('meal-row').click();
   await getButton(page, t('common.delete')).click();
   await expect(page.getByText(t('nutrition.form.deleteTitle'))).toBeVisible();
-  await getButton(page, t('common.delete')).last().click();
+  await getButton(page, t('common.delete')).click();
   await expect(page.getByTestId('meal-row')).toHaveCount(0);
 });
 
 test('a meal added offline is saved on reconnection', async ({ page }) => {
+  const dishTableResponse = page.waitForResponse(`${API_URL}/dishes`);
   await openNutritionScreen(page);
-  await getButton(page, t('nutrition.form.addTitle')).click();
-  await pickDish(page, 'pho ga');
+  await (await dishTableResponse).finished();
 
   await goOffline(page);
+  await getButton(page, t('nutrition.form.addTitle')).click();
+  await pickDish(page, 'pho ga');
   await getButton(page, t('common.save')).click();
   await expect(page.getByText(t('nutrition.diary.unsentTitle'))).toBeVisible();
   await goOnline(page);
 
   await expect(page.getByTestId('day-kcal')).toContainText('≈ 410');
   await expect(page.getByTestId('meal-row')).toHaveCount(1);
+});
+
+test('closing the first dish picker abandons the new meal', async ({ page }) => {
+  await openNutritionScreen(page);
+  await getButton(page, t('nutrition.form.addTitle')).click();
+
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('nutrition.diary.previousWeek')).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

@@ -4,14 +4,15 @@ import {
   captureScreen,
   createAccount,
   expect,
+  goOffline,
   openApp,
-  openTab,
   requireData,
   sendMessage,
   signIn,
   t,
   test,
 } from '../support';
+import { getButton, openAssistantScreen, suspendRequests } from '../support/assistants';
 
 const MEALS: [dayIndex: number, time: string, dishKey: string, quantity: number][] = [
   [6, '07:30', 'pho_bo_tai', 1],
@@ -34,9 +35,11 @@ test('nutrition', async ({ page }) => {
     const body = { id: randomUUID(), eatenAt, items };
     await requireData(account.api.POST('/meals', { body }));
   }
+  const resumeRequests = await suspendRequests(page, '/meals/week');
   await openApp(page, account);
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-nutrition').click();
+  await openAssistantScreen(page, 'nutrition');
+  await captureScreen(page, 'nutrition-loading');
+  resumeRequests();
   await expect(page.getByTestId('meal-row')).toHaveCount(3);
   await captureScreen(page, 'nutrition');
   await page.getByTestId('meal-row').first().click();
@@ -50,10 +53,18 @@ test('nutrition', async ({ page }) => {
 
 test('nutrition without meals', async ({ page }) => {
   await signIn(page, { assistantKeys: ['nutrition'] });
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-nutrition').click();
+  await openAssistantScreen(page, 'nutrition');
   await expect(page.getByText(t('nutrition.diary.emptyTitle'), { exact: true })).toBeVisible();
   await captureScreen(page, 'nutrition-empty');
+
+  await getButton(page, t('nutrition.form.addTitle')).click();
+  await page.getByTestId('dish-result').first().click();
+  await expect(getButton(page, t('common.save'))).toBeVisible();
+  await captureScreen(page, 'meal-add');
+  await goOffline(page);
+  await getButton(page, t('common.save')).click();
+  await page.getByText(t('records.waitingToSave'), { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'nutrition-offline');
 });
 
 test('meal card', async ({ page }) => {
@@ -63,6 +74,7 @@ test('meal card', async ({ page }) => {
   await captureScreen(page, 'meal-card');
   await page.getByTestId('card-save').click();
   await expect(page.getByTestId('saved-card')).toBeVisible();
+  await captureScreen(page, 'meal-card-saved');
   await sendMessage(page, 'trưa nay ăn một tô bún sứa');
   await expect(page.getByTestId('confirm-card')).toBeVisible();
   await captureScreen(page, 'meal-card-unknown');

@@ -2,7 +2,7 @@ import type { Schemas } from '../api';
 import { foldText } from '../format';
 import type { MealItem } from './meals';
 
-const MAXIMUM_RESULT_COUNT = 30;
+const MAX_RESULT_COUNT = 30;
 // Listed before anything is typed.
 const COMMON_DISH_KEYS = new Set([
   'pho_bo',
@@ -27,8 +27,8 @@ function splitWords(text: string): string[] {
 function scoreName(nameWords: string[], queryWords: string[]): number {
   const wordScores = queryWords.map((word, index): number => {
     if (nameWords.includes(word)) return 10;
-    const isBeingTyped = index === queryWords.length - 1;
-    return isBeingTyped && nameWords.some(nameWord => nameWord.startsWith(word)) ? 7 : 0;
+    const isLastWord = index === queryWords.length - 1;
+    return isLastWord && nameWords.some(nameWord => nameWord.startsWith(word)) ? 7 : 0;
   });
   const score = wordScores.reduce((total, wordScore) => total + wordScore, 0);
   if (score === 0) return 0;
@@ -52,7 +52,7 @@ export function createDishSearch(dishes: Schemas['Dish'][]): (query: string) => 
       }))
       .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score)
-      .slice(0, MAXIMUM_RESULT_COUNT)
+      .slice(0, MAX_RESULT_COUNT)
       .map(({ item }) => item);
   };
 }

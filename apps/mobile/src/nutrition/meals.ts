@@ -45,6 +45,12 @@ export function getMealName(items: MealItem[]): string {
   return items.map(item => item.name).join(', ');
 }
 
+/** Reads "450", "1.200" and "1,200 kcal"; NaN for any other text. */
+export function parseKcal(text: string): number {
+  const digits = /^\s*(\d+|\d{1,3}[., ]\d{3})\s*(?:k?cal\w*)?\s*$/i.exec(text)?.[1];
+  return Number(digits?.replace(/\D/, ''));
+}
+
 export function formatKcal(kcal: number, t: TFunction): string {
   return t('nutrition.kcal', { kcal: formatNumber(kcal) });
 }

@@ -19,7 +19,7 @@ export function NutritionScreen() {
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const [editor, setEditor] = useState<{ meal?: Schemas['Meal'] } | null>(null);
   const date = selectedDate ?? today;
-  // Null follows the clock, so that an open screen moves on to the new day at midnight.
+  // null stands for today, so that an open screen shows the new day after midnight.
   const selectDate = (value: LocalDate) => setSelectedDate(value === today ? null : value);
   const addMeal = () => setEditor({});
 
@@ -46,9 +46,8 @@ export function NutritionScreen() {
         onSelectDate={selectDate}
         onAddMeal={addMeal}
         onEditMeal={meal => setEditor({ meal })}
-      >
-        <MealPhotoButton />
-      </MealDiary>
+      />
+      <MealPhotoButton />
       {editor && (
         <MealEditor {...editor} date={date} onSaved={selectDate} onClose={() => setEditor(null)} />
       )}

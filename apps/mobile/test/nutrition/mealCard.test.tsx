@@ -5,8 +5,6 @@ import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
 import { buildItem } from './items';
 
-const LAUNCH_TIMEOUT_MS = 45_000;
-
 test('an alternative swaps with the proposed dish in one tap', async () => {
   const payload = {
     eatenAt: '2027-01-28T00:30:00Z',
@@ -22,7 +20,7 @@ test('an alternative swaps with the proposed dish in one tap', async () => {
   server.setResponse('GET /messages', { next: null, results: [card] });
   renderApp(services);
 
-  fireEvent.press(await screen.findByText('Hủ tiếu', {}, { timeout: LAUNCH_TIMEOUT_MS }));
+  fireEvent.press(await screen.findByText('Hủ tiếu'));
 
   expect(await screen.findByRole('button', { name: /^Phở$/ })).toBeOnTheScreen();
   expect(screen.getByTestId('card-kcal')).toHaveTextContent('≈ 400 kcal');

@@ -1,5 +1,6 @@
 import { createDishSearch } from '../../src/nutrition/dishSearch';
-import { getAdjacentQuantities, scaleItem } from '../../src/nutrition/meals';
+import { getWeekEndDate } from '../../src/nutrition/diary/weeks';
+import { getAdjacentQuantities, parseKcal, scaleItem } from '../../src/nutrition/meals';
 import { buildItem } from './items';
 
 const searchDishes = createDishSearch(
@@ -34,4 +35,23 @@ test.each([
 
 test('scaling rounds kcal half up, as the server does', () => {
   expect(scaleItem(buildItem('Phở'), 0.25).kcal).toBe(113);
+});
+
+test.each([
+  ['450', 450],
+  ['1.200', 1200],
+  [' 1,200 kcal ', 1200],
+  ['', NaN],
+  ['4,5', NaN],
+  ['-20', NaN],
+])('the kcal text "%s" is parsed as %d', (text, expected) => {
+  expect(parseKcal(text)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-28', '2027-01-28'],
+  ['2027-01-22', '2027-01-28'],
+  ['2027-01-21', '2027-01-21'],
+])('on 2027-01-28, the week that contains %s ends on %s', (date, expected) => {
+  expect(getWeekEndDate(date, '2027-01-28')).toBe(expected);
 });

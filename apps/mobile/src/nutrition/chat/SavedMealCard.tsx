@@ -20,7 +20,7 @@ export function SavedMealCard({ card }: RecordCardProps<'meal'>) {
     >
       <View style={styles.body}>
         {card.selectedRows.map(({ id, payload }) => (
-          <MealRow key={id} meal={payload} />
+          <MealRow key={id} isNarrow meal={payload} />
         ))}
         <Disclaimer message={t('nutrition.shortDisclaimer')} />
       </View>

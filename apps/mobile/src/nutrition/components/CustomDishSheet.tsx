@@ -1,20 +1,15 @@
 import { TextField } from '@xomnho/design';
+import Flame from 'lucide-react-native/icons/flame';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { constraints } from '../../api';
 import { formatNumber } from '../../format';
-import { FormSheet, TextFieldRow } from '../../forms';
-import type { MealItem } from '../meals';
+import { buildTextValidator, FormSheet } from '../../forms';
+import { parseKcal, type MealItem } from '../meals';
 
 const limits = constraints.MealItemRequest;
-
-/** Reads "450", "1.200" and "1,200 kcal"; NaN for any other text. */
-function parseKcal(text: string): number {
-  const digits = /^\s*(\d+|\d{1,3}[., ]\d{3})\s*(?:k?cal\w*)?\s*$/i.exec(text)?.[1];
-  return Number(digits?.replace(/\D/, ''));
-}
 
 interface CustomDishSheetProps {
   initialName: string;
@@ -28,18 +23,13 @@ export function CustomDishSheet(props: CustomDishSheetProps) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { name: initialName, kcal: String(initialKcal ?? '') } });
   const { maximum } = limits.servingKcal;
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({
-    control: form.control,
-    name: 'kcal',
-    rules: {
-      validate: text =>
-        parseKcal(text) <= maximum ||
-        t('nutrition.dish.invalidKcal', { maximum: formatNumber(maximum) }),
-    },
-  });
+  const nameRules = {
+    maxLength: limits.name.maxLength,
+    requiredMessage: t('nutrition.dish.nameRequired'),
+  };
+  const validateKcal = (text: string) =>
+    parseKcal(text) <= maximum ||
+    t('nutrition.dish.invalidKcal', { maximum: formatNumber(maximum) });
 
   return (
     <FormSheet
@@ -60,24 +50,42 @@ export function CustomDishSheet(props: CustomDishSheetProps) {
         })
       }
     >
-      <TextFieldRow
+      <Controller
         control={form.control}
         name="name"
-        icon={Utensils}
-        label={t('nutrition.dish.name')}
-        placeholder={t('nutrition.dish.namePlaceholder')}
-        autoFocus={!initialName}
-        maxLength={limits.name.maxLength}
-        requiredMessage={t('nutrition.dish.nameRequired')}
+        rules={{ validate: buildTextValidator(nameRules, t) }}
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            icon={Utensils}
+            label={t('nutrition.dish.name')}
+            placeholder={t('nutrition.dish.namePlaceholder')}
+            autoFocus={!initialName}
+            returnKeyType="next"
+            submitBehavior="submit"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => form.setFocus('kcal')}
+          />
+        )}
       />
-      <TextField
-        ref={ref}
-        label={t('nutrition.dish.servingKcal')}
-        autoFocus={Boolean(initialName)}
-        inputMode="numeric"
-        value={value}
-        error={fieldState.error?.message}
-        onChangeText={onChange}
+      <Controller
+        control={form.control}
+        name="kcal"
+        rules={{ validate: validateKcal }}
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            icon={Flame}
+            label={t('nutrition.dish.servingKcal')}
+            autoFocus={Boolean(initialName)}
+            inputMode="numeric"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
       />
     </FormSheet>
   );

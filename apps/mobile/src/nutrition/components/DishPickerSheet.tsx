@@ -1,6 +1,16 @@
-import { Button, ListRow, SearchField, Sheet, Skeleton, spacing, Text } from '@xomnho/design';
+import {
+  Button,
+  Divider,
+  ListRow,
+  motion,
+  SearchField,
+  Sheet,
+  Skeleton,
+  spacing,
+  Text,
+} from '@xomnho/design';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -24,7 +34,7 @@ function DishResults({ query, onPick }: DishResultsProps) {
   if (!searchDishes) {
     if (table.isError) return <LoadErrorState assistantKey="nutrition" query={table} />;
     return (
-      <View aria-label={t('common.loading')} style={styles.skeleton}>
+      <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
         {[0, 1, 2, 3].map(index => (
           <Skeleton key={index} height={44} />
         ))}
@@ -39,15 +49,17 @@ function DishResults({ query, onPick }: DishResultsProps) {
       </Text>
     );
   }
-  return items.map(item => (
-    <ListRow
-      key={item.dishKey}
-      title={item.name}
-      subtitle={formatPortion(item, t)}
-      trailing={formatKcal(sumKcal([item]), t)}
-      testID="dish-result"
-      onPress={() => onPick(item)}
-    />
+  return items.map((item, index) => (
+    <Fragment key={item.dishKey}>
+      {index > 0 && <Divider />}
+      <ListRow
+        title={item.name}
+        subtitle={formatPortion(item, t)}
+        trailing={formatKcal(sumKcal([item]), t)}
+        testID="dish-result"
+        onPress={() => onPick(item)}
+      />
+    </Fragment>
   ));
 }
 
@@ -56,6 +68,7 @@ interface DishPickerSheetProps {
   currentItem?: MealItem;
   /** Receives one serving of the dish. */
   onPick: (item: MealItem) => void;
+  /** Called after the exit animation, which also follows `onPick`. */
   onClose: () => void;
 }
 
@@ -64,9 +77,21 @@ export function DishPickerSheet({ currentItem, onPick, onClose }: DishPickerShee
   const { t } = useTranslation();
   const [query, setQuery] = useState(currentItem?.name ?? '');
   const [isEnteringKcal, setIsEnteringKcal] = useState(false);
+  const [isExiting, setIsExiting] = useState(false);
+
+  function closeSheet() {
+    setIsExiting(true);
+    setTimeout(onClose, motion.duration.base);
+  }
+
+  function pickDish(item: MealItem) {
+    onPick(item);
+    closeSheet();
+  }
+
   return (
     <Sheet
-      visible
+      visible={!isExiting}
       scroll={false}
       title={t('nutrition.dish.pick')}
       closeLabel={t('common.close')}
@@ -78,24 +103,23 @@ export function DishPickerSheet({ currentItem, onPick, onClose }: DishPickerShee
           onPress={() => setIsEnteringKcal(true)}
         />
       }
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <SearchField
         selectTextOnFocus
         label={t('nutrition.dish.search')}
-        placeholder={t('nutrition.dish.search')}
         clearLabel={t('nutrition.dish.clearSearch')}
         value={query}
         onChangeText={setQuery}
       />
       <ScrollView keyboardShouldPersistTaps="handled" style={styles.results}>
-        <DishResults query={query} onPick={onPick} />
+        <DishResults query={query} onPick={pickDish} />
       </ScrollView>
       {isEnteringKcal && (
         <CustomDishSheet
           initialName={query}
           initialKcal={currentItem?.name === query ? currentItem.servingKcal : null}
-          onSubmit={onPick}
+          onSubmit={pickDish}
           onClose={() => setIsEnteringKcal(false)}
         />
       )}
@@ -105,7 +129,7 @@ export function DishPickerSheet({ currentItem, onPick, onClose }: DishPickerShee
 
 const styles = StyleSheet.create({
   noResults: { paddingVertical: spacing[5] },
-  // A fixed height keeps the search field still while the results change.
+  // A fixed height keeps the search field stationary while the results change.
   results: { flexShrink: 1, height: 390 },
   skeleton: { gap: spacing[3] },
 });

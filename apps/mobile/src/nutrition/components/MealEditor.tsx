@@ -1,8 +1,17 @@
-import { AmountText, Card, Disclaimer, Divider, FieldError, Text } from '@xomnho/design';
+import {
+  AmountText,
+  Card,
+  Character,
+  Disclaimer,
+  Divider,
+  FieldError,
+  spacing,
+  Text,
+} from '@xomnho/design';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getToday, toLocalDate, type LocalDate } from '../../format';
 import { FormSheet } from '../../forms';
@@ -10,11 +19,12 @@ import { useServices } from '../../native';
 import { useSession } from '../../session';
 import { formatKcal, getMealName, sumKcal, type IdentifiedMeal, type MealValues } from '../meals';
 import { createMealOperation, deleteMeal, updateMeal } from '../writes';
+import { DishPickerSheet } from './DishPickerSheet';
 import { MealItemList } from './MealItemList';
 import { combineDateAndTime, MealTimeRows } from './MealTimeRows';
 
 interface MealEditorProps {
-  /** Without it, the editor adds a meal. */
+  /** Without it, the editor adds a meal, and starts with the dish picker. */
   meal?: IdentifiedMeal;
   /** The date of a new meal; today by default. */
   date?: LocalDate;
@@ -31,6 +41,7 @@ export function MealEditor({ meal, date, onSaved, onClose }: MealEditorProps) {
   // One id for every attempt, so that a repeated save cannot add a second meal.
   const [newId] = useState(generateId);
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
+  const [isPickingFirstDish, setIsPickingFirstDish] = useState(!meal);
   const form = useForm<MealValues>({
     defaultValues: {
       eatenAt: meal?.eatenAt ?? combineDateAndTime(date ?? getToday(), new Date()),
@@ -38,16 +49,26 @@ export function MealEditor({ meal, date, onSaved, onClose }: MealEditorProps) {
     },
   });
   const eatenAt = useController({ control: form.control, name: 'eatenAt' });
-  const items = useController({
-    control: form.control,
-    name: 'items',
-    rules: { validate: value => value.length > 0 || t('nutrition.form.missingDish') },
-  });
+  const items = useController({ control: form.control, name: 'items' });
+
+  function closeFirstDishPicker(): void {
+    if (form.getValues('items').length > 0) setIsPickingFirstDish(false);
+    else onClose();
+  }
 
   async function saveMeal(values: MealValues): Promise<void> {
     if (meal) await updateMeal(session, { id: meal.id, ...values });
     else await session.outbox.submit(createMealOperation, { id: newId, ...values });
     onSaved?.(toLocalDate(new Date(values.eatenAt)));
+  }
+
+  if (isPickingFirstDish) {
+    return (
+      <DishPickerSheet
+        onPick={dish => items.field.onChange([dish])}
+        onClose={closeFirstDishPicker}
+      />
+    );
   }
 
   return (
@@ -65,13 +86,14 @@ export function MealEditor({ meal, date, onSaved, onClose }: MealEditorProps) {
       onSubmit={saveMeal}
       onClose={onClose}
     >
-      <Card tone="nutrition">
-        <View>
+      <Card tone="nutrition" style={styles.total}>
+        <View style={styles.figures}>
           <Text variant="label" tone="nutrition">
             {t('nutrition.form.total')}
           </Text>
           <AmountText variant="display">{formatKcal(sumKcal(items.field.value), t)}</AmountText>
         </View>
+        <Character assistantKey="nutrition" size={64} />
       </Card>
       <View>
         <MealItemList
@@ -89,3 +111,8 @@ export function MealEditor({ meal, date, onSaved, onClose }: MealEditorProps) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { flex: 1 },
+  total: { alignItems: 'center', flexDirection: 'row', paddingVertical: spacing[3] },
+});

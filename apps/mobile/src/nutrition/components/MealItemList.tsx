@@ -27,7 +27,6 @@ export function MealItemList(props: MealItemListProps) {
     const previous = items[index];
     const keepsQuantity = previous && (previous.unit === dish.unit || isUnknownItem(previous));
     setItem(index, keepsQuantity ? scaleItem(dish, previous.quantity) : dish);
-    onPickerIndexChange(null);
   }
 
   return (

@@ -1,4 +1,11 @@
-import { createThemedStyles, Icon, IconButton, PressableScale, Text } from '@xomnho/design';
+import {
+  createThemedStyles,
+  Icon,
+  IconButton,
+  PressableScale,
+  Text,
+  useIsLargeText,
+} from '@xomnho/design';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,6 +32,7 @@ interface MealItemRowProps {
 export function MealItemRow({ item, onChange, onPickDish, onRemove }: MealItemRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { kcal, name } = item;
   const { smaller, larger } = getAdjacentQuantities(item.quantity);
   const estimate = kcal === null ? t('nutrition.dish.unknown') : formatKcal(kcal, t);
@@ -32,20 +40,22 @@ export function MealItemRow({ item, onChange, onPickDish, onRemove }: MealItemRo
   return (
     <View style={styles.row} testID="meal-item">
       <PressableScale
-        role="button"
         aria-label={`${t('nutrition.dish.change', { name })}, ${estimate}`}
-        style={styles.dish}
+        style={[styles.dish, isLargeText && styles.fullWidthDish]}
         onPress={onPickDish}
       >
-        <View style={styles.name}>
-          <Text variant="bodyStrong" style={styles.shrinking}>
-            {name}
+        <Text variant="bodyStrong">{name}</Text>
+        <View style={styles.estimate}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            tone={kcal === null ? 'warning' : undefined}
+            style={styles.estimateText}
+          >
+            {estimate}
           </Text>
           <Icon icon={ChevronRight} size={16} color="textSubtle" />
         </View>
-        <Text variant="caption" color="textMuted" tone={kcal === null ? 'warning' : undefined}>
-          {estimate}
-        </Text>
       </PressableScale>
       <View style={styles.controls}>
         {kcal !== null && (
@@ -86,7 +96,9 @@ export function MealItemRow({ item, onChange, onPickDish, onRemove }: MealItemRo
 const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
   controls: { alignItems: 'center', flexDirection: 'row', marginLeft: 'auto', maxWidth: '100%' },
   dish: { flexBasis: 104, flexGrow: 1, justifyContent: 'center', minHeight: size.touchTarget },
-  name: { alignItems: 'center', flexDirection: 'row' },
+  estimate: { alignItems: 'center', flexDirection: 'row' },
+  estimateText: { flexShrink: 1 },
+  fullWidthDish: { flexBasis: '100%' },
   portion: { flexShrink: 1, marginHorizontal: -spacing[1], minWidth: 44 },
   remove: { marginRight: -10 },
   row: {
@@ -96,7 +108,6 @@ const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
     flexWrap: 'wrap',
     paddingVertical: 6,
   },
-  shrinking: { flexShrink: 1 },
   stepper: {
     alignItems: 'center',
     backgroundColor: colors.surfaceMuted,

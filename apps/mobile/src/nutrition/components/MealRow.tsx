@@ -1,4 +1,11 @@
-import { AmountText, IconTile, ListRow, type IconComponent, type ToneName } from '@xomnho/design';
+import {
+  AmountText,
+  IconTile,
+  ListRow,
+  useIsLargeText,
+  type IconComponent,
+  type ToneName,
+} from '@xomnho/design';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
@@ -16,23 +23,27 @@ function getTileAppearance(hour: number): { icon: IconComponent; tone: ToneName 
 
 interface MealRowProps {
   meal: MealValues;
+  /** Puts the kcal below the name, as large text sizes also do. */
+  isNarrow?: boolean;
   onPress?: () => void;
 }
 
-export function MealRow({ meal: { eatenAt, items }, onPress }: MealRowProps) {
+export function MealRow({ meal: { eatenAt, items }, isNarrow, onPress }: MealRowProps) {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText() || isNarrow;
+  const kcal = (
+    <AmountText maxWidth={isStacked ? 200 : 110}>{formatKcal(sumKcal(items), t)}</AmountText>
+  );
   return (
     <ListRow
       leading={<IconTile {...getTileAppearance(new Date(eatenAt).getHours())} />}
       title={getMealName(items)}
       subtitle={[formatTime(eatenAt), formatProtein(items, t)].filter(Boolean).join(' · ')}
-      trailing={
-        <AmountText variant="button" maxWidth={110}>
-          {formatKcal(sumKcal(items), t)}
-        </AmountText>
-      }
+      trailing={!isStacked && kcal}
       testID="meal-row"
       onPress={onPress}
-    />
+    >
+      {isStacked && kcal}
+    </ListRow>
   );
 }

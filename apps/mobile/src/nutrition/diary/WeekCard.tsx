@@ -1,4 +1,12 @@
-import { AmountText, BarChart, Card, Character, spacing, Text } from '@xomnho/design';
+import {
+  AmountText,
+  BarChart,
+  Card,
+  Character,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,10 +30,12 @@ interface WeekCardProps {
 export function WeekCard({ week, selectedDay, onSelectDate }: WeekCardProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const bars = week.days.map(({ date, meals, totalKcal }) => ({
     label: date === today ? t('nutrition.diary.todayBar') : formatWeekday(date, 'short'),
     value: totalKcal,
-    valueLabel: meals.length > 0 ? `≈${formatNumber(totalKcal)}` : undefined,
+    // At large text sizes, adjacent values would overlap.
+    valueLabel: meals.length > 0 && !isLargeText ? `≈${formatNumber(totalKcal)}` : undefined,
     highlighted: date === selectedDay.date,
     'aria-label': `${formatDayWithName(date)}: ${formatKcal(totalKcal, t)}`,
     onPress: () => onSelectDate(date),
@@ -52,16 +62,22 @@ export function WeekCard({ week, selectedDay, onSelectDate }: WeekCardProps) {
             </Text>
           )}
         </View>
-        <Character assistantKey="nutrition" expression="happy" size={92} />
+        <Character assistantKey="nutrition" expression="happy" size={isLargeText ? 56 : 92} />
       </View>
-      <BarChart bars={bars} tone="nutrition" />
+      <BarChart bars={bars} height={88} tone="nutrition" />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing[3], paddingBottom: 10, paddingHorizontal: spacing[3], paddingTop: 10 },
+  // The horizontal padding leaves 44 pt for each bar on a 360 pt screen.
+  card: { gap: spacing[3], paddingBottom: 10, paddingHorizontal: spacing[2], paddingTop: 10 },
   figures: { flex: 1 },
-  summary: { alignItems: 'center', flexDirection: 'row', paddingLeft: spacing[1] },
+  summary: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: spacing[2],
+    paddingRight: spacing[1],
+  },
   total: { alignItems: 'baseline', columnGap: spacing[2], flexDirection: 'row', flexWrap: 'wrap' },
 });
