@@ -1,9 +1,9 @@
-import { expect, goOffline, goOnline, openTab, sendMessage, signIn, t, test } from './support';
+import { expect, goOffline, goOnline, sendMessage, signIn, t, test } from './support';
+import { openAssistantScreen } from './support/assistants';
 
-test('a vocabulary day survives a reload and a lost connection', async ({ page }) => {
+test('a lesson survives a reload and a lost connection', async ({ page }) => {
   await signIn(page, { assistantKeys: ['english'] });
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-english').click();
+  await openAssistantScreen(page, 'english');
   const card = page.getByTestId('word-card');
   const answerWord = async (word: string, label: string) => {
     await expect(card.getByRole('heading')).toHaveText(word);
@@ -14,8 +14,7 @@ test('a vocabulary day survives a reload and a lost connection', async ({ page }
   await answerWord('breakfast', t('vocabulary.markReview'));
   await expect(page.getByText('Xong 2/5 từ')).toBeVisible();
   await page.reload();
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-english').click();
+  await openAssistantScreen(page, 'english');
   await answerWord('market', t('vocabulary.markKnown'));
   await goOffline(page);
   await answerWord('neighbour', t('vocabulary.markKnown'));
@@ -45,8 +44,7 @@ test('an answer scrolls back to the next word when the card exceeds the screen',
 }) => {
   await page.setViewportSize({ width: 360, height: 300 });
   await signIn(page, { assistantKeys: ['english'] });
-  await openTab(page, 'assistants');
-  await page.getByTestId('assistant-tile-english').click();
+  await openAssistantScreen(page, 'english');
   const card = page.getByTestId('word-card');
 
   await card.getByRole('button', { name: t('vocabulary.markKnown') }).click();

@@ -12,6 +12,7 @@ import {
   t,
   test,
 } from '../support';
+import { getButton, suspendRequests } from '../support/assistants';
 
 test('vocabulary', async ({ page }) => {
   await signIn(page, { assistantKeys: ['english'] });
@@ -19,7 +20,13 @@ test('vocabulary', async ({ page }) => {
   await expect(page.getByTestId('vocabulary-attachment')).toHaveCount(1);
   await captureScreen(page, 'vocabulary-lookup');
   await sendMessage(page, 'hôm nay học từ gì');
-  await page.getByRole('button', { name: t('vocabulary.openLesson') }).click();
+  const openLessonButton = getButton(page, t('vocabulary.openLesson'));
+  await expect(openLessonButton).toBeVisible();
+  await captureScreen(page, 'vocabulary-chat');
+  const resumeRequests = await suspendRequests(page, '/vocabulary/lesson');
+  await openLessonButton.click();
+  await captureScreen(page, 'vocabulary-loading');
+  resumeRequests();
 
   await page.getByRole('button', { name: t('vocabulary.level.beginner.name') }).click();
   await captureScreen(page, 'vocabulary-level');
@@ -33,9 +40,12 @@ test('vocabulary', async ({ page }) => {
     await expect(page.getByTestId('word-history')).toContainText(word);
   }
   await captureScreen(page, 'vocabulary-done');
+
+  await page.getByTestId('word-history').getByRole('button').first().click();
+  await captureScreen(page, 'vocabulary-word');
 });
 
-// These states take days of study to reach, so the scene rewrites the server's lesson.
+// These states take days of study to reach, so the test rewrites the server's lesson.
 async function replaceLessonWithLastReview(page: Page): Promise<void> {
   await page.route(`${API_URL}/vocabulary/lesson`, async route => {
     const response = await route.fetch();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Chip, IconButton, Screen, ScreenHeader, Skeleton } from '@xomnho/design';
+import { Chip, IconButton, Screen, ScreenHeader, useIsLargeText } from '@xomnho/design';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { LoadErrorState, OfflineBanner } from '../feedback';
 import { useIsOnline } from '../session';
-import { LessonDeck, LevelSheet, useLesson, WordHistory } from '../vocabulary';
+import { LessonDeck, LessonSkeleton, LevelSheet, useLesson, WordHistory } from '../vocabulary';
 
 export function VocabularyScreen() {
   const { t } = useTranslation();
@@ -21,17 +21,19 @@ export function VocabularyScreen() {
   // A card can be taller than the screen, with the next word above its buttons.
   const scrollToTop = () => scrollRef.current?.scrollTo({ y: 0 });
   // With large text, the level's name leaves no room for the title.
-  const LevelButton = useWindowDimensions().fontScale > 1.2 ? IconButton : Chip;
+  const LevelButton = useIsLargeText() ? IconButton : Chip;
+  const levelName = lesson && t(`vocabulary.level.${lesson.summary.level}.name`);
 
   const header = (
     <ScreenHeader
       title={t('vocabulary.title')}
       back={{ label: t('common.back'), onPress: () => navigation.goBack() }}
       actions={
-        lesson && (
+        levelName && (
           <LevelButton
             icon={SlidersHorizontal}
-            label={t(`vocabulary.level.${lesson.summary.level}.name`)}
+            label={levelName}
+            aria-label={t('vocabulary.level.change', { level: levelName })}
             onPress={openLevelSheet}
           />
         )
@@ -42,15 +44,17 @@ export function VocabularyScreen() {
   return (
     <Screen scroll scrollRef={scrollRef} tone="english" header={header} testID="vocabulary-screen">
       {!lesson && query.isError && <LoadErrorState assistantKey="english" query={query} />}
-      {!lesson && !query.isError && <Skeleton height={320} />}
+      {!lesson && !query.isError && <LessonSkeleton />}
       {lesson && (
         <>
           {!isOnline && <OfflineBanner message={t('vocabulary.offline')} />}
           <LessonDeck lesson={lesson} onAnswered={scrollToTop} onChooseLevel={openLevelSheet} />
           <WordHistory knownCount={lesson.summary.knownCount} />
-          {isChoosingLevel && (
-            <LevelSheet level={lesson.summary.level} onClose={() => setIsChoosingLevel(false)} />
-          )}
+          <LevelSheet
+            currentLevel={lesson.summary.level}
+            visible={isChoosingLevel}
+            onClose={() => setIsChoosingLevel(false)}
+          />
         </>
       )}
     </Screen>

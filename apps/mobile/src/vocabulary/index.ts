@@ -4,9 +4,11 @@ import { answerOperation } from './answers';
 import { VocabularyAttachment } from './components/VocabularyAttachment';
 
 export { LessonDeck } from './components/LessonDeck';
+export { LessonSkeleton } from './components/LessonSkeleton';
 export { LevelSheet } from './components/LevelSheet';
 export { WordHistory } from './components/WordHistory';
-export { useLesson, useVocabularySummary } from './queries';
+export { useLesson } from './queries';
+export { useVocabularySummary } from './useVocabularySummary';
 
 export const vocabularyChatExtension: ChatExtension = {
   attachments: { vocabulary: { Component: VocabularyAttachment, placement: 'row' } },

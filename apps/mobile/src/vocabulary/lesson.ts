@@ -6,7 +6,7 @@ export type Lesson = Schemas['VocabularyLesson'];
 export type Level = Lesson['summary']['level'];
 export type Word = Schemas['VocabularyWord'];
 
-/** Returns `lesson` as it is once the server has `answer`. Applying an answer twice is harmless. */
+/** Returns `lesson` as it is once the server has `answer`. It is idempotent. */
 export function applyAnswer(lesson: Lesson, { wordId, isKnown }: Answer): Lesson {
   const status = isKnown ? 'known' : 'review';
   const reviews = lesson.reviews.filter(word => word.id !== wordId);

@@ -1,10 +1,11 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { readResponse } from '../api';
 import { useToday } from '../format';
 import { useSession } from '../session';
 import type { Level } from './lesson';
+
+const HISTORY_PAGE_SIZE = 20;
 
 export const VOCABULARY_QUERY_KEY = ['vocabulary'];
 export const LESSON_QUERY_KEY = [...VOCABULARY_QUERY_KEY, 'lesson'];
@@ -25,10 +26,13 @@ export function useWordHistory() {
     queryKey: [...VOCABULARY_QUERY_KEY, 'history'],
     queryFn: ({ pageParam }) =>
       readResponse(
-        api.GET('/vocabulary/history', { params: { query: { cursor: pageParam, limit: 20 } } })
+        api.GET('/vocabulary/history', {
+          params: { query: { cursor: pageParam, limit: HISTORY_PAGE_SIZE } },
+        })
       ),
     initialPageParam: '',
     getNextPageParam: page => page.next,
+    select: data => data.pages.flatMap(page => page.results),
   });
 }
 
@@ -44,18 +48,11 @@ export function useSetLevel() {
   });
 }
 
-/** The line under this assistant's tile on the Assistants tab. */
-export function useVocabularySummary(): string | undefined {
-  const { t } = useTranslation();
+export function useLessonSummary() {
   const { api } = useSession();
   const today = useToday();
-  const { data: summary } = useQuery({
+  return useQuery({
     queryKey: [...VOCABULARY_QUERY_KEY, 'summary', today],
     queryFn: () => readResponse(api.GET('/vocabulary/summary')),
   });
-  if (!summary) return undefined;
-  const { remainingCount, dueCount } = summary;
-  if (remainingCount > 0) return t('vocabulary.summary.remaining', { count: remainingCount });
-  if (dueCount > 0) return t('vocabulary.summary.due', { count: dueCount });
-  return t('vocabulary.summary.done');
 }

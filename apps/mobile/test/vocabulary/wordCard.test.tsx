@@ -4,8 +4,6 @@ import { buildMessage } from '../chat/messages';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/services';
 
-const LAUNCH_TIMEOUT_MS = 45_000;
-
 test('a review hides its meaning until it is tapped', async () => {
   const { server, services } = createTestServices();
   const attachment = { type: 'vocabulary' as const, entries: [], isLesson: true };
@@ -27,12 +25,8 @@ test('a review hides its meaning until it is tapped', async () => {
     ],
   });
   renderApp(services);
-  fireEvent.press(await screen.findByText('Mở bài học', {}, { timeout: LAUNCH_TIMEOUT_MS }));
-  const revealButton = await screen.findByText(
-    'Chạm để xem nghĩa',
-    {},
-    { timeout: LAUNCH_TIMEOUT_MS }
-  );
+  fireEvent.press(await screen.findByText('Mở bài học'));
+  const revealButton = await screen.findByText('Xem nghĩa');
   expect(screen.queryByText('chợ')).toBeNull();
 
   fireEvent.press(revealButton);

@@ -2,14 +2,15 @@ import type { vocabulary as vi } from '../vi/vocabulary';
 
 export const vocabulary: typeof vi = {
   title: 'Vocabulary',
-  suggestion: "Give me today's words",
+  suggestion: "give me today's words",
   openLesson: 'Open the lesson',
   offline: 'Carry on with the words you have. Két will save them once you are online.',
   answerFailed: "Két couldn't save one answer. Please choose again.",
-  progress: '{{done}}/{{total}} done',
-  streak_one: '{{count}} day',
-  streak_other: '{{count}} days in a row',
-  reveal: 'Tap to see the meaning',
+  progress: '{{answeredCount}}/{{wordCount}} done',
+  streak_one: '{{count}}-day streak',
+  streak_other: '{{count}}-day streak',
+  recallPrompt: 'Do you remember it?',
+  reveal: 'Show the meaning',
   markKnown: 'I know it',
   markReview: 'Review',
   status: { new: 'New word', known: 'Known', review: 'Review' },
@@ -23,13 +24,14 @@ export const vocabulary: typeof vi = {
   },
   level: {
     title: 'Choose a level',
+    change: 'Change the level, now {{level}}',
     hint: "Today's remaining words change with the level. Words you have studied stay for review.",
     beginner: { name: 'Beginner', description: 'Home, food and getting around' },
     intermediate: { name: 'Intermediate', description: 'Work, money and feelings' },
     advanced: { name: 'Advanced', description: 'News, discussion and nuance' },
   },
   done: {
-    title: "That's today's lesson done!",
+    title: "Today's lesson is done!",
     message: 'Két has new words tomorrow, and will bring back any that slipped your mind.',
   },
   finished: {

@@ -1,13 +1,14 @@
 export const vocabulary = {
   title: 'Từ vựng',
-  suggestion: 'Hôm nay học từ gì?',
+  suggestion: 'hôm nay học từ gì?',
   openLesson: 'Mở bài học',
   offline: 'Bạn cứ học tiếp những từ đã tải. Két sẽ lưu khi có mạng.',
   answerFailed: 'Két chưa lưu được một câu trả lời. Bạn chọn lại giúp Két nhé.',
-  progress: 'Xong {{done}}/{{total}} từ',
+  progress: 'Xong {{answeredCount}}/{{wordCount}} từ',
   streak_one: '{{count}} ngày liền',
   streak_other: '{{count}} ngày liền',
-  reveal: 'Chạm để xem nghĩa',
+  recallPrompt: 'Bạn còn nhớ nghĩa không?',
+  reveal: 'Xem nghĩa',
   markKnown: 'Thuộc rồi',
   markReview: 'Ôn lại',
   status: { new: 'Từ mới', known: 'Đã thuộc', review: 'Ôn lại' },
@@ -21,6 +22,7 @@ export const vocabulary = {
   },
   level: {
     title: 'Chọn trình độ',
+    change: 'Đổi trình độ, đang là {{level}}',
     hint: 'Những từ chưa học hôm nay sẽ đổi theo trình độ mới. Từ đã học vẫn được giữ để ôn.',
     beginner: { name: 'Cơ bản', description: 'Nhà cửa, ăn uống, đi lại' },
     intermediate: { name: 'Trung cấp', description: 'Công việc, tiền bạc, cảm xúc' },
@@ -31,7 +33,7 @@ export const vocabulary = {
     message: 'Mai Két có từ mới. Từ nào chưa nhớ, Két sẽ nhắc lại.',
   },
   finished: {
-    title: 'Bạn đã học hết trình độ này!',
+    title: 'Xong trình độ này rồi!',
     message: 'Két vẫn nhắc ôn từ cũ. Muốn thêm từ mới thì mình chọn trình độ khác nha.',
   },
   history: {

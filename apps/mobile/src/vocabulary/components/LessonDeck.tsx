@@ -35,8 +35,8 @@ export function LessonDeck({ lesson: savedLesson, onAnswered, onChooseLevel }: L
     .reduce(applyAnswer, savedLesson);
   const { dueCount, isLevelFinished, streakDays } = lesson.summary;
   const nextWord = findNextWord(lesson);
-  const total = lesson.words.length;
-  const done = lesson.words.filter(word => word.status !== 'new').length;
+  const wordCount = lesson.words.length;
+  const answeredCount = lesson.words.filter(word => word.status !== 'new').length;
   const endState = isLevelFinished ? 'finished' : 'done';
 
   return (
@@ -48,13 +48,16 @@ export function LessonDeck({ lesson: savedLesson, onAnswered, onChooseLevel }: L
           action={{ label: t('common.close'), onPress: () => void outbox.discard(failedItem.id) }}
         />
       )}
-      {total > 0 && (
+      {wordCount > 0 && (
         <View style={styles.row}>
           {lesson.words.map((word, index) => (
-            <View key={word.id} style={[styles.segment, index < done && styles.filledSegment]} />
+            <View
+              key={word.id}
+              style={[styles.segment, index < answeredCount && styles.filledSegment]}
+            />
           ))}
           <Text variant="label" tone="english" aria-live="polite">
-            {t('vocabulary.progress', { done, total })}
+            {t('vocabulary.progress', { answeredCount, wordCount })}
           </Text>
         </View>
       )}
@@ -66,7 +69,7 @@ export function LessonDeck({ lesson: savedLesson, onAnswered, onChooseLevel }: L
           />
         </FadeInView>
       ) : (
-        <Card>
+        <Card variant="flush">
           <EmptyState
             assistantKey="english"
             expression="celebrating"

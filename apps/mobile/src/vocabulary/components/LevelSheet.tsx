@@ -1,44 +1,69 @@
-import { Banner, CheckIndicator, ListRow, Sheet, Text } from '@xomnho/design';
+import { Banner, CheckIndicator, IconTile, ListRow, Sheet, Text } from '@xomnho/design';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Sprout from 'lucide-react-native/icons/sprout';
+import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { getErrorMessage } from '../../api';
 import type { Level } from '../lesson';
 import { useSetLevel } from '../queries';
 
-const LEVELS: Level[] = ['beginner', 'intermediate', 'advanced'];
+const LEVEL_OPTIONS = [
+  { level: 'beginner', icon: Sprout },
+  { level: 'intermediate', icon: Leaf },
+  { level: 'advanced', icon: TreeDeciduous },
+] as const;
 
 interface LevelSheetProps {
-  level: Level;
+  currentLevel: Level;
+  visible: boolean;
   onClose: () => void;
 }
 
-export function LevelSheet({ level, onClose }: LevelSheetProps) {
+export function LevelSheet({ currentLevel, visible, onClose }: LevelSheetProps) {
   const { t } = useTranslation();
-  const { mutate, error, isPending, variables } = useSetLevel();
+  const mutation = useSetLevel();
+
+  function closeSheet() {
+    mutation.reset();
+    onClose();
+  }
+
+  function selectLevel(level: Level) {
+    if (level === currentLevel) closeSheet();
+    else mutation.mutate(level, { onSuccess: onClose });
+  }
+
   return (
     <Sheet
-      visible
+      visible={visible}
       title={t('vocabulary.level.title')}
       closeLabel={t('common.close')}
-      onClose={onClose}
+      onClose={closeSheet}
     >
-      {LEVELS.map(option => (
-        <ListRow
-          key={option}
-          title={t(`vocabulary.level.${option}.name`)}
-          subtitle={t(`vocabulary.level.${option}.description`)}
-          trailing={
-            isPending && variables === option ? (
-              <ActivityIndicator />
-            ) : (
-              <CheckIndicator checked={option === level} />
-            )
-          }
-          onPress={() => mutate(option, { onSuccess: onClose })}
-        />
-      ))}
-      {error && <Banner tone="danger" message={getErrorMessage(error, t)} />}
+      <View role="radiogroup">
+        {LEVEL_OPTIONS.map(({ level, icon }) => (
+          <ListRow
+            key={level}
+            role="radio"
+            aria-checked={level === currentLevel}
+            disabled={mutation.isPending}
+            leading={<IconTile icon={icon} tone="english" />}
+            title={t(`vocabulary.level.${level}.name`)}
+            subtitle={t(`vocabulary.level.${level}.description`)}
+            trailing={
+              mutation.isPending && mutation.variables === level ? (
+                <ActivityIndicator />
+              ) : (
+                <CheckIndicator checked={level === currentLevel} />
+              )
+            }
+            onPress={() => selectLevel(level)}
+          />
+        ))}
+      </View>
+      {mutation.error && <Banner tone="danger" message={getErrorMessage(mutation.error, t)} />}
       <Text variant="footnote" color="textMuted">
         {t('vocabulary.level.hint')}
       </Text>

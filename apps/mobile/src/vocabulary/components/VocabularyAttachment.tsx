@@ -1,6 +1,7 @@
-import { Button, Card, createThemedStyles } from '@xomnho/design';
+import { Button, Card, Divider, spacing } from '@xomnho/design';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useOpenAssistantScreen } from '../../assistants';
 import type { AttachmentProps } from '../../records';
@@ -9,12 +10,12 @@ import { WordExample } from './WordExample';
 
 export function VocabularyAttachment({ attachment }: AttachmentProps<'vocabulary'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const openScreen = useOpenAssistantScreen();
   return (
     <Card style={styles.card} testID="vocabulary-attachment">
-      {attachment.entries.map(entry => (
+      {attachment.entries.map((entry, index) => (
         <Fragment key={entry.word}>
+          {attachment.isLesson && index > 0 && <Divider />}
           <EntryHeading entry={entry} />
           {!attachment.isLesson && <WordExample entry={entry} />}
         </Fragment>
@@ -30,4 +31,4 @@ export function VocabularyAttachment({ attachment }: AttachmentProps<'vocabulary
   );
 }
 
-const useStyles = createThemedStyles(theme => ({ card: { gap: theme.spacing[3] } }));
+const styles = StyleSheet.create({ card: { gap: 10 } });

@@ -1,4 +1,12 @@
-import { Button, Card, Character, createThemedStyles, DecisionRow, Text } from '@xomnho/design';
+import {
+  Button,
+  Card,
+  Character,
+  createThemedStyles,
+  DecisionRow,
+  Text,
+  useAnnouncement,
+} from '@xomnho/design';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
@@ -10,8 +18,10 @@ import { StatusBadge } from './StatusBadge';
 import { WordExample } from './WordExample';
 
 const CHARACTER_SIZE = 104;
-/** The width that one letter of the headword needs, and the width of everything beside the word. */
-const LETTER_WIDTH = 20;
+const HEADWORD_MAX_FONT_SCALE = 1.5;
+/** The mean advance of a letter of the `amountLarge` variant. */
+const LETTER_WIDTH = 23;
+/** The character, and the padding of the screen and the card. */
 const RESERVED_WIDTH = CHARACTER_SIZE + 64;
 
 interface WordCardProps {
@@ -25,7 +35,8 @@ export function WordCard({ word, onAnswer }: WordCardProps) {
   const { width, fontScale } = useWindowDimensions();
   const isNew = word.status === 'new';
   const [isRevealed, setIsRevealed] = useState(isNew);
-  const isWide = word.word.length * LETTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+  const isWordWide = word.word.length * LETTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+  useAnnouncement(word.word);
 
   return (
     <View testID="word-card">
@@ -40,23 +51,27 @@ export function WordCard({ word, onAnswer }: WordCardProps) {
               </Text>
             </View>
             <Text
-              variant={isWide ? 'display' : 'amount'}
+              variant={isWordWide ? 'display' : 'amountLarge'}
               role="heading"
               accessibilityLanguage="en"
-              maxFontSizeMultiplier={1.3}
+              adjustsFontSizeToFit
+              numberOfLines={1}
+              maxFontSizeMultiplier={HEADWORD_MAX_FONT_SCALE}
             >
               {word.word}
             </Text>
-            {isRevealed && (
+            {isRevealed ? (
               <Text variant="bodyStrong" tone="english" accessibilityLanguage="vi">
                 {word.meaning}
               </Text>
+            ) : (
+              <Text color="textMuted">{t('vocabulary.recallPrompt')}</Text>
             )}
           </View>
           <Character
             assistantKey="english"
             expression={isRevealed ? 'celebrating' : 'thinking'}
-            size={isWide ? CHARACTER_SIZE / 2 : CHARACTER_SIZE}
+            size={isWordWide ? CHARACTER_SIZE / 2 : CHARACTER_SIZE}
           />
         </View>
         {isRevealed ? (
@@ -76,12 +91,7 @@ export function WordCard({ word, onAnswer }: WordCardProps) {
             </DecisionRow>
           </>
         ) : (
-          <Button
-            variant="secondary"
-            icon={Eye}
-            label={t('vocabulary.reveal')}
-            onPress={() => setIsRevealed(true)}
-          />
+          <Button icon={Eye} label={t('vocabulary.reveal')} onPress={() => setIsRevealed(true)} />
         )}
       </Card>
     </View>
@@ -100,5 +110,5 @@ const useStyles = createThemedStyles(theme => ({
     backgroundColor: theme.tones.english.fill,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing[2] },
-  heading: { flex: 1, gap: theme.spacing[1] },
+  heading: { flex: 1 },
 }));

@@ -3,26 +3,21 @@ import {
   Button,
   Card,
   ListRow,
+  radius,
   SectionHeader,
-  Sheet,
   Skeleton,
-  Text,
+  useIsLargeText,
 } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api';
 import { formatDate, getRelativeDayName, toLocalDate } from '../../format';
-import { useAnswerWord } from '../answers';
 import type { Word } from '../lesson';
 import { useWordHistory } from '../queries';
-import { EntryHeading } from './EntryHeading';
 import { StatusBadge } from './StatusBadge';
-import { WordExample } from './WordExample';
-
-interface WordHistoryProps {
-  knownCount: number;
-}
+import { WordSheet } from './WordSheet';
 
 function formatSubtitle({ meaning, answeredAt }: Word): string {
   if (!answeredAt) return meaning;
@@ -30,36 +25,52 @@ function formatSubtitle({ meaning, answeredAt }: Word): string {
   return `${meaning} · ${getRelativeDayName(date)?.toLowerCase() ?? formatDate(date)}`;
 }
 
-export function WordHistory({ knownCount }: WordHistoryProps) {
+function WordRow({ word, onPress }: { word: Word; onPress: () => void }) {
+  const isStacked = useIsLargeText();
+  const badge = <StatusBadge status={word.status} />;
+  return (
+    <ListRow
+      title={word.word}
+      subtitle={formatSubtitle(word)}
+      trailing={!isStacked && badge}
+      onPress={onPress}
+    >
+      {isStacked && <View style={styles.stackedBadge}>{badge}</View>}
+    </ListRow>
+  );
+}
+
+export function WordHistory({ knownCount }: { knownCount: number }) {
   const { t } = useTranslation();
   const query = useWordHistory();
-  const answerWord = useAnswerWord();
-  const [openWord, setOpenWord] = useState<Word | null>(null);
-  const words = query.data?.pages.flatMap(page => page.results);
-  const closeSheet = () => setOpenWord(null);
+  const [selectedWord, setSelectedWord] = useState<Word>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const words = query.data;
+  const retryAction = { label: t('common.retry'), onPress: () => void query.refetch() };
+
+  function selectWord(word: Word) {
+    setSelectedWord(word);
+    setIsSheetVisible(true);
+  }
 
   return (
     <>
       <SectionHeader
         title={t('vocabulary.history.title')}
-        trailing={
-          <Text variant="caption" color="textMuted">
-            {t('vocabulary.history.knownCount', { count: knownCount })}
-          </Text>
-        }
+        trailing={knownCount > 0 && t('vocabulary.history.knownCount', { count: knownCount })}
       />
-      {query.isPending && <Skeleton height={120} />}
-      {words?.length === 0 && <Banner tone="neutral" message={t('vocabulary.history.empty')} />}
+      {query.isPending && <Skeleton height={120} radius={radius.lg} />}
+      {words?.length === 0 && (
+        <Banner
+          tone="english"
+          character={{ assistantKey: 'english' }}
+          message={t('vocabulary.history.empty')}
+        />
+      )}
       {words && words.length > 0 && (
         <Card variant="list" testID="word-history">
           {words.map(word => (
-            <ListRow
-              key={word.id}
-              title={word.word}
-              subtitle={formatSubtitle(word)}
-              trailing={<StatusBadge status={word.status} />}
-              onPress={() => setOpenWord(word)}
-            />
+            <WordRow key={word.id} word={word} onPress={() => selectWord(word)} />
           ))}
         </Card>
       )}
@@ -67,7 +78,7 @@ export function WordHistory({ knownCount }: WordHistoryProps) {
         <Banner
           tone="warning"
           message={getErrorMessage(query.error, t)}
-          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+          action={query.isLoadingError ? retryAction : undefined}
         />
       )}
       {query.hasNextPage && (
@@ -78,27 +89,15 @@ export function WordHistory({ knownCount }: WordHistoryProps) {
           onPress={() => query.fetchNextPage()}
         />
       )}
-      {openWord && (
-        <Sheet
-          visible
-          title={t('vocabulary.title')}
-          closeLabel={t('common.close')}
-          onClose={closeSheet}
-        >
-          <EntryHeading entry={openWord} />
-          <WordExample entry={openWord} />
-          <Text variant="footnote" color="textMuted">
-            {t('vocabulary.history.nextReview', { date: formatDate(openWord.dueOn) })}
-          </Text>
-          {openWord.status === 'known' && (
-            <Button
-              variant="secondary"
-              label={t('vocabulary.markReview')}
-              onPress={() => answerWord(openWord, false).then(closeSheet)}
-            />
-          )}
-        </Sheet>
+      {selectedWord && (
+        <WordSheet
+          word={selectedWord}
+          visible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ stackedBadge: { alignItems: 'flex-start' } });
