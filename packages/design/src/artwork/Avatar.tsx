@@ -7,7 +7,15 @@ import type { AssistantKey, ToneName } from '../theme/tones';
 import { Character, type CharacterAppearance } from './Character';
 
 const CHARACTER_SCALE = 0.84;
-const INITIAL_TONES: ToneName[] = ['money', 'info', 'cards', 'nutrition', 'leisure', 'english'];
+const INITIAL_TONES: ToneName[] = [
+  'money',
+  'info',
+  'cards',
+  'nutrition',
+  'leisure',
+  'english',
+  'gifts',
+];
 
 interface AvatarProps extends CharacterAppearance {
   size?: number;
@@ -59,11 +67,16 @@ interface InitialAvatarProps {
   size?: number;
 }
 
+function selectTone(name: string): ToneName {
+  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return INITIAL_TONES[checksum % INITIAL_TONES.length] ?? 'neutral';
+}
+
 export function InitialAvatar({ name, tone, size = 40 }: InitialAvatarProps) {
   // The given name is the last word of a Vietnamese name.
   const givenName = name.normalize('NFC').trim().split(/\s+/).pop() ?? '';
   const [initial = ''] = givenName.toUpperCase();
-  const toneName = tone ?? INITIAL_TONES[initial.charCodeAt(0) % INITIAL_TONES.length] ?? 'neutral';
+  const toneName = tone ?? selectTone(givenName);
   return (
     <View aria-hidden style={useCircleStyle(toneName, size)}>
       <Text variant={size > 40 ? 'heading' : 'button'} tone={toneName} allowFontScaling={false}>
