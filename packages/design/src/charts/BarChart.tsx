@@ -6,7 +6,7 @@ import { GrowInView } from '../motion/GrowInView';
 import { PressableScale } from '../motion/PressableScale';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/ThemeProvider';
-import { typography } from '../theme/tokens';
+import { size, typography } from '../theme/tokens';
 import type { ToneName } from '../theme/tones';
 import { getFraction } from './getFraction';
 
@@ -83,7 +83,13 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  column: {
+    flex: 1,
+    minHeight: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
   bar: { width: 30, maxWidth: '80%' },
   valueLabel: { fontFamily: typography.heading.fontFamily },
   label: { lineHeight: typography.label.lineHeight },
