@@ -1,25 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import {
-  expect,
-  goOffline,
-  goOnline,
-  openApp,
-  openTab,
-  sendMessage,
-  signIn,
-  t,
-  test,
-} from './support';
-
-async function openJournal(page: Page): Promise<void> {
-  await openTab(page, 'calendar');
-  await page.getByRole('tab', { name: t('calendar.segments.journal') }).click();
-}
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+import { expect, goOffline, goOnline, openApp, sendMessage, signIn, t, test } from './support';
+import { pressButton } from './support/buttons';
+import { openCalendarSegment } from './support/calendar';
 
 function getTextField(page: Page) {
   return page.getByRole('textbox', { name: t('journal.textLabel') });
@@ -35,8 +18,8 @@ test('appends from two offline devices both survive', async ({ browser, page }) 
     await goOffline(device);
   }
   await sendMessage(page, 'nhật ký: Sáng đi chợ hoa');
-  await openJournal(page);
-  await openJournal(otherPage);
+  await openCalendarSegment(page, 'journal');
+  await openCalendarSegment(otherPage, 'journal');
   await pressButton(otherPage, t('journal.write'));
   await getTextField(otherPage).fill('Tối gói bánh chưng');
   await pressButton(otherPage, t('common.save'));
@@ -56,7 +39,7 @@ test('appends from two offline devices both survive', async ({ browser, page }) 
 
 test('a draft survives closing the editor and a relaunch', async ({ page }) => {
   await signIn(page);
-  await openJournal(page);
+  await openCalendarSegment(page, 'journal');
   await pressButton(page, t('journal.write'));
   await getTextField(page).fill('Đang viết dở');
   await page
@@ -67,7 +50,7 @@ test('a draft survives closing the editor and a relaunch', async ({ page }) => {
   await pressButton(page, t('common.close'));
   await expect(page.getByRole('button', { name: t('journal.continueDraft') })).toBeVisible();
   await page.reload();
-  await openJournal(page);
+  await openCalendarSegment(page, 'journal');
   await pressButton(page, t('journal.continueDraft'));
 
   await expect(getTextField(page)).toHaveValue('Đang viết dở');
@@ -80,7 +63,7 @@ test('a note that the server appended can be edited and deleted', async ({ page 
   await signIn(page);
   await sendMessage(page, 'hôm nay vui lắm, ghi vào nhật ký nha');
   await expect(page.getByTestId('assistant-message')).toBeVisible();
-  await openJournal(page);
+  await openCalendarSegment(page, 'journal');
   const todayCard = page.getByTestId('journal-today');
 
   await pressButton(page, t('journal.writeMore'));

@@ -1,16 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import {
-  expect,
-  goOffline,
-  goOnline,
-  openTab,
-  requireData,
-  sendMessage,
-  signIn,
-  t,
-  test,
-} from './support';
+import { expect, goOffline, goOnline, requireData, sendMessage, signIn, t, test } from './support';
+import { pressButton } from './support/buttons';
+import { openCalendarSegment } from './support/calendar';
 
 const MINUTE_MS = 60_000;
 
@@ -33,21 +25,12 @@ function formatClockTime(timestamp: number) {
   });
 }
 
-async function openReminders(page: Page) {
-  await openTab(page, 'calendar');
-  await page.getByRole('tab', { name: t('calendar.segments.reminders') }).click();
-}
-
 async function fillNewReminder(page: Page, text: string) {
   await page
     .getByRole('button', { name: t('reminders.add') })
     .first()
     .click();
   await page.getByLabel(t('reminders.text')).fill(text);
-}
-
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 test('acceptance check 8: a reminder from a sentence arrives at its time and appears in chat once', async ({
@@ -70,13 +53,13 @@ test('acceptance check 8: a reminder from a sentence arrives at its time and app
   await expect(completeButton).toHaveCount(1);
   await page.reload();
   await completeButton.click();
-  await openReminders(page);
+  await openCalendarSegment(page, 'reminders');
   await expect(page.getByTestId('reminder-done')).toContainText('Gọi mẹ');
 });
 
 test('the editor refuses a past time and keeps the text', async ({ page }) => {
   await signIn(page);
-  await openReminders(page);
+  await openCalendarSegment(page, 'reminders');
   await fillNewReminder(page, 'Tưới cây mai');
   await page.getByTestId('reminder-date').click();
   await page.getByTestId('date-time-input').fill('2024-01-01');
@@ -90,7 +73,7 @@ test('the editor refuses a past time and keeps the text', async ({ page }) => {
 
 test('a reminder added offline survives a relaunch and reaches the server', async ({ page }) => {
   const { api } = await signIn(page);
-  await openReminders(page);
+  await openCalendarSegment(page, 'reminders');
   await expect(page.getByText(t('reminders.emptyTitle'))).toBeVisible();
   await goOffline(page);
   await fillNewReminder(page, 'Uống vitamin');
@@ -98,7 +81,7 @@ test('a reminder added offline survives a relaunch and reaches the server', asyn
   await pressButton(page, t('common.save'));
   await expect(page.getByTestId('reminder-list')).toContainText('Uống vitamin');
   await page.reload();
-  await openReminders(page);
+  await openCalendarSegment(page, 'reminders');
   await expect(page.getByTestId('reminder-list')).toContainText('Uống vitamin');
 
   await goOnline(page);
@@ -110,7 +93,7 @@ test('a reminder added offline survives a relaunch and reaches the server', asyn
 
 test('a reminder can be edited and deleted', async ({ page }) => {
   await signIn(page);
-  await openReminders(page);
+  await openCalendarSegment(page, 'reminders');
   await fillNewReminder(page, 'Gọi mẹ');
   await pressButton(page, t('common.save'));
   const list = page.getByTestId('reminder-list');

@@ -1,4 +1,4 @@
-import { expect, openTab, signIn, test } from './support';
+import { API_URL, expect, openTab, signIn, test } from './support';
 
 test('a change of language applies at once and after a relaunch', async ({ page }) => {
   await signIn(page);
@@ -33,6 +33,16 @@ test('the display name can be changed', async ({ page }) => {
   await page.getByRole('button', { name: 'Lưu' }).click();
 
   await expect(page.getByTestId('profile-row')).toContainText('Minh Anh');
+});
+
+test('the privacy policy opens from Settings', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'settings');
+  const popup = page.context().waitForEvent('page');
+
+  await page.getByRole('link', { name: 'Chính sách riêng tư' }).click();
+
+  await expect(await popup).toHaveURL(`${API_URL}/privacy?locale=vi`);
 });
 
 test('deleting the account signs out this device and another open device', async ({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  API_URL,
   captureScreen,
   createAccount,
   expect,
@@ -39,6 +40,9 @@ test('calendar', async ({ page }) => {
   await captureScreen(page, 'anniversary-edit');
   await page.getByRole('button', { name: `${t('calendar.picker.month')}:` }).click();
   await captureScreen(page, 'anniversary-month');
+  await page.getByRole('radio', { checked: true }).last().click();
+  await page.getByRole('button', { name: `${t('calendar.picker.day')}:` }).click();
+  await captureScreen(page, 'anniversary-day');
 });
 
 test('calendar empty and offline', async ({ page }) => {
@@ -52,6 +56,14 @@ test('calendar empty and offline', async ({ page }) => {
   await page.getByRole('button', { name: t('common.save'), exact: true }).click();
   await expect(page.getByText(t('calendar.waitingToSync'))).toBeVisible();
   await captureScreen(page, 'calendar-offline');
+});
+
+test('calendar load error', async ({ page }) => {
+  await page.route(`${API_URL}/anniversaries*`, route => route.abort());
+  await signIn(page);
+  await openTab(page, 'calendar');
+  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'calendar-error');
 });
 
 test('calendar in chat', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { captureScreen, expect, signIn, t, test } from '../support';
+import { captureScreen, expect, goOffline, signIn, t, test } from '../support';
 import { enterCode, submitEmail } from '../support/signInForm';
 
 test('sign-in', async ({ email, locale, page }) => {
@@ -14,6 +14,16 @@ test('sign-in', async ({ email, locale, page }) => {
   await enterCode(page, '482915');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-code-invalid');
+});
+
+test('sign-in offline', async ({ email, locale, page }) => {
+  await page.goto('/');
+  if (locale?.startsWith('en')) await page.getByRole('button', { name: 'English' }).click();
+  await expect(page.getByLabel(t('auth.emailLabel'))).toBeVisible();
+  await goOffline(page);
+  await submitEmail(page, email);
+  await expect(page.getByText(t('auth.offlineMessage'))).toBeVisible();
+  await captureScreen(page, 'sign-in-offline');
 });
 
 test('assistant picker', async ({ page }) => {

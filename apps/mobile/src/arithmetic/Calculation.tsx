@@ -8,6 +8,8 @@ import { evaluateExpression } from './evaluateExpression';
 import { formatExpression } from './formatExpression';
 
 const MAX_ANNOUNCED_AGE_MS = 5_000;
+// A larger result would wrap between its digits.
+const MAX_FONT_SCALE = 1.3;
 
 export function Calculation({ attachment, message }: AttachmentProps<'arithmetic'>) {
   const { t } = useTranslation();
@@ -18,12 +20,14 @@ export function Calculation({ attachment, message }: AttachmentProps<'arithmetic
 
   if (result.error) return <Text>{answer}</Text>;
   return (
-    // The outer variant sets the line height, which must fit the result.
-    <Text selectable variant="title">
-      <Text variant="body" color="textMuted">
-        {`${formatExpression(attachment.expression)} ${result.isRounded ? '≈' : '='} `}
+    // The outer variant sets the line height, which must fit the result, and the sign's font, in
+    // which "≈" differs from "=". The no-break space keeps the sign on the result's line.
+    <Text selectable variant="title" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="body" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {`${formatExpression(attachment.expression)} `}
       </Text>
-      <Text variant="title" testID="calculation-result">
+      {result.isRounded ? '≈\u00a0' : '=\u00a0'}
+      <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} testID="calculation-result">
         {answer}
       </Text>
     </Text>

@@ -11,8 +11,8 @@ export const ASSISTANT_KEYS: AssistantKey[] = [
 
 export const MAX_ACTIVE_ASSISTANT_COUNT = 3;
 
-/** The limit that toggling `key` would break, if any. */
-export function findBrokenLimit(
+/** The limit that toggling `key` would violate, if any. */
+export function findViolatedLimit(
   selectedKeys: AssistantKey[],
   key: AssistantKey
 ): 'minimum' | 'maximum' | null {

@@ -1,8 +1,9 @@
 import { Card, Screen, ScreenHeader, spacing, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { version } from '../../package.json';
+import { LegalLinks } from '../auth';
 import {
   AssistantsRow,
   DeleteAccountRow,
@@ -33,9 +34,12 @@ export function SettingsScreen() {
         <SignOutRow />
         <DeleteAccountRow />
       </Card>
-      <Text align="center" variant="caption" color="textSubtle">
-        {t('settings.version', { version })}
-      </Text>
+      <View>
+        <LegalLinks />
+        <Text align="center" variant="caption" color="textSubtle">
+          {t('settings.version', { version })}
+        </Text>
+      </View>
     </Screen>
   );
 }

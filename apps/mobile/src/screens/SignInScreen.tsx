@@ -26,5 +26,5 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  content: { gap: 0, paddingBottom: 0, paddingHorizontal: 0, paddingTop: 0 },
 });

@@ -1,9 +1,9 @@
-import { spacing, useToast, type AssistantKey } from '@xomnho/design';
+import { spacing, useIsLargeText, useToast, type AssistantKey } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ASSISTANT_KEYS, findBrokenLimit, toggleAssistant } from '../selection';
+import { ASSISTANT_KEYS, findViolatedLimit, toggleAssistant } from '../selection';
 import { AssistantOption } from './AssistantOption';
 
 interface AssistantGridProps {
@@ -14,14 +14,15 @@ interface AssistantGridProps {
 export function AssistantGrid({ selectedKeys, onChange }: AssistantGridProps) {
   const { t } = useTranslation();
   const { hideToast, showToast } = useToast();
+  const isLargeText = useIsLargeText();
   const [refusedKey, setRefusedKey] = useState<AssistantKey | null>(null);
 
   function toggleOption(assistantKey: AssistantKey): boolean {
-    const limit = findBrokenLimit(selectedKeys, assistantKey);
+    const limit = findViolatedLimit(selectedKeys, assistantKey);
     setRefusedKey(limit && assistantKey);
     if (limit) {
       showToast({
-        bottomOffset: 72,
+        bottomOffset: isLargeText ? 84 : 72,
         character: { assistantKey, expression: 'concerned' },
         message: t(`picker.${limit}.message`),
         title: t(`picker.${limit}.title`),

@@ -4,6 +4,7 @@ import {
   createThemedStyles,
   PressableScale,
   Text,
+  useIsLargeText,
   useShake,
   useTheme,
   type AssistantKey,
@@ -25,35 +26,43 @@ export function AssistantOption(props: AssistantOptionProps) {
   const styles = useStyles();
   const tone = useTheme().tones[assistantKey];
   const { shakeStyle, startShake } = useShake();
-  const restingExpression = isSelected ? 'celebrating' : 'happy';
+  const isLargeText = useIsLargeText();
+  const defaultExpression = isSelected ? 'celebrating' : 'happy';
+
+  function toggleOption(): void {
+    if (!onToggle()) startShake();
+  }
 
   return (
-    <Animated.View style={[styles.cell, shakeStyle]}>
+    <Animated.View style={[styles.cell, isLargeText && styles.rowCell, shakeStyle]}>
       <PressableScale
         role="checkbox"
         aria-checked={isSelected}
         testID={`assistant-option-${assistantKey}`}
         style={[
           styles.card,
+          isLargeText && styles.rowCard,
           isSelected && { backgroundColor: tone.surface, borderColor: tone.fill },
           isRefused && { borderColor: tone.strong, borderStyle: 'dashed' },
         ]}
-        onPress={() => onToggle() || startShake()}
+        onPress={toggleOption}
       >
         <Character
           assistantKey={assistantKey}
-          expression={isRefused ? 'concerned' : restingExpression}
-          size={86}
+          expression={isRefused ? 'concerned' : defaultExpression}
+          size={isLargeText ? 64 : 86}
         />
-        <View style={styles.titles}>
-          <Text variant="heading">{t(`assistants.${assistantKey}.name`)}</Text>
-          <Text variant="label" tone={assistantKey}>
-            {t(`assistants.${assistantKey}.role`)}
+        <View style={isLargeText && styles.rowBody}>
+          <View style={[styles.titles, isLargeText && styles.rowTitles]}>
+            <Text variant="heading">{t(`assistants.${assistantKey}.name`)}</Text>
+            <Text variant="label" tone={assistantKey}>
+              {t(`assistants.${assistantKey}.role`)}
+            </Text>
+          </View>
+          <Text align={isLargeText ? 'left' : 'center'} variant="caption" color="textMuted">
+            {t(`assistants.${assistantKey}.skills`)}
           </Text>
         </View>
-        <Text align="center" variant="caption" color="textMuted">
-          {t(`assistants.${assistantKey}.skills`)}
-        </Text>
         <View style={styles.indicator}>
           <CheckIndicator checked={isSelected} tone={assistantKey} />
         </View>
@@ -76,6 +85,11 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   },
   cell: { flexBasis: '40%', flexGrow: 1 },
   indicator: { position: 'absolute', right: 10, top: 10 },
+  rowBody: { flex: 1 },
+  rowCard: { flexDirection: 'row', gap: spacing[2], paddingHorizontal: spacing[2] },
+  rowCell: { flexBasis: '100%' },
+  // The padding keeps the titles clear of the indicator.
+  rowTitles: { justifyContent: 'flex-start', paddingRight: spacing[6] },
   titles: {
     alignItems: 'baseline',
     columnGap: spacing[2],

@@ -5,6 +5,7 @@ import {
   Icon,
   PressableScale,
   Text,
+  useIsLargeText,
   useTheme,
   type AssistantKey,
 } from '@xomnho/design';
@@ -17,7 +18,7 @@ import { useUser } from '../../session';
 
 interface AssistantTileProps {
   assistantKey: AssistantKey;
-  /** The live line under the title. Until it loads, the tile describes the assistant. */
+  /** The current status, shown under the title. Until it loads, the tile describes the assistant. */
   summary?: string;
   onPress: () => void;
 }
@@ -26,17 +27,18 @@ export function AssistantTile({ assistantKey, summary, onPress }: AssistantTileP
   const { t } = useTranslation();
   const styles = useStyles();
   const tone = useTheme().tones[assistantKey];
+  const isLargeText = useIsLargeText();
   const isActive = useUser().assistantKeys.includes(assistantKey);
 
   return (
     <PressableScale
       role="button"
       testID={`assistant-tile-${assistantKey}`}
-      style={[styles.tile, { backgroundColor: tone.surface }]}
+      style={[styles.tile, isLargeText && styles.fullWidth, { backgroundColor: tone.surface }]}
       onPress={onPress}
     >
       <Awning tone={assistantKey} />
-      <View style={[styles.sign, { borderColor: tone.fill }]}>
+      <View style={[styles.nameBadge, { borderColor: tone.fill }]}>
         <Text variant="label" tone={assistantKey} maxFontSizeMultiplier={1.2}>
           {t(`assistants.${assistantKey}.name`)}
         </Text>
@@ -57,7 +59,7 @@ export function AssistantTile({ assistantKey, summary, onPress }: AssistantTileP
       />
       <View style={styles.panel}>
         <View style={styles.titleRow}>
-          <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Text variant="heading" style={styles.title}>
             {t(`hub.${assistantKey}.title`)}
           </Text>
           <Icon icon={ChevronRight} size={18} color="textSubtle" />
@@ -72,6 +74,7 @@ export function AssistantTile({ assistantKey, summary, onPress }: AssistantTileP
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   character: { marginTop: 3, zIndex: 1 },
+  fullWidth: { flexBasis: '100%' },
   panel: {
     alignSelf: 'stretch',
     backgroundColor: colors.surface,
@@ -84,7 +87,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     paddingRight: spacing[2],
     paddingTop: spacing[3],
   },
-  sign: {
+  nameBadge: {
     alignItems: 'center',
     backgroundColor: colors.surface,
     borderRadius: 10,

@@ -1,28 +1,23 @@
 import { spacing, Text } from '@xomnho/design';
-import { Trans } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useOpenLegalPage } from '../../session';
+import { LegalLinks } from './LegalLinks';
 
 export function ConsentNotice() {
-  const openLegalPage = useOpenLegalPage();
-
-  function renderLink(page: 'terms' | 'privacy') {
-    return (
-      <Text role="link" variant="label" color="accentText" onPress={() => openLegalPage(page)} />
-    );
-  }
-
+  const { t } = useTranslation();
   return (
-    <Text align="center" variant="caption" color="textSubtle" style={styles.notice}>
-      <Trans
-        i18nKey="auth.consent"
-        components={{ privacy: renderLink('privacy'), terms: renderLink('terms') }}
-      />
-    </Text>
+    <View style={styles.notice}>
+      <Text align="center" variant="caption" color="textSubtle" style={styles.text}>
+        {t('auth.consent')}
+      </Text>
+      <LegalLinks />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginTop: 'auto', paddingHorizontal: spacing[4] },
+  // Overlaps the empty top of the links' touch targets.
+  text: { marginBottom: -spacing[2] },
 });

@@ -2,37 +2,41 @@ import { Illustration, Logo, spacing, Text } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
 
 const STREET_ASPECT_RATIO = 390 / 260;
-const MIN_STREET_HEIGHT = 110;
-const HEIGHT_WITHOUT_STREET = 510;
+/** The compact layout crops the sky above the roofs. */
+const COMPACT_STREET_ASPECT_RATIO = 390 / 244;
 
 export function SignInHero() {
   const { t } = useTranslation();
-  const { height, width } = useWindowDimensions();
-  // The street gives up its height so that the form stays in view.
+  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const streetHeight = Math.min(
-    width / STREET_ASPECT_RATIO,
-    Math.max(height - HEIGHT_WITHOUT_STREET, MIN_STREET_HEIGHT)
-  );
 
   return (
     <View style={styles.hero}>
-      <Logo size={76} />
-      <Text role="heading" variant="amount" maxFontSizeMultiplier={1.3}>
-        {t('common.appName')}
-      </Text>
+      <View style={[styles.brand, isCompact && styles.compactBrand]}>
+        <Logo size={isCompact ? 44 : 76} />
+        <Text role="heading" variant="amount" maxFontSizeMultiplier={1.3}>
+          {t('common.appName')}
+        </Text>
+      </View>
       {!isKeyboardVisible && (
         <>
-          <Text align="center" color="textMuted" style={styles.tagline}>
+          <Text
+            align="center"
+            color="textMuted"
+            maxFontSizeMultiplier={1.5}
+            style={[styles.tagline, isCompact && styles.compactTagline]}
+          >
             {t('auth.tagline')}
           </Text>
           <Illustration
             contentFit="cover"
             contentPosition="bottom"
-            height={streetHeight}
+            height={width / (isCompact ? COMPACT_STREET_ASPECT_RATIO : STREET_ASPECT_RATIO)}
             name="street"
             width="100%"
           />
@@ -43,6 +47,9 @@ export function SignInHero() {
 }
 
 const styles = StyleSheet.create({
+  brand: { alignItems: 'center' },
+  compactBrand: { flexDirection: 'row', gap: spacing[2] },
+  compactTagline: { marginBottom: spacing[1], marginTop: 0 },
   hero: { alignItems: 'center', paddingTop: spacing[6] },
   tagline: { marginBottom: spacing[4], marginTop: -spacing[1], paddingHorizontal: spacing[4] },
 });

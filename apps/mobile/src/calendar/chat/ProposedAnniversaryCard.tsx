@@ -33,7 +33,7 @@ export function ProposedAnniversaryCard({ card }: RecordCardProps<'anniversary'>
               style={styles.nameRow}
               onPress={openForm}
             >
-              <Text variant="title" style={styles.name}>
+              <Text variant="title" maxFontSizeMultiplier={1.5} style={styles.name}>
                 {payload.name}
               </Text>
               <Icon icon={Pencil} size={20} tone={card.tone} />

@@ -1,4 +1,4 @@
-import { Banner, Card, Illustration, spacing, Text } from '@xomnho/design';
+import { Banner, Card, Illustration, spacing, Text, useIsLargeText } from '@xomnho/design';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ interface DayCardProps {
 }
 
 export function DayCard({ date, today, events }: DayCardProps) {
+  const isLargeText = useIsLargeText();
   const lunarDate = convertToLunar(date);
   if (!lunarDate) return <Banner icon={CalendarOff} message={formatOutOfRangeMessage()} />;
 
@@ -27,13 +28,14 @@ export function DayCard({ date, today, events }: DayCardProps) {
   const eventTone = firstEvent?.anniversary ? 'cards' : 'danger';
   const tone = firstEvent ? eventTone : 'accent';
   const isTet = events.some(({ holidayKey }) => holidayKey && TET_KEYS.includes(holidayKey));
+  const hasIllustration = isTet && !isLargeText;
   const lunarText = formatLunarDate(lunarDate);
   const canChi = formatCanChi(date, lunarDate);
 
   return (
     <Card variant="flush" tone={tone} testID="day-card">
-      {isTet && <Illustration name="tet" width={120} style={styles.illustration} />}
-      <View aria-live="polite" style={[styles.body, isTet && styles.illustratedBody]}>
+      {hasIllustration && <Illustration name="tet" width={120} style={styles.illustration} />}
+      <View aria-live="polite" style={[styles.body, hasIllustration && styles.illustratedBody]}>
         <Text variant="caption" tone={tone}>
           {`${formatWeekday(date)}, ${formatDate(date)} · ${formatCountdown(date, today)}`}
         </Text>

@@ -1,4 +1,4 @@
-import { spacing, Switch, Text } from '@xomnho/design';
+import { spacing, Switch, Text, useIsLargeText } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ interface LunarDayPickerProps {
 
 export function LunarDayPicker({ value, onChange }: LunarDayPickerProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <View style={styles.fields}>
@@ -27,7 +28,7 @@ export function LunarDayPicker({ value, onChange }: LunarDayPickerProps) {
         <SelectField
           label={t('calendar.picker.month')}
           optionLabels={t('calendar.picker.months', { returnObjects: true })}
-          columnCount={3}
+          columnCount={isLargeText ? 2 : 3}
           value={value.lunarMonth}
           onChange={lunarMonth => onChange({ ...value, lunarMonth })}
         />
@@ -48,7 +49,7 @@ export function LunarDayPicker({ value, onChange }: LunarDayPickerProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing[2] },
-  fields: { flexDirection: 'row', gap: spacing[3] },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing[3] },
   switchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[3] },
   switchLabel: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export function MonthGrid({ selectedDate, today, events, onSelect }: MonthGridPr
             variant="caption"
             color="textSubtle"
             align="center"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.2}
             style={styles.subtitle}
           >
             {formatLunarMonthSpan(month)}

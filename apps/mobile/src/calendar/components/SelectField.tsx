@@ -1,8 +1,10 @@
-import { Chip, createThemedStyles, Icon, PressableScale, Sheet, Text } from '@xomnho/design';
+import { Chip, Sheet, spacing } from '@xomnho/design';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { PickerButton } from './PickerButton';
 
 interface SelectFieldProps {
   label: string;
@@ -21,25 +23,21 @@ export function SelectField({
   onChange,
 }: SelectFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = optionLabels[value - 1];
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
-    <View style={styles.container}>
-      <Text aria-hidden variant="label">
-        {label}
-      </Text>
-      <PressableScale
-        aria-label={`${label}: ${valueLabel}`}
-        style={styles.field}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
-        <Text style={styles.value}>{valueLabel}</Text>
-        <Icon icon={ChevronDown} color="textSubtle" />
-      </PressableScale>
+    <>
+      <PickerButton
+        icon={ChevronDown}
+        label={label}
+        valueText={optionLabels[value - 1] ?? ''}
+        onPress={openSheet}
+      />
       <Sheet
         visible={isOpen}
         title={label}
@@ -62,25 +60,12 @@ export function SelectField({
           ))}
         </View>
       </Sheet>
-    </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, size, spacing }) => ({
-  container: { flex: 1, gap: spacing[1] },
-  field: {
-    flexGrow: 1,
-    minHeight: size.input,
-    paddingHorizontal: spacing[4],
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1.5,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.surface,
-  },
-  value: { flex: 1 },
+const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing[1] },
   option: { padding: spacing[1] },
   chip: { flexGrow: 1, paddingHorizontal: spacing[1] },
-}));
+});

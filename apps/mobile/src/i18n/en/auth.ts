@@ -9,8 +9,8 @@ export const auth: typeof vi = {
   emailInvalid: 'That does not look like an email address.',
   sendCode: 'Send sign-in code',
   offlineMessage: 'Signing in needs a connection. Please try again.',
-  consent:
-    'By continuing, you agree to the <terms>Terms</terms>\nand <privacy>Privacy Policy</privacy> of Xóm Nhỏ.',
+  consent: 'By continuing, you agree to our',
+  legalPages: { terms: 'Terms', privacy: 'Privacy Policy' },
   codeTitle: 'You have mail!',
   codeRetryTitle: 'Let’s try again',
   codeInstruction: 'Enter the 6-digit code sent to',

@@ -4,6 +4,7 @@ export const reminders: typeof vi = {
   sections: { overdue: 'Still to do', today: 'Today', upcoming: 'Coming up', done: 'Done' },
   count_one: '{{count}} to do',
   count_other: '{{count}} to do',
+  dueSince: '{{time}} · due now',
   markDone: 'Done: {{text}}',
   emptyTitle: 'No reminders yet',
   emptyMessage: 'Send “remind me to call Mum at 8pm”, or add one right here.',

@@ -7,8 +7,8 @@ export const auth = {
   emailInvalid: 'Email chưa đúng định dạng, bạn xem lại nhé.',
   sendCode: 'Gửi mã đăng nhập',
   offlineMessage: 'Cần có mạng để đăng nhập. Bạn thử lại nhé.',
-  consent:
-    'Khi tiếp tục, bạn đồng ý với <terms>Điều khoản</terms>\nvà <privacy>Chính sách riêng tư</privacy> của Xóm Nhỏ.',
+  consent: 'Khi tiếp tục, bạn đồng ý với',
+  legalPages: { terms: 'Điều khoản', privacy: 'Chính sách riêng tư' },
   codeTitle: 'Bạn có thư nè!',
   codeRetryTitle: 'Mình thử lại nhé',
   codeInstruction: 'Nhập mã 6 số vừa gửi tới',

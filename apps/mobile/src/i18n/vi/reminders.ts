@@ -2,6 +2,7 @@ export const reminders = {
   sections: { overdue: 'Chưa xong', today: 'Hôm nay', upcoming: 'Sắp tới', done: 'Đã xong' },
   count_one: '{{count}} việc',
   count_other: '{{count}} việc',
+  dueSince: '{{time}} · đã tới giờ',
   markDone: 'Đã xong: {{text}}',
   emptyTitle: 'Chưa có lời nhắc nào',
   emptyMessage: 'Nhắn “nhắc tôi gọi mẹ lúc 20:00”, hoặc thêm ngay ở đây.',

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { Badge, Banner, Button, CharacterMessage, Sheet } from '@xomnho/design';
+import { Badge, Banner, Button, CharacterMessage, Sheet, useIsLargeText } from '@xomnho/design';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PhotoSource } from '../../native';
 import { useSession } from '../../session';
@@ -24,6 +25,7 @@ export function CaptureSheet(props: CaptureSheetProps) {
   const { defaultKind, onClose, onQueued, remainingCount, visible } = props;
   const { t } = useTranslation();
   const session = useSession();
+  const isLargeText = useIsLargeText();
   const [selectedKind, setSelectedKind] = useState<PhotoKind | null>(null);
   const kind = selectedKind ?? defaultKind;
   const [cameraError, setCameraError] = useState<'cameraDenied' | 'cameraUnavailable' | null>(null);
@@ -65,6 +67,11 @@ export function CaptureSheet(props: CaptureSheetProps) {
     void session.services.photoDevice.openSettings();
   }
 
+  const quotaBadge = remainingCount !== null && (
+    <View style={styles.quota}>
+      <Badge tone="accent" label={t('photos.remaining', { count: remainingCount })} />
+    </View>
+  );
   const footer = (
     <>
       {hasFailed && <Banner tone="danger" icon={CircleAlert} message={t('photos.pickFailed')} />}
@@ -85,11 +92,7 @@ export function CaptureSheet(props: CaptureSheetProps) {
       aria-label={t(cameraError ? 'photos.cameraTitle' : 'photos.title')}
       closeLabel={t('common.close')}
       footer={footer}
-      headerActions={
-        remainingCount !== null && (
-          <Badge tone="accent" label={t('photos.remaining', { count: remainingCount })} />
-        )
-      }
+      headerActions={!isLargeText && quotaBadge}
       title={cameraError ? undefined : t('photos.title')}
       visible={visible}
       onClose={onClose}
@@ -101,8 +104,13 @@ export function CaptureSheet(props: CaptureSheetProps) {
           message={t(`photos.${cameraError}`)}
         />
       ) : (
-        <KindPicker value={kind} onChange={setSelectedKind} />
+        <>
+          {isLargeText && quotaBadge}
+          <KindPicker value={kind} onChange={setSelectedKind} />
+        </>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ quota: { flexDirection: 'row' } });

@@ -50,7 +50,13 @@ export function PhotoBubble({ aspectRatio, onError, source }: PhotoBubbleProps) 
 }
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
-  fullPhoto: { backgroundColor: colors.surfaceMuted, borderRadius: radius.md, width: '100%' },
+  fullPhoto: {
+    backgroundColor: colors.surfaceMuted,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    width: '100%',
+  },
   thumbnail: {
     alignItems: 'center',
     backgroundColor: colors.surfaceMuted,

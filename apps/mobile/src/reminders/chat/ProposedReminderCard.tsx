@@ -1,4 +1,4 @@
-import { FieldError, FieldRow, Icon, PressableScale, spacing, Text } from '@xomnho/design';
+import { FieldError, FieldRow, Icon, PressableScale, size, spacing, Text } from '@xomnho/design';
 import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
@@ -68,6 +68,7 @@ function ReminderCard({ card, row: { id, payload } }: ReminderCardProps) {
       >
         <Text
           variant={fields.text.length > MAX_DISPLAY_TEXT_LENGTH ? 'heading' : 'display'}
+          maxFontSizeMultiplier={1.5}
           style={styles.text}
         >
           {fields.text}
@@ -128,6 +129,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing[3],
     marginBottom: spacing[1],
-    minHeight: 44,
+    minHeight: size.touchTarget,
   },
 });

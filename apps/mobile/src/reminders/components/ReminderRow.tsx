@@ -27,8 +27,11 @@ export function ReminderRow({ occurrence, now, onPress }: ReminderRowProps) {
   const isOverdue = !isDone && toInstant(date, reminder.dueTime) <= now;
   const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
   const badge = !isDone && reminder.repeat !== 'none' && <RepeatBadge repeat={reminder.repeat} />;
+  const todayText = isOverdue
+    ? t('reminders.dueSince', { time: reminder.dueTime })
+    : reminder.dueTime;
   const subtitle = isToday
-    ? reminder.dueTime
+    ? todayText
     : `${formatDay(date)} · ${formatLunarNote(reminder, date) ?? reminder.dueTime}`;
   const todayTone = isToday ? 'accent' : undefined;
 

@@ -1,5 +1,6 @@
 import {
   CheckIndicator,
+  Divider,
   IconTile,
   ListRow,
   PressableScale,
@@ -14,6 +15,7 @@ import { View } from 'react-native';
 interface ChoiceRowProps<Value extends string> {
   icon: IconComponent;
   labels: Record<Value, string>;
+  optionIcons?: Record<Value, IconComponent>;
   title: string;
   tone: ToneName;
   value: Value;
@@ -22,7 +24,7 @@ interface ChoiceRowProps<Value extends string> {
 
 /** A setting with a few values, chosen in a sheet. */
 export function ChoiceRow<Value extends string>(props: ChoiceRowProps<Value>) {
-  const { icon, labels, title, tone, value, onChange } = props;
+  const { icon, labels, optionIcons, title, tone, value, onChange } = props;
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -47,15 +49,17 @@ export function ChoiceRow<Value extends string>(props: ChoiceRowProps<Value>) {
         visible={isOpen}
         onClose={() => setIsOpen(false)}
       >
-        <View role="radiogroup">
-          {(Object.keys(labels) as Value[]).map(option => (
+        <View role="radiogroup" aria-label={title}>
+          {(Object.keys(labels) as Value[]).map((option, index) => (
             <PressableScale
               key={option}
               role="radio"
               aria-checked={option === value}
               onPress={() => selectValue(option)}
             >
+              {index > 0 && <Divider />}
               <ListRow
+                leading={optionIcons && <IconTile icon={optionIcons[option]} tone={tone} />}
                 title={labels[option]}
                 trailing={<CheckIndicator checked={option === value} />}
               />

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { AvatarStack, IconTile, ListRow, useToast } from '@xomnho/design';
 import Languages from 'lucide-react-native/icons/languages';
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
+import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +16,10 @@ export function AssistantsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { assistantKeys } = useUser();
+  const names = assistantKeys.map(key => t(`assistants.${key}.name`)).join(', ');
   return (
     <ListRow
+      aria-label={`${t('settings.assistants')}: ${names}`}
       chevron
       dense
       leading={<IconTile icon={Store} size={32} tone="accent" />}
@@ -50,6 +55,7 @@ export function ThemeRow() {
     <ChoiceRow
       icon={SunMoon}
       labels={t('settings.themes', { returnObjects: true })}
+      optionIcons={{ system: Smartphone, light: Sun, dark: Moon }}
       title={t('settings.theme')}
       tone="cards"
       value={theme}

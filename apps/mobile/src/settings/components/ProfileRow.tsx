@@ -1,4 +1,4 @@
-import { InitialAvatar, ListRow, Text, TextField } from '@xomnho/design';
+import { InitialAvatar, ListRow, Text, TextField, useIsLargeText } from '@xomnho/design';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +8,6 @@ import { constraints } from '../../api';
 import { FormSheet } from '../../forms';
 import { useUpdateUser, useUser } from '../../session';
 
-// A wider element, as with large text, would truncate the name beside it.
-const MAX_INLINE_WIDTH = 110;
-
 interface ProfileRowProps {
   trailing?: ReactNode;
 }
@@ -19,29 +16,21 @@ export function ProfileRow({ trailing }: ProfileRowProps) {
   const { t } = useTranslation();
   const { displayName, email } = useUser();
   const [isEditing, setIsEditing] = useState(false);
-  const [isInline, setIsInline] = useState(true);
-  const measuredTrailing = (
-    <View
-      style={styles.trailing}
-      onLayout={({ nativeEvent }) => setIsInline(nativeEvent.layout.width <= MAX_INLINE_WIDTH)}
-    >
-      {trailing}
-    </View>
-  );
+  const isLargeText = useIsLargeText();
   return (
     <>
       <ListRow
         leading={<InitialAvatar name={displayName || email} size={48} />}
         testID="profile-row"
         title={displayName || t('settings.noDisplayName')}
-        trailing={isInline && measuredTrailing}
+        trailing={!isLargeText && trailing}
         onPress={() => setIsEditing(true)}
       >
         {/* An address has no spaces, so ListRow's two-line subtitle would break it mid-word. */}
-        <Text variant="caption" color="textSubtle" numberOfLines={1}>
+        <Text variant="caption" color="textSubtle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {email}
         </Text>
-        {!isInline && measuredTrailing}
+        {isLargeText && <View style={styles.trailing}>{trailing}</View>}
       </ListRow>
       {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
     </>
