@@ -22,7 +22,7 @@ export function Calculation({ attachment, message }: AttachmentProps<'arithmetic
   return (
     // The outer variant sets the line height, which must fit the result, and the sign's font, in
     // which "≈" differs from "=". The no-break space keeps the sign on the result's line.
-    <Text selectable variant="title" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text selectable variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       <Text variant="body" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {`${formatExpression(attachment.expression)} `}
       </Text>

@@ -34,7 +34,7 @@ export function SettingsScreen() {
         <SignOutRow />
         <DeleteAccountRow />
       </Card>
-      <View>
+      <View style={styles.footer}>
         <LegalLinks />
         <Text align="center" variant="caption" color="textSubtle">
           {t('settings.version', { version })}
@@ -46,4 +46,5 @@ export function SettingsScreen() {
 
 const styles = StyleSheet.create({
   accountCard: { gap: spacing[1], paddingBottom: spacing[3], paddingTop: spacing[2] },
+  footer: { marginTop: -spacing[3] },
 });

@@ -3,11 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Message } from '../../src/records';
 import { buildMessage, buildRecord } from '../chat/messages';
 import { renderApp } from '../support/renderApp';
-import { createTestServices } from '../support/services';
-
-const LAUNCH_TIMEOUT_MS = 45_000;
-
-jest.setTimeout(60_000);
+import { buildUser, createTestServices } from '../support/services';
 
 async function openChat(messages: Message[] = []) {
   const { server, services } = createTestServices();
@@ -19,7 +15,7 @@ async function openChat(messages: Message[] = []) {
     transactionLimit: 1000,
   });
   renderApp(services);
-  await screen.findByTestId('composer-photo', {}, { timeout: LAUNCH_TIMEOUT_MS });
+  await screen.findByTestId('composer-photo');
   return { device: services.photoDevice, server };
 }
 
@@ -45,6 +41,18 @@ test('a denied camera explains why and offers the library', async () => {
   fireEvent.press(screen.getByText('Chọn từ thư viện'));
 
   await waitFor(() => expect(device.uploadFile).toHaveBeenCalled());
+});
+
+test('the default kind follows a change of assistants', async () => {
+  const { server } = await openChat();
+  server.setResponse('PUT /me/assistants', buildUser({ assistantKeys: ['nutrition'] }));
+  fireEvent.press(screen.getByTestId('tab-settings'));
+  fireEvent.press(await screen.findByText('Trợ lý đang bật'));
+  fireEvent.press(await screen.findByText(/Lưu và vào xóm/));
+
+  fireEvent.press(await screen.findByTestId('composer-photo'));
+
+  expect(await screen.findByRole('radio', { name: 'Món ăn' })).toBeChecked();
 });
 
 test('a text message is sent while a photo is still uploading', async () => {

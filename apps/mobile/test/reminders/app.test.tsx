@@ -10,9 +10,6 @@ import { createTestServices } from '../support/services';
 import { launchSession } from '../support/session';
 import { buildReminder } from './builders';
 
-// The first launch also transforms the modules that React Native loads lazily.
-const LAUNCH_TIMEOUT_MS = 45_000;
-
 const payload = {
   text: 'Gọi mẹ',
   dueDate: '2027-01-28',
@@ -37,7 +34,7 @@ function createDevice(reminders: Reminder[], messages: Message[] = [buildMessage
 
 async function launchApp({ services }: ReturnType<typeof createDevice>) {
   renderApp(services);
-  await screen.findByTestId('message-list', {}, { timeout: LAUNCH_TIMEOUT_MS });
+  await screen.findByTestId('message-list');
 }
 
 async function launchWithScheduledReminder(overrides: Partial<Reminder> = {}) {
@@ -151,6 +148,14 @@ test.each([
   fireEvent.press(await screen.findByText('Mở cài đặt'));
 
   expect(device.notifier.openedSettings).toEqual([expected]);
+});
+
+test('a reminder whose time has passed today says that it is due', async () => {
+  await launchApp(createDevice([buildReminder({ dueTime: '08:00', firedOn: '2027-01-28' })]));
+
+  await openReminders();
+
+  expect(await screen.findByText('08:00 · đã tới giờ')).toBeOnTheScreen();
 });
 
 test('a tap on a notification opens its reminder', async () => {

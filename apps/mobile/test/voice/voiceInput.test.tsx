@@ -3,14 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { buildUser, createTestServices } from '../support/services';
 
-// The first launch also transforms the modules that React Native loads lazily.
-const LAUNCH_TIMEOUT_MS = 45_000;
-
 async function pressMicrophone(user = buildUser()) {
   const { server, services } = createTestServices(user);
   server.setResponse('GET /messages', { next: null, results: [] });
   renderApp(services);
-  await screen.findByTestId('empty-chat', {}, { timeout: LAUNCH_TIMEOUT_MS });
+  await screen.findByTestId('empty-chat');
   fireEvent.press(screen.getByTestId('composer-voice'));
   const recognizer = services.speechRecognizer;
   return { listener: recognizer.listener!, recognizer, server };

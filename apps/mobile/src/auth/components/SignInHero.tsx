@@ -1,4 +1,4 @@
-import { Illustration, Logo, spacing, Text } from '@xomnho/design';
+import { Illustration, Logo, size, spacing, Text, useIsLargeText } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -13,10 +13,11 @@ export function SignInHero() {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isLargeText && styles.largeTextHero]}>
       <View style={[styles.brand, isCompact && styles.compactBrand]}>
         <Logo size={isCompact ? 44 : 76} />
         <Text role="heading" variant="amount" maxFontSizeMultiplier={1.3}>
@@ -51,5 +52,7 @@ const styles = StyleSheet.create({
   compactBrand: { flexDirection: 'row', gap: spacing[2] },
   compactTagline: { marginBottom: spacing[1], marginTop: 0 },
   hero: { alignItems: 'center', paddingTop: spacing[6] },
+  // Clears the language button, which is then wide enough to reach the name.
+  largeTextHero: { paddingTop: size.touchTarget },
   tagline: { marginBottom: spacing[4], marginTop: -spacing[1], paddingHorizontal: spacing[4] },
 });

@@ -24,7 +24,7 @@ export const calendar: typeof vi = {
   loadFailed: 'Your anniversaries did not load. The calendar still works.',
   waitingToSync: 'Saved on this phone. It will sync when you are back online.',
   writeFailed: 'The change to “{{name}}” was not saved',
-  suggestion: 'How many days until Tết?',
+  suggestion: 'how many days until Tết?',
   headerDetail: 'lunar {{lunarDay}}/{{lunarMonth}}',
   noLunarDate: 'no lunar date',
   outOfRange:

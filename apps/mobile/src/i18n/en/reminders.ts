@@ -9,7 +9,7 @@ export const reminders: typeof vi = {
   emptyTitle: 'No reminders yet',
   emptyMessage: 'Send “remind me to call Mum at 8pm”, or add one right here.',
   add: 'Add a reminder',
-  offlineMessage: 'Your reminders will still arrive.',
+  offlineMessage: 'You can still add and tick off reminders.',
   saveFailed: "Couldn't save “{{text}}”",
   completionFailed: "Couldn't tick that off",
   scheduleFailed: "Couldn't set a notification. Please reopen the app.",

@@ -6,7 +6,7 @@ export const auth = {
   emailHint: 'Xóm sẽ gửi mã 6 số, không cần mật khẩu.',
   emailInvalid: 'Email chưa đúng định dạng, bạn xem lại nhé.',
   sendCode: 'Gửi mã đăng nhập',
-  offlineMessage: 'Cần có mạng để đăng nhập. Bạn thử lại nhé.',
+  offlineMessage: 'Có mạng rồi bạn đăng nhập lại nhé.',
   consent: 'Khi tiếp tục, bạn đồng ý với',
   legalPages: { terms: 'Điều khoản', privacy: 'Chính sách riêng tư' },
   codeTitle: 'Bạn có thư nè!',

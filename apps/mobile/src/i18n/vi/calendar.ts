@@ -18,7 +18,7 @@ export const calendar = {
   loadFailed: 'Chưa tải được ngày giỗ của bạn. Lịch âm vẫn xem được.',
   waitingToSync: 'Đã lưu trên máy. Xóm sẽ gửi đi khi có mạng.',
   writeFailed: 'Chưa lưu được thay đổi của “{{name}}”',
-  suggestion: 'Còn bao nhiêu ngày nữa đến Tết?',
+  suggestion: 'còn bao nhiêu ngày nữa đến Tết?',
   headerDetail: '{{text}}',
   noLunarDate: 'chưa có ngày âm',
   outOfRange:

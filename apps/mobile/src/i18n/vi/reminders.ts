@@ -7,7 +7,7 @@ export const reminders = {
   emptyTitle: 'Chưa có lời nhắc nào',
   emptyMessage: 'Nhắn “nhắc tôi gọi mẹ lúc 20:00”, hoặc thêm ngay ở đây.',
   add: 'Thêm nhắc việc',
-  offlineMessage: 'Xóm vẫn nhắc bạn đúng giờ.',
+  offlineMessage: 'Bạn vẫn thêm và đánh dấu việc được.',
   saveFailed: 'Chưa lưu được “{{text}}”',
   completionFailed: 'Chưa đánh dấu được',
   scheduleFailed: 'Chưa hẹn được thông báo. Bạn mở lại ứng dụng giúp xóm nhé.',

@@ -11,8 +11,8 @@ export const voice = {
     message: 'Bạn cho phép dùng micrô và nhận dạng giọng nói trong cài đặt của máy nhé.',
   },
   unavailable: {
-    title: 'Máy chưa nhận dạng được giọng nói',
-    message: 'Máy này chưa có sẵn dịch vụ nhận dạng giọng nói. Bạn gõ một câu cũng được nha.',
+    title: 'Máy này chưa nghe được',
+    message: 'Máy chưa có dịch vụ nhận dạng giọng nói. Bạn gõ một câu cũng được nha.',
   },
   noSpeech: {
     title: 'Xóm chưa nghe rõ',

@@ -3,7 +3,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage } from '../../api';
 import type { ComposerButtonProps } from '../../records';
 import { useDictation } from '../useDictation';
 import { VoiceSheet } from './VoiceSheet';
@@ -12,16 +11,12 @@ export function VoiceButton({ appendToDraft, sendMessage }: ComposerButtonProps)
   const { t } = useTranslation();
   const { showToast } = useToast();
 
-  function keepAsDraft(text: string, reason: string): void {
-    appendToDraft(text);
-    showToast({ title: reason });
-  }
-
   const dictation = useDictation({
-    onComplete(text) {
-      sendMessage(text).catch((error: unknown) => keepAsDraft(text, getErrorMessage(error, t)));
+    onComplete: text => void sendMessage(text),
+    onInterrupted(text) {
+      appendToDraft(text);
+      showToast({ title: t('voice.interrupted') });
     },
-    onInterrupted: text => keepAsDraft(text, t('voice.interrupted')),
   });
 
   return (
