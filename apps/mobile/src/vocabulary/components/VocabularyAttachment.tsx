@@ -1,4 +1,4 @@
-import { Button, Card, Divider, spacing } from '@xomnho/design';
+import { Button, Card, Divider } from '@xomnho/design';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
