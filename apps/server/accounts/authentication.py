@@ -23,7 +23,7 @@ class SessionTokenScheme(SimpleJWTScheme):  # type: ignore[no-untyped-call]
 
 
 def get_request_user(request: Request) -> User:
-    """Narrows `request.user` to User in a view that requires authentication."""
+    """Narrow `request.user` to User in a view that requires authentication."""
     if not isinstance(request.user, User):
         raise NotAuthenticated
     return request.user

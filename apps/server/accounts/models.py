@@ -8,7 +8,7 @@ from core.locales import DEFAULT_LOCALE, Locale
 from core.models import ExpiringModel
 
 DEFAULT_TIME_ZONE = "Asia/Ho_Chi_Minh"
-MAXIMUM_ACTIVE_ASSISTANTS = 3
+MAX_ACTIVE_ASSISTANTS = 3
 
 
 class AssistantKey(models.TextChoices):

@@ -3,12 +3,12 @@ from collections.abc import Sequence
 from django.db import transaction
 
 from accounts.errors import NoAssistantError, TooManyAssistantsError
-from accounts.models import MAXIMUM_ACTIVE_ASSISTANTS, ActiveAssistant, User
+from accounts.models import MAX_ACTIVE_ASSISTANTS, ActiveAssistant, User
 from core.errors import NotAuthenticatedError
 
 
 def lock_user(*, user: User) -> User:
-    """Locks the user's row until the enclosing transaction ends, and returns its current state."""
+    """Lock the user's row until the enclosing transaction ends, and return its current state."""
     try:
         # FOR NO KEY UPDATE does not block the foreign key checks of concurrent inserts.
         return User.objects.select_for_update(no_key=True).get(id=user.id)
@@ -25,12 +25,12 @@ def update_user(*, user: User, **changes: str) -> None:
 
 @transaction.atomic
 def set_active_assistants(*, user: User, assistant_keys: Sequence[str]) -> None:
-    """Replaces the active assistants. Those that stay on keep their order and `enabled_at`."""
+    """Replace the active assistants. Those that stay on keep their order and `enabled_at`."""
     unique_keys = list(dict.fromkeys(assistant_keys))
     if not unique_keys:
         raise NoAssistantError
-    if len(unique_keys) > MAXIMUM_ACTIVE_ASSISTANTS:
-        raise TooManyAssistantsError(limit=MAXIMUM_ACTIVE_ASSISTANTS)
+    if len(unique_keys) > MAX_ACTIVE_ASSISTANTS:
+        raise TooManyAssistantsError(limit=MAX_ACTIVE_ASSISTANTS)
 
     # Without the lock, two concurrent replacements could leave the union of their keys.
     lock_user(user=user)

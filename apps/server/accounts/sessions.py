@@ -29,7 +29,7 @@ def issue_tokens(*, session: Session) -> TokenPair:
 
 
 def refresh_session(*, refresh_token: str) -> TokenPair:
-    """Extends the session and issues new tokens.
+    """Extend the session and issue new tokens.
 
     `refresh_token` stays valid, so a lost response or a concurrent refresh signs nobody out.
     """
@@ -46,7 +46,7 @@ def refresh_session(*, refresh_token: str) -> TokenPair:
 
 
 def revoke_session(*, refresh_token: str) -> None:
-    """Revokes every access and refresh token of the session, if it still exists."""
+    """Revoke every access and refresh token of the session, if it still exists."""
     token = _decode_refresh_token(refresh_token)
     if token and (session := _find_session(token)):
         session.delete()

@@ -24,7 +24,7 @@ from core.rate_limits import RateLimit
 
 logger = logging.getLogger(__name__)
 
-MAXIMUM_FAILED_ATTEMPTS = 5
+MAX_FAILED_ATTEMPTS = 5
 RESEND_LIMIT = RateLimit("sign-in-resend", 1, timedelta(seconds=60), ResendTooSoonError)
 
 
@@ -56,7 +56,7 @@ def send_sign_in_code(*, email: str, locale: str, client_address: str) -> None:
 
 
 def verify_sign_in_code(*, email: str, code: str, locale: str, client_address: str) -> User:
-    """Consumes the code and returns its user, who is created with `locale` on first sign-in."""
+    """Consume the code and return its user, who is created with `locale` on first sign-in."""
     _consume_client_limit(client_address)
     if not _consume_code(email=email, code=code):
         raise InvalidCodeError
@@ -77,8 +77,8 @@ def _consume_code(*, email: str, code: str) -> bool:
     )
     if sign_in_code is None:
         return False
-    if sign_in_code.failed_attempt_count >= MAXIMUM_FAILED_ATTEMPTS:
-        raise CodeAttemptsExceededError(limit=MAXIMUM_FAILED_ATTEMPTS)
+    if sign_in_code.failed_attempt_count >= MAX_FAILED_ATTEMPTS:
+        raise CodeAttemptsExceededError(limit=MAX_FAILED_ATTEMPTS)
     if constant_time_compare(sign_in_code.code_hash, hash_code(email=email, code=code)):
         sign_in_code.delete()
         return True

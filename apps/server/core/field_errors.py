@@ -53,7 +53,7 @@ LIMIT_PATTERN = re.compile(r"-?\d[\d.-]*\d|-?\d")
 
 
 def localize_field_errors(details: object) -> dict[str, LocalizedText]:
-    """Returns the first error of each field, keyed by a dotted path such as `members.0.name`."""
+    """Return the first error of each field, keyed by a dotted path such as `members.0.name`."""
     fields: dict[str, LocalizedText] = {}
     for path, detail in _flatten_details(details, ()):
         fields.setdefault(".".join(path) or "non_field_errors", _localize_detail(detail))

@@ -22,7 +22,7 @@ class IdempotencyKeySerializer(serializers.Serializer[Any]):
 
 
 def idempotent(handler: HandlerT) -> HandlerT:
-    """Runs a view method at most once per `id` in the request body, in one transaction.
+    """Run a view method at most once per `id` in the request body, in one transaction.
 
     A repeat returns the first response without calling the method, so limits, validation and
     a later deletion do not affect it. If the method raises, nothing is stored and the same `id`
@@ -40,7 +40,7 @@ def idempotent(handler: HandlerT) -> HandlerT:
 
 @contextmanager
 def reject_duplicate_id() -> Iterator[None]:
-    """Converts a primary key violation, caused by a client-generated id in use, into a 404."""
+    """Convert a primary key violation, caused by a client-generated id in use, into a 404."""
     try:
         yield
     except IntegrityError as error:

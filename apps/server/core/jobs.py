@@ -18,7 +18,7 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
 
 
 def periodic_task(schedule: timedelta | crontab) -> Callable[[Callable[[], None]], Task[[], None]]:
-    """Declares a task that Celery beat runs. A crontab is in CELERY_TIMEZONE."""
+    """Declare a task that Celery beat runs. A crontab is in CELERY_TIMEZONE."""
 
     def register_task(function: Callable[[], None]) -> Task[[], None]:
         task_name = f"{function.__module__}.{function.__name__}"
@@ -29,7 +29,7 @@ def periodic_task(schedule: timedelta | crontab) -> Callable[[Callable[[], None]
 
 
 def enqueue_task(task: Task[..., Any], *arguments: str | int) -> None:
-    """Enqueues task after the commit. An unreachable broker never fails the committed write."""
+    """Enqueue task after the commit. An unreachable broker never fails the committed write."""
 
     def publish_task() -> None:
         try:

@@ -25,7 +25,7 @@ def get_accepted_locale(request: HttpRequest) -> str:
 
 
 def get_request_locale(request: HttpRequest) -> str:
-    """Returns the authenticated user's locale, otherwise the one in Accept-Language."""
+    """Return the authenticated user's locale, otherwise the one in Accept-Language."""
     user = getattr(request, "user", None)
     return getattr(user, "locale", None) or get_accepted_locale(request)
 

@@ -9,7 +9,7 @@ RequestHandler = Callable[[HttpRequest], HttpResponse]
 
 
 def require_content_length(get_response: RequestHandler) -> RequestHandler:
-    """Refuses a chunked body, which DRF reads as empty: a PATCH would succeed and save nothing."""
+    """Refuse a chunked body, which DRF reads as empty: a PATCH would succeed and save nothing."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         if "Transfer-Encoding" in request.headers and "Content-Length" not in request.headers:

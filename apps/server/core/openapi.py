@@ -62,7 +62,7 @@ def add_error_responses(result: Schema, **kwargs: Any) -> Schema:
 
 
 def extract_enum_components(result: Schema, **kwargs: Any) -> Schema:
-    """Replaces each inline enum with a component named after the class that has its values."""
+    """Replace each inline enum with a component named after the class that has its values."""
     components = result["components"].setdefault("schemas", {})
     enum_classes = _index_enum_classes()
     for schema in list(_find_enum_schemas(result)):
@@ -82,7 +82,7 @@ def extract_enum_components(result: Schema, **kwargs: Any) -> Schema:
 
 
 def constrain_discriminators(result: Schema, **kwargs: Any) -> Schema:
-    """Limits each variant's discriminator to its own value, so that one branch of oneOf matches."""
+    """Limit each variant's discriminator to its own value, so that one branch of oneOf matches."""
     components = result["components"]["schemas"]
     for discriminator in filter(None, (item.get("discriminator") for item in components.values())):
         for value, reference in discriminator["mapping"].items():

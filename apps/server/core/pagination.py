@@ -12,12 +12,12 @@ from rest_framework.views import APIView
 from core.serializers import validate_query
 
 DEFAULT_PAGE_SIZE = 50
-MAXIMUM_PAGE_SIZE = 200
+MAX_PAGE_SIZE = 200
 
 
 class PageQuerySerializer(serializers.Serializer[Any]):
     cursor = serializers.CharField(required=False, allow_blank=True)
-    limit = serializers.IntegerField(required=False, min_value=1, max_value=MAXIMUM_PAGE_SIZE)
+    limit = serializers.IntegerField(required=False, min_value=1, max_value=MAX_PAGE_SIZE)
 
 
 class KeysetPagination(BasePagination):
@@ -60,7 +60,7 @@ class KeysetPagination(BasePagination):
         }
 
     def get_schema_operation_parameters(self, view: APIView) -> list[dict[str, Any]]:
-        limit_schema = {"type": "integer", "minimum": 1, "maximum": MAXIMUM_PAGE_SIZE}
+        limit_schema = {"type": "integer", "minimum": 1, "maximum": MAX_PAGE_SIZE}
         return [
             {"name": "cursor", "in": "query", "required": False, "schema": {"type": "string"}},
             {"name": "limit", "in": "query", "required": False, "schema": limit_schema},

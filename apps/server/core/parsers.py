@@ -13,7 +13,7 @@ from rest_framework.parsers import JSONParser
 from core.errors import InvalidInputError
 from core.field_errors import INVALID_MESSAGE, UNSUPPORTED_CHARACTER_MESSAGE
 
-MAXIMUM_JSON_DEPTH = 32
+MAX_JSON_DEPTH = 32
 # PostgreSQL stores neither NUL nor a lone surrogate, in text or in jsonb.
 UNSTORABLE_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
 
@@ -46,8 +46,8 @@ def convert_keys_to_snake_case(data: Mapping[str, Any]) -> dict[str, Any]:
 
 
 def _validate_value(value: object, path: tuple[str, ...]) -> None:
-    if len(path) > MAXIMUM_JSON_DEPTH:
-        raise ParseError(f"JSON depth exceeds {MAXIMUM_JSON_DEPTH}")
+    if len(path) > MAX_JSON_DEPTH:
+        raise ParseError(f"JSON depth exceeds {MAX_JSON_DEPTH}")
     if isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
         raise InvalidInputError(fields={".".join(path): UNSUPPORTED_CHARACTER_MESSAGE})
     if isinstance(value, float) and not math.isfinite(value):

@@ -34,7 +34,7 @@ class RateLimit:
     error_class: type[RateLimitedError] = RateLimitedError
 
     def consume(self, subject: object) -> None:
-        """Counts one request by `subject`, and raises `error_class` if it exceeds the limit."""
+        """Count one request by `subject`, and raise `error_class` if it exceeds the limit."""
         now = timezone.now()
         key = self._build_key(subject)
         with connection.cursor() as cursor:
@@ -59,7 +59,7 @@ class RateLimit:
 
 
 def get_client_address(request: HttpRequest) -> str:
-    """Returns the address that the outermost trusted proxy saw; for IPv6, its /64 network."""
+    """Return the address that the outermost trusted proxy saw; for IPv6, its /64 network."""
     forwarded_for = request.headers.get("X-Forwarded-For", "")
     addresses = [*filter(None, forwarded_for.split(",")), request.META.get("REMOTE_ADDR", "")]
     address: str = addresses[max(0, len(addresses) - 1 - settings.TRUSTED_PROXY_COUNT)].strip()

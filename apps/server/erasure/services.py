@@ -14,7 +14,7 @@ logger = logging.getLogger(__name__)
 
 @transaction.atomic
 def delete_account(*, user: User) -> None:
-    """Ends the account's access, and frees its email address and its store purchases."""
+    """End the account's access, and free its email address and its store purchases."""
     SignInCode.objects.filter(email=user.email).delete()
     User.objects.filter(id=user.id).update(
         is_active=False,

@@ -10,7 +10,7 @@ from flower_shop.selectors import find_game_save
 
 @transaction.atomic
 def store_game_save(*, user: User, move_count: int, **fields: Any) -> GameSave:
-    """Returns the save with the higher move_count; the stored one wins a tie."""
+    """Return the save with the higher move_count; the stored one wins a tie."""
     lock_user(user=user)
     stored_save = find_game_save(user=user)
     if stored_save and stored_save.move_count >= move_count:

@@ -17,7 +17,7 @@ def get_page_locale(request: Request) -> str:
 def render_page(
     request: Request, template_name: str, context: Mapping[str, Any], status: int = 200
 ) -> HttpResponse:
-    """Renders a template that extends legal/base.html."""
+    """Render a template that extends legal/base.html."""
     base_context = {
         "locale": get_page_locale(request),
         "operator_name": settings.OPERATOR_NAME,

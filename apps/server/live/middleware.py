@@ -9,7 +9,7 @@ from live.publishing import publish_change
 
 
 def publish_writes(get_response: RequestHandler) -> RequestHandler:
-    """Announces each successful write to the user's other devices, so that no view has to."""
+    """Announce each successful write to the user's other devices, so that no view has to."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         response = get_response(request)

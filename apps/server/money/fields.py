@@ -5,7 +5,8 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-MAX_AMOUNT = 10**12
+from routing.amounts import MAX_AMOUNT
+
 MAX_NAME_LENGTH = 80
 
 

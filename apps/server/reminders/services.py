@@ -64,7 +64,7 @@ def delete_reminders(*, user: User, reminder_ids: Sequence[UUID]) -> None:
 
 @transaction.atomic
 def fire_reminder(*, user: User, reminder_id: UUID, due_date: date, due_time: time) -> Reminder:
-    """Adds an occurrence to the chat, once, however many devices report it."""
+    """Add an occurrence to the chat, once, however many devices report it."""
     reminder = _lock_reminder(user, reminder_id)
     active_keys = list_active_assistant_keys(user=user)
     if not active_keys or not _is_pending_occurrence(user, reminder, due_date, due_time):

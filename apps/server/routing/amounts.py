@@ -9,15 +9,15 @@ from routing.numerals import Numeral, parse_numeral
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
-MAXIMUM_AMOUNT = 10**12
-_MAXIMUM_ORDINAL = 24
+MAX_AMOUNT = 10**12
+_MAX_ORDINAL = 24
 _DESCRIPTION_DISTANCE = 5
 _LIST_MARKERS = (".", ")", "/")
 _YEARS = range(1950, 2100)
-_MINIMUM_IDENTIFIER_LENGTH = 8
+_MIN_IDENTIFIER_LENGTH = 8
 # The smallest plausible salary or rent, and the smallest plausible bill.
-_MINIMUM_MONTHLY_AMOUNT = 50_000
-_MINIMUM_BILL_AMOUNT = 10_000
+_MIN_MONTHLY_AMOUNT = 50_000
+_MIN_BILL_AMOUNT = 10_000
 
 
 class Notation(Enum):
@@ -73,8 +73,8 @@ def _apply_implied_scale(sentence: Sentence, amount: Amount) -> Amount:
         return amount
     item_end = sentence.skip_cue_backward("implied_scale_link", amount.start)
     is_in_millions = sentence.is_before("priced_in_millions", item_end)
-    is_too_small = (is_in_millions and amount.value < _MINIMUM_MONTHLY_AMOUNT) or (
-        sentence.is_before("priced_in_thousands", item_end) and amount.value < _MINIMUM_BILL_AMOUNT
+    is_too_small = (is_in_millions and amount.value < _MIN_MONTHLY_AMOUNT) or (
+        sentence.is_before("priced_in_thousands", item_end) and amount.value < _MIN_BILL_AMOUNT
     )
     return replace(amount, value=amount.value * 1000) if is_too_small else amount
 
@@ -164,7 +164,7 @@ def _is_count_or_name(sentence: Sentence, numeral: Numeral) -> bool:
 
 def is_labelled(sentence: Sentence, numeral: Numeral) -> bool:
     """Return whether the numeral completes a name, as in "iPhone 15" and "tháng 12"."""
-    if numeral.value <= _MAXIMUM_ORDINAL and sentence.is_before("ordinal_label", numeral.start):
+    if numeral.value <= _MAX_ORDINAL and sentence.is_before("ordinal_label", numeral.start):
         return True
     return sentence.is_before("number_label", numeral.start)
 
@@ -172,7 +172,7 @@ def is_labelled(sentence: Sentence, numeral: Numeral) -> bool:
 def _is_identifier(digits: str) -> bool:
     if len(digits) > 1 and digits.startswith("0"):
         return True
-    if len(digits) >= _MINIMUM_IDENTIFIER_LENGTH:
+    if len(digits) >= _MIN_IDENTIFIER_LENGTH:
         return not digits.endswith("00")
     return int(digits) in _YEARS and int(digits) != 2000
 

@@ -16,8 +16,8 @@ _DOUBT_RATIO = 2.0
 _COMPETING_CUE_RATIO = 0.5
 _MISSING_AMOUNT_RATIO = 20.0
 # Keeps a ratio effective when the classifier gives money.record almost nothing.
-_MINIMUM_PRIOR = 0.01
-_MINIMUM_UNNAMED_LOAN = 1_000_000
+_MIN_PRIOR = 0.01
+_MIN_UNNAMED_LOAN = 1_000_000
 
 _COMPETING_CUES = ("budget", "split", "reminder", "journal")
 _NON_REPORT_CUES = (*_COMPETING_CUES, "debt", "question", "command", "eating", "future")
@@ -50,7 +50,7 @@ def rank_skills(
     else:
         ratio = _compute_record_ratio(sentence, extraction)
         if ratio > 1:
-            weights[Skill.MONEY_RECORD] = max(weights[Skill.MONEY_RECORD], _MINIMUM_PRIOR)
+            weights[Skill.MONEY_RECORD] = max(weights[Skill.MONEY_RECORD], _MIN_PRIOR)
             for skill in _UNPRICED_SKILLS:
                 weights[skill] /= ratio
         weights[Skill.MONEY_RECORD] *= ratio
@@ -97,7 +97,7 @@ def _is_homonym_purchase(sentence: Sentence, extraction: Extraction) -> bool:
     return (
         sentence.is_at("homonym_of_goods", 0)
         and [record.note.lower() for record in extraction.records] == [sentence[0].folded]
-        and extraction.records[0].amount < _MINIMUM_UNNAMED_LOAN
+        and extraction.records[0].amount < _MIN_UNNAMED_LOAN
     )
 
 

@@ -27,7 +27,7 @@ FIRST_WORD_CUES = frozenset(
 )
 _GROUPED_DIGITS = re.compile(r"([1-9][0-9]{0,2}(?:[.,'][0-9]{3})+)(?:[.,]([0-9]{1,2}))?")
 _DECIMAL_DIGITS = re.compile(r"([0-9]+)(?:[.,]([0-9]+))?")
-_MAXIMUM_DIGIT_COUNT = 30
+_MAX_DIGIT_COUNT = 30
 _HALF = Fraction(1, 2)
 
 
@@ -43,7 +43,7 @@ class Numeral:
 @lru_cache(maxsize=5_000)
 def parse_digits(text: str, *, prefers_decimal: bool = False) -> Fraction | None:
     """Return the value of text. prefers_decimal reads "1.250" as 1.25 instead of 1250."""
-    if len(text) > _MAXIMUM_DIGIT_COUNT:
+    if len(text) > _MAX_DIGIT_COUNT:
         return None
     grouped, decimal = _GROUPED_DIGITS.fullmatch(text), _DECIMAL_DIGITS.fullmatch(text)
     match = (decimal or grouped) if prefers_decimal else (grouped or decimal)

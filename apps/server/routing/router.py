@@ -14,8 +14,8 @@ from routing.money.transactions import extract_transactions
 from routing.sentence import Sentence
 from routing.skills import CONFIDENCE_THRESHOLD, Skill
 
-_MAXIMUM_CANDIDATE_COUNT = 3
-_MINIMUM_CANDIDATE_PROBABILITY = 0.1
+_MAX_CANDIDATE_COUNT = 3
+_MIN_CANDIDATE_PROBABILITY = 0.1
 
 
 def route_message(text: str, context: RoutingContext) -> RoutingResult:
@@ -70,6 +70,6 @@ def _list_candidates(ranking: Sequence[tuple[Skill, float]]) -> tuple[Skill, ...
     candidates = [
         skill
         for skill, probability in ranking
-        if skill is not Skill.UNKNOWN and probability >= _MINIMUM_CANDIDATE_PROBABILITY
+        if skill is not Skill.UNKNOWN and probability >= _MIN_CANDIDATE_PROBABILITY
     ]
-    return tuple(candidates[:_MAXIMUM_CANDIDATE_COUNT])
+    return tuple(candidates[:_MAX_CANDIDATE_COUNT])

@@ -11,7 +11,7 @@ from routing.tokens import BOUNDARY_TOKEN, Token, TokenKind, tokenize_text
 
 _CLAUSE_PUNCTUATION = frozenset(",.;!?\n|…•")
 # Keeps the time linear in the length of a text that repeats one cue.
-_MAXIMUM_SKIP_COUNT = 8
+_MAX_SKIP_COUNT = 8
 
 ValueT = TypeVar("ValueT")
 
@@ -81,7 +81,7 @@ class Sentence:
 
     def skip_cue(self, cue: str, start: int) -> int:
         """Return the first index from start that is not covered by consecutive phrases of cue."""
-        for _ in range(_MAXIMUM_SKIP_COUNT):
+        for _ in range(_MAX_SKIP_COUNT):
             if (end := self.match_cue(cue, start)) is None:
                 break
             start = end
@@ -89,7 +89,7 @@ class Sentence:
 
     def skip_cue_backward(self, cue: str, end: int) -> int:
         """Return the start of the consecutive phrases of cue that end just before end."""
-        for _ in range(_MAXIMUM_SKIP_COUNT):
+        for _ in range(_MAX_SKIP_COUNT):
             if (start := self.match_cue_before(cue, end)) is None:
                 break
             end = start

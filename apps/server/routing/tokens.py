@@ -28,7 +28,7 @@ _LETTER_FOR_ZERO = re.compile(r"(?<=[0-9])o+(?=0*(?:k|tr)\b)", re.IGNORECASE)
 _CLAUSE = re.compile(r"[^,.:;|\n]+")
 _LONG_WORD = re.compile(r"[^\W\d_]{2,}")
 # Below this share of words with diacritics, the writer is taken to omit them.
-_MINIMUM_ACCENTED_SHARE = 0.25
+_MIN_ACCENTED_SHARE = 0.25
 
 
 class TokenKind(Enum):
@@ -58,7 +58,7 @@ BOUNDARY_TOKEN = Token("", "", True, TokenKind.BOUNDARY, "", 0, False)
 def tokenize_text(text: str) -> tuple[Token, ...]:
     """Return the tokens of text, which must be the output of normalize_text."""
     text = _LETTER_FOR_ZERO.sub(lambda match: "0" * len(match[0]), text)
-    uses_diacritics = _compute_accented_share(text) > _MINIMUM_ACCENTED_SHARE
+    uses_diacritics = _compute_accented_share(text) > _MIN_ACCENTED_SHARE
     # A bank's memo has no diacritics even when the rest of its notification does.
     unaccented_offsets = {
         offset

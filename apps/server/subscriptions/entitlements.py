@@ -23,7 +23,7 @@ STATE_FIELD_NAMES = ("status", "plan", "next_plan", "expires_at", "will_renew")
 
 @transaction.atomic
 def apply_snapshot(*, snapshot: Snapshot, cause: str, claimant: User | None = None) -> Subscription:
-    """Stores snapshot unless a newer one is stored. claimant gets a purchase that has no owner."""
+    """Store snapshot unless a newer one is stored. claimant gets a purchase that has no owner."""
     _lock_subscriptions()
     key_fields = asdict(snapshot.key)
     subscription = Subscription.objects.filter(**key_fields).first() or Subscription(**key_fields)

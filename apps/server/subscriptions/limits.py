@@ -43,7 +43,7 @@ def check_transaction_limit(*, user: User, stored_count: int, added_count: int) 
 
 
 def check_photo_limit(*, user: User, photos_today: int) -> None:
-    """Raises PhotoLimitError unless the user may upload one more photo than photos_today."""
+    """Raise PhotoLimitError unless the user may upload one more photo than photos_today."""
     limit = get_photo_limit(user=user)
     if photos_today >= limit:
         raise PhotoLimitError(limit=limit)

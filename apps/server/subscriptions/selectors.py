@@ -20,7 +20,7 @@ class Entitlement:
 
 
 def get_entitlement(*, user: User) -> Entitlement:
-    """Describes the longest entitled purchase, else a suspended one, else the last to end."""
+    """Describe the longest entitled purchase, else a suspended one, else the last to end."""
     subscriptions = user.subscriptions.exclude(status=SubscriptionStatus.REPLACED)
     subscription = max(subscriptions, key=_rank_subscription, default=None)
     if subscription is None:

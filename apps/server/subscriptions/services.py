@@ -36,7 +36,7 @@ def verify_purchase(*, user: User, platform: str, receipt: str) -> Subscription:
 
 
 def receive_notification(*, notification: Notification) -> None:
-    """Stores an authenticated notification once. Reconciliation finds it if the task is lost."""
+    """Store an authenticated notification once. Reconciliation finds it if the task is lost."""
     stored_notification, is_new = StoreNotification.objects.get_or_create(
         platform=notification.key.platform,
         notification_id=notification.notification_id,

@@ -78,7 +78,7 @@ def refresh_subscription(subscription_id: int) -> None:
 
 @periodic_task(timedelta(minutes=1))
 def reconcile_subscriptions() -> None:
-    """Enqueues the work that is due, and postpones it so that a failed task runs again."""
+    """Enqueue the work that is due, and postpone it so that a failed task runs again."""
     now = timezone.now()
     StoreNotification.objects.filter(received_at__lt=now - RETENTION_PERIOD).delete()
     for model, field_name, task in (
@@ -98,7 +98,7 @@ def _refresh_purchase(reference: StoreReference, cause: str) -> Subscription:
 
 
 def _postpone_or_expire(subscription: Subscription) -> None:
-    """Handles a purchase that its store refuses, which would otherwise stay suspended forever."""
+    """Handle a purchase that its store refuses, which would otherwise stay suspended forever."""
     now = timezone.now()
     if subscription.is_entitled or now < subscription.observed_at + RETENTION_PERIOD:
         _schedule_refresh(subscription, DEFAULT_INTERVAL)

@@ -156,7 +156,7 @@ BODY_FACTORIES = {
 
 
 def create_example_body(operation, *, user):
-    """Returns an empty body for an operation without an entry, which suffices for a PATCH."""
+    """Return an empty body for an operation without an entry, which suffices for a PATCH."""
     if create_body := BODY_FACTORIES.get(str(operation)):
         return create_body(user)
     return CONSTANT_BODIES.get(str(operation), {})

@@ -68,7 +68,7 @@ class Operation:
         return [item for item in self.definition.get("parameters", []) if item["in"] == location]
 
     def create_row_parameters(self, *, owner):
-        """Creates a row of `owner`, and returns the path parameter that names it, if any."""
+        """Create a row of `owner`, and return the path parameter that names it, if any."""
         match = ID_PARAMETER_PATTERN.search(self.path)
         if not match:
             return {}
@@ -78,7 +78,7 @@ class Operation:
         return {match[1]: str(ROW_FACTORIES[self.row_path](user=owner).pk)}
 
     def build_url(self, *, owner=None):
-        """Fills the path parameters; with `owner`, the id is that of a new row of that user."""
+        """Fill the path parameters; with `owner`, the id is that of a new row of that user."""
         values = {
             parameter["name"]: build_example_value(parameter["schema"])
             for parameter in self.list_parameters("path")

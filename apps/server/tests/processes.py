@@ -18,7 +18,7 @@ PRODUCTION_ENVIRONMENT = {
 
 
 def run_manage(*arguments, environment):
-    """Runs manage.py with `environment` in place of this process's settings variables."""
+    """Run manage.py with `environment` in place of this process's settings variables."""
     return subprocess.run(
         [sys.executable, "manage.py", *arguments],
         cwd=settings.BASE_DIR,

@@ -52,7 +52,7 @@ API_SCHEMA = schemathesis.openapi.from_dict(SCHEMA, config=CONFIG)
 
 @contextmanager
 def keep_database_connection():
-    """Disconnects the signals that would close the connection of the test's transaction."""
+    """Disconnect the signals that would close the connection of the test's transaction."""
     for signal in (request_started, request_finished):
         signal.disconnect(close_old_connections)
     try:
@@ -69,7 +69,7 @@ def move_to_example_time(time_machine):
 
 @pytest.fixture
 def check_case(user):
-    """Sends a case as `user`, who has every assistant on, and validates the response."""
+    """Send a case as `user`, who has every assistant on, and validate the response."""
     for assistant_key in AssistantKey:
         ActiveAssistant.objects.create(user=user, assistant_key=assistant_key)
     access_token = issue_tokens(session=create_session(user=user)).access_token
@@ -104,7 +104,7 @@ def create_listed_row(path, user):
 
 
 def create_example_case(operation, user):
-    """Creates the rows that the request needs: without one, a list is empty and an id is a 404."""
+    """Create the rows that the request needs: without one, a list is empty and an id is a 404."""
     if operation.method == "GET":
         create_listed_row(operation.path, user)
     fields = {"path_parameters": operation.create_row_parameters(owner=user)}

@@ -1,6 +1,6 @@
 import { themes, type ColorRole } from '../src';
 
-const MINIMUM_CONTRAST = 4.5;
+const MIN_CONTRAST = 4.5;
 
 const TEXT_PAIRS: [ColorRole, ColorRole][] = [
   ['text', 'background'],
@@ -38,15 +38,15 @@ test('the contrast formula gives the WCAG value for #767676 on white', () => {
 describe.each(Object.values(themes))('$colorScheme theme', ({ colors, tones }) => {
   test.each(TEXT_PAIRS)('%s is legible on %s', (foreground, background) => {
     expect(getContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
-      MINIMUM_CONTRAST
+      MIN_CONTRAST
     );
   });
 
   test.each(Object.entries(tones))('%s strong is legible on its surface', (_name, tone) => {
-    expect(getContrast(tone.strong, tone.surface)).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
+    expect(getContrast(tone.strong, tone.surface)).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
   test.each(Object.entries(tones))('onFill is legible on the %s fill', (_name, tone) => {
-    expect(getContrast(colors.onFill, tone.fill)).toBeGreaterThanOrEqual(MINIMUM_CONTRAST);
+    expect(getContrast(colors.onFill, tone.fill)).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 });

@@ -6,7 +6,7 @@ from django.db import connection
 
 
 def run_concurrently(function, *, thread_count):
-    """Calls `function` in `thread_count` threads at once. The test needs `transactional_db`."""
+    """Call `function` in `thread_count` threads at once. The test needs `transactional_db`."""
     barrier = Barrier(thread_count)
 
     def run_function(_):
@@ -21,7 +21,7 @@ def run_concurrently(function, *, thread_count):
 
 
 def wait_for_blocked_query(timeout_seconds=10):
-    """Returns when a query of another connection waits for a lock that this connection holds."""
+    """Return when a query of another connection waits for a lock that this connection holds."""
     deadline = time.monotonic() + timeout_seconds
     while time.monotonic() < deadline:
         with connection.cursor() as cursor:

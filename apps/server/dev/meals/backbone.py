@@ -25,7 +25,7 @@ def get_or_build_backbone(model_directory: Path = DEV_MODEL_DIRECTORY) -> Path:
 
 
 def read_onnx_convolutions(path: Path) -> list[Convolution]:
-    """Returns the network's convolutions, without a classification layer that follows them."""
+    """Return the network's convolutions, without a classification layer that follows them."""
     graph = onnx.load(path).graph
     constants = {tensor.name: numpy_helper.to_array(tensor) for tensor in graph.initializer}
     nodes = [node for node in graph.node if node.op_type == "Conv"][:CONVOLUTION_COUNT]

@@ -50,7 +50,7 @@ class CheckpointUnpickler(pickle.Unpickler):
 
 
 def read_tensors(path: Path) -> dict[str, FloatArray]:
-    """Parses PyTorch's legacy format: pickled metadata, then length-prefixed storages."""
+    """Parse PyTorch's legacy format: pickled metadata, then length-prefixed storages."""
     with path.open("rb") as file:
         for _ in range(HEADER_PICKLE_COUNT):
             CheckpointUnpickler(file).load()
@@ -72,7 +72,7 @@ def read_tensors(path: Path) -> dict[str, FloatArray]:
 
 
 def read_checkpoint_convolutions(path: Path) -> list[Convolution]:
-    """Returns the convolutions in network order, each with its batch normalization folded in."""
+    """Return the convolutions in network order, each with its batch normalization folded in."""
     tensors = read_tensors(path)
     kernels = [tensor for tensor in tensors.values() if tensor.ndim == 4]
     prefixes = [name.removesuffix("running_var") for name in tensors if "running_var" in name]

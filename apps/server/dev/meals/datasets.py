@@ -71,7 +71,7 @@ def list_training_photos(root: Path) -> list[LabelledPhoto]:
 
 
 def list_test_photos(root: Path) -> dict[str, list[LabelledPhoto]]:
-    """Returns the photos of each test set by its name."""
+    """Return the photos of each test set by its name."""
     return {
         "Roboflow export": [
             photo
@@ -112,7 +112,7 @@ def list_receipts(root: Path) -> list[LabelledPhoto]:
 
 
 def label_photos(paths: Iterable[Path], label: str) -> list[LabelledPhoto]:
-    """Orders the photos by a hash of their names, so that a slice is a reproducible sample."""
+    """Order the photos by a hash of their names, so that a slice is a reproducible sample."""
     images = sorted(path for path in paths if path.suffix.lower() in IMAGE_SUFFIXES)
     images.sort(key=lambda path: hashlib.sha256(path.name.encode()).digest())
     return [LabelledPhoto(path, label) for path in images if path.is_file()]

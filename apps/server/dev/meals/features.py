@@ -28,7 +28,7 @@ class FeatureCache:
         self.directory.mkdir(exist_ok=True)
 
     def load_features(self, photos: Sequence[LabelledPhoto]) -> FloatArray:
-        """Returns an array of shape (photo, view, feature)."""
+        """Return an array of shape (photo, view, feature)."""
         with ThreadPoolExecutor(THREAD_COUNT) as executor:
             return np.stack(list(executor.map(self.load_photo_features, photos)))
 
@@ -52,7 +52,7 @@ def open_photo(path: Path) -> Image.Image:
 
 
 def find_duplicates(features: FloatArray, min_similarity: float) -> NDArray[np.bool_]:
-    """Marks each photo whose cosine similarity to an earlier one is at least `min_similarity`."""
+    """Mark each photo whose cosine similarity to an earlier one is at least `min_similarity`."""
     vectors = transform_features(features[:, 0, -HEAD_FEATURE_COUNT:])
     vectors -= vectors.mean(axis=0)
     vectors /= np.linalg.norm(vectors, axis=1, keepdims=True)

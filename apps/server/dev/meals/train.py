@@ -20,7 +20,7 @@ MIN_DUPLICATE_SIMILARITY = 0.8
 def fit_linear_model(
     features: FloatArray, labels: NDArray[np.generic]
 ) -> tuple[FloatArray, FloatArray]:
-    """Returns weights and intercepts, in sorted label order, with standardization folded in."""
+    """Return weights and intercepts, in sorted label order, with standardization folded in."""
     _, view_count, feature_count = features.shape
     samples = transform_features(features).reshape(-1, feature_count)
     mean = samples.mean(axis=0)

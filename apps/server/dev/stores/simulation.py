@@ -20,7 +20,7 @@ GRACE_PERIOD = timedelta(days=16)
 def create_purchase(
     *, billing_account_id: UUID, plan: str, platform: str, is_pending: bool
 ) -> Snapshot:
-    """Sends no notification: the server learns of the purchase from its receipt."""
+    """Send no notification: the server learns of the purchase from its receipt."""
     key = PurchaseKey(
         platform=platform, environment=StoreEnvironment.SANDBOX, store_id=f"fake-{uuid4()}"
     )

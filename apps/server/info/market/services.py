@@ -31,7 +31,7 @@ def build_market_cache_key(kind: str) -> str:
 
 
 def load_market_board(*, kind: MarketKind) -> MarketBoard | None:
-    """Refreshes the quotes if they have expired. Return None if no fetch has ever succeeded."""
+    """Refresh the quotes if they have expired. Return None if no fetch has ever succeeded."""
     entry = get_or_fetch(
         key=build_market_cache_key(kind), fetch=lambda: _fetch_quotes(kind), retry_delay=RETRY_DELAY
     )

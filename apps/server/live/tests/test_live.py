@@ -45,7 +45,7 @@ async def open_ready_socket(access_token):
 
 
 async def receive_first_change(socket, user):
-    """Publishes a marker, so that a socket with no earlier change answers without a timeout."""
+    """Publish a marker, so that a socket with no earlier change answers without a timeout."""
     await sync_to_async(publish_change)(user_id=user.id, resource="marker")
     resource = await socket.receive_from(timeout=10)
     await socket.disconnect()

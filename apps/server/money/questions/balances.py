@@ -10,7 +10,7 @@ from money.questions.serializers import (
     MoneyDebtsAttachmentSerializer,
     MoneySharesAttachmentSerializer,
 )
-from routing.queries.money import MAXIMUM_ROW_COUNT
+from routing.queries.money import MAX_ROW_COUNT
 from routing.queries.money_periods import build_period
 
 
@@ -48,8 +48,8 @@ def answer_debts(scope: QuestionScope) -> ReplyDraft:
     if not totals:
         return scope.build_reply("no_debts")
     attachment = MoneyDebtsAttachmentSerializer.build_attachment(
-        counterparty_totals=totals[:MAXIMUM_ROW_COUNT],
-        omitted_count=len(totals[MAXIMUM_ROW_COUNT:]),
+        counterparty_totals=totals[:MAX_ROW_COUNT],
+        omitted_count=len(totals[MAX_ROW_COUNT:]),
     )
     if name.istitle() and not person_totals:
         return scope.build_reply("no_debts_with_person", attachment, name=name)
@@ -76,7 +76,7 @@ def answer_splits(scope: QuestionScope) -> ReplyDraft:
     if not shares:
         return scope.build_reply("no_unpaid_shares")
     attachment = MoneySharesAttachmentSerializer.build_attachment(
-        shares=shares[:MAXIMUM_ROW_COUNT], omitted_count=len(shares[MAXIMUM_ROW_COUNT:])
+        shares=shares[:MAX_ROW_COUNT], omitted_count=len(shares[MAX_ROW_COUNT:])
     )
     amount = scope.format_amount(sum(share["share"] for share in shares))
     return scope.build_reply("unpaid_shares", attachment, amount=amount)

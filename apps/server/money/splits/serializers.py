@@ -6,7 +6,7 @@ from core.serializers import NfcCharField, NfcModelSerializer
 from money.fields import MAX_NAME_LENGTH, AmountField
 from money.splits.models import Split
 from money.splits.shares import MIN_MEMBER_COUNT, resolve_members
-from routing.kinds.split import MAXIMUM_MEMBER_COUNT
+from routing.kinds.split import MAX_MEMBER_COUNT
 
 
 class SplitMemberSerializer(serializers.Serializer[Any]):
@@ -18,7 +18,7 @@ class SplitMemberSerializer(serializers.Serializer[Any]):
 class SplitPayloadSerializer(NfcModelSerializer[Split]):
     total = AmountField()
     members = serializers.ListField(
-        child=SplitMemberSerializer(), min_length=MIN_MEMBER_COUNT, max_length=MAXIMUM_MEMBER_COUNT
+        child=SplitMemberSerializer(), min_length=MIN_MEMBER_COUNT, max_length=MAX_MEMBER_COUNT
     )
 
     class Meta:

@@ -6,8 +6,8 @@ from django.utils import timezone
 
 from accounts.models import User
 from money.categories import Category
-from money.fields import MAX_AMOUNT
 from money.transactions.search import SearchText
+from routing.amounts import MAX_AMOUNT
 
 MAX_NOTE_LENGTH = 500
 

@@ -11,7 +11,7 @@ _SMALL_BOWL_GRAMS = 100
 _FIXED_GRAMS = {UnitGroup.SPOON: 15, UnitGroup.HANDFUL: 30}
 _DEFAULT_SLICE_GRAMS = 40
 # Without a unit, "2 tôm" could be servings, but "10 tôm" are pieces.
-_MINIMUM_PIECE_COUNT = 3
+_MIN_PIECE_COUNT = 3
 
 
 @dataclass
@@ -46,7 +46,7 @@ class Portion:
 def _get_unit_grams(dish: Dish, unit: UnitGroup | None, count: float) -> float:
     serving_unit = UNITS[dish.unit].group
     is_countable = serving_unit in (UnitGroup.PIECE, UnitGroup.SLICE)
-    if unit is None and not is_countable and count >= _MINIMUM_PIECE_COUNT:
+    if unit is None and not is_countable and count >= _MIN_PIECE_COUNT:
         unit = UnitGroup.PIECE
     if unit == serving_unit:
         return dish.grams

@@ -12,7 +12,7 @@ def run_analysis_inline(settings, monkeypatch):
 
 @pytest.fixture
 def set_recognized_text(monkeypatch):
-    """Replaces OCR. Until it is called, every photo reads as RECEIPT_TEXT."""
+    """Replace OCR. Until it is called, every photo reads as RECEIPT_TEXT."""
 
     def set_text(text):
         monkeypatch.setattr("photos.proposals.recognize_text", lambda _: build_text_boxes(text))
@@ -23,7 +23,7 @@ def set_recognized_text(monkeypatch):
 
 @pytest.fixture
 def queued_photo_ids(monkeypatch):
-    """Stops the worker, and collects the photo ids that are sent to it."""
+    """Stop the worker, and collect the photo ids that are sent to it."""
     photo_ids = []
     monkeypatch.setattr("photos.views.enqueue_task", lambda _, photo_id: photo_ids.append(photo_id))
     return photo_ids

@@ -14,7 +14,7 @@ from routing.tokens import TokenKind
 
 _MINUTES_BY_UNIT_CUE = {"duration_minute": 1, "duration_hour": 60}
 _MINUTES_BY_LEAD_UNIT_CUE = {**_MINUTES_BY_UNIT_CUE, "day_unit": 1440, "week_unit": 7 * 1440}
-_MAXIMUM_DELAY = timedelta(days=366)
+_MAX_DELAY = timedelta(days=366)
 _DIGITAL_TIME = re.compile(r"([0-9]{1,2})[:.]([0-5][0-9])(?::[0-9]{2})?")
 
 
@@ -131,7 +131,7 @@ def parse_delay(sentence: Sentence, start: int) -> DelayMention | None:
     is_after = index > start and not (is_clock and parse_day_part(sentence, end))
     if not (suffix_end or is_timer or is_after):
         return None
-    if minutes > _MAXIMUM_DELAY / timedelta(minutes=1):
+    if minutes > _MAX_DELAY / timedelta(minutes=1):
         raise FieldError(Problem.INVALID_DATE)
     return DelayMention(start, suffix_end or end, timedelta(minutes=max(round(minutes), 1)))
 

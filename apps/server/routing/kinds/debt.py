@@ -22,8 +22,8 @@ from routing.money.categories import names_goods
 from routing.records import DebtDirection, DebtRecord, DebtRepaymentRecord
 from routing.sentence import Sentence
 
-_MAXIMUM_PERSON_TOKEN_COUNT = 5
-_MAXIMUM_VERB_COUNT = 10
+_MAX_PERSON_TOKEN_COUNT = 5
+_MAX_VERB_COUNT = 10
 
 
 class _Action(Enum):
@@ -56,7 +56,7 @@ def extract_debt(sentence: Sentence, today: date) -> DebtRecord | DebtRepaymentR
     value = validate_amount(amount.value)
     verbs = find_mentions(sentence, lambda start: _parse_verb(sentence, start))
     excluded_indexes = list_indexes([amount, *verbs]) | date_indexes
-    for verb in sorted(verbs, key=lambda verb: verb.action in _WEAK_ACTIONS)[:_MAXIMUM_VERB_COUNT]:
+    for verb in sorted(verbs, key=lambda verb: verb.action in _WEAK_ACTIONS)[:_MAX_VERB_COUNT]:
         debtor, creditor = _find_parties(sentence, verb, amount, excluded_indexes)
         if debtor.reference == creditor.reference:
             continue
@@ -101,7 +101,7 @@ def _find_subject(sentence: Sentence, verb_start: int, excluded_indexes: Collect
     """Return the person whose mention ends before the verb and its adverbs."""
     end = verb_start
     while True:
-        for start in range(max(end - _MAXIMUM_PERSON_TOKEN_COUNT, 0), end):
+        for start in range(max(end - _MAX_PERSON_TOKEN_COUNT, 0), end):
             person = parse_person(sentence, start, excluded_indexes)
             if person and person.end == end and not _is_adverb(sentence, person):
                 return person

@@ -9,7 +9,7 @@ from routing.skills import Skill
 
 DATED_SKILLS = (Skill.REMINDER_CREATE, Skill.CALENDAR_ANNIVERSARY)
 # An invalid date yields no record, so only the word count shows that there is no other subject.
-_MAXIMUM_INVALID_DATE_WORD_COUNT = 4
+_MAX_INVALID_DATE_WORD_COUNT = 4
 # Words around an answer that would otherwise become the record's text: "ok nhắc 9h tối đi".
 _FILLER_PATTERN = re.compile(
     r"^(?:(?:ok|oke|ừ|ừm|dạ|vâng|nh[aắ]c(?: tôi| m[iì]nh)?|remind me),? )+| [đd]i$", re.IGNORECASE
@@ -26,7 +26,7 @@ def complete_date(text: str, context: RoutingContext) -> RoutingResult | None:
         # A bare number is an hour only after "lúc".
         answer = f"lúc {answer}"
     records, problem = extract_records(skill, answer, context)
-    if problem is Problem.INVALID_DATE and len(text.split()) <= _MAXIMUM_INVALID_DATE_WORD_COUNT:
+    if problem is Problem.INVALID_DATE and len(text.split()) <= _MAX_INVALID_DATE_WORD_COUNT:
         return RoutingResult(skill, 1.0, problem=problem)
     if not records or _has_subject(records[0]):
         return None

@@ -7,7 +7,7 @@ from enum import IntEnum
 from routing.kinds.fields import Mention
 from routing.sentence import Sentence
 
-_MAXIMUM_NAME_WORD_COUNT = 4
+_MAX_NAME_WORD_COUNT = 4
 
 
 class Reference(IntEnum):
@@ -78,7 +78,7 @@ def _parse_name(
 ) -> Person:
     end = name_start + 1
     while (
-        end < name_start + _MAXIMUM_NAME_WORD_COUNT
+        end < name_start + _MAX_NAME_WORD_COUNT
         and end not in excluded_indexes
         and _is_capitalized(sentence, end)
     ):

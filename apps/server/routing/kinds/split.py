@@ -23,7 +23,7 @@ from routing.numerals import parse_numeral, parse_small_number
 from routing.records import SplitRecord
 from routing.sentence import Sentence
 
-MAXIMUM_MEMBER_COUNT = 50
+MAX_MEMBER_COUNT = 50
 
 
 @dataclass(frozen=True)
@@ -46,7 +46,7 @@ def extract_split(sentence: Sentence) -> SplitRecord:
     member_count = count.member_count if count else len(names) + 1
     if member_count < 2:
         raise FieldError(Problem.MISSING_MEMBER_COUNT)
-    if member_count > MAXIMUM_MEMBER_COUNT:
+    if member_count > MAX_MEMBER_COUNT:
         raise FieldError(Problem.TOO_MANY_ITEMS)
     title = _build_title(sentence, excluded_indexes | list_indexes(people))
     return SplitRecord(total, member_count, title, names if len(names) + 1 == member_count else ())

@@ -20,9 +20,9 @@ _RANKS = {"purpose": 0, "": 1, "fallback": 2, "guess": 2, "generic": 3}
 _FALLBACK_RANK = _RANKS["fallback"]
 _NEUTRAL_LABEL = "neutral"
 _FUNCTION_WORD_CUES = ("plain_word", "frequent_word", "classifier", "leading_filler")
-_MINIMUM_FUZZY_LENGTH = 5
-_MAXIMUM_FUZZY_WORD_COUNT = 12
-_MAXIMUM_FUZZY_SPAN_COUNT = 2
+_MIN_FUZZY_LENGTH = 5
+_MAX_FUZZY_WORD_COUNT = 12
+_MAX_FUZZY_SPAN_COUNT = 2
 
 
 def _load_lexicon(direction: Direction) -> Lexicon:
@@ -32,7 +32,7 @@ def _load_lexicon(direction: Direction) -> Lexicon:
 @cache
 def _list_fuzzy_targets(direction: Direction) -> list[str]:
     phrases = _load_lexicon(direction).folded_phrases
-    return [phrase for phrase in phrases if len(phrase) >= _MINIMUM_FUZZY_LENGTH]
+    return [phrase for phrase in phrases if len(phrase) >= _MIN_FUZZY_LENGTH]
 
 
 def _get_rank(match: PhraseMatch) -> int:
@@ -101,7 +101,7 @@ def _demote_ambiguous_match(
 
 @lru_cache(maxsize=5_000)
 def _correct_phrase(folded_phrase: str, direction: Direction) -> str | None:
-    if len(folded_phrase) < _MINIMUM_FUZZY_LENGTH:
+    if len(folded_phrase) < _MIN_FUZZY_LENGTH:
         return None
     # Short Vietnamese phrases are one edit away from many unrelated ones.
     is_distinctive = len(folded_phrase) >= (9 if " " in folded_phrase else 6)
@@ -116,7 +116,7 @@ def _correct_phrase(folded_phrase: str, direction: Direction) -> str | None:
 
 def _match_misspelling(sentence: Sentence, span: range, direction: Direction) -> PhraseMatch | None:
     """Match a phrase that has a wrong diacritic, or is one edit away from a lexicon phrase."""
-    indexes = [index for index in span if sentence.is_word(index)][:_MAXIMUM_FUZZY_WORD_COUNT]
+    indexes = [index for index in span if sentence.is_word(index)][:_MAX_FUZZY_WORD_COUNT]
     for index in indexes:
         if is_known_word(sentence[index].spelling):
             continue
@@ -139,7 +139,7 @@ def find_category(
         match for span in spans if (match := _choose_match(sentence, span, direction, excluded))
     ]
     best = next((match for match in matches if _get_rank(match) < _FALLBACK_RANK), None)
-    for span in spans[:_MAXIMUM_FUZZY_SPAN_COUNT]:
+    for span in spans[:_MAX_FUZZY_SPAN_COUNT]:
         best = best or _match_misspelling(sentence, span, direction)
     best = best or min(matches, key=_get_rank, default=None)
     return _get_category(best) if best else None

@@ -22,7 +22,7 @@ _FILLER_CUES = (
     "answer_filler",
 )
 _DIRECTION_CUES: dict[str, Direction] = {"income_label": "in", "expense_label": "out"}
-_MAXIMUM_TOKEN_COUNT = 24
+_MAX_TOKEN_COUNT = 24
 _Field = TypeVar("_Field", Amount, DateMention)
 
 
@@ -59,7 +59,7 @@ def _find_label(sentence: Sentence, description: range) -> range | None:
 
 def complete_text(sentence: Sentence, context: RoutingContext) -> str | None:
     """Return the previous message joined with this one, when this one only gives its amount."""
-    if context.incomplete_text is None or len(sentence.tokens) > _MAXIMUM_TOKEN_COUNT:
+    if context.incomplete_text is None or len(sentence.tokens) > _MAX_TOKEN_COUNT:
         return None
     follow_up = _parse_follow_up(sentence, context)
     if not follow_up.amounts or follow_up.description:
@@ -70,7 +70,7 @@ def complete_text(sentence: Sentence, context: RoutingContext) -> str | None:
 
 def correct_records(sentence: Sentence, context: RoutingContext) -> RoutingResult | None:
     """Return the open card with the correction applied, or None when the message is not one."""
-    if not context.open_records or len(sentence.tokens) > _MAXIMUM_TOKEN_COUNT:
+    if not context.open_records or len(sentence.tokens) > _MAX_TOKEN_COUNT:
         return None
     follow_up = _parse_follow_up(sentence, context)
     if not _is_correction(sentence, follow_up, context.open_records):

@@ -8,7 +8,7 @@ from routing.money.items import Item
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
-MAXIMUM_NOTE_LENGTH = 80
+MAX_EXTRACTED_NOTE_LENGTH = 80
 _KEPT_SYMBOLS = frozenset(")%")
 
 
@@ -31,8 +31,8 @@ def build_note(sentence: Sentence, item: Item) -> str:
 
 def format_note(sentence: Sentence, phrases: Iterable[range]) -> str:
     note = " ".join(sentence.get_text(phrase) for phrase in phrases).replace("\n", " ")
-    if len(note) > MAXIMUM_NOTE_LENGTH:
-        note = note[: MAXIMUM_NOTE_LENGTH + 1].rsplit(" ", 1)[0][:MAXIMUM_NOTE_LENGTH]
+    if len(note) > MAX_EXTRACTED_NOTE_LENGTH:
+        note = note[: MAX_EXTRACTED_NOTE_LENGTH + 1].rsplit(" ", 1)[0][:MAX_EXTRACTED_NOTE_LENGTH]
     if sentence.text.isupper():
         note = note.lower()
     # "iPhone" keeps its spelling.

@@ -9,9 +9,9 @@ from routing.money.notes import trim_phrase
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
 
-_MINIMUM_MARKER_COUNT = 2
+_MIN_MARKER_COUNT = 2
 _SIGNS: dict[str, Direction] = {"+": "in", "-": "out", "−": "out"}
-_MAXIMUM_MEMO_LENGTH = 14
+_MAX_MEMO_LENGTH = 14
 
 
 @dataclass(frozen=True)
@@ -30,7 +30,7 @@ def is_notification(sentence: Sentence, amounts: Sequence[Amount]) -> bool:
         return False
     marker_count += sentence.is_at("addressee", 0) + sentence.contains_cue("notification_source")
     marker_count += any(token.kind is TokenKind.TIME for token in sentence.tokens)
-    return marker_count >= _MINIMUM_MARKER_COUNT
+    return marker_count >= _MIN_MARKER_COUNT
 
 
 def parse_notification(sentence: Sentence, amounts: Sequence[Amount]) -> Notification | None:
@@ -111,7 +111,7 @@ def _read_memo(sentence: Sentence, start: int, amount_starts: set[int]) -> range
             break
         start += 1
     end = start
-    while end < start + _MAXIMUM_MEMO_LENGTH and not _ends_memo(sentence, end, amount_starts):
+    while end < start + _MAX_MEMO_LENGTH and not _ends_memo(sentence, end, amount_starts):
         end += 1
     return trim_phrase(sentence, range(start, end))
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from routing.amounts import MAXIMUM_AMOUNT, Amount, Notation, find_amounts, find_numerals
+from routing.amounts import MAX_AMOUNT, Amount, Notation, find_amounts, find_numerals
 from routing.context import Problem, RoutingContext
 from routing.dates import DateMention, find_dates, list_date_indexes
 from routing.money.categories import (
@@ -26,10 +26,10 @@ from routing.records import TransactionRecord
 from routing.sentence import Sentence
 from routing.text import build_item_key
 
-MAXIMUM_ITEM_COUNT = 20
+MAX_ITEM_COUNT = 20
 # Each item can have a list price, a discount and a final price.
-_MAXIMUM_AMOUNT_COUNT = 3 * MAXIMUM_ITEM_COUNT
-_MINIMUM_WATER_BILL = 60_000
+_MAX_AMOUNT_COUNT = 3 * MAX_ITEM_COUNT
+_MIN_WATER_BILL = 60_000
 # In days. On 13 January, "20/1" resolves to the previous year but means the next week.
 _UPCOMING_DATE_AGES = range(335, 365)
 
@@ -54,7 +54,7 @@ def extract_transactions(sentence: Sentence, context: RoutingContext) -> Extract
     amounts = find_amounts(sentence, numerals)
     if not amounts:
         return Extraction(problem=Problem.MISSING_AMOUNT)
-    if len(amounts) > _MAXIMUM_AMOUNT_COUNT:
+    if len(amounts) > _MAX_AMOUNT_COUNT:
         return Extraction(problem=Problem.TOO_MANY_ITEMS, is_described=True)
     if is_notification(sentence, amounts):
         return _extract_notification(sentence, amounts, dates, context)
@@ -159,9 +159,7 @@ def _is_water_bill(sentence: Sentence, item: Item, previous_category: str | None
     """Tell the utility from the drink, both "nước", by the price and the previous item."""
     if not sentence.contains_cue("utility", item.span) or names_goods(sentence, item.span):
         return False
-    is_large = item.price.value >= _MINIMUM_WATER_BILL and not sentence.contains_cue(
-        "spending_verb"
-    )
+    is_large = item.price.value >= _MIN_WATER_BILL and not sentence.contains_cue("spending_verb")
     return is_large or previous_category in ("bills", "housing")
 
 
@@ -202,7 +200,7 @@ def _extract_notification(
 def find_amount_problem(value: int) -> Problem | None:
     if value < 1:
         return Problem.AMOUNT_TOO_SMALL
-    return Problem.AMOUNT_TOO_LARGE if value > MAXIMUM_AMOUNT else None
+    return Problem.AMOUNT_TOO_LARGE if value > MAX_AMOUNT else None
 
 
 def _find_problem(
@@ -210,7 +208,7 @@ def _find_problem(
 ) -> Problem | None:
     if not records:
         return Problem.OWN_ACCOUNT_TRANSFER
-    if len(records) > MAXIMUM_ITEM_COUNT:
+    if len(records) > MAX_ITEM_COUNT:
         return Problem.TOO_MANY_ITEMS
     if has_foreign_price:
         return Problem.FOREIGN_CURRENCY

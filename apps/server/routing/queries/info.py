@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from fractions import Fraction
 
-from routing.amounts import MAXIMUM_AMOUNT, find_numerals
+from routing.amounts import MAX_AMOUNT, find_numerals
 from routing.kinds.days import find_days
 from routing.lexicon import load_lexicon, load_phrase_lists
 from routing.sentence import Sentence
@@ -37,9 +37,7 @@ def parse_gold_question(text: str) -> MarketQuestion:
     for numeral in find_numerals(sentence):
         # "2 cây" and "2 lượng rưỡi"
         for cue, luong_per_unit in _LUONG_BY_UNIT_CUE.items():
-            if (
-                end := sentence.match_cue(cue, numeral.end)
-            ) and 0 < numeral.value <= MAXIMUM_AMOUNT:
+            if (end := sentence.match_cue(cue, numeral.end)) and 0 < numeral.value <= MAX_AMOUNT:
                 half = Fraction(1, 2) if sentence.is_at("half_suffix", end) else 0
                 return MarketQuestion(codes, float((numeral.value + half) * luong_per_unit))
     return MarketQuestion(codes, dong_amount=_find_dong_amount(sentence))
@@ -54,7 +52,7 @@ def parse_exchange_question(text: str) -> MarketQuestion:
         for mention in mentions:
             token = sentence[mention.start]
             is_prefix = token.text in _CURRENCY_SYMBOLS and mention.end == numeral.start
-            if (is_prefix or mention.start == numeral.end) and 0 < numeral.value <= MAXIMUM_AMOUNT:
+            if (is_prefix or mention.start == numeral.end) and 0 < numeral.value <= MAX_AMOUNT:
                 quantity = numeral.value * (_UNITS_PER_MAN if token.folded == "man" else 1)
                 return MarketQuestion(
                     tuple(dict.fromkeys([mention.label, *codes])), float(quantity)
@@ -91,4 +89,4 @@ def _list_matching_keys(sentence: Sentence, prefix: str) -> tuple[str, ...]:
 
 def _find_dong_amount(sentence: Sentence) -> int | None:
     values = (int(numeral.value) for numeral in find_numerals(sentence))
-    return next((value for value in values if _MIN_DONG_AMOUNT <= value <= MAXIMUM_AMOUNT), None)
+    return next((value for value in values if _MIN_DONG_AMOUNT <= value <= MAX_AMOUNT), None)

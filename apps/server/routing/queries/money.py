@@ -13,7 +13,7 @@ from routing.queries.money_subjects import LEXICON_NAME, Subject, find_person, f
 from routing.sentence import Sentence
 
 DEFAULT_ROW_COUNT = 5
-MAXIMUM_ROW_COUNT = 10
+MAX_ROW_COUNT = 10
 _INCOME_CATEGORIES = ("salary", "bonus")
 
 
@@ -167,7 +167,7 @@ def _find_row_count(sentence: Sentence, used_indexes: set[int]) -> int:
         if number and (
             sentence.is_at("row_unit", number.end) or sentence[index - 1].folded == "top"
         ):
-            return min(max(int(number.value), 1), MAXIMUM_ROW_COUNT)
+            return min(max(int(number.value), 1), MAX_ROW_COUNT)
     return DEFAULT_ROW_COUNT
 
 

@@ -10,7 +10,7 @@ from routing.text import fold_text
 from routing.tokens import BOUNDARY_TOKEN
 
 LEXICON_NAME = "money_questions"
-_MAXIMUM_KEYWORD_WORD_COUNT = 4
+_MAX_KEYWORD_WORD_COUNT = 4
 _UNACCENTED_OPENERS = ("ai", "anh", "em", "tui", "tao", "xem", "coi", "cho", "danh", "bao", "t")
 _FILLER_CUE_PREFIXES = (
     "question_filler",
@@ -106,7 +106,7 @@ def _is_extended(sentence: Sentence, cue: str, start: int) -> bool:
 
 
 def _find_keyword_end(sentence: Sentence, start: int, skipped_indexes: Collection[int]) -> int:
-    indexes = range(start, start + _MAXIMUM_KEYWORD_WORD_COUNT)
+    indexes = range(start, start + _MAX_KEYWORD_WORD_COUNT)
     words = takewhile(lambda i: sentence.is_word(i) and i not in skipped_indexes, indexes)
     return start + len(list(words))
 

@@ -66,7 +66,7 @@ class AppStore:
 
 
 def parse_notification(signed_payload: str) -> Notification | None:
-    """Returns None for an authentic notification that names no purchase, such as TEST."""
+    """Return None for an authentic notification that names no purchase, such as TEST."""
     payload = decode_signed_payload(signed_payload)
     data = payload.get("data", {})
     if "signedTransactionInfo" not in data:
@@ -104,7 +104,7 @@ def _get_plan(transaction: Payload) -> str:
 
 
 def _fetch_status(key: PurchaseKey) -> tuple[SubscriptionStatus, Payload, Payload]:
-    """Returns the status, the latest transaction and the renewal information."""
+    """Return the status, the latest transaction and the renewal information."""
     base_url = settings.APP_STORE_API_URLS[key.environment]
     url = f"{base_url}/inApps/v1/subscriptions/{quote(key.store_id, safe='')}"
     response = send_request("GET", url, access_token=_create_access_token())

@@ -30,7 +30,7 @@ MALFORMED_JWS_ERRORS = (
 
 
 def decode_signed_payload(signed_payload: str) -> dict[str, Any]:
-    """Returns the payload if its certificate chain ends at a configured root."""
+    """Return the payload if its certificate chain ends at a configured root."""
     trusted_roots = _load_trusted_roots()
     try:
         unverified = jwt.decode_complete(signed_payload, options={"verify_signature": False})

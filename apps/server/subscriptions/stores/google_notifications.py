@@ -41,7 +41,7 @@ def authenticate_push(authorization_header: str) -> None:
 
 
 def parse_notification(*, message_id: str, encoded_data: str) -> Notification | None:
-    """Returns None for a message that names no subscription of this app."""
+    """Return None for a message that names no subscription of this app."""
     try:
         payload = json.loads(base64.b64decode(encoded_data))
         package_name = payload["packageName"]

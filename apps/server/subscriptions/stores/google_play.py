@@ -122,7 +122,7 @@ def _build_snapshot(key: PurchaseKey, purchase: Resource, observed_at: datetime)
 
 
 def _list_premium_items(purchase: Resource) -> list[Resource]:
-    """Returns at least one line item, the latest expiryTime first."""
+    """Return at least one line item, the latest expiryTime first."""
     items = [
         item
         for item in purchase.get("lineItems", [])

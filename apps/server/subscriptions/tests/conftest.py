@@ -18,7 +18,7 @@ def clock():
 
 @pytest.fixture
 def http_mock(clock, settings, monkeypatch):
-    """Selects the production stores, and refuses every request that has no fixture."""
+    """Select the production stores, and refuse every request that has no fixture."""
     settings.SUBSCRIPTION_STORES = SUBSCRIPTION_STORES
     settings.CELERY_TASK_ALWAYS_EAGER = True
     # A test's own transaction never commits, so its callbacks run at once.

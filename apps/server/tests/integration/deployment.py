@@ -80,7 +80,7 @@ class Deployment:
         )
 
     def execute_sql(self, query, *parameters, database="postgres"):
-        """Returns the first column of the result's rows."""
+        """Return the first column of the result's rows."""
         with psycopg.connect(f"{self.cluster_url}/{database}", autocommit=True) as connection:
             cursor = connection.execute(query, parameters)
             return [row[0] for row in cursor] if cursor.description else []

@@ -38,7 +38,7 @@ class Device:
         )
 
     def send_write(self, path, body, method="POST"):
-        """Retries until the write is acknowledged. Stricter than the app, it fails at one 500."""
+        """Retry until the write is acknowledged. Stricter than the app, it fails at one 500."""
         response = None
 
         def is_final_response():
@@ -61,7 +61,7 @@ class Device:
         return self.send_write("/messages", body).json()
 
     def save_two_expenses(self):
-        """Saves one through chat and its confirm card, and one directly."""
+        """Save one through chat and its confirm card, and one directly."""
         record_id = self.send_message("phở 45k")["replies"][0]["pendingRecords"][0]["id"]
         self.send_write("/pending-records/save", {"records": [{"id": record_id}]})
         self.send_write("/transactions", build_transaction_payload(amount=30_000))

@@ -49,7 +49,7 @@ class Service:
         return self.log_path.read_text(errors="replace")
 
     def start(self):
-        """Starts the process unless it is running, and waits until it is ready."""
+        """Start the process unless it is running, and wait until it is ready."""
         if self.process:
             return
         log_offset = len(self.read_log())

@@ -27,7 +27,7 @@ def devices(deployment):
 
 @contextmanager
 def run_load(devices):
-    """Enters while every device is writing, and exits when all their writes are acknowledged."""
+    """Enter while every device is writing, and exit when all their writes are acknowledged."""
 
     def run_rounds(device):
         for _ in range(ROUND_COUNT):

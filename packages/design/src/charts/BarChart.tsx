@@ -11,7 +11,7 @@ import type { ToneName } from '../theme/tones';
 import { getFraction } from './getFraction';
 
 const BAR_RADIUS = 10;
-const MINIMUM_BAR_HEIGHT = 4;
+const MIN_BAR_HEIGHT = 4;
 
 interface BarDatum {
   label: string;
@@ -44,7 +44,7 @@ export function BarChart({ bars, tone, height = 104 }: BarChartProps) {
           numberOfLines: 1,
           adjustsFontSizeToFit: true,
         } as const;
-        const barHeight = Math.max(getFraction(bar.value, maximum) * height, MINIMUM_BAR_HEIGHT);
+        const barHeight = Math.max(getFraction(bar.value, maximum) * height, MIN_BAR_HEIGHT);
         return (
           <Column
             key={index}

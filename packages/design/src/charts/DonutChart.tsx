@@ -11,7 +11,7 @@ import type { ProgressProps } from './ProgressBar';
 import { useGrowthFraction } from './useGrowthFraction';
 
 const SEGMENT_GAP = 3;
-const MINIMUM_DASH_LENGTH = 0.1;
+const MIN_DASH_LENGTH = 0.1;
 
 interface DonutSegment {
   value: number;
@@ -82,7 +82,7 @@ export function DonutChart({
             stroke={tones[segment.tone].fill}
             strokeLinecap="round"
             strokeDasharray={[
-              Math.max(getArcLength(segment.value) - gapLength, MINIMUM_DASH_LENGTH),
+              Math.max(getArcLength(segment.value) - gapLength, MIN_DASH_LENGTH),
               circumference * 2,
             ]}
             strokeDashoffset={
