@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
 
-from routing.money.categories import names_goods
+from routing.money.categories import find_category, names_goods
 from routing.numerals import Numeral, parse_numeral
 from routing.sentence import Sentence
 from routing.tokens import TokenKind
@@ -18,6 +18,9 @@ _MIN_IDENTIFIER_LENGTH = 8
 # The smallest plausible salary or rent, and the smallest plausible bill.
 _MIN_MONTHLY_AMOUNT = 50_000
 _MIN_BILL_AMOUNT = 10_000
+# From these values, a "k" after the digits is a typing error: in a food price, and in any price.
+_MIN_REDUNDANT_FOOD_AMOUNT = 10_000_000
+_MIN_REDUNDANT_AMOUNT = 100_000_000
 
 
 class Notation(Enum):
@@ -134,13 +137,16 @@ def _read_amount(sentence: Sentence, numeral: Numeral) -> Amount | None:
 
 
 def _has_redundant_scale(sentence: Sentence, numeral: Numeral) -> bool:
-    """Return whether the "k" only repeats the zeros, as in "phở 45.000k" but not in a salary."""
-    return (
-        numeral.value >= 10_000 * 1000
-        and numeral.end == numeral.start + 2
-        and sentence.is_before("scale_1000", numeral.end)
-        and not sentence.contains_cue("priced_in_millions")
+    """Return whether the "k" only repeats the zeros: "phở 45.000k", but not "laptop 15.000k"."""
+    is_in_thousands = numeral.end == numeral.start + 2 and sentence.is_before(
+        "scale_1000", numeral.end
     )
+    if not is_in_thousands or numeral.value < _MIN_REDUNDANT_FOOD_AMOUNT:
+        return False
+    if sentence.contains_cue("priced_in_millions") or sentence.contains_cue("budget"):
+        return False
+    clause = sentence.find_clause(numeral.start)
+    return numeral.value >= _MIN_REDUNDANT_AMOUNT or find_category(sentence, [clause]) == "food"
 
 
 def _is_count_or_name(sentence: Sentence, numeral: Numeral) -> bool:

@@ -131,8 +131,15 @@ def test_mistyped_amount_is_read_as_intended(text):
     assert extract_field(text, "amount") == [500_000]
 
 
-def test_salary_can_be_tens_of_thousands_of_k():
-    assert extract_field("lương 15.000k", "amount") == [15_000_000]
+def test_redundant_k_in_a_food_price_is_ignored():
+    assert extract_field("phở 45.000k", "amount") == [45_000]
+
+
+@pytest.mark.parametrize(
+    "text", ["lương 15.000k", "mua laptop 15000k", "học phí 15.000k", "bán xe 15000k"]
+)
+def test_large_amount_can_be_tens_of_thousands_of_k(text):
+    assert extract_field(text, "amount") == [15_000_000]
 
 
 def test_dictated_remainder_in_digits_is_added():
