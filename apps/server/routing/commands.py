@@ -4,6 +4,7 @@ The classifier takes such a request for a new record, because it has the same no
 """
 
 from routing.amounts import find_amounts, find_numerals
+from routing.money.categories import match_longest_phrase
 from routing.sentence import Sentence
 
 _VERB_CUES = ("delete_command", "cancel_command", "edit_command", "stop_command")
@@ -16,7 +17,7 @@ def is_about_saved_reminders(sentence: Sentence) -> bool:
     if sentence.contains_cue("journal"):
         return False
     for start in sentence.span:
-        if sentence.is_at("reminder_request", start) or _is_reminder_list(sentence, start):
+        if _is_reminder_request(sentence, start) or _is_reminder_list(sentence, start):
             return True
         # What follows is the text of a reminder: "nhắc tôi xoá lời nhắc cũ".
         if sentence.is_at("new_reminder", start):
@@ -40,11 +41,15 @@ def is_about_saved_record(sentence: Sentence) -> bool:
         # A changed limit is a new budget record.
         return is_cancellation
     object_start = sentence.skip_cue("command_link", verb_end)
-    if sentence.is_at("saved_record", object_start) or (
+    amounts = find_amounts(sentence, find_numerals(sentence))
+    # "cập nhật chi tiêu: phở 45k" reports a new expense.
+    is_report = bool(amounts) and sentence.is_before("update_command", verb_end)
+    if (sentence.is_at("saved_record", object_start) and not is_report) or (
         is_cancellation and sentence.is_punctuation(object_start)
     ):
         return True
-    amounts = find_amounts(sentence, find_numerals(sentence))
+    if _is_service_verb(sentence, verb_end):
+        return False
     return not any(amount.is_foreign for amount in amounts) and any(
         sentence.is_before("new_value_link", amount.start) for amount in amounts
     )
@@ -56,6 +61,18 @@ def _match_opening_verb(sentence: Sentence, *cues: str) -> int | None:
     if sentence[start].text == ",":
         start = sentence.skip_cue("command_opener", start + 1)
     return max(filter(None, (sentence.match_cue(cue, start) for cue in cues)), default=None)
+
+
+def _is_service_verb(sentence: Sentence, verb_end: int) -> bool:
+    """Return whether the verb begins the name of a paid service, as in "sửa xe"."""
+    phrase = match_longest_phrase(sentence.tokens, verb_end - 1)
+    return phrase is not None and phrase.end > verb_end
+
+
+def _is_reminder_request(sentence: Sentence, start: int) -> bool:
+    return sentence.is_at("reminder_request", start) and not sentence.is_before(
+        "non_request_prefix", start
+    )
 
 
 def _is_reminder_list(sentence: Sentence, start: int) -> bool:

@@ -18,6 +18,7 @@ def route_text(text):
         "ghi nhầm rồi, xoá giúp mình",
         "bỏ khoản grab 42k đi",
         "sửa tiền điện thành 600k",
+        "cập nhật khoản tiền điện thành 600k",
         "hủy ngân sách ăn uống",
         "xóa nợ của Lan 200k",
         "change yesterday's taxi to 90k",
@@ -51,6 +52,11 @@ def test_request_about_saved_reminders_proposes_nothing(text):
     ("text", "expected_kind"),
     [
         ("sửa xe 150k", "transaction"),
+        ("sua xe sang 150k", "transaction"),
+        ("sửa xe tổng thành 350k", "transaction"),
+        ("cập nhật chi tiêu hôm nay ăn sáng 30k", "transaction"),
+        ("tiền du lịch của tôi hết 5tr", "transaction"),
+        ("hôm nay không có việc gì nên đi cafe 45k", "transaction"),
         ("xoa bop 200k", "transaction"),
         ("hủy vé máy bay mất phí 350k", "transaction"),
         ("sửa ngân sách ăn uống thành 4tr", "budget"),
@@ -61,6 +67,10 @@ def test_request_about_saved_reminders_proposes_nothing(text):
 )
 def test_new_record_with_the_same_words_is_proposed(text, expected_kind):
     assert [record.kind for record in route_text(text).records] == [expected_kind]
+
+
+def test_question_about_travel_is_not_about_the_schedule():
+    assert route_text("tháng này chi du lịch của mình bao nhiêu").skill is Skill.MONEY_QUERY
 
 
 def test_command_verb_can_be_looked_up():
