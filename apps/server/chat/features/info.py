@@ -10,6 +10,7 @@ from info.models import MarketKind
 from info.weather.cities import find_city
 from messaging.drafts import AttachmentSerializer, ReplyDraft
 from routing.queries.info import (
+    names_foreign_place,
     parse_exchange_question,
     parse_forecast_days,
     parse_gold_question,
@@ -56,6 +57,8 @@ def handle_info_fx(request: SkillRequest) -> list[ReplyDraft]:
 
 def handle_info_weather(request: SkillRequest) -> list[ReplyDraft]:
     city = find_city(request.text)
+    if city is None and names_foreign_place(request.text):
+        return [ReplyDraft("info.foreign_weather")]
     attachment = WeatherAttachmentSerializer.build_attachment(
         city_id=city.id if city else None,
         dates=parse_forecast_days(request.text, request.local_time.date()),

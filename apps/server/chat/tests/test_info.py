@@ -34,6 +34,14 @@ def test_question_is_answered_with_its_card(api_client, text, expected_attachmen
     assert reply["attachment"] == expected_attachment
 
 
+@pytest.mark.parametrize("text", ["thời tiết Tokyo", "mai bên Hàn có mưa không"])
+def test_weather_abroad_is_reported_as_not_covered(api_client, text):
+    reply = get_reply(api_client, text)
+
+    assert reply["attachment"] is None
+    assert "nước ngoài" in reply["text"]
+
+
 def test_answer_fetches_nothing(api_client):
     get_reply(api_client, "giá vàng hôm nay")
 

@@ -75,6 +75,10 @@ def parse_forecast_days(text: str, today: date) -> list[date]:
     return sorted(days)
 
 
+def names_foreign_place(text: str) -> bool:
+    return Sentence(text, ("info",)).contains_cue("foreign_place")
+
+
 def parse_news_topics(text: str) -> tuple[str, ...]:
     return _list_matching_keys(Sentence(text, ("info",)), "news_")
 
