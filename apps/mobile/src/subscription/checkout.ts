@@ -19,6 +19,12 @@ export type CheckoutOutcome =
   | 'offerUnavailable'
   | 'failed';
 
+export interface CheckoutOptions {
+  replacedPlanId?: PlanId;
+  /** The user was warned of a suspended plan, and chose to buy another. */
+  ignoresSuspension?: boolean;
+}
+
 const OUTCOMES_BY_ERROR_CODE: Record<BillingErrorCode, CheckoutOutcome> = {
   already_owned: 'ownedByAnotherAccount',
   cancelled: 'cancelled',
@@ -73,7 +79,7 @@ async function findPurchaseConflict(
 export async function purchasePlan(
   session: Session,
   planId: PlanId,
-  replacedPlanId?: PlanId
+  { ignoresSuspension, replacedPlanId }: CheckoutOptions = {}
 ): Promise<CheckoutOutcome> {
   const { api, queryClient, services } = session;
   // These requests prove that the server is reachable, and reveal a purchase on another device.
@@ -87,7 +93,7 @@ export async function purchasePlan(
   const conflict = await findPurchaseConflict(session, replacedPlanId !== undefined);
   if (conflict) return conflict;
   const suspendedPlatform = findSuspendedPlatform(subscription, services.billing.platform);
-  if (suspendedPlatform && !replacedPlanId) return 'suspended';
+  if (suspendedPlatform && !replacedPlanId && !ignoresSuspension) return 'suspended';
 
   try {
     const { billingAccountId } = user;

@@ -8,6 +8,7 @@ import {
   purchasePlan,
   restorePurchases,
   retryVerification,
+  type CheckoutOptions,
   type CheckoutOutcome,
 } from './checkout';
 import { unverifiedPurchasesValue } from './purchaseVerifier';
@@ -23,7 +24,7 @@ export interface Checkout {
   runningAction: CheckoutAction | null;
   /** `unverified` for as long as a paid purchase awaits the server, also after a relaunch. */
   outcome: CheckoutOutcome | null;
-  purchasePlan: (planId: PlanId, replacedPlanId?: PlanId) => void;
+  purchasePlan: (planId: PlanId, options: CheckoutOptions) => void;
   restorePurchases: () => void;
   retryVerification: () => void;
 }
@@ -56,8 +57,8 @@ export function useCheckout(onOutcome?: (outcome: CheckoutOutcome) => void): Che
 
   return {
     outcome: getOutcome(),
-    purchasePlan: (planId, replacedPlanId) =>
-      startAction('purchase', () => purchasePlan(session, planId, replacedPlanId)),
+    purchasePlan: (planId, options) =>
+      startAction('purchase', () => purchasePlan(session, planId, options)),
     restorePurchases: () => startAction('restore', () => restorePurchases(session)),
     retryVerification: () => startAction('verify', () => retryVerification(session)),
     runningAction: isPending ? variables.action : null,

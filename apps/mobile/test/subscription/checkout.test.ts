@@ -93,7 +93,7 @@ test('a suspended plan in the other store does not prevent a plan change', async
   billing.currentEntitlement.mockResolvedValue(PURCHASE);
   server.setResponse(SUBSCRIPTION_ROUTE, buildSubscription({ suspendedPlatforms: ['android'] }));
 
-  expect(await purchasePlan(session, 'yearly', 'monthly')).toBe('planChanged');
+  expect(await purchasePlan(session, 'yearly', { replacedPlanId: 'monthly' })).toBe('planChanged');
 });
 
 test('an expired transaction that the store returns is finished without success', async () => {
@@ -116,14 +116,16 @@ test('a plan change names the replaced plan', async () => {
   const { billing, session } = await launchBillingSession(premiumUser);
   billing.currentEntitlement.mockResolvedValue(PURCHASE);
 
-  expect(await purchasePlan(session, 'yearly', 'monthly')).toBe('planChanged');
+  expect(await purchasePlan(session, 'yearly', { replacedPlanId: 'monthly' })).toBe('planChanged');
   expect(billing.purchase.mock.lastCall?.[1].replacedPlanId).toBe('monthly');
 });
 
 test('a plan change from a different store account is refused before payment', async () => {
   const { billing, session } = await launchBillingSession(premiumUser);
 
-  expect(await purchasePlan(session, 'yearly', 'monthly')).toBe('differentStoreAccount');
+  expect(await purchasePlan(session, 'yearly', { replacedPlanId: 'monthly' })).toBe(
+    'differentStoreAccount'
+  );
   expect(billing.purchase).not.toHaveBeenCalled();
 });
 

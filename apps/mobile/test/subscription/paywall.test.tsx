@@ -79,14 +79,39 @@ test('a subscription from the other store offers no plan change', async () => {
   expect(screen.queryByText('Đổi sang gói tháng')).toBeNull();
 });
 
-test('a plan that is paused in the other store is managed there instead of bought again', async () => {
+async function openPaywallWithPausedPlan() {
   const device = createBillingServices();
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
   device.server.setResponse(
     SUBSCRIPTION_ROUTE,
     buildSubscription({ platform: 'android', status: 'paused', suspendedPlatforms: ['android'] })
   );
   await pressPlanCard(device);
+  await screen.findByText('Bạn đã có một gói đang tạm ngưng');
+  return device.services.billing;
+}
+
+test('a user who is warned of a suspended plan can still buy a new one', async () => {
+  const billing = await openPaywallWithPausedPlan();
+
+  fireEvent.press(screen.getByText('Vẫn mua gói mới'));
+  fireEvent.press(await screen.findByTestId('purchase-button'));
+
+  await waitFor(() => expect(billing.purchase).toHaveBeenCalledTimes(1));
+});
+
+test('the outcome of a restore is shown beside the warning of a suspended plan', async () => {
+  const billing = await openPaywallWithPausedPlan();
+  billing.restore.mockResolvedValue([]);
+
+  fireEvent.press(screen.getAllByText(i18n.t('subscription.restore')).at(-1)!);
+
+  const expectedTitle = i18n.t('subscription.outcomes.nothingToRestore.title');
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('a plan that is paused in the other store is managed there instead of bought again', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await openPaywallWithPausedPlan();
 
   fireEvent.press(await screen.findByText('Quản lý trong Google Play'));
 

@@ -49,6 +49,7 @@ export const subscription: typeof vi = {
     eachMonth: 'each month',
     currentPlan: 'Current plan',
     saving: 'Save {{percent}}%',
+    buyAnyway: 'Buy a new plan anyway',
     checkAgain: 'Check again',
     actions: {
       subscribe: 'Subscribe',

@@ -47,6 +47,7 @@ export const subscription = {
     eachMonth: 'mỗi tháng',
     currentPlan: 'Gói hiện tại',
     saving: 'Tiết kiệm {{percent}}%',
+    buyAnyway: 'Vẫn mua gói mới',
     checkAgain: 'Kiểm tra lại',
     actions: {
       subscribe: 'Đăng ký',

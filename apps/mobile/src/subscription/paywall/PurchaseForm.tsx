@@ -8,7 +8,7 @@ import {
 } from '@xomnho/design';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,6 +42,7 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   const suspendedPlatform = useSuspendedPlatform();
   const openManagementPage = useManagementPage();
   const [preferredPlanId, setPreferredPlanId] = useState<PlanId>('yearly');
+  const [ignoresSuspension, setIgnoresSuspension] = useState(false);
   const { outcome, runningAction } = checkout;
   const offers = offersQuery.data ?? [];
   const selectableOffers = offers.filter(({ planId }) => planId !== currentPlanId);
@@ -59,7 +60,7 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
       />
     );
   }
-  if (suspendedPlatform && !currentPlanId) {
+  if (suspendedPlatform && !currentPlanId && !ignoresSuspension) {
     return (
       <OutcomePrompt
         icon={ExternalLink}
@@ -68,7 +69,14 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
         })}
         outcome="suspended"
         onPress={() => openManagementPage(suspendedPlatform)}
-      />
+      >
+        <Button
+          variant="link"
+          label={t('subscription.paywall.buyAnyway')}
+          onPress={() => setIgnoresSuspension(true)}
+        />
+        {outcome && <OutcomeBanner outcome={outcome} />}
+      </OutcomePrompt>
     );
   }
   if (offersQuery.isPending) {
@@ -114,7 +122,12 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
           loading={runningAction === 'purchase'}
           style={styles.button}
           testID="purchase-button"
-          onPress={() => checkout.purchasePlan(offer.planId, currentPlanId)}
+          onPress={() =>
+            checkout.purchasePlan(offer.planId, {
+              ignoresSuspension,
+              replacedPlanId: currentPlanId,
+            })
+          }
         />
         <Text variant="caption" color="textSubtle" align="center">
           {currentPlanId && `${t(`subscription.paywall.changeTerms.${offer.planId}`)} `}
@@ -131,6 +144,7 @@ interface OutcomePromptProps {
   label: string;
   outcome: CheckoutOutcome;
   onPress: () => void;
+  children?: ReactNode;
 }
 
 function OutcomePrompt({
@@ -139,6 +153,7 @@ function OutcomePrompt({
   label,
   onPress,
   outcome,
+  children,
 }: OutcomePromptProps) {
   return (
     <View style={styles.actions}>
@@ -151,6 +166,7 @@ function OutcomePrompt({
         style={styles.button}
         onPress={onPress}
       />
+      {children}
     </View>
   );
 }
