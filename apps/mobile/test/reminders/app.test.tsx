@@ -113,6 +113,17 @@ test('permission is not requested before the first reminder', async () => {
   expect(device.notifier.permissionRequestCount).toBe(0);
 });
 
+test("Android's denied state before the first request shows no banner", async () => {
+  const device = createDevice([]);
+  device.notifier.permission = 'denied';
+  await launchApp(device);
+  await openReminders();
+
+  await screen.findByText('Chưa có lời nhắc nào');
+
+  expect(screen.queryByText('Mở cài đặt')).toBeNull();
+});
+
 test('a relaunch restores a lost trigger', async () => {
   const device = await launchWithScheduledReminder();
   screen.unmount();
@@ -140,7 +151,7 @@ test.each([
   ['notifications', { permission: 'denied' }],
   ['exactAlarms', { permission: 'granted', allowsExactAlarms: false }],
 ])('the banner opens the system settings for %s', async (expected, access) => {
-  const device = createDevice([]);
+  const device = createDevice([buildReminder()]);
   Object.assign(device.notifier, access);
   await launchApp(device);
   await openReminders();

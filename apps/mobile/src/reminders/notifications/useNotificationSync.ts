@@ -6,16 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useAnniversaries } from '../../calendar';
 import { useServices } from '../../native';
 import { useDeviceValue, useSession } from '../../session';
-import type { ValueDefinition } from '../../storage';
 import { useReminders } from '../queries';
 import { reconcileNotifications } from './reconcile';
-import { NOTIFICATION_ACCESS_QUERY_KEY, useNotificationAccess } from './useNotificationAccess';
-
-// Android reports "denied" before the first request too, so the request is remembered here.
-const hasRequestedPermissionValue: ValueDefinition<boolean> = {
-  key: 'hasRequestedNotificationPermission',
-  defaultValue: false,
-};
+import {
+  hasRequestedPermissionValue,
+  NOTIFICATION_ACCESS_QUERY_KEY,
+  useNotificationAccess,
+} from './useNotificationAccess';
 
 function usePermissionRequest(isNeeded: boolean): void {
   const { notifier } = useServices();
@@ -23,9 +20,9 @@ function usePermissionRequest(isNeeded: boolean): void {
   const [hasRequested, setHasRequested] = useDeviceValue(hasRequestedPermissionValue);
 
   const requestPermission = useEffectEvent(async () => {
-    setHasRequested(true);
     await notifier.requestPermission();
     await queryClient.invalidateQueries({ queryKey: NOTIFICATION_ACCESS_QUERY_KEY });
+    setHasRequested(true);
   });
   useEffect(() => {
     if (isNeeded && !hasRequested) void requestPermission();
