@@ -173,3 +173,40 @@ test('a split edited after a lost response is stored once, as edited', async ({ 
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await requireData(api.GET('/splits'))).results).toMatchObject([{ total: 200_000 }]);
 });
+
+async function submitFoodBudgetWithLostResponse(page: Page) {
+  await openSegment(page, 'budgets');
+  const emptyState = page.getByText(t('budgets.emptyTitle'));
+  await expect(emptyState.or(page.getByTestId('budget-row'))).toBeVisible();
+  await page.getByRole('button', { name: t('budgets.add') }).click();
+  await getTextbox(page, t('budgets.monthlyLimit')).fill('100k');
+  await page.getByRole('radio', { name: t('category.food') }).click();
+  await submitWithLostResponse(page, '/budgets');
+}
+
+async function submitTransportBudget(page: Page) {
+  await page.getByRole('radio', { name: t('category.transport') }).click();
+  await submitForm(page);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test("changing a new budget's category after a lost response stores one budget", async ({
+  page,
+}) => {
+  const { api } = await signIn(page);
+  await submitFoodBudgetWithLostResponse(page);
+
+  await submitTransportBudget(page);
+
+  expect(await requireData(api.GET('/budgets'))).toMatchObject([{ category: 'transport' }]);
+});
+
+test('changing the category after a lost response ends no existing budget', async ({ page }) => {
+  const { api } = await signIn(page);
+  await saveSentence(page, 'ngân sách ăn uống 50k');
+  await submitFoodBudgetWithLostResponse(page);
+
+  await submitTransportBudget(page);
+
+  expect(await requireData(api.GET('/budgets'))).toHaveLength(2);
+});

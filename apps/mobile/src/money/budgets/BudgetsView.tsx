@@ -2,23 +2,14 @@ import { Text } from '@xomnho/design';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatMonth, useToday, type LocalMonth } from '../../format';
-import { useServices } from '../../native';
-import { useSession } from '../../session';
-import { categoriesByDirection } from '../categories';
+import { useToday, type LocalMonth } from '../../format';
 import { ChatInvitation } from '../components/ChatInvitation';
 import { SegmentList, type SegmentProps } from '../components/SegmentList';
-import { BudgetFormSheet } from './BudgetFormSheet';
+import { BudgetEditor } from './BudgetEditor';
 import { BudgetRow } from './BudgetRow';
 import { BudgetSummaryCard } from './BudgetSummaryCard';
 import { getMonthPace } from './pace';
-import {
-  BUDGETS_QUERY_KEY,
-  deleteBudget,
-  saveBudget,
-  useBudgets,
-  type BudgetStatus,
-} from './queries';
+import { BUDGETS_QUERY_KEY, useBudgets, type BudgetStatus } from './queries';
 
 interface BudgetsViewProps extends SegmentProps {
   month: LocalMonth;
@@ -28,15 +19,10 @@ interface BudgetsViewProps extends SegmentProps {
 
 export function BudgetsView({ month, isAdding, onAddingChange, onSaved }: BudgetsViewProps) {
   const { t } = useTranslation();
-  const session = useSession();
-  const { generateId } = useServices();
   const query = useBudgets(month);
   const pace = getMonthPace(month, useToday());
   const [editedBudget, setEditedBudget] = useState<BudgetStatus>();
   const budgets = query.data ?? [];
-  const unusedCategory = categoriesByDirection.out.find(
-    category => !budgets.some(budget => budget.category === category)
-  );
 
   return (
     <>
@@ -62,21 +48,11 @@ export function BudgetsView({ month, isAdding, onAddingChange, onSaved }: Budget
         }
       />
       {(isAdding || editedBudget) && (
-        <BudgetFormSheet
-          title={t(editedBudget ? 'budgets.edit' : 'budgets.add')}
-          initialValues={editedBudget ?? { category: unusedCategory ?? 'other', month }}
-          deletion={
-            editedBudget && {
-              title: t('budgets.deleteTitle'),
-              message: t('budgets.deleteMessage', { month: formatMonth(month) }),
-              onDelete: () => deleteBudget(session, editedBudget),
-            }
-          }
-          // A new id for each attempt is safe, because a category's newest limit replaces the others.
-          onSubmit={async values => {
-            await saveBudget(session, { id: generateId(), ...values });
-            onSaved(values.month);
-          }}
+        <BudgetEditor
+          budget={editedBudget}
+          month={month}
+          monthBudgets={query.data}
+          onSaved={onSaved}
           onClose={() => {
             onAddingChange(false);
             setEditedBudget(undefined);

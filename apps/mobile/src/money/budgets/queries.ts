@@ -29,7 +29,7 @@ export async function saveBudget(
 
 export async function deleteBudget(
   { api, queryClient }: Session,
-  { id, month }: BudgetStatus
+  { id, month }: Pick<BudgetStatus, 'id' | 'month'>
 ): Promise<void> {
   await ignoreNotFound(
     readResponse(api.DELETE('/budgets/{id}', { params: { path: { id }, query: { month } } }))
