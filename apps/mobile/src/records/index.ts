@@ -3,6 +3,7 @@ import { decideRecordsOperation } from './decisions';
 
 export * from './components/CancelledCard';
 export * from './components/ConfirmCardFrame';
+export * from './components/FailedWriteActions';
 export * from './components/FormattedText';
 export * from './components/SavedCardFrame';
 export * from './components/StatusNote';

@@ -1,8 +1,8 @@
-import { Button, Card, DecisionRow, spacing, Text, useAnnouncement } from '@xomnho/design';
+import { Card, spacing, Text, useAnnouncement } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSession } from '../../session';
+import { FailedWriteActions } from '../../records';
 import type { OutboxItem } from '../../storage';
 
 interface FailedWriteCardProps {
@@ -13,7 +13,6 @@ interface FailedWriteCardProps {
 /** An outbox item that the server refused, with the choice to discard it or send it again. */
 export function FailedWriteCard({ title, item: { error, id } }: FailedWriteCardProps) {
   const { t } = useTranslation();
-  const { outbox } = useSession();
   useAnnouncement(title);
   return (
     <Card tone="danger" role="alert" style={styles.card}>
@@ -21,15 +20,7 @@ export function FailedWriteCard({ title, item: { error, id } }: FailedWriteCardP
         {title}
       </Text>
       <Text variant="caption">{error?.message ?? t('common.unexpectedError')}</Text>
-      <DecisionRow>
-        <Button
-          compact
-          variant="secondary"
-          label={t('common.discard')}
-          onPress={() => void outbox.discard(id)}
-        />
-        <Button compact label={t('common.retry')} onPress={() => void outbox.retry(id)} />
-      </DecisionRow>
+      <FailedWriteActions itemId={id} />
     </Card>
   );
 }

@@ -1,16 +1,15 @@
-import { Button, Card, DecisionRow, SectionHeader, spacing } from '@xomnho/design';
+import { Card, SectionHeader, spacing } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StatusNote } from '../../records';
-import { useOutboxItems, useSession } from '../../session';
+import { FailedWriteActions, StatusNote } from '../../records';
+import { useOutboxItems } from '../../session';
 import { MealRow } from '../components/MealRow';
 import { createMealOperation } from '../writes';
 
 /** Meals that the server does not have yet. The totals exclude them. */
 export function UnsentMeals() {
   const { t } = useTranslation();
-  const { outbox } = useSession();
   const items = useOutboxItems(createMealOperation);
   if (items.length === 0) return null;
   return (
@@ -23,15 +22,7 @@ export function UnsentMeals() {
             {status === 'failed' ? (
               <>
                 <StatusNote status="failed" text={error?.message ?? t('common.unexpectedError')} />
-                <DecisionRow>
-                  <Button
-                    compact
-                    variant="secondary"
-                    label={t('common.discard')}
-                    onPress={() => void outbox.discard(id)}
-                  />
-                  <Button compact label={t('common.retry')} onPress={() => void outbox.retry(id)} />
-                </DecisionRow>
+                <FailedWriteActions itemId={id} />
               </>
             ) : (
               <StatusNote status="waiting" text={t('records.waitingToSave')} />
