@@ -113,6 +113,20 @@ test('a pending purchase grants Premium on approval, and a refund ends it', asyn
   await expect(page.getByTestId('profile-row')).toContainText('Gói miễn phí');
 });
 
+test('the transaction limit applies again once the plan expires', async ({ page }) => {
+  await signInWithTransactions(page, 1000);
+  await openPaywall(page);
+  await buyMonthlyPlan(page);
+  await runStoreCommand(page, 'Expire');
+  await expect(page.getByTestId('profile-row')).toContainText('Gói miễn phí');
+
+  await openTab(page, 'chat');
+  await sendMessage(page, 'phở 45k');
+  await page.getByTestId('card-save').click();
+
+  await expect(getLimitSheet(page)).toBeVisible();
+});
+
 test('a monthly subscriber changes to the yearly plan', async ({ page }) => {
   await signIn(page);
   await openPaywall(page);
