@@ -29,6 +29,7 @@ import nightMarket from '../../assets/illustrations/night-market.svg';
 import poster0 from '../../assets/illustrations/poster-0.svg';
 import poster1 from '../../assets/illustrations/poster-1.svg';
 import poster2 from '../../assets/illustrations/poster-2.svg';
+import premiumLanterns from '../../assets/illustrations/premium-lanterns.svg';
 import premium from '../../assets/illustrations/premium.svg';
 import street from '../../assets/illustrations/street.svg';
 import streetCelebrating from '../../assets/illustrations/street-celebrating.svg';
@@ -66,7 +67,8 @@ export const illustrationSources = {
   'poster-0': { source: poster0, width: 72, height: 100 },
   'poster-1': { source: poster1, width: 72, height: 100 },
   'poster-2': { source: poster2, width: 72, height: 100 },
-  premium: { source: premium, width: 390, height: 186 },
+  premium: { source: premium, width: 390, height: 154 },
+  'premium-lanterns': { source: premiumLanterns, width: 390, height: 58 },
   street: { source: street, width: 390, height: 260 },
   'street-celebrating': { source: streetCelebrating, width: 390, height: 260 },
   tet: { source: tet, width: 132, height: 96 },

@@ -5,7 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_HEIGHT = 64;
-const MIN_CROPPED_HEIGHT = 120;
+const MAX_CHARACTERS_HEIGHT = 154;
+// In a shorter header, the lanterns would overlap the characters.
+const MIN_HEIGHT_WITH_LANTERNS = 170;
 const MAX_HEIGHT = 186;
 const CONTENT_HEIGHT = 575;
 // A banner replaces the tagline, and is taller by this much.
@@ -36,12 +38,14 @@ interface PaywallHeaderProps {
 export function PaywallHeader({ height, onClose }: PaywallHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { height }]}>
+      {height >= MIN_HEIGHT_WITH_LANTERNS && (
+        <Illustration name="premium-lanterns" width="100%" style={styles.lanterns} />
+      )}
       <Illustration
         name="premium"
         width="100%"
-        height={height}
-        contentFit={height < MIN_CROPPED_HEIGHT ? 'contain' : 'cover'}
+        height={Math.min(height, MAX_CHARACTERS_HEIGHT)}
         contentPosition="bottom"
       />
       <View style={styles.closeButton}>
@@ -53,5 +57,6 @@ export function PaywallHeader({ height, onClose }: PaywallHeaderProps) {
 
 const styles = StyleSheet.create({
   closeButton: { left: size.screenPadding, position: 'absolute', top: spacing[1] },
-  header: { marginBottom: spacing[1] },
+  header: { justifyContent: 'flex-end', marginBottom: spacing[1] },
+  lanterns: { position: 'absolute', top: 0 },
 });
