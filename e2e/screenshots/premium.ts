@@ -46,6 +46,22 @@ test('paywall', async ({ page }) => {
   await captureScreen(page, 'premium-activated');
 });
 
+test('paywall offers loading', async ({ page }) => {
+  await signIn(page);
+  await runStoreCommand(page, 'Leave offer requests pending');
+  await openPaywall(page);
+  await page.getByTestId('paywall').getByLabel(t('common.loading')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'paywall-loading');
+});
+
+test('paywall offers failed', async ({ page }) => {
+  await signIn(page);
+  await runStoreCommand(page, 'Fail offer requests');
+  await openPaywall(page);
+  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'paywall-offers-error');
+});
+
 test('plan management', async ({ page }) => {
   await signInWithTransactions(page, 642);
   await openPaywall(page);

@@ -17,6 +17,7 @@ const OFFERS: Offer[] = [
   { planId: 'yearly', priceText: '299.000\u00a0₫', priceMicros: 299_000_000_000, currency: 'VND' },
 ];
 
+export type OffersMode = 'succeed' | 'fail' | 'pending';
 export type PurchaseMode = 'succeed' | 'cancel' | 'fail' | 'pending';
 
 export type StoreEvent =
@@ -45,6 +46,7 @@ interface StorePurchase {
 /** A store whose purchases are kept by the dev server, which verifies their receipts. */
 export class FakeBilling implements Billing {
   readonly platform: BillingPlatform;
+  offersMode: OffersMode = 'succeed';
   nextPurchaseMode: PurchaseMode = 'succeed';
   private readonly listeners = new Set<(purchase: Purchase) => void>();
 
@@ -55,7 +57,13 @@ export class FakeBilling implements Billing {
     this.platform = host.platform;
   }
 
-  readonly getOffers = (): Promise<Offer[]> => Promise.resolve(OFFERS);
+  readonly getOffers = (): Promise<Offer[]> =>
+    new Promise((resolve, reject) => {
+      if (this.offersMode === 'succeed') resolve(OFFERS);
+      if (this.offersMode === 'fail') {
+        reject(new BillingError('store_unreachable', 'offersMode is "fail"'));
+      }
+    });
 
   async purchase(planId: PlanId, options: PurchaseOptions): Promise<PurchaseResult> {
     const mode = this.nextPurchaseMode;

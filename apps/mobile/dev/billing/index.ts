@@ -1,8 +1,14 @@
 import type { Billing } from '../../src/native';
-import { FakeBilling, type PurchaseMode, type StoreEvent } from './FakeBilling';
+import { FakeBilling, type OffersMode, type PurchaseMode, type StoreEvent } from './FakeBilling';
 import type { StoreHost } from './storeHost';
 
-const MODE_LABELS: [PurchaseMode, string][] = [
+const OFFERS_MODE_LABELS: [OffersMode, string][] = [
+  ['fail', 'Fail offer requests'],
+  ['pending', 'Leave offer requests pending'],
+  ['succeed', 'Answer offer requests'],
+];
+
+const PURCHASE_MODE_LABELS: [PurchaseMode, string][] = [
   ['cancel', 'Cancel the next purchase'],
   ['fail', 'Fail the next purchase'],
   ['pending', 'Leave the next purchase pending'],
@@ -21,7 +27,11 @@ const EVENT_LABELS: [StoreEvent, string][] = [
 export function createDevBilling(apiUrl: string, host: StoreHost): Billing {
   const billing = new FakeBilling(apiUrl, host);
   host.registerCommands([
-    ...MODE_LABELS.map(([mode, label]) => ({
+    ...OFFERS_MODE_LABELS.map(([mode, label]) => ({
+      label,
+      run: () => void (billing.offersMode = mode),
+    })),
+    ...PURCHASE_MODE_LABELS.map(([mode, label]) => ({
       label,
       run: () => void (billing.nextPurchaseMode = mode),
     })),
