@@ -24,7 +24,7 @@ export const debts: typeof vi = {
   count_other: '{{count}} debts',
   counterparty: 'With',
   counterpartyPlaceholder: 'Enter a name',
-  counterpartyRequired: "Please enter the person's name.",
+  counterpartyRequired: 'Please enter the person’s name.',
   dueOn: 'Due',
   noDueDate: 'No due date',
   clearDueDate: 'Clear the due date',
@@ -53,7 +53,7 @@ export const debts: typeof vi = {
   deleteRepaymentMessage: 'Its amount goes back onto the debt.',
   deleteTitle: 'Delete this debt?',
   deleteMessage: 'The debt with {{name}} and its repayments will be removed.',
-  hint: "Once it's paid, tap the circle and Ủn will cross it off.",
+  hint: 'Once it’s paid, tap the circle and Ủn will cross it off.',
   emptyTitle: 'Nobody owes anything',
   exampleMessage: 'lent Minh 500k',
 };

@@ -14,7 +14,7 @@ export const leisure: typeof vi = {
   noResultTitle: 'Bông found nothing',
   noResultMessage: 'No results for “{{query}}”. Try another name, or the original title.',
   showSuggestions: 'See suggestions',
-  loadFailed: 'Bông could not look that up',
+  loadFailed: 'Bông couldn’t look that up',
   showAll: 'See more',
   suggestedSentences: { film: 'find the film Parasite', book: 'recommend a mystery book' },
 };

@@ -42,8 +42,8 @@ export const money: typeof vi = {
   failed: 'Not saved',
   offlineMessage:
     'New entries are sent once you are online. Editing and deleting need a connection.',
-  refreshFailed: 'The book could not be updated.',
-  loadFailed: 'Ủn could not open the book',
+  refreshFailed: 'The book couldn’t be updated.',
+  loadFailed: 'Ủn couldn’t open the book',
   emptyTitle: 'A brand-new page',
   emptyOtherMonthTitle: 'Nothing in this month',
   emptyMessage: 'Send one line and Ủn does the rest:\n<strong>“{{example}}”</strong>',
@@ -52,7 +52,7 @@ export const money: typeof vi = {
   addManually: 'Add it yourself',
   deleted: 'Transaction deleted',
   restored: 'Back in the book',
-  restoreFailed: 'Could not undo',
+  restoreFailed: 'Couldn’t undo',
   search: {
     title: 'Search',
     field: 'Note or amount',
@@ -69,7 +69,7 @@ export const money: typeof vi = {
   export: {
     all: 'Export as CSV',
     results: 'Export results as CSV',
-    failed: 'Could not export the file',
+    failed: 'Couldn’t export the file',
   },
   answers: {
     omitted: 'and {{formattedCount}} more',

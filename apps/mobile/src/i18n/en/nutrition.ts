@@ -39,7 +39,7 @@ export const nutrition: typeof vi = {
     unknown: 'Pick a dish or enter kcal',
     search: 'Dish or drink',
     clearSearch: 'Clear search',
-    noResults: "Bơ doesn't know this dish yet. Try another name or enter its kcal.",
+    noResults: 'Bơ doesn’t know this dish yet. Try another name or enter its kcal.',
     enterKcal: 'Enter the kcal yourself',
     name: 'Dish name',
     namePlaceholder: 'For example, lasagna',
@@ -51,7 +51,7 @@ export const nutrition: typeof vi = {
   diary: {
     todayBar: 'Today',
     average: '7-day average ≈\u00a0{{kcal}}\u00a0kcal',
-    todayMeals: "Today's meals",
+    todayMeals: 'Today’s meals',
     dayMeals: 'Meals on {{date}}',
     mealCount_one: '{{count}} meal',
     mealCount_other: '{{count}} meals',

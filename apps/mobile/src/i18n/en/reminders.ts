@@ -10,12 +10,12 @@ export const reminders: typeof vi = {
   emptyMessage: 'Send “remind me to call Mum at 8pm”, or add one right here.',
   add: 'Add a reminder',
   offlineMessage: 'You can still add and tick off reminders.',
-  saveFailed: "Couldn't save “{{text}}”",
-  completionFailed: "Couldn't tick that off",
-  scheduleFailed: "Couldn't set a notification. Please reopen the app.",
+  saveFailed: 'Couldn’t save “{{text}}”',
+  completionFailed: 'Couldn’t tick that off',
+  scheduleFailed: 'Couldn’t set a notification. Please reopen the app.',
 
   notificationsOffTitle: 'Notifications are off.',
-  notificationsOffMessage: 'Turn them on to be reminded on time.',
+  notificationsOffMessage: 'Turn them on to get alerts.',
   exactAlarmsOffTitle: 'Reminders may arrive late.',
   exactAlarmsOffMessage: 'Allow “Alarms & reminders”.',
   openSettings: 'Open settings',
@@ -40,7 +40,7 @@ export const reminders: typeof vi = {
   },
   yearlyLunarBadge: 'Yearly (lunar)',
   deleteTitle: 'Delete this reminder?',
-  deleteMessage: "You won't be reminded of “{{text}}” any more.",
+  deleteMessage: 'You won’t be reminded of “{{text}}” any more.',
 
   suggestion: 'remind me to call Mum at 8pm',
   cardTitle: '{{assistant}} will remind you',
@@ -52,8 +52,8 @@ export const reminders: typeof vi = {
   reschedule: 'Change time',
 
   channelName: 'Reminders',
-  notificationTitle: "It's time",
-  anniversaryToday: "It's today, {{lunarDay}}.",
+  notificationTitle: 'It’s time',
+  anniversaryToday: 'It’s today, {{lunarDay}}.',
   anniversaryAhead_one: 'Tomorrow, {{date}} ({{lunarDay}}).',
   anniversaryAhead_other: 'In {{count}} days, on {{date}} ({{lunarDay}}).',
 };

@@ -2,10 +2,10 @@ import type { vocabulary as vi } from '../vi/vocabulary';
 
 export const vocabulary: typeof vi = {
   title: 'Vocabulary',
-  suggestion: "give me today's words",
+  suggestion: 'give me today’s words',
   openLesson: 'Open the lesson',
   offline: 'Carry on with the words you have. Két will save them once you are online.',
-  answerFailed: "Két couldn't save one answer. Please choose again.",
+  answerFailed: 'Két couldn’t save one answer. Please choose again.',
   progress: '{{answeredCount}}/{{wordCount}} done',
   streak_one: '{{count}}-day streak',
   streak_other: '{{count}}-day streak',
@@ -25,17 +25,17 @@ export const vocabulary: typeof vi = {
   level: {
     title: 'Choose a level',
     change: 'Change the level, now {{level}}',
-    hint: "Today's remaining words change with the level. Words you have studied stay for review.",
+    hint: 'Today’s remaining words change with the level. Words you have studied stay for review.',
     beginner: { name: 'Beginner', description: 'Home, food and getting around' },
     intermediate: { name: 'Intermediate', description: 'Work, money and feelings' },
     advanced: { name: 'Advanced', description: 'News, discussion and nuance' },
   },
   done: {
-    title: "Today's lesson is done!",
+    title: 'Today’s lesson is done!',
     message: 'Két has new words tomorrow, and will bring back any that slipped your mind.',
   },
   finished: {
-    title: "You've finished this level!",
+    title: 'You’ve finished this level!',
     message: 'Két will keep bringing reviews. For new words, pick another level.',
   },
   history: {

@@ -13,7 +13,7 @@ export const reminders = {
   scheduleFailed: 'Chưa hẹn được thông báo. Bạn mở lại ứng dụng giúp xóm nhé.',
 
   notificationsOffTitle: 'Thông báo đang tắt.',
-  notificationsOffMessage: 'Bật lên để xóm nhắc đúng giờ.',
+  notificationsOffMessage: 'Bật lên để xóm nhắc bạn.',
   exactAlarmsOffTitle: 'Lời nhắc có thể tới trễ.',
   exactAlarmsOffMessage: 'Cho phép “Chuông báo và lời nhắc” nhé.',
   openSettings: 'Mở cài đặt',
