@@ -73,7 +73,10 @@ test('transactions empty and offline', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'transactions-offline');
   await page.route('**/transactions', route =>
-    route.fulfill({ status: 400, json: { code: 'invalid_input', message: 'Ngày chưa đúng.' } })
+    route.fulfill({
+      status: 400,
+      json: { code: 'invalid_input', message: t('common.unexpectedError') },
+    })
   );
   await goOnline(page);
   await expect(page.getByText(t('money.failed'))).toBeVisible();

@@ -5,6 +5,7 @@ const MIN_CONTRAST = 4.5;
 const TEXT_PAIRS: [ColorRole, ColorRole][] = [
   ['text', 'background'],
   ['text', 'surface'],
+  ['text', 'selectedSegment'],
   ['textMuted', 'background'],
   ['textMuted', 'surfaceMuted'],
   ['textSubtle', 'background'],

@@ -24,9 +24,9 @@ export function Calculation({ attachment, message }: AttachmentProps<'arithmetic
     // which "≈" differs from "=". The no-break space keeps the sign on the result's line.
     <Text selectable variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       <Text variant="body" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {`${formatExpression(attachment.expression)} `}
+        {formatExpression(attachment.expression)}
       </Text>
-      {result.isRounded ? '≈\u00a0' : '=\u00a0'}
+      {result.isRounded ? ' ≈\u00a0' : ' =\u00a0'}
       <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} testID="calculation-result">
         {answer}
       </Text>

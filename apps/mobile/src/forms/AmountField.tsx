@@ -110,7 +110,7 @@ export function AmountField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: 76 },
+  frame: { minHeight: 84 },
   input: { paddingRight: SYMBOL_WIDTH, textAlign: 'center' },
   symbolRow: {
     flexDirection: 'row',
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 1,
+    bottom: spacing[1],
     textAlign: 'center',
     pointerEvents: 'none',
   },

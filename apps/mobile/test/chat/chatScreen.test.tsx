@@ -198,3 +198,14 @@ test('an attachment type from a newer server asks for an update', async () => {
 
   expect(screen.getByText('Bạn cập nhật ứng dụng để xem phần này nhé.')).toBeOnTheScreen();
 });
+
+test.each([
+  ['95.000\u00a0₫', 2],
+  ['1.000.000.000.000\u00a0₫', 1.37],
+])('a reply with the amount %s scales up to %d times', async (amount, expectedScale) => {
+  await openChat([buildMessage({ text: `Bạn đã thu **${amount}**.` })]);
+
+  const reply = await screen.findByText(`Bạn đã thu ${amount}.`);
+
+  expect(reply).toHaveProp('maxFontSizeMultiplier', expect.closeTo(expectedScale));
+});

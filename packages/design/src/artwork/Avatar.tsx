@@ -79,7 +79,7 @@ export function InitialAvatar({ name, tone, size = 40 }: InitialAvatarProps) {
   const toneName = tone ?? selectTone(givenName);
   return (
     <View aria-hidden style={useCircleStyle(toneName, size)}>
-      <Text variant={size > 40 ? 'heading' : 'button'} tone={toneName} allowFontScaling={false}>
+      <Text variant={size > 40 ? 'heading' : 'button'} tone={toneName} maxFontSizeMultiplier={1}>
         {initial}
       </Text>
     </View>

@@ -82,7 +82,7 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, colorScheme, shadows, size, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, shadows, size, spacing }) => ({
   track: {
     flexDirection: 'row',
     paddingHorizontal: spacing[1],
@@ -109,7 +109,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme, shadows, size, spac
     gap: 6,
   },
   selected: {
-    backgroundColor: colorScheme === 'dark' ? colors.surfaceStrong : colors.surface,
+    backgroundColor: colors.selectedSegment,
     boxShadow: shadows.sm.boxShadow,
   },
   label: { flexShrink: 1 },

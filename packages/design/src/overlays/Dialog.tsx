@@ -3,6 +3,7 @@ import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CharacterMessage, type CharacterMessageProps } from '../feedback/CharacterMessage';
+import { useIsLargeText } from '../text/useIsLargeText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { Overlay } from './Overlay';
 import { usePresence } from './usePresence';
@@ -16,9 +17,18 @@ interface DialogProps extends CharacterMessageProps {
   children?: ReactNode;
 }
 
-export function Dialog({ visible, onClose, actions, children, ...messageProps }: DialogProps) {
+export function Dialog({
+  visible,
+  onClose,
+  actions,
+  character,
+  children,
+  ...messageProps
+}: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Large text needs the character's height to keep the actions in view.
+  const hasCharacter = !useIsLargeText();
   const { isMounted, progress } = usePresence(visible);
   if (!isMounted) return null;
 
@@ -31,7 +41,7 @@ export function Dialog({ visible, onClose, actions, children, ...messageProps }:
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            <CharacterMessage {...messageProps} />
+            <CharacterMessage {...messageProps} character={hasCharacter ? character : undefined} />
             {children}
             {actions}
           </ScrollView>

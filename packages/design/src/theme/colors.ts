@@ -36,6 +36,7 @@ export const lightColors = {
   onFill: '#33263A',
   skeleton: '#F3EAE0',
   track: '#A86A381C',
+  selectedSegment: '#FFFFFF',
   scrim: '#2A1F3373',
   switchThumb: '#FFFFFF',
 };
@@ -81,6 +82,7 @@ export const darkColors: Colors = {
   onFill: '#33263A',
   skeleton: '#332C3E',
   track: '#C9B3F016',
+  selectedSegment: '#554A64',
   scrim: '#0C0910B3',
   switchThumb: '#FFFFFF',
 };

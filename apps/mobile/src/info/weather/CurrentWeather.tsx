@@ -12,14 +12,19 @@ interface CurrentWeatherProps {
 
 export function CurrentWeather({ weather: { current, days }, color }: CurrentWeatherProps) {
   const { t } = useTranslation();
+  const temperature = formatTemperature(current.temperature);
   const details = [
-    ...days.slice(0, 1).map(formatTemperatureRange),
+    // Late in the evening, the day's remaining range is the current temperature.
+    ...days
+      .slice(0, 1)
+      .map(formatTemperatureRange)
+      .filter(range => range !== temperature),
     t('info.weather.humidity', { percent: Math.round(current.humidity) }),
   ];
   return (
     <View accessible style={styles.row}>
       <Text variant="amountLarge" color={color} maxFontSizeMultiplier={1.3}>
-        {formatTemperature(current.temperature)}
+        {temperature}
       </Text>
       <View style={styles.description}>
         <Text variant="bodyStrong" color={color}>

@@ -1,4 +1,4 @@
-import { Card, ProgressBar, spacing, Text, type ToneName } from '@xomnho/design';
+import { Card, ProgressBar, spacing, Text, useIsLargeText, type ToneName } from '@xomnho/design';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,12 +14,13 @@ interface AmountBar {
 
 /** Horizontal bars leave room for a full label and an exact amount at any text size. */
 function AmountBars({ bars }: { bars: AmountBar[] }) {
+  const isLargeText = useIsLargeText();
   const maximum = Math.max(...bars.map(bar => bar.amount));
   return (
     <Card testID="money-answer" style={styles.card}>
       {bars.map(({ label, amount, tone }) => (
         <View key={label} accessible style={styles.bar}>
-          <View style={styles.labels}>
+          <View style={!isLargeText && styles.labels}>
             <Text variant="footnote" style={styles.label}>
               {label}
             </Text>

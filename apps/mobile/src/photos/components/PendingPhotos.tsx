@@ -47,7 +47,7 @@ function PendingPhotoRow({ photo }: { photo: PendingPhoto }) {
         <UploadProgress photo={photo} progress={upload.progress} />
       ) : (
         <>
-          {photo.error ? (
+          {photo.error && (
             <Banner
               tone="danger"
               character={{
@@ -57,10 +57,13 @@ function PendingPhotoRow({ photo }: { photo: PendingPhoto }) {
               message={photo.error.message}
               style={styles.refusal}
             />
-          ) : (
-            <StatusNote status="waiting" text={t('records.waitingToSend')} />
           )}
           <View style={styles.actions}>
+            {!photo.error && (
+              <View style={styles.status}>
+                <StatusNote status="waiting" text={t('records.waitingToSend')} />
+              </View>
+            )}
             <Button
               variant="link"
               tone="neutral"
@@ -85,6 +88,7 @@ export function PendingPhotos() {
 
 const styles = StyleSheet.create({
   actions: {
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
@@ -94,4 +98,5 @@ const styles = StyleSheet.create({
   progress: { marginTop: spacing[1], width: 120 },
   refusal: { alignSelf: 'stretch', marginTop: spacing[2] },
   row: { alignItems: 'flex-end', gap: spacing[1], paddingTop: spacing[3] },
+  status: { flexShrink: 1, marginRight: spacing[2] },
 });

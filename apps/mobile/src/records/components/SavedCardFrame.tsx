@@ -32,7 +32,7 @@ export function SavedCardFrame({ card, children, link, savedLabel }: SavedCardFr
             ) : (
               <>
                 <Icon icon={CircleCheck} size={20} color="accentText" />
-                <Text variant="label" color="accentText" style={styles.statusText}>
+                <Text variant="label" color="textMuted" style={styles.statusText}>
                   {savedLabel}
                 </Text>
               </>

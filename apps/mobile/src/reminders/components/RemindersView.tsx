@@ -1,4 +1,5 @@
 import {
+  Card,
   CardListItem,
   EmptyState,
   radius,
@@ -33,14 +34,24 @@ interface RemindersViewProps {
   onReminderClose: () => void;
 }
 
+const SKELETON_TITLE_WIDTHS = ['55%', '75%', '45%'] as const;
+
 function RemindersSkeleton() {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       <Skeleton width={96} height={20} />
-      <Skeleton height={124} radius={radius.lg} />
-      <Skeleton width={96} height={20} />
-      <Skeleton height={124} radius={radius.lg} />
+      <Card variant="list">
+        {SKELETON_TITLE_WIDTHS.map(width => (
+          <View key={width} style={styles.skeletonRow}>
+            <Skeleton width={26} height={26} radius={radius.full} />
+            <View style={styles.skeletonLines}>
+              <Skeleton width={width} />
+              <Skeleton width="30%" height={10} />
+            </View>
+          </View>
+        ))}
+      </Card>
     </View>
   );
 }
@@ -135,4 +146,11 @@ const styles = StyleSheet.create({
   },
   sectionHeader: { marginBottom: spacing[2], marginTop: spacing[3] },
   skeleton: { gap: spacing[3], paddingTop: spacing[3] },
+  skeletonLines: { flex: 1, gap: spacing[2] },
+  skeletonRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing[3],
+    minHeight: size.listRow,
+  },
 });

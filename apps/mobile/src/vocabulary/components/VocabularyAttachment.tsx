@@ -24,6 +24,7 @@ export function VocabularyAttachment({ attachment }: AttachmentProps<'vocabulary
         <Button
           compact
           label={t('vocabulary.openLesson')}
+          style={styles.button}
           onPress={() => openScreen({ screen: 'vocabulary' })}
         />
       )}
@@ -31,4 +32,4 @@ export function VocabularyAttachment({ attachment }: AttachmentProps<'vocabulary
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 10 } });
+const styles = StyleSheet.create({ button: { marginTop: 6 }, card: { gap: 10 } });
