@@ -23,7 +23,7 @@ MIN_TEXT_SCORE = 0.5
 ORIENTATION_SAMPLE_SIZE = 5
 # Samples that score this high are upright, and need no comparison.
 UPRIGHT_SCORE = 0.9
-THREAD_COUNT = 2
+THREAD_COUNT = 4
 
 
 def recognize_text(image: Image.Image) -> list[TextBox]:
