@@ -82,7 +82,10 @@ export function PurchaseForm({ checkout, currentPlanId }: PurchaseFormProps) {
   if (offersQuery.isPending) {
     return (
       <View accessible aria-busy aria-label={t('common.loading')} style={styles.skeleton}>
-        <Skeleton height={110} radius={20} />
+        <View style={styles.skeletonPlans}>
+          <Skeleton width="48%" height={110} radius={20} />
+          <Skeleton width="48%" height={110} radius={20} />
+        </View>
         <Skeleton height={56} radius={16} />
       </View>
     );
@@ -174,10 +177,6 @@ function OutcomePrompt({
 const styles = StyleSheet.create({
   actions: { gap: spacing[2], marginTop: 'auto' },
   button: { minHeight: 56 },
-  skeleton: {
-    flexGrow: 1,
-    gap: spacing[3],
-    justifyContent: 'space-between',
-    paddingTop: spacing[3],
-  },
+  skeleton: { flexGrow: 1, gap: spacing[5], paddingTop: spacing[3] },
+  skeletonPlans: { flexDirection: 'row', justifyContent: 'space-between' },
 });
