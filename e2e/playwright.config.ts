@@ -4,6 +4,10 @@ import { PREVIEW_URL, USE_DEV_SERVER } from './support/addresses';
 import { buildLaunchOptions } from './support/chromium';
 import { buildWebServers } from './support/webServers';
 
+const TIME_ZONE = 'Asia/Ho_Chi_Minh';
+// Tests compute sample dates in Node, whose current date must be the browser's.
+process.env.TZ = TIME_ZONE;
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../output/e2e',
@@ -21,7 +25,7 @@ export default defineConfig({
     launchOptions: buildLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'vi-VN',
-    timezoneId: 'Asia/Ho_Chi_Minh',
+    timezoneId: TIME_ZONE,
     // The preview animates from JavaScript, so a sheet can slide away between press and release.
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
